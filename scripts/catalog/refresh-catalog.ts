@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+import { refreshWordFiles } from './catalog-files';
+
+refreshWordFiles(path.join(__dirname, '../../data'));
