@@ -1,0 +1,46 @@
+const NODE_DIRECTORIES = ['data', 'scripts', 'server', 'shared'];
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    moduleNameMapper,
+    // Compiles with the React Compiler, as the app's bundle does.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
+    setupFilesAfterEnv: ['<rootDir>/e2e/support/jest-setup.ts'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      `<rootDir>/(${NODE_DIRECTORIES.join('|')}|e2e/browser)/`,
+    ],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@tamagui|@shopify/flash-list|standard-navigation))',
+    ],
+  };
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  moduleNameMapper,
+  testMatch: [`<rootDir>/{${NODE_DIRECTORIES.join(',')}}/**/*.test.ts`],
+  transformIgnorePatterns: ['/node_modules/(?!(jose|cmu-pronouncing-dictionary)/)'],
+};
+
+const browserProject = {
+  ...nodeProject,
+  displayName: 'browser',
+  testMatch: ['<rootDir>/e2e/browser/**/*.test.ts'],
+};
+
+module.exports = {
+  // With a cold transform cache, the first test of a file compiles every route.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [createPhoneProject('ios'), createPhoneProject('android'), nodeProject, browserProject],
+};
