@@ -1,0 +1,51 @@
+export interface TextRange {
+  start: number;
+  /** Exclusive. */
+  end: number;
+}
+
+const LETTER_PATTERN = /[a-zà-ÿ]/;
+
+/** Pairs of a headword ending and the endings that replace it in an inflected form. */
+const INFLECTION_RULES: [string, string[]][] = [
+  ['', ['', 's', 'es', 'ed', 'ing', 'er', 'est']],
+  ['e', ['ed', 'en', 'ing', 'er', 'est']],
+  ['y', ['ies', 'ied', 'ier', 'iest']],
+  ['ie', ['ying']],
+  ['c', ['cked', 'cking']],
+  ['f', ['ves']],
+  ['is', ['es']],
+  ['us', ['i']],
+  ['um', ['a']],
+  ['on', ['a']],
+  ['a', ['ae']],
+];
+
+/** Returns every candidate inflection of `word`. Candidates that are not English match no text. */
+function listInflections(word: string): string[] {
+  const regularForms = INFLECTION_RULES.filter(([ending]) => word.endsWith(ending)).flatMap(
+    ([ending, replacements]) => {
+      const stem = word.slice(0, word.length - ending.length);
+      return replacements.map((replacement) => stem + replacement);
+    },
+  );
+  const doubledStem = word + word.slice(-1);
+  return [...regularForms, ...['ed', 'ing', 'er', 'est'].map((suffix) => doubledStem + suffix)];
+}
+
+/** Returns the ranges of `sentence` that hold `headword` or an inflection of it as a whole word. */
+export function findHeadwordRanges(sentence: string, headword: string): TextRange[] {
+  const text = sentence.toLowerCase();
+  const forms = listInflections(headword.toLowerCase());
+  const isLetterAt = (index: number): boolean => LETTER_PATTERN.test(text.charAt(index));
+
+  const ranges: TextRange[] = [];
+  for (let start = 0; start < text.length; start += 1) {
+    if (isLetterAt(start - 1)) continue;
+    const form = forms.find(
+      (candidate) => text.startsWith(candidate, start) && !isLetterAt(start + candidate.length),
+    );
+    if (form) ranges.push({ start, end: start + form.length });
+  }
+  return ranges;
+}

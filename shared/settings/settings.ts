@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import {
+  providerSchema,
+  voiceSchema,
+  type Provider,
+  type Voice,
+} from '@/shared/assistant/providers';
+import { examCodeSchema, type ExamSelection } from '@/shared/catalog/exams';
+import { MAX_QUESTION_COUNT, MIN_QUESTION_COUNT } from '@/shared/quiz/quiz-limits';
+import {
+  createFieldTimestampsSchema,
+  mergeFields,
+  resolveFieldTimestamps,
+  type FieldTimestamps,
+} from '@/shared/sync/field-merge';
+import { EPOCH_TIMESTAMP, timestampSchema, type Timestamp } from '@/shared/time/timestamp';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export const ACCENTS = ['en-US', 'en-GB'] as const;
+export type Accent = (typeof ACCENTS)[number];
+
+export interface SettingsFields {
+  theme: ThemePreference;
+  selectedExam: ExamSelection;
+  defaultQuizCount: number;
+  defaultProvider: Provider;
+  voice: Voice;
+  accent: Accent;
+}
+
+export interface Settings extends SettingsFields {
+  updatedAt: Timestamp;
+  fieldUpdatedAt: FieldTimestamps<keyof SettingsFields>;
+}
+
+const DEFAULT_SETTINGS_FIELDS: SettingsFields = {
+  theme: 'system',
+  selectedExam: 'GRE',
+  defaultQuizCount: 10,
+  defaultProvider: 'A',
+  voice: 1,
+  accent: 'en-US',
+};
+
+const SETTINGS_FIELDS = Object.keys(DEFAULT_SETTINGS_FIELDS) as (keyof SettingsFields)[];
+
+export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_SETTINGS_FIELDS,
+  updatedAt: EPOCH_TIMESTAMP,
+  fieldUpdatedAt: {},
+};
+
+export const settingsSchema = z
+  .object({
+    theme: z.enum(THEME_PREFERENCES),
+    selectedExam: examCodeSchema.nullable().default(null),
+    defaultQuizCount: z.int().min(MIN_QUESTION_COUNT).max(MAX_QUESTION_COUNT),
+    defaultProvider: providerSchema,
+    voice: voiceSchema,
+    accent: z.enum(ACCENTS).optional(),
+    updatedAt: timestampSchema,
+    fieldUpdatedAt: createFieldTimestampsSchema(SETTINGS_FIELDS).optional(),
+  })
+  .transform((record): Settings => ({
+    ...DEFAULT_SETTINGS_FIELDS,
+    ...record,
+    fieldUpdatedAt: resolveFieldTimestamps(SETTINGS_FIELDS, record),
+  }));
+
+export function mergeSettings(left: Settings, right: Settings): Settings {
+  return mergeFields(SETTINGS_FIELDS, left, right);
+}

@@ -1,0 +1,16 @@
+import { formatISO } from 'date-fns/formatISO';
+
+/** A calendar date as `YYYY-MM-DD`, with no time zone. Such strings compare chronologically. */
+export type LocalDate = string;
+
+export const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Returns the date of `time` in the device's time zone. */
+export function toLocalDate(time: number): LocalDate {
+  return formatISO(time, { representation: 'date' });
+}
+
+/** Returns the number of days from 1970-01-01 to `date`. Daylight saving time has no effect. */
+export function toDayNumber(date: LocalDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+/** An instant as `YYYY-MM-DDTHH:mm:ss.sssZ`. Such strings compare chronologically. */
+export type Timestamp = string;
+
+export const EPOCH_TIMESTAMP: Timestamp = '1970-01-01T00:00:00.000Z';
+
+export function toTimestamp(time: number | string): Timestamp {
+  return new Date(time).toISOString();
+}
+
+export function getLaterTimestamp(left: Timestamp, right: Timestamp): Timestamp {
+  return left > right ? left : right;
+}
+
+/** Accepts ISO 8601 with any offset and precision, and normalizes it to a `Timestamp`. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((value) => toTimestamp(value))
+  // A year above 9999 is formatted with a leading "+", which also sorts before the epoch.
+  .refine((timestamp) => timestamp >= EPOCH_TIMESTAMP, 'Year must be between 1970 and 9999');

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import type { Catalog } from '@/shared/catalog/catalog';
+import { examCodeSchema } from '@/shared/catalog/exams';
+import { toWordId } from '@/shared/catalog/word-id';
+import type { Word } from '@/shared/catalog/word-schema';
+import type { ProgressView } from '@/shared/progress/progress-view';
+
+export const WORD_FILTERS = [
+  'all',
+  'favorites',
+  'bookmarked',
+  'mastered',
+  'unmastered',
+  'unseen',
+  'bonus',
+] as const;
+export type WordFilter = (typeof WORD_FILTERS)[number];
+
+export const wordQuerySchema = z.object({
+  exam: examCodeSchema.nullable(),
+  filter: z.enum(WORD_FILTERS),
+  searchText: z.string(),
+});
+export type WordQuery = z.infer<typeof wordQuerySchema>;
+
+const FILTER_PREDICATES: Record<
+  Exclude<WordFilter, 'all'>,
+  (word: Word, view: ProgressView) => boolean
+> = {
+  favorites: (word, view) => view.getProgress(word.id).favorite,
+  bookmarked: (word, view) => view.getProgress(word.id).bookmarked,
+  mastered: (word, view) => view.getProgress(word.id).mastered,
+  unmastered: (word, view) => !view.getProgress(word.id).mastered,
+  unseen: (word, view) => !view.getProgress(word.id).seenAt,
+  bonus: (word) => word.isBonus,
+};
+
+function filterWords(
+  words: readonly Word[],
+  filter: WordFilter,
+  view: ProgressView,
+): readonly Word[] {
+  if (filter === 'all') return words;
+  const matchesFilter = FILTER_PREDICATES[filter];
+  return words.filter((word) => matchesFilter(word, view));
+}
+
+/** Returns the words whose headword or British spelling starts with `searchText`. */
+function searchWords(words: readonly Word[], searchText: string): readonly Word[] {
+  const prefix = toWordId(searchText);
+  if (prefix === '') return words;
+  return words.filter(
+    (word) =>
+      word.id.startsWith(prefix) ||
+      word.spellingVariants?.some((variant) => toWordId(variant).startsWith(prefix)),
+  );
+}
+
+/** Returns the words that match `query`, locked ones included, from A to Z. */
+export function queryWords(
+  catalog: Catalog,
+  query: WordQuery,
+  view: ProgressView,
+): readonly Word[] {
+  const searchResults = searchWords(catalog.listWords(query.exam), query.searchText);
+  return filterWords(searchResults, query.filter, view);
+}
