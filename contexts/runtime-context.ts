@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import type { AppRuntime } from '@/stores/app-runtime';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);

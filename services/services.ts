@@ -1,0 +1,26 @@
+import type { Catalog } from '@/shared/catalog/catalog';
+import type { RandomGenerator } from '@/shared/random/shuffle';
+
+import type { AudioPlayer } from './audio/audio-player';
+import type { MailComposer } from './mail/mail-composer';
+import type { SpeechSynthesizer } from './speech/speech-synthesizer';
+import type { KeyValueStorage } from './storage/key-value-storage';
+
+export interface AppConfig {
+  appVersion: string;
+  supportEmail: string;
+}
+
+/** Every external dependency of the app. An entry point or a test creates them. */
+export interface Services {
+  config: AppConfig;
+  catalog: Catalog;
+  /** Returns the device clock in milliseconds since the epoch. */
+  getCurrentTime: () => number;
+  random: RandomGenerator;
+  createUuid: () => string;
+  storage: KeyValueStorage;
+  speech: SpeechSynthesizer;
+  audio: AudioPlayer;
+  mail: MailComposer;
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import type { DeviceDatabase } from '@/services/storage/device-database';
+
+import { loadValueStore, type ValueStore } from './persistence/value-store';
+
+const installationSchema = z.object({
+  hasCompletedOnboarding: z.boolean(),
+  /** The unreadable storage keys that the learner has been told about. */
+  reportedUnreadableKeys: z.array(z.string()),
+});
+
+/** State that belongs to this installation of the app, whoever is signed in. */
+export type InstallationStore = ValueStore<z.infer<typeof installationSchema>>;
+
+export function loadInstallationStore(database: DeviceDatabase): Promise<InstallationStore> {
+  return loadValueStore(database, 'installation', installationSchema, {
+    hasCompletedOnboarding: false,
+    reportedUnreadableKeys: [],
+  });
+}
