@@ -1,0 +1,1 @@
+export { QuizSetupScreen as default } from '@/components/quiz/quiz-setup-screen';

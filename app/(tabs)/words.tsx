@@ -1,0 +1,1 @@
+export { WordListScreen as default } from '@/components/word-list/word-list-screen';

@@ -1,0 +1,1 @@
+export { WordDetailScreen as default } from '@/components/word-detail/word-detail-screen';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { DefinitionList } from '@/components/word/definition-list';
+import { Headword } from '@/components/word/headword';
+import { PhoneticLine } from '@/components/word/phonetic-line';
+import { SPACING } from '@/constants/theme';
+import type { Word } from '@/shared/catalog/word-schema';
+
+export function CardFront({ word }: { word: Word }): ReactElement {
+  return (
+    <Column flex={1} gap="$xxs" justifyContent="center" paddingHorizontal="$lg" paddingTop="$xxl">
+      <Headword word={word} textAlign="center" />
+      <PhoneticLine word={word} textAlign="center" />
+    </Column>
+  );
+}
+
+/** Shows only the first example, because practice questions use the second. */
+export function CardBack({ word }: { word: Word }): ReactElement {
+  return (
+    <ScrollView testID="card-back" contentContainerStyle={styles.backContent}>
+      <Column>
+        <Text variant="title" role="heading">
+          {word.headword}
+        </Text>
+        <PhoneticLine word={word} />
+      </Column>
+      <DefinitionList word={word} exampleCount={1} />
+      {word.synonyms.length > 0 && (
+        <Column gap="$xxs">
+          <Text variant="overline">Synonyms</Text>
+          <Text>{word.synonyms.join(', ')}</Text>
+        </Column>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  backContent: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'center', padding: SPACING.xl },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Column, Row } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
+import { formatNumber } from '@/shared/text/format-count';
+
+interface DeckCounterProps {
+  cardIndex: number;
+  cardCount: number;
+  caption: string;
+}
+
+export function DeckCounter({ cardIndex, cardCount, caption }: DeckCounterProps): ReactElement {
+  return (
+    <Column gap="$sm">
+      <Row>
+        <Text variant="caption" color="$text" flex={1} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {caption}
+        </Text>
+        <Text
+          aria-label={`Card ${cardIndex + 1} of ${cardCount}`}
+          aria-live="polite"
+          fontFamily="$heavy"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {formatNumber(cardIndex + 1)} / {formatNumber(cardCount)}
+        </Text>
+      </Row>
+      <ProgressBar label="Deck progress" appearance="deck" value={cardIndex} max={cardCount} />
+    </Column>
+  );
+}

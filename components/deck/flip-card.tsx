@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Card, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { DURATIONS_MS, MIN_TOUCH_TARGET, RULE_WIDTH } from '@/constants/theme';
+import { usePronunciation } from '@/hooks/words/use-pronunciation';
+import type { Word } from '@/shared/catalog/word-schema';
+
+import { CardBack, CardFront } from './card-faces';
+
+/** A touch that moves further is a scroll or a drag. */
+const MAX_TAP_DISTANCE = 10;
+
+interface FlipCardProps {
+  word: Word;
+  isFlipped: boolean;
+  onFlip: () => void;
+}
+
+export function FlipCard({ word, isFlipped, onFlip }: FlipCardProps): ReactElement {
+  const playPronunciation = usePronunciation(word);
+  const rotation = useSharedValue(0);
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ perspective: 1200 }, { rotateY: `${rotation.get()}deg` }],
+  }));
+
+  function flipCard(): void {
+    onFlip();
+    // The new face turns in from edge-on, so only one face is ever mounted.
+    rotation.set(
+      withSequence(
+        withTiming(-90, { duration: 0 }),
+        withTiming(0, { duration: DURATIONS_MS.normal }),
+      ),
+    );
+  }
+
+  const tapGesture = Gesture.Tap()
+    .withTestId('card-tap')
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(flipCard);
+
+  return (
+    <Animated.View style={[styles.fill, rotationStyle]}>
+      <Card
+        backgroundColor={isFlipped ? '$tint' : '$surface'}
+        borderRadius="$lg"
+        borderWidth={RULE_WIDTH}
+        flex={1}
+        gap={0}
+        overflow="hidden"
+        padding={0}
+      >
+        <GestureDetector gesture={tapGesture} touchAction="pan-y">
+          <View testID="card-face" collapsable={false} style={styles.fill}>
+            {isFlipped ? <CardBack word={word} /> : <CardFront word={word} />}
+          </View>
+        </GestureDetector>
+        <Row gap={0} padding="$xs">
+          <Touchable aria-label="Flip card" style={styles.flipButton} onPress={flipCard}>
+            {(isPressed) => (
+              <Text variant="caption" color={isPressed ? '$linkText' : '$mutedText'}>
+                Tap to flip
+              </Text>
+            )}
+          </Touchable>
+          <IconButton
+            label={`Pronounce ${word.headword}`}
+            icon="volume-high"
+            onPress={playPronunciation}
+          />
+        </Row>
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  flipButton: { alignItems: 'center', flex: 1, marginLeft: MIN_TOUCH_TARGET },
+});

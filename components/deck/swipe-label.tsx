@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { Card } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+
+import { COMMIT_DISTANCE, type SwipeDirection } from './swipe';
+
+interface SwipeLabelProps {
+  direction: SwipeDirection;
+  text: string;
+  offsetX: SharedValue<number>;
+}
+
+/** Fades in as the card is dragged in `direction`. */
+export function SwipeLabel({ direction, text, offsetX }: SwipeLabelProps): ReactElement {
+  const sign = direction === 'right' ? 1 : -1;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(sign * offsetX.get(), [0, COMMIT_DISTANCE], [0, 1], 'clamp'),
+  }));
+
+  return (
+    <Animated.View aria-hidden style={[styles.label, styles[direction], fadeStyle]}>
+      <Card
+        backgroundColor={direction === 'right' ? '$success' : '$danger'}
+        paddingHorizontal="$md"
+        paddingVertical="$sm"
+      >
+        <Text variant="overline" color="$textOnFill">
+          {text}
+        </Text>
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { pointerEvents: 'none', position: 'absolute', top: SPACING.xl },
+  // Each label sits in the corner that stays on the screen.
+  left: { right: SPACING.xl },
+  right: { left: SPACING.xl },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ChipGroup } from '@/components/ui/chip-group';
+import { Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/section';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { FilterChips } from '@/components/word-query/filter-chips';
+import { DECK_ORDERS, type DeckOrder, type DeckQuery } from '@/shared/deck/deck';
+
+const ORDER_LABELS: Record<DeckOrder, string> = {
+  importance: 'Most important first',
+  alphabetical: 'A–Z',
+  shuffled: 'Shuffled',
+};
+
+interface DeckOptionsSheetProps {
+  query: DeckQuery;
+  onChange: (changes: Partial<DeckQuery>) => void;
+  onClose: () => void;
+}
+
+export function DeckOptionsSheet({
+  query,
+  onChange,
+  onClose,
+}: DeckOptionsSheetProps): ReactElement {
+  function restartDeck(): void {
+    onChange({});
+    onClose();
+  }
+
+  return (
+    <Sheet title="Deck options" onClose={onClose}>
+      <Section title="Words">
+        <FilterChips value={query.filter} onChange={(filter) => onChange({ filter })} />
+      </Section>
+      <Section title="Order">
+        <ChipGroup
+          label="Order"
+          options={DECK_ORDERS}
+          value={query.order}
+          getOptionLabel={(order) => ORDER_LABELS[order]}
+          onChange={(order) => onChange({ order })}
+        />
+      </Section>
+      <Text variant="caption">A change starts a new deck. Your marks stay.</Text>
+      <Row flexWrap="wrap">
+        <Button label="Start over" tone="neutral" isFlexible onPress={restartDeck} />
+        <Button label="Done" isFlexible onPress={onClose} />
+      </Row>
+    </Sheet>
+  );
+}

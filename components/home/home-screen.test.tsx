@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+
+import { changeAppState, pressControl } from '@/e2e/support/interactions';
+import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
+import { createGuestDevice, seedProgress } from '@/e2e/support/test-device';
+import { findTestWord, getTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
+import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
+import { EXAM_CODES } from '@/shared/catalog/exams';
+import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
+import { formatNumber } from '@/shared/text/format-count';
+
+describe('the progress counts', () => {
+  it('count only the words of the selected exam', async () => {
+    const device = await createGuestDevice();
+    const words = [getTestWord('laconic'), findTestWord((word) => !word.exams.includes('GRE'))];
+    await seedProgress(device, words, { mastered: true, seenAt: '2027-01-01T00:00:00.000Z' });
+
+    await renderApp(device);
+
+    expect(screen.getByLabelText('Seen: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Mastered: 1')).toBeOnTheScreen();
+  });
+
+  it('include a bonus word in the total only once it is unlocked', async () => {
+    const device = await createGuestDevice();
+    await seedProgress(device, [getTestWord('petrichor')], { unlocked: true });
+
+    await renderApp(device);
+
+    const expectedTotal = formatNumber(GRE_STUDY_ORDER.length + 1);
+    expect(screen.getByLabelText(`Total: ${expectedTotal}`)).toBeOnTheScreen();
+  });
+
+  it('cover every core word under All exams', async () => {
+    await renderGuestApp();
+
+    await pressControl('All exams');
+
+    const coreWords = bundledCatalog.listWords(null).filter((word) => !word.isBonus);
+    expect(screen.getByLabelText(`Total: ${formatNumber(coreWords.length)}`)).toBeOnTheScreen();
+  });
+});
+
+describe('the word of the day', () => {
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: new Date(2027, 0, 7, 23, 50) });
+    await renderGuestApp();
+  });
+
+  it('opens its Word Detail', async () => {
+    await pressControl(/^Word of the day/);
+
+    const headword = getWordOfTheDay(bundledCatalog, 'GRE', '2027-01-07')?.headword;
+    expect(screen.getByLabelText(`Pronounce ${headword}`)).toBeOnTheScreen();
+  });
+
+  it('changes when the app returns to the foreground after midnight', async () => {
+    jest.setSystemTime(new Date(2027, 0, 8, 0, 10));
+
+    await changeAppState('active');
+
+    const headword = getWordOfTheDay(bundledCatalog, 'GRE', '2027-01-08')?.headword;
+    expect(screen.getByLabelText(new RegExp(`^Word of the day: ${headword}\\.`))).toBeOnTheScreen();
+  });
+});
+
+describe('the prompts', () => {
+  it('are those of the selected exam and category', async () => {
+    await renderGuestApp();
+
+    await pressControl('TOEFL');
+    await pressControl('Time management');
+
+    const shownPrompts = bundledCatalog.prompts.filter(({ text }) => screen.queryByText(text));
+    expect(shownPrompts).toEqual(
+      bundledCatalog.prompts.filter(
+        ({ exam, category }) => exam === 'TOEFL' && category === 'time',
+      ),
+    );
+  });
+
+  it('are labelled with their exam under All exams', async () => {
+    await renderGuestApp();
+
+    await pressControl('All exams');
+
+    for (const exam of EXAM_CODES) {
+      expect(screen.getAllByText(new RegExp(`^${exam}: `)).length).toBeGreaterThanOrEqual(3);
+    }
+  });
+});

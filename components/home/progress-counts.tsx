@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { StatisticGrid } from '@/components/ui/statistic-grid';
+import { useProgressView } from '@/hooks/use-progress';
+import { useServices } from '@/hooks/use-runtime';
+import { useSetting } from '@/hooks/use-setting';
+import { countProgress } from '@/shared/progress/progress-counts';
+import { formatNumber } from '@/shared/text/format-count';
+
+export function ProgressCounts(): ReactElement {
+  const { catalog } = useServices();
+  const [exam] = useSetting('selectedExam');
+  const view = useProgressView();
+  const { seenCount, masteredCount, totalCount } = countProgress(catalog.listWords(exam), view);
+
+  return (
+    <StatisticGrid
+      statistics={[
+        { label: 'Seen', value: formatNumber(seenCount) },
+        { label: 'Mastered', value: formatNumber(masteredCount) },
+        { label: 'Total', value: formatNumber(totalCount) },
+      ]}
+    />
+  );
+}

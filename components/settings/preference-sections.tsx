@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Section } from '@/components/ui/section';
+import { Stepper } from '@/components/ui/stepper';
+import { useSetting } from '@/hooks/use-setting';
+import { ASSISTANT_NAMES, PROVIDERS, VOICES } from '@/shared/assistant/providers';
+import { MAX_QUESTION_COUNT, MIN_QUESTION_COUNT } from '@/shared/quiz/quiz-limits';
+import { ACCENTS, THEME_PREFERENCES } from '@/shared/settings/settings';
+
+import { SettingChips } from './setting-chips';
+
+const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
+const ACCENT_LABELS = { 'en-US': 'US English', 'en-GB': 'UK English' };
+
+export function PreferenceSections(): ReactElement {
+  const [defaultQuizCount, setDefaultQuizCount] = useSetting('defaultQuizCount');
+  return (
+    <>
+      <Section title="Look and sound">
+        <SettingChips
+          field="theme"
+          title="Theme"
+          options={THEME_PREFERENCES}
+          getOptionLabel={(theme) => THEME_LABELS[theme]}
+        />
+        <SettingChips
+          field="accent"
+          title="Pronunciation"
+          options={ACCENTS}
+          getOptionLabel={(accent) => ACCENT_LABELS[accent]}
+        />
+      </Section>
+      <Section title="Quizzes and AI">
+        <Stepper
+          label="Questions per quiz"
+          value={defaultQuizCount}
+          min={MIN_QUESTION_COUNT}
+          max={MAX_QUESTION_COUNT}
+          onChange={setDefaultQuizCount}
+        />
+        <SettingChips
+          field="defaultProvider"
+          title="Assistant"
+          hint="Wren is short and direct. Sage adds roots and examples."
+          options={PROVIDERS}
+          getOptionLabel={(provider) => ASSISTANT_NAMES[provider]}
+        />
+        <SettingChips
+          field="voice"
+          title="Recite voice"
+          options={VOICES}
+          getOptionLabel={(voice) => `Voice ${voice}`}
+        />
+      </Section>
+    </>
+  );
+}

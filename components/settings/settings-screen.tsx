@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Header } from '@/components/ui/header';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { useFeedbackMail } from '@/hooks/settings/use-feedback-mail';
+
+import { PreferenceSections } from './preference-sections';
+import { ResetRows } from './reset-rows';
+
+export function SettingsScreen(): ReactElement {
+  const composeFeedback = useFeedbackMail();
+  return (
+    <Screen>
+      <Header title="Settings" />
+      <ScrollContent>
+        <PreferenceSections />
+        <Section title="Help">
+          <ListRow title="Send feedback" icon="mail-outline" onPress={composeFeedback} />
+          <ListRow
+            title="About Wordlark"
+            icon="information-circle-outline"
+            onPress={() => router.push('/about')}
+          />
+        </Section>
+        <Section title="Start fresh">
+          <ResetRows />
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}

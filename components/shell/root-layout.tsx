@@ -1,0 +1,33 @@
+import { PortalProvider } from '@gorhom/portal';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { Column } from '@/components/ui/layout';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useThemeName } from '@/hooks/use-theme-colors';
+
+import { MessageOverlay } from './message-overlay';
+import { StackLayout } from './stack-layout';
+
+export function RootLayout(): ReactElement {
+  const { overlay } = useRuntime();
+  const isSheetOpen = useStore(overlay, (state) => state.openSheetCount > 0);
+  const themeName = useThemeName();
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+      <PortalProvider>
+        <Column aria-hidden={isSheetOpen} flex={1}>
+          <StackLayout />
+        </Column>
+      </PortalProvider>
+      <MessageOverlay />
+    </GestureHandlerRootView>
+  );
+}

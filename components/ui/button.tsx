@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { useThemeColors } from '@/hooks/use-theme-colors';
+
+import { Icon, type IconName } from './icon';
+import { RaisedSurface } from './raised-surface';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const HEIGHTS = { small: 40, medium: 48, large: 56 };
+
+const TONES = {
+  primary: { surfaceColor: 'primary', textColor: 'textOnFill' },
+  neutral: { surfaceColor: 'surface', textColor: 'text' },
+  danger: { surfaceColor: 'danger', textColor: 'textOnFill' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  tone?: keyof typeof TONES;
+  size?: keyof typeof HEIGHTS;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Shows only `icon`; `label` remains the accessible name. */
+  isIconOnly?: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  /** Shares the width of a `Row` with its siblings. */
+  isFlexible?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  tone = 'primary',
+  size = 'medium',
+  icon,
+  iconColor,
+  isIconOnly = false,
+  isDisabled = false,
+  isLoading = false,
+  isFlexible = false,
+}: ButtonProps): ReactElement {
+  const colors = useThemeColors();
+  const { surfaceColor, textColor } = TONES[tone];
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      style={{ flexGrow: isFlexible ? 1 : 0, maxWidth: '100%' }}
+      onPress={onPress}
+    >
+      {(isPressed) => (
+        <RaisedSurface color={surfaceColor} minHeight={HEIGHTS[size]} isPressed={isPressed}>
+          {isLoading && <ActivityIndicator color={colors[textColor]} aria-hidden />}
+          {icon && !isLoading && <Icon name={icon} color={iconColor ?? textColor} />}
+          {!isIconOnly && (
+            <Text color={`$${textColor}`} flexShrink={1} fontFamily="$heavy" textAlign="center">
+              {label}
+            </Text>
+          )}
+        </RaisedSurface>
+      )}
+    </Touchable>
+  );
+}

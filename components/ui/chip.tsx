@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { Card } from './layout';
+import { RaisedSurface } from './raised-surface';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const CHIP_HEIGHT = 37;
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  accessibleName?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Makes the chip a radio button with this state. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  maxFontScale?: number;
+}
+
+export function Chip({
+  label,
+  onPress,
+  accessibleName = label,
+  icon,
+  iconColor,
+  isSelected,
+  isDisabled,
+  maxFontScale,
+}: ChipProps): ReactElement {
+  const content = (
+    <>
+      <Text
+        variant="label"
+        color={isSelected ? '$textOnFill' : '$text'}
+        flexShrink={1}
+        fontSize={14}
+        maxFontSizeMultiplier={maxFontScale}
+      >
+        {label}
+      </Text>
+      {icon && <Icon name={icon} color={iconColor} size={16} />}
+    </>
+  );
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={accessibleName}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      style={{ flexShrink: 1 }}
+      onPress={onPress}
+    >
+      {(isPressed) =>
+        isSelected ? (
+          <RaisedSurface color="primary" minHeight={CHIP_HEIGHT} isPressed={isPressed}>
+            {content}
+          </RaisedSurface>
+        ) : (
+          <Card
+            alignItems="center"
+            backgroundColor={isPressed ? '$tint' : '$surface'}
+            flexDirection="row"
+            gap="$xs"
+            justifyContent="center"
+            minHeight={CHIP_HEIGHT}
+            paddingHorizontal="$md"
+            paddingVertical="$xs"
+            y={isPressed ? 2 : 0}
+          >
+            {content}
+          </Card>
+        )
+      }
+    </Touchable>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column } from './layout';
+import { MascotBadge } from './mascot-badge';
+import { ScrollContent } from './scroll-content';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  title: string;
+  hint: string;
+  /** The actions that lead out of this state. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that has nothing to show, has failed or has finished. */
+export function EmptyState({ title, hint, children }: EmptyStateProps): ReactElement {
+  return (
+    <ScrollContent>
+      <Column alignItems="center" flexGrow={1} gap="$md" justifyContent="center">
+        <MascotBadge />
+        <Text variant="title" role="heading" textAlign="center">
+          {title}
+        </Text>
+        <Text color="$mutedText" textAlign="center">
+          {hint}
+        </Text>
+        {children}
+      </Column>
+    </ScrollContent>
+  );
+}

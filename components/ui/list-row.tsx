@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { AccessibilityProps } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { Card, Column } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const MIN_ROW_HEIGHT = 64;
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  onPress: () => void;
+  subtitle?: string;
+  /** Truncates the title and the subtitle to this many lines each. */
+  maxLineCount?: number;
+  icon?: IconName;
+  /** Replaces the chevron. */
+  accessory?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  onPress,
+  subtitle,
+  maxLineCount,
+  icon,
+  accessory,
+  isDestructive = false,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const color = isDestructive ? 'dangerText' : 'text';
+  return (
+    <Touchable
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      {...accessibilityProps}
+      onPress={onPress}
+    >
+      {(isPressed) => (
+        <Card
+          alignItems="center"
+          backgroundColor={isPressed ? '$tint' : '$surface'}
+          flexDirection="row"
+          gap="$md"
+          minHeight={MIN_ROW_HEIGHT}
+          paddingVertical="$sm"
+          y={isPressed ? 2 : 0}
+        >
+          {icon && <Icon name={icon} color={color} />}
+          <Column flex={1}>
+            <Text variant="label" color={`$${color}`} numberOfLines={maxLineCount}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" numberOfLines={maxLineCount}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {accessory ?? <Icon name="chevron-forward" />}
+        </Card>
+      )}
+    </Touchable>
+  );
+}

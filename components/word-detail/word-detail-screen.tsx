@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LockedWordScreen } from '@/components/bonus/locked-word-screen';
+import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { useProgressView } from '@/hooks/use-progress';
+import { useServices } from '@/hooks/use-runtime';
+
+import { WordEntry } from './word-entry';
+
+export function WordDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const word = useServices().catalog.getWord(id);
+  const view = useProgressView();
+
+  if (!word) return <NotFoundScreen subject="word" />;
+  if (view.isLocked(word)) return <LockedWordScreen word={word} />;
+  return <WordEntry key={word.id} word={word} />;
+}

@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { BackButton } from '@/components/ui/back-button';
+import { Button } from '@/components/ui/button';
+import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Card, Column, Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import { DefinitionList } from '@/components/word/definition-list';
+import { Headword } from '@/components/word/headword';
+import { PhoneticLine } from '@/components/word/phonetic-line';
+import { useWordProgress } from '@/hooks/use-progress';
+import { useLearnerStores } from '@/hooks/use-runtime';
+import { usePronunciation } from '@/hooks/words/use-pronunciation';
+import type { Word } from '@/shared/catalog/word-schema';
+
+import { RelatedWords } from './related-words';
+
+export function WordEntry({ word }: { word: Word }): ReactElement {
+  const { markSeen, changeProgress } = useLearnerStores().progress;
+  const { favorite, bookmarked, mastered } = useWordProgress(word);
+  const playPronunciation = usePronunciation(word);
+
+  useEffect(() => markSeen(word.id), [markSeen, word.id]);
+
+  return (
+    <Screen>
+      <Header
+        title="Word"
+        left={<BackButton />}
+        right={
+          <>
+            <IconButton
+              label="Favorite"
+              icon={favorite ? 'heart' : 'heart-outline'}
+              color={favorite ? 'danger' : 'text'}
+              isChecked={favorite}
+              onPress={() => changeProgress(word.id, { favorite: !favorite })}
+            />
+            <IconButton
+              label="Bookmark"
+              icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
+              color={bookmarked ? 'linkText' : 'text'}
+              isChecked={bookmarked}
+              onPress={() => changeProgress(word.id, { bookmarked: !bookmarked })}
+            />
+          </>
+        }
+      />
+      <ScrollContent>
+        <Row>
+          <Column flex={1}>
+            <Headword word={word} />
+            <PhoneticLine word={word} />
+            {word.spellingVariants && (
+              <Text variant="caption">British spelling: {word.spellingVariants.join(', ')}</Text>
+            )}
+          </Column>
+          <Button
+            label={`Pronounce ${word.headword}`}
+            icon="volume-high"
+            isIconOnly
+            onPress={playPronunciation}
+          />
+        </Row>
+        <Card backgroundColor="$tint">
+          <DefinitionList word={word} exampleCount={2} />
+        </Card>
+        <RelatedWords title="Synonyms" terms={word.synonyms} />
+        <RelatedWords title="Antonyms" terms={word.antonyms} />
+        <SwitchRow
+          title="Mastered"
+          isChecked={mastered}
+          onChange={(isChecked) => changeProgress(word.id, { mastered: isChecked })}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { memo, type ReactElement } from 'react';
+
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+
+interface ScrollbarLetterProps {
+  letter: string;
+  isAvailable: boolean;
+  isCurrent: boolean;
+}
+
+export const ScrollbarLetter = memo(function ScrollbarLetter({
+  letter,
+  isAvailable,
+  isCurrent,
+}: ScrollbarLetterProps): ReactElement {
+  const availableColor = isCurrent ? '$textOnFill' : '$linkText';
+  return (
+    <Column
+      alignItems="center"
+      backgroundColor={isAvailable && isCurrent ? '$primary' : 'transparent'}
+      borderRadius={6}
+      flex={1}
+      justifyContent="center"
+      width={20}
+    >
+      <Text
+        allowFontScaling={false}
+        color={isAvailable ? availableColor : '$disabledText'}
+        fontFamily="$heavy"
+        fontSize={11}
+        lineHeight={14}
+        position="absolute"
+      >
+        {letter}
+      </Text>
+    </Column>
+  );
+});

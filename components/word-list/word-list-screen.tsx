@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { ExamMenu } from '@/components/exam/exam-menu';
+import { Header } from '@/components/ui/header';
+import { Column } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { FilterChips } from '@/components/word-query/filter-chips';
+import { NoMatchesState } from '@/components/word-query/no-matches-state';
+import { SearchField } from '@/components/word-query/search-field';
+import { useWordList } from '@/hooks/words/use-word-list';
+import { formatCount } from '@/shared/text/format-count';
+
+import { WordList } from './word-list';
+
+export function WordListScreen(): ReactElement {
+  const { query, words, examWordCount, searchInput, setFilter, clearFilters } = useWordList();
+
+  return (
+    <Screen>
+      <Header title="Words" right={<ExamMenu />} />
+      <Column gap="$xs" paddingBottom="$xxs" paddingHorizontal="$lg" paddingTop="$md">
+        <SearchField
+          input={searchInput}
+          placeholder={`Search ${formatCount(examWordCount, 'word')}`}
+        />
+        <FilterChips value={query.filter} isScrollable onChange={setFilter} />
+      </Column>
+      {words.length > 0 ? (
+        <WordList query={query} words={words} />
+      ) : (
+        <NoMatchesState query={query} onClearFilters={clearFilters} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { openWord } from '@/hooks/navigation';
+import { useWordProgress } from '@/hooks/use-progress';
+import type { Word } from '@/shared/catalog/word-schema';
+
+const MARKERS = [
+  { field: 'favorite', label: 'favorite', icon: 'heart', color: 'danger' },
+  { field: 'bookmarked', label: 'bookmarked', icon: 'bookmark', color: 'linkText' },
+  { field: 'mastered', label: 'mastered', icon: 'checkmark-circle', color: 'successText' },
+  { field: 'isLocked', label: 'locked', icon: 'lock-closed', color: 'mutedText' },
+] as const;
+
+export function WordRow({ word }: { word: Word }): ReactElement {
+  const progress = useWordProgress(word);
+  const markers = MARKERS.filter(({ field }) => progress[field]);
+  const subtitle = progress.isLocked ? 'Bonus word' : word.partOfSpeech;
+
+  return (
+    <Column paddingBottom="$sm" testID={`word-row-${word.id}`}>
+      <ListRow
+        aria-label={[word.headword, subtitle, ...markers.map(({ label }) => label)].join(', ')}
+        title={word.headword}
+        subtitle={subtitle}
+        accessory={
+          <Row gap="$xs">
+            {markers.map(({ field, icon, color }) => (
+              <Icon key={field} name={icon} color={color} size={18} />
+            ))}
+          </Row>
+        }
+        onPress={() => openWord(word.id)}
+      />
+    </Column>
+  );
+}

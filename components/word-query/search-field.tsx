@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/ui/icon';
+import { TextField } from '@/components/ui/text-field';
+import { Touchable } from '@/components/ui/touchable';
+import type { SearchInput } from '@/hooks/words/use-search-input';
+
+const MAX_SEARCH_LENGTH = 64;
+
+interface SearchFieldProps {
+  input: SearchInput;
+  placeholder: string;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ input, placeholder, autoFocus }: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      label="Search words"
+      icon="search"
+      value={input.text}
+      placeholder={placeholder}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+      enterKeyHint="search"
+      maxLength={MAX_SEARCH_LENGTH}
+      onChangeText={input.setText}
+      accessory={
+        input.text !== '' && (
+          <Touchable
+            aria-label="Clear search"
+            style={{ alignItems: 'center' }}
+            onPress={() => input.setText('')}
+          >
+            {(isPressed) => <Icon name="close" color={isPressed ? 'linkText' : 'text'} />}
+          </Touchable>
+        )
+      }
+    />
+  );
+}

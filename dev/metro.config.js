@@ -1,0 +1,9 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// This directory is a second Expo project that uses the source and node_modules of the root.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;

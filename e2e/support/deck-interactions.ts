@@ -1,0 +1,30 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { SwipeDirection } from '@/components/deck/swipe';
+import { DURATIONS_MS } from '@/constants/theme';
+
+import { advanceTime } from './interactions';
+
+/** Drags the top card by `translationX` points and releases it. */
+export async function dragCard(translationX: number): Promise<void> {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('card-pan'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX },
+    ]),
+  );
+  await advanceTime(0);
+}
+
+/** Swipes the top card and waits until the next one is shown. */
+export async function swipeCard(direction: SwipeDirection): Promise<void> {
+  await dragCard(direction === 'right' ? 200 : -200);
+  await advanceTime(DURATIONS_MS.normal);
+}
+
+export function getCardHeadword(): string {
+  return within(screen.getByTestId('card-face')).getByRole('heading').props.children as string;
+}

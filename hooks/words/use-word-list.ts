@@ -1,0 +1,43 @@
+import { useMemo, useState } from 'react';
+
+import { useProgressView } from '@/hooks/use-progress';
+import { useServices } from '@/hooks/use-runtime';
+import { useSetting } from '@/hooks/use-setting';
+import type { Word } from '@/shared/catalog/word-schema';
+import { queryWords, type WordFilter, type WordQuery } from '@/shared/words/word-query';
+
+import { useSearchInput, type SearchInput } from './use-search-input';
+
+interface WordListState {
+  query: WordQuery;
+  words: readonly Word[];
+  examWordCount: number;
+  searchInput: SearchInput;
+  setFilter: (filter: WordFilter) => void;
+  clearFilters: () => void;
+}
+
+export function useWordList(): WordListState {
+  const { catalog } = useServices();
+  const view = useProgressView();
+  const [exam] = useSetting('selectedExam');
+  const [filter, setFilter] = useState<WordFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const searchInput = useSearchInput(searchText, setSearchText);
+
+  const query = useMemo(() => ({ exam, filter, searchText }), [exam, filter, searchText]);
+  const words = useMemo(() => queryWords(catalog, query, view), [catalog, query, view]);
+
+  return {
+    query,
+    words,
+    examWordCount: catalog.listWords(exam).length,
+    searchInput,
+    setFilter,
+    clearFilters() {
+      setFilter('all');
+      setSearchText('');
+      searchInput.setText('');
+    },
+  };
+}
