@@ -60,7 +60,13 @@ export function Button({
           {isLoading && <ActivityIndicator color={colors[textColor]} aria-hidden />}
           {icon && !isLoading && <Icon name={icon} color={iconColor ?? textColor} />}
           {!isIconOnly && (
-            <Text color={`$${textColor}`} flexShrink={1} fontFamily="$heavy" textAlign="center">
+            <Text
+              color={`$${textColor}`}
+              flexShrink={1}
+              fontFamily="$heavy"
+              paddingHorizontal={icon ? 0 : '$sm'}
+              textAlign="center"
+            >
               {label}
             </Text>
           )}

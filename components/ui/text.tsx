@@ -7,6 +7,7 @@ export const Text = styled(TamaguiText, {
   fontFamily: '$body',
   fontSize: 16,
   lineHeight: 23,
+  textAlign: 'left',
 
   variants: {
     variant: {

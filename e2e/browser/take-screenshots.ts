@@ -1,0 +1,45 @@
+// Usage: npm run screenshots -- [--width 390] [--height 844] [--theme light|dark]
+import { parseArgs } from 'node:util';
+
+import { launchChromium } from '@/scripts/chromium';
+
+import { openPhonePage, servePreview } from './preview';
+import { visitEveryScreen } from './screen-tour';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const ANIMATION_DELAY_MS = 500;
+
+const { values: options } = parseArgs({
+  options: {
+    width: { type: 'string', default: '390' },
+    height: { type: 'string', default: '844' },
+    theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
+  },
+});
+
+async function takeScreenshots(): Promise<void> {
+  const preview = await servePreview('dev', 'production');
+  const browser = await launchChromium();
+
+  async function captureTheme(theme: string): Promise<void> {
+    const page = await openPhonePage(browser, {
+      baseURL: preview.url,
+      colorScheme: theme === 'dark' ? 'dark' : 'light',
+      deviceScaleFactor: 2,
+      viewport: { width: Number(options.width), height: Number(options.height) },
+    });
+    await visitEveryScreen(page, async (name) => {
+      await page.waitForTimeout(ANIMATION_DELAY_MS);
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${theme}/${name}.png` });
+    });
+  }
+
+  try {
+    await Promise.all(options.theme.map(captureTheme));
+    console.log(`Screenshots are in ${OUTPUT_DIRECTORY}/`);
+  } finally {
+    await Promise.all([browser.close(), preview.close()]);
+  }
+}
+
+void takeScreenshots();

@@ -1,0 +1,41 @@
+// Exports the production Hermes bundles, prints their sizes, and fails if one holds development code.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = 'dist';
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|bench|scripts|server)\//;
+
+interface ExportMetadata {
+  fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
+}
+
+function readExportedJson(file: string): unknown {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, file), 'utf8'));
+}
+
+function formatTotalSize(files: string[]): string {
+  const sizes = files.map((file) => statSync(path.join(OUTPUT_DIRECTORY, file)).size);
+  return `${(sizes.reduce((sum, size) => sum + size) / 1e6).toFixed(2)} MB`;
+}
+
+execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+  encoding: 'utf8',
+});
+
+const { fileMetadata } = readExportedJson('metadata.json') as ExportMetadata;
+assert.deepEqual(Object.keys(fileMetadata).sort(), ['android', 'ios']);
+
+for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
+  const { sources } = readExportedJson(`${bundle}.map`) as { sources: string[] };
+  assert.match(bundle, /\.hbc$/);
+  assert.ok(sources.includes('/index.tsx'), `The ${platform} source map lacks /index.tsx`);
+  assert.deepEqual(
+    sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
+    [],
+  );
+
+  const exportSize = formatTotalSize([bundle, ...assets.map((asset) => asset.path)]);
+  console.log(`${platform}: bytecode ${formatTotalSize([bundle])}, with assets ${exportSize}`);
+}
