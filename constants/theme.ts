@@ -51,7 +51,6 @@ export const DURATIONS_MS = { fast: 140, normal: 240, slow: 420 };
 export const OUTLINE_WIDTH = 2;
 export const RULE_WIDTH = 3;
 export const MIN_TOUCH_TARGET = 44;
-export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
 
 /** The largest font scale for text that is already large or that sits in a bar of fixed width. */

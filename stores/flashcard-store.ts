@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Services } from '@/services/services';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import { listDeckWordIds, type DeckQuery } from '@/shared/deck/deck';
@@ -9,22 +11,28 @@ import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 
 export type FlashcardState = DeckState & { canUndo: boolean };
 
-/** The deck of the Flashcards tab. */
+/** A deck of the Flashcards tab. */
 export interface FlashcardStore extends ReadonlyStore<FlashcardState> {
   /** Starts a new deck, with `changes` applied to the current query. */
   startDeck: (changes: Partial<DeckQuery>) => void;
+  restartDeck: () => void;
   /** Starts a new deck from the current deck's words that are not mastered. */
   repeatUnmastered: () => void;
-  /** Rebuilds a deck that has not begun or is for another exam. A running deck only gains unlocked bonus words. */
+  /**
+   * Rebuilds a deck that is for another exam, or that has not begun and whose words have changed.
+   * A deck that has begun only gains the bonus words unlocked since.
+   */
   refreshDeck: (exam: ExamSelection) => void;
   swipeCard: (isMastered: boolean) => void;
   undoSwipe: () => void;
+  clearUndoStack: () => void;
 }
 
 interface Swipe {
   wordId: string;
   isMastered: boolean;
   previousFields: Partial<ProgressFields>;
+  previousSwipe: Swipe | null;
 }
 
 export function createFlashcardStore(
@@ -32,10 +40,11 @@ export function createFlashcardStore(
   deck: DeckStore,
   progress: ProgressStore,
 ): FlashcardStore {
-  let undoStack: Swipe[] = [];
-  const store = createDerivedStore([deck], () => ({
+  const undoStack = createStore<{ lastSwipe: Swipe | null }>(() => ({ lastSwipe: null }));
+  const clearUndoStack = (): void => undoStack.setState({ lastSwipe: null });
+  const store = createDerivedStore([deck, undoStack], () => ({
     ...deck.getState(),
-    canUndo: undoStack.length > 0,
+    canUndo: undoStack.getState().lastSwipe !== null,
   }));
 
   const listWordIds = (query: DeckQuery): string[] =>
@@ -44,13 +53,19 @@ export function createFlashcardStore(
     !progress.getState().getProgress(wordId).mastered;
 
   function replaceDeck(query: DeckQuery, wordIds: string[], isRepeat: boolean): void {
-    undoStack = [];
+    clearUndoStack();
     deck.updateDeck({ id: createUuid(), query, wordIds, isRepeat });
   }
 
   function startDeck(changes: Partial<DeckQuery>): void {
     const query = { ...deck.getState().query, ...changes };
     replaceDeck(query, listWordIds(query), false);
+  }
+
+  function hasOutdatedWords(): boolean {
+    const { query, wordIds } = deck.getState();
+    const currentIds = new Set(listWordIds(query));
+    return currentIds.size !== wordIds.length || wordIds.some((id) => !currentIds.has(id));
   }
 
   function appendUnlockedBonusWords(): void {
@@ -73,6 +88,8 @@ export function createFlashcardStore(
   return {
     ...store,
     startDeck,
+    restartDeck: () => startDeck({}),
+    clearUndoStack,
     repeatUnmastered() {
       const { query, wordIds } = deck.getState();
       replaceDeck(query, wordIds.filter(isUnmastered), true);
@@ -80,22 +97,25 @@ export function createFlashcardStore(
     refreshDeck(exam) {
       const { query, cardIndex, isRepeat } = deck.getState();
       const hasBegun = cardIndex > 0 || isRepeat;
-      if (hasBegun && query.exam === exam) appendUnlockedBonusWords();
-      else startDeck({ exam });
+      if (query.exam !== exam || (!hasBegun && hasOutdatedWords())) startDeck({ exam });
+      else if (hasBegun) appendUnlockedBonusWords();
     },
     swipeCard(isMastered) {
       const { wordIds, cardIndex } = deck.getState();
       const wordId = wordIds[cardIndex];
       if (!wordId) return;
       const { mastered, seenAt } = progress.getState().getProgress(wordId);
-      undoStack.push({ wordId, isMastered, previousFields: { mastered, seenAt } });
+      undoStack.setState(({ lastSwipe: previousSwipe }) => ({
+        lastSwipe: { wordId, isMastered, previousFields: { mastered, seenAt }, previousSwipe },
+      }));
       progress.markSeen(wordId);
       progress.changeProgress(wordId, { mastered: isMastered });
       movePosition(1, isMastered);
     },
     undoSwipe() {
-      const swipe = undoStack.pop();
+      const swipe = undoStack.getState().lastSwipe;
       if (!swipe) return;
+      undoStack.setState({ lastSwipe: swipe.previousSwipe });
       progress.changeProgress(swipe.wordId, swipe.previousFields);
       movePosition(-1, swipe.isMastered);
     },

@@ -16,6 +16,8 @@ export interface LearnerStores {
   progress: ProgressStore;
   settings: SettingsStore;
   flashcards: FlashcardStore;
+  /** A separate deck for search results, so that a search leaves the main deck where it was. */
+  searchFlashcards: FlashcardStore;
 }
 
 export async function loadLearnerStores(
@@ -23,18 +25,25 @@ export async function loadLearnerStores(
   database: DeviceDatabase,
   ownerId: string,
 ): Promise<LearnerStores> {
-  const [collections, deck] = await Promise.all([
+  const [collections, deck, searchDeck] = await Promise.all([
     loadSyncedCollections(database, ownerId),
-    loadDeckStore(database, ownerId),
+    loadDeckStore(database, `${ownerId}/deck`),
+    loadDeckStore(database, `${ownerId}/search-deck`),
   ]);
   const clock = createChangeClock(services.getCurrentTime);
   listChangeTimestamps(collections).forEach(clock.advanceTo);
   const progress = createProgressStore(collections, clock);
+  const flashcards = createFlashcardStore(services, deck, progress);
+  const searchFlashcards = createFlashcardStore(services, searchDeck, progress);
+  // Undo must not restore a mark that a reset has cleared since the swipe.
+  collections.resets.subscribe(flashcards.clearUndoStack);
+  collections.resets.subscribe(searchFlashcards.clearUndoStack);
 
   return {
     ownerId,
     progress,
     settings: createSettingsStore(collections, clock),
-    flashcards: createFlashcardStore(services, deck, progress),
+    flashcards,
+    searchFlashcards,
   };
 }

@@ -1,14 +1,19 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Card, Column, Row } from '@/components/ui/layout';
-import { DURATIONS_MS, RULE_WIDTH, SPACING } from '@/constants/theme';
+import { RULE_WIDTH, SPACING } from '@/constants/theme';
+import { useTopCard } from '@/hooks/flashcards/use-top-card';
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { DeckCounter } from './deck-counter';
 import { FlipCard } from './flip-card';
-import { NEXT_CARD_SCALE, type SwipeDirection, type SwipeLabels } from './swipe';
+import { NEXT_CARD_SCALE, type SwipeLabels } from './swipe';
 import { SwipeCard } from './swipe-card';
+
+const MIN_WIDTH_FOR_ICONS = 360;
+/** With less height, as above an open keyboard, the card needs the buttons' space. */
+const MIN_HEIGHT_FOR_BUTTONS = 340;
 
 interface CardStackProps {
   word: Word;
@@ -16,14 +21,8 @@ interface CardStackProps {
   cardCount: number;
   caption: string;
   labels: SwipeLabels;
-  /** Called once for each card, after it has left the screen. `isKnown` is true for a right swipe. */
+  /** Called once for each card. `isKnown` is true for a right swipe. */
   onAnswer: (isKnown: boolean) => void;
-}
-
-interface TopCardState {
-  key: string;
-  flipCount: number;
-  exitDirection: SwipeDirection | null;
 }
 
 export function CardStack({
@@ -34,25 +33,19 @@ export function CardStack({
   labels,
   onAnswer,
 }: CardStackProps): ReactElement {
-  const initialState = { key: `${cardIndex}:${word.id}`, flipCount: 0, exitDirection: null };
-  const [topCard, setTopCard] = useState<TopCardState>(initialState);
-  if (topCard.key !== initialState.key) setTopCard(initialState);
-
-  const { exitDirection, flipCount } = topCard;
-  const flipCard = (): void => setTopCard((card) => ({ ...card, flipCount: card.flipCount + 1 }));
-  // The first direction wins, so a card that is leaving ignores further input.
-  const startExit = (direction: SwipeDirection): void =>
-    setTopCard((card) => ({ ...card, exitDirection: card.exitDirection ?? direction }));
-
-  const reportAnswer = useEffectEvent(onAnswer);
-  useEffect(() => {
-    if (!exitDirection) return;
-    const timer = setTimeout(() => reportAnswer(exitDirection === 'right'), DURATIONS_MS.normal);
-    return () => clearTimeout(timer);
-  }, [exitDirection]);
+  const topCard = useTopCard({ word, cardIndex }, onAnswer);
+  const [size, setSize] = useState({ width: Infinity, height: Infinity });
+  const hasButtonIcons = size.width >= MIN_WIDTH_FOR_ICONS;
 
   return (
-    <Column backgroundColor="$deckBackground" flex={1} gap="$lg" overflow="hidden" padding="$lg">
+    <Column
+      backgroundColor="$deckBackground"
+      flex={1}
+      gap="$lg"
+      overflow="hidden"
+      padding="$lg"
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+    >
       <DeckCounter cardIndex={cardIndex} cardCount={cardCount} caption={caption} />
       <Column flex={1} marginBottom="$md" marginHorizontal="$sm">
         {cardIndex + 1 < cardCount && (
@@ -68,31 +61,33 @@ export function CardStack({
         <SwipeCard
           key={topCard.key}
           labels={labels}
-          exitDirection={exitDirection}
-          isEnabled={!exitDirection}
-          onSwipe={startExit}
+          exitDirection={topCard.exitDirection}
+          isEnabled={!topCard.exitDirection}
+          onSwipe={topCard.swipeCard}
         >
-          <FlipCard word={word} isFlipped={flipCount % 2 === 1} onFlip={flipCard} />
+          <FlipCard word={topCard.word} isFlipped={topCard.isFlipped} onFlip={topCard.flipCard} />
         </SwipeCard>
       </Column>
-      <Row flexWrap="wrap">
-        <Button
-          label={labels.left}
-          tone="neutral"
-          icon="close"
-          iconColor="dangerText"
-          isFlexible
-          onPress={() => startExit('left')}
-        />
-        <Button
-          label={labels.right}
-          tone="neutral"
-          icon="checkmark"
-          iconColor="successText"
-          isFlexible
-          onPress={() => startExit('right')}
-        />
-      </Row>
+      {size.height >= MIN_HEIGHT_FOR_BUTTONS && (
+        <Row flexWrap="wrap">
+          <Button
+            label={labels.left}
+            tone="neutral"
+            icon={hasButtonIcons ? 'close' : undefined}
+            iconColor="dangerText"
+            isFlexible
+            onPress={() => topCard.swipeCard('left')}
+          />
+          <Button
+            label={labels.right}
+            tone="neutral"
+            icon={hasButtonIcons ? 'checkmark' : undefined}
+            iconColor="successText"
+            isFlexible
+            onPress={() => topCard.swipeCard('right')}
+          />
+        </Row>
+      )}
     </Column>
   );
 }

@@ -21,7 +21,6 @@ export function DeckCounter({ cardIndex, cardCount, caption }: DeckCounterProps)
         </Text>
         <Text
           aria-label={`Card ${cardIndex + 1} of ${cardCount}`}
-          aria-live="polite"
           fontFamily="$heavy"
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >

@@ -10,8 +10,9 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DURATIONS_MS } from '@/constants/theme';
+import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
 
-import { COMMIT_DISTANCE, NEXT_CARD_SCALE, type SwipeDirection, type SwipeLabels } from './swipe';
+import { COMMIT_DISTANCE, NEXT_CARD_SCALE, type SwipeLabels } from './swipe';
 import { SwipeLabel } from './swipe-label';
 
 const MAX_ROTATION_DEGREES = 12;

@@ -5,8 +5,9 @@ import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react
 import { Card } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
 
-import { COMMIT_DISTANCE, type SwipeDirection } from './swipe';
+import { COMMIT_DISTANCE } from './swipe';
 
 interface SwipeLabelProps {
   direction: SwipeDirection;

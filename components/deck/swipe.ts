@@ -1,4 +1,5 @@
-export type SwipeDirection = 'left' | 'right';
+import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
+
 export type SwipeLabels = Record<SwipeDirection, string>;
 
 /** A drag released at least this many points from its start is a swipe. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
@@ -7,7 +8,8 @@ import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { FilterChips } from '@/components/word-query/filter-chips';
-import { DECK_ORDERS, type DeckOrder, type DeckQuery } from '@/shared/deck/deck';
+import { DECK_ORDERS, type DeckOrder } from '@/shared/deck/deck';
+import type { FlashcardStore } from '@/stores/flashcard-store';
 
 const ORDER_LABELS: Record<DeckOrder, string> = {
   importance: 'Most important first',
@@ -16,25 +18,22 @@ const ORDER_LABELS: Record<DeckOrder, string> = {
 };
 
 interface DeckOptionsSheetProps {
-  query: DeckQuery;
-  onChange: (changes: Partial<DeckQuery>) => void;
+  deck: FlashcardStore;
   onClose: () => void;
 }
 
-export function DeckOptionsSheet({
-  query,
-  onChange,
-  onClose,
-}: DeckOptionsSheetProps): ReactElement {
+export function DeckOptionsSheet({ deck, onClose }: DeckOptionsSheetProps): ReactElement {
+  const query = useStore(deck, (state) => state.query);
+
   function restartDeck(): void {
-    onChange({});
+    deck.restartDeck();
     onClose();
   }
 
   return (
     <Sheet title="Deck options" onClose={onClose}>
       <Section title="Words">
-        <FilterChips value={query.filter} onChange={(filter) => onChange({ filter })} />
+        <FilterChips value={query.filter} onChange={(filter) => deck.startDeck({ filter })} />
       </Section>
       <Section title="Order">
         <ChipGroup
@@ -42,7 +41,7 @@ export function DeckOptionsSheet({
           options={DECK_ORDERS}
           value={query.order}
           getOptionLabel={(order) => ORDER_LABELS[order]}
-          onChange={(order) => onChange({ order })}
+          onChange={(order) => deck.startDeck({ order })}
         />
       </Section>
       <Text variant="caption">A change starts a new deck. Your marks stay.</Text>

@@ -5,17 +5,22 @@ import { CardStack } from '@/components/deck/card-stack';
 import { getExamLabel } from '@/components/exam/exam-labels';
 import { FILTER_LABELS } from '@/components/word-query/filter-chips';
 import { NoMatchesState } from '@/components/word-query/no-matches-state';
-import { useLearnerStores, useServices } from '@/hooks/use-runtime';
+import { useServices } from '@/hooks/use-runtime';
+import type { FlashcardStore } from '@/stores/flashcard-store';
 
 import { DeckSummary } from './deck-summary';
 
 const SWIPE_LABELS = { left: 'Still learning', right: 'Mastered' };
 
+interface FlashcardDeckProps {
+  deck: FlashcardStore;
+  onClearFilters: () => void;
+}
+
 /** The current card, the summary after the last card, or the empty state. */
-export function FlashcardDeck({ onClearFilters }: { onClearFilters: () => void }): ReactElement {
+export function FlashcardDeck({ deck, onClearFilters }: FlashcardDeckProps): ReactElement {
   const { catalog } = useServices();
-  const { flashcards } = useLearnerStores();
-  const { id, query, wordIds, cardIndex, masteredCount } = useStore(flashcards);
+  const { id, query, wordIds, cardIndex, masteredCount } = useStore(deck);
   const word = catalog.getWord(wordIds[cardIndex] ?? '');
 
   if (wordIds.length === 0) return <NoMatchesState query={query} onClearFilters={onClearFilters} />;
@@ -24,8 +29,8 @@ export function FlashcardDeck({ onClearFilters }: { onClearFilters: () => void }
       <DeckSummary
         cardCount={wordIds.length}
         masteredCount={masteredCount}
-        onRepeatUnmastered={flashcards.repeatUnmastered}
-        onRestart={() => flashcards.startDeck({})}
+        onRepeatUnmastered={deck.repeatUnmastered}
+        onRestart={deck.restartDeck}
       />
     );
   }
@@ -37,7 +42,7 @@ export function FlashcardDeck({ onClearFilters }: { onClearFilters: () => void }
       cardCount={wordIds.length}
       caption={`${getExamLabel(query.exam)} · ${FILTER_LABELS[query.filter]}`}
       labels={SWIPE_LABELS}
-      onAnswer={flashcards.swipeCard}
+      onAnswer={deck.swipeCard}
     />
   );
 }

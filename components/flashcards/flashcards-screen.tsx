@@ -6,17 +6,15 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/word-query/search-field';
-import { useDeckQuery } from '@/hooks/flashcards/use-deck-query';
-import { useLearnerStores } from '@/hooks/use-runtime';
+import { useActiveDeck } from '@/hooks/flashcards/use-active-deck';
 
 import { DeckOptionsSheet } from './deck-options-sheet';
 import { FlashcardDeck } from './flashcard-deck';
 
 export function FlashcardsScreen(): ReactElement {
-  const { flashcards } = useLearnerStores();
-  const canUndo = useStore(flashcards, (state) => state.canUndo);
-  const { query, searchInput, clearFilters } = useDeckQuery();
-  const [isSearchOpen, setIsSearchOpen] = useState(query.searchText !== '');
+  const { deck, searchInput, clearFilters } = useActiveDeck();
+  const canUndo = useStore(deck, (state) => state.canUndo);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   function toggleSearch(): void {
@@ -33,7 +31,7 @@ export function FlashcardsScreen(): ReactElement {
             label="Undo"
             icon="arrow-undo"
             isDisabled={!canUndo}
-            onPress={flashcards.undoSwipe}
+            onPress={deck.undoSwipe}
           />
         }
         right={
@@ -53,21 +51,11 @@ export function FlashcardsScreen(): ReactElement {
       />
       {isSearchOpen && (
         <Column paddingHorizontal="$lg" paddingVertical="$sm">
-          <SearchField
-            input={searchInput}
-            placeholder="Search cards"
-            autoFocus={query.searchText === ''}
-          />
+          <SearchField input={searchInput} placeholder="Search cards" autoFocus />
         </Column>
       )}
-      <FlashcardDeck onClearFilters={clearFilters} />
-      {areOptionsOpen && (
-        <DeckOptionsSheet
-          query={query}
-          onChange={flashcards.startDeck}
-          onClose={() => setAreOptionsOpen(false)}
-        />
-      )}
+      <FlashcardDeck deck={deck} onClearFilters={clearFilters} />
+      {areOptionsOpen && <DeckOptionsSheet deck={deck} onClose={() => setAreOptionsOpen(false)} />}
     </Screen>
   );
 }

@@ -71,7 +71,9 @@ describe('the prompts', () => {
     await pressControl('TOEFL');
     await pressControl('Time management');
 
-    const shownPrompts = bundledCatalog.prompts.filter(({ text }) => screen.queryByText(text));
+    const shownPrompts = bundledCatalog.prompts.filter(({ title, summary }) =>
+      screen.queryByLabelText(`${title}, ${summary}`),
+    );
     expect(shownPrompts).toEqual(
       bundledCatalog.prompts.filter(
         ({ exam, category }) => exam === 'TOEFL' && category === 'time',

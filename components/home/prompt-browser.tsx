@@ -38,8 +38,7 @@ export function PromptBrowser(): ReactElement {
         <ListRow
           key={prompt.id}
           title={exam ? prompt.title : `${prompt.exam}: ${prompt.title}`}
-          subtitle={prompt.text}
-          maxLineCount={2}
+          subtitle={prompt.summary}
           onPress={() => overlay.showToast('Ask AI needs an account.')}
         />
       ))}

@@ -23,7 +23,7 @@ export function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
       <PortalProvider>
-        <Column aria-hidden={isSheetOpen} flex={1}>
+        <Column aria-hidden={isSheetOpen} collapsable={false} flex={1}>
           <StackLayout />
         </Column>
       </PortalProvider>

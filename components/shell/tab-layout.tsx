@@ -1,5 +1,6 @@
 import { Redirect, Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -23,6 +24,7 @@ export function TabLayout(): ReactElement {
   const { installation } = useRuntime();
   const hasCompletedOnboarding = useStore(installation, (state) => state.hasCompletedOnboarding);
   const colors = useThemeColors();
+  const isNarrow = useWindowDimensions().width < 360;
   const insets = useSafeAreaInsets();
 
   if (!hasCompletedOnboarding) return <Redirect href="/welcome" />;
@@ -36,8 +38,7 @@ export function TabLayout(): ReactElement {
         tabBarInactiveTintColor: colors.mutedText,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        // The negative margin lets "Flashcards" use the item's padding on a 320 pt screen.
-        tabBarLabelStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, marginHorizontal: -4 },
+        tabBarLabelStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: isNarrow ? 10 : 11 },
         tabBarStyle: {
           backgroundColor: colors.background,
           borderTopColor: colors.outline,

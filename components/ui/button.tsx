@@ -64,7 +64,7 @@ export function Button({
               color={`$${textColor}`}
               flexShrink={1}
               fontFamily="$heavy"
-              paddingHorizontal={icon ? 0 : '$sm'}
+              paddingHorizontal={icon || isFlexible ? 0 : '$sm'}
               textAlign="center"
             >
               {label}

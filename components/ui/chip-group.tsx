@@ -1,5 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -26,6 +32,14 @@ export function ChipGroup<Option extends string | number | null>({
   onChange,
   isScrollable = false,
 }: ChipGroupProps<Option>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = Math.max(0, layout.x + (layout.width - windowWidth) / 2);
+    scrollViewRef.current?.scrollTo({ x });
+  }
+
   const chips = (
     <Row
       role="radiogroup"
@@ -34,24 +48,35 @@ export function ChipGroup<Option extends string | number | null>({
       rowGap={0}
     >
       {options.map((option) => (
-        <Chip
+        <View
           key={String(option)}
-          label={getOptionLabel(option)}
-          isSelected={option === value}
-          onPress={() => {
-            if (option !== value) onChange(option);
-          }}
-        />
+          style={styles.chip}
+          onLayout={option === value ? centerChip : undefined}
+        >
+          <Chip
+            label={getOptionLabel(option)}
+            isSelected={option === value}
+            onPress={() => {
+              if (option !== value) onChange(option);
+            }}
+          />
+        </View>
       ))}
     </Row>
   );
-  return isScrollable ? <ChipScroller>{chips}</ChipScroller> : chips;
+  return isScrollable ? <ChipScroller ref={scrollViewRef}>{chips}</ChipScroller> : chips;
+}
+
+interface ChipScrollerProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
 }
 
 /** A horizontal scroll view that extends through the screen's side padding. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+export function ChipScroller({ ref, children }: ChipScrollerProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -64,6 +89,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  chip: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   content: { paddingHorizontal: SPACING.lg },
 });

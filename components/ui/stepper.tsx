@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useChangeAnnouncement } from '@/hooks/use-change-announcement';
+
 import { IconButton } from './icon-button';
 import { Card, Row } from './layout';
 import { Text } from './text';
@@ -13,6 +15,7 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
+  useChangeAnnouncement(String(value));
   return (
     <Card
       alignItems="center"
@@ -31,13 +34,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
           isDisabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <Text
-          variant="title"
-          aria-label={`${label}: ${value}`}
-          aria-live="polite"
-          minWidth={36}
-          textAlign="center"
-        >
+        <Text variant="title" aria-label={`${label}: ${value}`} minWidth={36} textAlign="center">
           {value}
         </Text>
         <IconButton

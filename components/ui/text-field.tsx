@@ -15,7 +15,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   icon?: IconName;
   accessory?: ReactNode;
   minHeight?: number;
-  onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function TextField({
@@ -23,17 +22,11 @@ export function TextField({
   icon,
   accessory,
   minHeight = MIN_TOUCH_TARGET,
-  onFocusChange,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
-
-  function changeFocus(hasFocus: boolean): void {
-    setIsFocused(hasFocus);
-    onFocusChange?.(hasFocus);
-  }
 
   return (
     <Card
@@ -53,8 +46,8 @@ export function TextField({
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         {...inputProps}
         style={[styles.input, { color: colors.text, minHeight }]}
-        onFocus={() => changeFocus(true)}
-        onBlur={() => changeFocus(false)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
       {accessory}
     </Card>

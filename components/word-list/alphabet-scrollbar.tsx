@@ -53,7 +53,8 @@ export function AlphabetScrollbar({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait to this role, and not to role="slider".
+        accessibilityRole="adjustable"
         aria-label="Jump to letter"
         aria-valuetext={currentLetter}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
   scrollbar: {
     alignItems: 'flex-end',
     bottom: SPACING.xs,
-    paddingRight: SPACING.xs,
+    paddingRight: SPACING.md,
     position: 'absolute',
     right: 0,
     top: SPACING.xxs,

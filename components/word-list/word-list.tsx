@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/layout';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import type { Word } from '@/shared/catalog/word-schema';
 import { getInitialLetter, indexByInitialLetter } from '@/shared/words/letter-index';
 import type { WordQuery } from '@/shared/words/word-query';
@@ -28,6 +28,7 @@ export function WordList({ query, words }: WordListProps): ReactElement {
   const firstIndexes = useMemo(() => indexByInitialLetter(words), [words]);
 
   useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => listRef.current?.recomputeViewableItems(), [words]);
 
   function jumpToLetter(letter: string): void {
     setCurrentLetter(letter);
@@ -62,5 +63,9 @@ export function WordList({ query, words }: WordListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingLeft: SPACING.lg, paddingRight: SPACING.xxxl, paddingVertical: SPACING.xxs },
+  content: {
+    paddingLeft: SPACING.lg,
+    paddingRight: MIN_TOUCH_TARGET,
+    paddingVertical: SPACING.xxs,
+  },
 });

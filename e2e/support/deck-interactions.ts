@@ -2,8 +2,8 @@ import { act, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { SwipeDirection } from '@/components/deck/swipe';
 import { DURATIONS_MS } from '@/constants/theme';
+import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
 
 import { advanceTime } from './interactions';
 

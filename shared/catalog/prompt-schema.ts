@@ -17,6 +17,8 @@ export const promptTemplateSchema = z.strictObject({
   exam: examCodeSchema,
   category: z.enum(PROMPT_CATEGORIES),
   title: z.string().min(1),
+  /** One line that says what the answer will give. */
+  summary: z.string().min(1),
   text: z.string().min(1),
 });
 export type PromptTemplate = z.infer<typeof promptTemplateSchema>;

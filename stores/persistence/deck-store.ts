@@ -39,10 +39,10 @@ export interface DeckStore extends ReadonlyStore<DeckState> {
 }
 
 /** The position is stored apart from `wordIds`, so a swipe writes only a few bytes. */
-export async function loadDeckStore(database: DeviceDatabase, ownerId: string): Promise<DeckStore> {
+export async function loadDeckStore(database: DeviceDatabase, path: string): Promise<DeckStore> {
   const [deck, position] = await Promise.all([
-    loadValueStore(database, `${ownerId}/deck`, deckSchema, EMPTY_DECK),
-    loadValueStore(database, `${ownerId}/deck-position`, positionSchema, {
+    loadValueStore(database, path, deckSchema, EMPTY_DECK),
+    loadValueStore(database, `${path}-position`, positionSchema, {
       deckId: EMPTY_DECK.id,
       ...INITIAL_POSITION,
     }),
