@@ -208,6 +208,10 @@ describe('prompts', () => {
     expect(prompts.filter((prompt) => prompt.title.length > 34)).toEqual([]);
   });
 
+  test('have summaries of at most 42 characters', () => {
+    expect(prompts.filter((prompt) => prompt.summary.length > 42)).toEqual([]);
+  });
+
   test.each(EXAM_CODES)('number at least three in each %s category', (exam) => {
     const examPrompts = prompts.filter((prompt) => prompt.exam === exam);
     const incompleteCategories = PROMPT_CATEGORIES.filter(
