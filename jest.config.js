@@ -27,9 +27,12 @@ function createPhoneProject(platform) {
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   moduleNameMapper,
   testMatch: [`<rootDir>/{${NODE_DIRECTORIES.join(',')}}/**/*.test.ts`],
-  transformIgnorePatterns: ['/node_modules/(?!(jose|cmu-pronouncing-dictionary)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(jose|oauth2-mock-server|is-plain-obj|cmu-pronouncing-dictionary)/)',
+  ],
 };
 
 const browserProject = {

@@ -3,10 +3,15 @@ import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native'
 
 import { SEARCH_DEBOUNCE_MS } from '@/hooks/words/use-search-input';
 
+import { waitForHttpRequests } from './http-requests';
+import type { TestDevice } from './test-device';
+
 /** Advances the fake clock, and waits for the promises and renders that this starts. */
 export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  // A response can cause a render whose effect sends another request.
+  await act(waitForHttpRequests);
+  await act(waitForHttpRequests);
 }
 
 /** Presses the control whose accessible name is `label`. */
@@ -43,5 +48,10 @@ export async function changeAppState(state: AppStateStatus): Promise<void> {
       if (subscription.remove.mock.calls.length === 0) listener(state);
     });
   });
+  await advanceTime(0);
+}
+
+export async function setOnline(device: TestDevice, isOnline: boolean): Promise<void> {
+  act(() => device.network.setState({ isOnline }));
   await advanceTime(0);
 }

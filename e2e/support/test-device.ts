@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import axios, { type AxiosAdapter } from 'axios';
+import { createStore } from 'zustand/vanilla';
+
 import { createFakeAudioPlayer, type FakeAudioPlayer } from '@/dev/fakes/fake-audio-player';
+import { createFakeIdentityProvider } from '@/dev/fakes/fake-identity-provider';
 import { createFakeMailComposer, type FakeMailComposer } from '@/dev/fakes/fake-mail-composer';
+import { createFakeSecureStorage } from '@/dev/fakes/fake-secure-storage';
 import {
   createFakeSpeechSynthesizer,
   type FakeSpeechSynthesizer,
 } from '@/dev/fakes/fake-speech-synthesizer';
 import { createMemoryStorage, type MemoryStorage } from '@/dev/fakes/memory-storage';
 import { createSeededRandom } from '@/dev/fakes/seeded-random';
+import { createMemoryServer } from '@/dev/memory-server/memory-server';
 import type { Services } from '@/services/services';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import type { Word } from '@/shared/catalog/word-schema';
@@ -17,6 +23,8 @@ import type { LearnerStores } from '@/stores/learner-stores';
 
 /** A phone: services whose state outlives a launch of the app. */
 export interface TestDevice extends Services {
+  /** Answers the device's requests. A test can replace it to inject a fault. */
+  server: AxiosAdapter;
   storage: MemoryStorage;
   speech: FakeSpeechSynthesizer;
   audio: FakeAudioPlayer;
@@ -25,18 +33,36 @@ export interface TestDevice extends Services {
 
 /** Creates a device on which the app has never run. */
 export function createTestDevice(overrides: Partial<TestDevice> = {}): TestDevice {
-  return {
-    config: { appVersion: '1.2.3', supportEmail: 'support@wordlark.example' },
+  const httpClient = axios.create({
+    adapter: (config) =>
+      new Promise((resolve, reject) => {
+        config.signal?.addEventListener?.('abort', () => reject(new Error('Request aborted')));
+        if (device.network.getState().isOnline) device.server(config).then(resolve, reject);
+        else reject(new Error('Network Error'));
+      }),
+  });
+  const device: TestDevice = {
+    config: {
+      appVersion: '1.2.3',
+      apiUrl: 'https://api.wordlark.example',
+      supportEmail: 'support@wordlark.example',
+    },
     catalog: bundledCatalog,
     getCurrentTime: () => Date.now(),
     random: createSeededRandom(1),
     createUuid: randomUUID,
     storage: createMemoryStorage(),
+    secureStorage: createFakeSecureStorage(createMemoryStorage()),
+    network: createStore((): { isOnline: boolean } => ({ isOnline: true })),
+    server: createMemoryServer(),
+    httpClient,
+    identity: createFakeIdentityProvider(httpClient),
     speech: createFakeSpeechSynthesizer(),
     audio: createFakeAudioPlayer(),
     mail: createFakeMailComposer(),
     ...overrides,
   };
+  return device;
 }
 
 /** Creates a device on which a guest has completed onboarding. */
@@ -48,13 +74,31 @@ export async function createGuestDevice(overrides: Partial<TestDevice> = {}): Pr
   return device;
 }
 
+/** Creates a device that is signed in to the Google test account. */
+export async function createSignedInDevice(
+  overrides: Partial<TestDevice> = {},
+): Promise<TestDevice> {
+  const device = createTestDevice(overrides);
+  const { session, database } = await loadAppRuntime(device);
+  await session.signIn('google');
+  await database.flushWrites();
+  return device;
+}
+
+/** Runs one sync on `device`, without a screen. */
+export async function syncDevice(device: TestDevice): Promise<void> {
+  const { session, database } = await loadAppRuntime(device);
+  await session.getState().account?.sync.runSync();
+  await database.flushWrites();
+}
+
 /** Runs `access` on the data stored on `device`, without a screen, and stores its changes. */
 export async function accessStoredData<Result>(
   device: TestDevice,
   access: (learner: LearnerStores) => Result,
 ): Promise<Result> {
-  const { learner, database } = await loadAppRuntime(device);
-  const result = access(learner);
+  const { session, database } = await loadAppRuntime(device);
+  const result = access(session.getState().learner);
   await database.flushWrites();
   return result;
 }

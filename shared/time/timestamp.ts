@@ -19,3 +19,7 @@ export const timestampSchema = z.iso
   .transform((value) => toTimestamp(value))
   // A year above 9999 is formatted with a leading "+", which also sorts before the epoch.
   .refine((timestamp) => timestamp >= EPOCH_TIMESTAMP, 'Year must be between 1970 and 9999');
+
+export function getEarlierTimestamp(left: Timestamp, right: Timestamp): Timestamp {
+  return left < right ? left : right;
+}

@@ -1,0 +1,39 @@
+import { createApp } from '@/server/src/create-app';
+import { createDatabase } from '@/server/src/database/database';
+import type { ServerDependencies } from '@/server/src/dependencies';
+import { createErrorHandler } from '@/server/src/http/error-handler';
+import cors from 'cors';
+import express, { type Express, type Request } from 'express';
+import type { Logger } from 'pino';
+
+import { createDevIdentityRoutes, createDevIssuer } from './dev-identity';
+
+/** Creates the real database client and a fake for every outside service. */
+export function createDevDependencies(databaseUrl: string, logger: Logger): ServerDependencies {
+  return {
+    database: createDatabase(databaseUrl, logger),
+    logger,
+    getCurrentTime: () => Date.now(),
+    sessionSecret: 'wordlark-development-session-secret',
+    trustedProxyCount: 0,
+    rateLimits: { perAddress: Infinity, perUser: Infinity, feedbackPerAddress: Infinity },
+    idTokenIssuers: { google: createDevIssuer('google'), apple: createDevIssuer('apple') },
+  };
+}
+
+/** True for a page that this machine serves, on any port. */
+function isPreviewOrigin(request: Request): boolean {
+  const origin = request.get('Origin') ?? '';
+  const previewHostnames = ['localhost', '127.0.0.1', request.hostname];
+  return URL.canParse(origin) && previewHostnames.includes(new URL(origin).hostname);
+}
+
+/** The real app, with the fake identity provider and CORS for the browser preview. */
+export function createDevApp(dependencies: ServerDependencies): Express {
+  return express().use(
+    cors<Request>((request, callback) => callback(null, { origin: isPreviewOrigin(request) })),
+    createDevIdentityRoutes(),
+    createApp(dependencies),
+    createErrorHandler(dependencies.logger),
+  );
+}

@@ -1,0 +1,21 @@
+import { migrateDatabase } from '@/server/src/database/migrate';
+import { createLogger } from '@/server/src/logger';
+import { runServer } from '@/server/src/run-server';
+
+import { createDevApp, createDevDependencies } from './dev-app';
+import { createDatabaseIfMissing, DEV_DATABASE_URL } from './dev-database';
+
+async function main(): Promise<void> {
+  await createDatabaseIfMissing(DEV_DATABASE_URL);
+  await migrateDatabase(DEV_DATABASE_URL);
+
+  const dependencies = createDevDependencies(DEV_DATABASE_URL, createLogger());
+  // Every interface by default, so that a phone on the same network can connect.
+  const address = { host: process.env.HOST || '0.0.0.0', port: Number(process.env.PORT || 8787) };
+  await runServer(createDevApp(dependencies), dependencies, address);
+}
+
+main().catch((error: Error) => {
+  console.error(`\nThe dev server did not start. ${error.message}\n`);
+  process.exit(1);
+});

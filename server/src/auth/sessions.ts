@@ -1,0 +1,98 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, gt } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+
+import { ApiError } from '@/shared/api/api-error';
+
+import { sessions } from '../database/schema';
+import type { ServerDependencies } from '../dependencies';
+
+const SESSION_TOKEN_LIFETIME_MINUTES = 15;
+export const SESSION_IDLE_LIMIT_DAYS = 180;
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'getCurrentTime' | 'sessionSecret'>;
+
+export function computeSha256(text: string): string {
+  return createHash('sha256').update(text).digest('hex');
+}
+
+function signSessionToken(
+  { getCurrentTime, sessionSecret }: Dependencies,
+  session: { id: string; userId: string },
+): Promise<string> {
+  const now = new Date(getCurrentTime());
+  return new SignJWT({ sid: session.id })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(session.userId)
+    .setIssuedAt(now)
+    .setExpirationTime(addMinutes(now, SESSION_TOKEN_LIFETIME_MINUTES))
+    .sign(Buffer.from(sessionSecret));
+}
+
+export async function createSession(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<{ sessionToken: string; refreshToken: string }> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const session = {
+    id: crypto.randomUUID(),
+    userId,
+    refreshTokenHash: computeSha256(refreshToken),
+    lastUsedAt: new Date(dependencies.getCurrentTime()),
+  };
+  await dependencies.database.insert(sessions).values(session);
+  return { sessionToken: await signSessionToken(dependencies, session), refreshToken };
+}
+
+/** Returns a new session token. `refreshToken` does not rotate: a lost response would sign the user out. */
+export async function refreshSession(
+  dependencies: Dependencies,
+  refreshToken: string,
+): Promise<string> {
+  const now = new Date(dependencies.getCurrentTime());
+  const [session] = await dependencies.database
+    .update(sessions)
+    .set({ lastUsedAt: now })
+    .where(
+      and(
+        eq(sessions.refreshTokenHash, computeSha256(refreshToken)),
+        gt(sessions.lastUsedAt, subDays(now, SESSION_IDLE_LIMIT_DAYS)),
+      ),
+    )
+    .returning();
+  if (!session) throw new ApiError('unauthorized', 'refreshToken is unknown or expired');
+  return signSessionToken(dependencies, session);
+}
+
+export async function deleteSession(
+  { database }: Dependencies,
+  refreshToken: string,
+): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.refreshTokenHash, computeSha256(refreshToken)));
+}
+
+/** Returns the user ID. It reads the session's row, so sign-out and deletion take effect at once. */
+export async function verifySessionToken(
+  { database, getCurrentTime, sessionSecret }: Dependencies,
+  sessionToken: string,
+): Promise<string> {
+  const { payload } = await jwtVerify<{ sid: string }>(sessionToken, Buffer.from(sessionSecret), {
+    algorithms: ['HS256'],
+    requiredClaims: ['exp', 'sid'],
+    currentDate: new Date(getCurrentTime()),
+  }).catch(() => {
+    throw new ApiError(
+      'unauthorized',
+      'Authorization: The bearer token is missing, invalid or expired',
+    );
+  });
+  const [session] = await database
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.id, payload.sid));
+  if (!session) throw new ApiError('unauthorized', 'Authorization: The session has ended');
+  return session.userId;
+}

@@ -1,0 +1,51 @@
+import { sql } from 'drizzle-orm';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import { ApiError } from '@/shared/api/api-error';
+
+import { createAccountRoutes } from './account/account-routes';
+import { createAuthRoutes } from './auth/auth-routes';
+import { createAuthenticator } from './auth/authenticate';
+import { createCallbackRoutes } from './auth/callback-routes';
+import type { ServerDependencies } from './dependencies';
+import { createFeedbackRoutes } from './feedback/feedback-routes';
+import { createHistoryRoutes } from './history/history-routes';
+import { createErrorHandler } from './http/error-handler';
+import { createRateLimiter } from './http/rate-limiter';
+import { createRequestLogger } from './http/request-logger';
+import { createSyncRoutes } from './sync/sync-routes';
+
+export function createApp(dependencies: ServerDependencies): Express {
+  const { database, logger, rateLimits, trustedProxyCount } = dependencies;
+  const authenticate = createAuthenticator(dependencies);
+  const app = express().set('trust proxy', trustedProxyCount).set('etag', false);
+
+  app.use(createRequestLogger(logger), helmet());
+  app.use((_request, response, next) => {
+    // A phone's HTTP cache would otherwise keep cleared history on disk.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.get('/health', async (_request, response) => {
+    await database.execute(sql`select 1`);
+    response.json({ status: 'ok' });
+  });
+
+  app.use(
+    createRateLimiter(rateLimits.perAddress),
+    createSyncRoutes(dependencies, authenticate),
+    createAuthRoutes(dependencies),
+    createCallbackRoutes(dependencies),
+    createHistoryRoutes(dependencies, authenticate),
+    createAccountRoutes(dependencies, authenticate),
+    createFeedbackRoutes(dependencies),
+  );
+
+  app.use(() => {
+    throw new ApiError('not_found', 'No route matches the method and path');
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

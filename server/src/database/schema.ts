@@ -1,0 +1,98 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import type { SignInProvider } from '@/shared/api/auth-protocol';
+import type { Resets } from '@/shared/progress/resets';
+import type { Settings } from '@/shared/settings/settings';
+
+const WITH_TIME_ZONE = { withTimezone: true };
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    provider: text().$type<SignInProvider>().notNull(),
+    subject: text().notNull(),
+    email: text(),
+    /** Apple's refresh token, kept so that deleting the account can revoke it. */
+    encryptedAppleToken: text(),
+    settings: json().$type<Settings>(),
+    resets: json().$type<Resets>().notNull().default({}),
+    historyClearedAt: timestamp(WITH_TIME_ZONE),
+    /** The number of the user's pushed rows in `synced_records`, by collection. */
+    recordCounts: json().$type<Record<string, number>>().notNull().default({}),
+    createdAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
+  },
+  (table) => [unique().on(table.provider, table.subject)],
+);
+export type User = typeof users.$inferSelect;
+
+const ownerColumns = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
+
+/** One row for each signed-in device. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ...ownerColumns,
+    refreshTokenHash: text().notNull().unique('sessions_refresh_token_hash_unique'),
+    lastUsedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The nonces of accepted ID tokens, so that each token signs in once. */
+export const usedNonces = pgTable('used_nonces', {
+  nonceHash: text().primaryKey(),
+  expiresAt: timestamp(WITH_TIME_ZONE).notNull(),
+});
+
+/** Every record that a pull returns. The schemas in shared/ define `record`. */
+export const syncedRecords = pgTable(
+  'synced_records',
+  {
+    ...ownerColumns,
+    collection: text().notNull(),
+    recordId: text().notNull(),
+    // `json` keeps the key order, on which the merge's tie-break depends; `jsonb` does not.
+    record: json().notNull(),
+    /** Assigned at each write under the user's row lock, so it follows that user's commit order. */
+    revision: bigserial({ mode: 'number' }),
+    /** When the record became a tombstone. */
+    deletedAt: timestamp(WITH_TIME_ZONE),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.collection, table.recordId] }),
+    index().on(table.userId, table.revision),
+    index()
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null`),
+  ],
+);
+
+export const feedback = pgTable(
+  'feedback',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** `null` for a guest. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    message: text().notNull(),
+    appVersion: text().notNull(),
+    createdAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
+  },
+  (table) => [index().on(table.userId)],
+);

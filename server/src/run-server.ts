@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { purgeExpiredRows } from './database/purge-expired-rows';
+import type { ServerDependencies } from './dependencies';
+
+const PURGE_INTERVAL_MS = 3_600_000;
+/** Longer than the slowest request, an AI answer. */
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+/** Longer than a load balancer's usual 60 s, so that the balancer closes an idle connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+/** Serves `app` until SIGTERM or SIGINT, then finishes the requests in progress and resolves. */
+export async function runServer(
+  app: RequestListener,
+  { database, logger, getCurrentTime }: ServerDependencies,
+  address: { host: string; port: number },
+): Promise<void> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(address);
+  await once(server, 'listening');
+  logger.info({ port: (server.address() as AddressInfo).port }, 'Listening');
+
+  function purgeInBackground(): void {
+    purgeExpiredRows(database, getCurrentTime()).catch((error: unknown) =>
+      logger.error({ error }, 'Purging expired rows failed'),
+    );
+  }
+  purgeInBackground();
+  setInterval(purgeInBackground, PURGE_INTERVAL_MS).unref();
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  logger.info('Shutting down');
+  server.close();
+  setInterval(() => server.closeIdleConnections(), 100).unref();
+  setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  await once(server, 'close');
+  await database.$client.end();
+}

@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+
+import { buildPullResponse } from '@/shared/sync/pull-response';
+import { MAX_RECORDS_PER_REQUEST, type PullResponse } from '@/shared/sync/sync-protocol';
+import { toTimestamp } from '@/shared/time/timestamp';
+
+import { selectChangedRows } from './record-queries';
+import { requireUser } from '../database/database';
+import { users } from '../database/schema';
+import type { ServerDependencies } from '../dependencies';
+
+/** Returns one page of the user's records that changed after the revision `cursor`. */
+export async function pullChanges(
+  { database, getCurrentTime }: ServerDependencies,
+  userId: string,
+  cursor: number,
+): Promise<PullResponse> {
+  const changedRows = await selectChangedRows(
+    database,
+    userId,
+    cursor,
+    MAX_RECORDS_PER_REQUEST + 1,
+  );
+  const [row] = await database.select().from(users).where(eq(users.id, userId));
+  const { settings, resets, historyClearedAt } = requireUser(row);
+
+  return buildPullResponse(
+    { userId, settings, resets, historyClearedAt: historyClearedAt?.toISOString() ?? null },
+    changedRows,
+    cursor,
+    toTimestamp(getCurrentTime()),
+  );
+}

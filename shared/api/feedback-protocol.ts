@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+import { createTextSchema } from '@/shared/text/text-schema';
+
+export const MAX_FEEDBACK_LENGTH = 4000;
+
+export const feedbackRequestSchema = z.object({
+  message: createTextSchema(MAX_FEEDBACK_LENGTH).trim().min(1),
+  appVersion: createTextSchema(32).min(1),
+});
+export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;

@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+
+import { createProgress, createQuizSession, createTimestamp } from '@/e2e/support/test-records';
+import { applyResets, mergeResets } from '@/shared/progress/resets';
+import { createEmptyProgress, mergeProgress } from '@/shared/progress/word-progress';
+import { mergeQuizSessions } from '@/shared/quiz/quiz-session';
+import { DEFAULT_SETTINGS, mergeSettings } from '@/shared/settings/settings';
+
+import { changeFields, type VersionedRecord } from './field-merge';
+
+fc.configureGlobal({ seed: 20_270_107, numRuns: 300 });
+
+// Few distinct values, so that ties are common.
+const timestamps = fc.integer({ min: 1, max: 3 }).map(createTimestamp);
+const OPTIONAL_KEYS = { requiredKeys: [] };
+
+function createEditedRecords<Versioned extends VersionedRecord<never>>(
+  initialRecord: Versioned,
+  changes: fc.Arbitrary<Partial<Versioned>>,
+): fc.Arbitrary<Versioned> {
+  return fc
+    .array(fc.tuple(changes, timestamps), { maxLength: 3 })
+    .map((edits) => edits.reduce((record, edit) => changeFields(record, ...edit), initialRecord));
+}
+
+const progressRecords = createEditedRecords(
+  createEmptyProgress('abate'),
+  fc.record(
+    {
+      favorite: fc.boolean(),
+      mastered: fc.boolean(),
+      unlocked: fc.boolean(),
+      seenAt: fc.option(timestamps),
+    },
+    OPTIONAL_KEYS,
+  ),
+);
+const settingsRecords = createEditedRecords(
+  DEFAULT_SETTINGS,
+  fc.record(
+    {
+      selectedExam: fc.constantFrom('GRE', 'SAT', null),
+      defaultQuizCount: fc.integer({ min: 5, max: 30 }),
+    },
+    OPTIONAL_KEYS,
+  ),
+);
+const resetRecords = fc.record({ favorite: timestamps, seenAt: timestamps }, OPTIONAL_KEYS);
+const quizSessions = fc
+  .tuple(fc.integer({ min: 0, max: 5 }), timestamps)
+  .map(([answerCount, answeredAt]) => createQuizSession(answerCount, answeredAt, 'id'));
+
+function describeMergeLaws<Item>(
+  merge: (left: Item, right: Item) => Item,
+  records: fc.Arbitrary<Item>,
+): void {
+  describe(merge.name, () => {
+    it('is commutative', () => {
+      fc.assert(
+        fc.property(records, records, (left, right) => {
+          expect(merge(left, right)).toEqual(merge(right, left));
+        }),
+      );
+    });
+
+    it('is associative', () => {
+      fc.assert(
+        fc.property(records, records, records, (first, second, third) => {
+          expect(merge(merge(first, second), third)).toEqual(merge(first, merge(second, third)));
+        }),
+      );
+    });
+
+    it('is idempotent', () => {
+      fc.assert(
+        fc.property(records, (record) => {
+          expect(merge(record, record)).toEqual(record);
+        }),
+      );
+    });
+  });
+}
+
+describeMergeLaws(mergeProgress, progressRecords);
+describeMergeLaws(mergeSettings, settingsRecords);
+describeMergeLaws(mergeResets, resetRecords);
+describeMergeLaws(mergeQuizSessions, quizSessions);
+
+it('gives the same progress whether resets are applied before or after a merge', () => {
+  fc.assert(
+    fc.property(progressRecords, progressRecords, resetRecords, (left, right, resets) => {
+      expect(applyResets(mergeProgress(applyResets(left, resets), right), resets)).toEqual(
+        applyResets(mergeProgress(left, right), resets),
+      );
+    }),
+  );
+});
+
+it('never changes unlocked back to false', () => {
+  const unlocked = createProgress('petrichor', { unlocked: true }, createTimestamp(1));
+  const locked = createProgress('petrichor', { unlocked: false }, createTimestamp(2));
+
+  expect(mergeProgress(unlocked, locked).unlocked).toBe(true);
+});
+
+it('keeps the quiz session answered earlier if the answer counts are equal', () => {
+  const earlier = createQuizSession(2, createTimestamp(1), 'id');
+
+  expect(mergeQuizSessions(createQuizSession(2, createTimestamp(2), 'id'), earlier)).toBe(earlier);
+});

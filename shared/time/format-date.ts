@@ -1,0 +1,8 @@
+import { format } from 'date-fns/format';
+
+import type { Timestamp } from './timestamp';
+
+/** Formats `timestamp` in the device's time zone: `Jan 7, 2027, 9:05 PM`. */
+export function formatDateTime(timestamp: Timestamp): string {
+  return format(timestamp, 'MMM d, yyyy, h:mm a');
+}
