@@ -1,7 +1,9 @@
 import { use } from 'react';
+import { useStore } from 'zustand';
 
 import { RuntimeContext } from '@/contexts/runtime-context';
 import type { Services } from '@/services/services';
+import type { Account } from '@/stores/account/account';
 import type { AppRuntime } from '@/stores/app-runtime';
 import type { LearnerStores } from '@/stores/learner-stores';
 
@@ -16,5 +18,10 @@ export function useServices(): Services {
 }
 
 export function useLearnerStores(): LearnerStores {
-  return useRuntime().learner;
+  return useStore(useRuntime().session, (state) => state.learner);
+}
+
+/** Returns `null` for a guest. */
+export function useAccount(): Account | null {
+  return useStore(useRuntime().session, (state) => state.account);
 }

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import * as SecureStore from 'expo-secure-store';
 
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 
 import { expoAudioPlayer } from './audio/expo-audio-player';
 import { expoMailComposer } from './mail/expo-mail-composer';
+import { createExpoNetworkMonitor } from './network/expo-network-monitor';
 import type { Services } from './services';
 import { expoSpeechSynthesizer } from './speech/expo-speech-synthesizer';
 
@@ -15,6 +17,8 @@ export const deviceServices = {
   random: () => Math.random(),
   createUuid: () => randomUUID(),
   storage: AsyncStorage,
+  secureStorage: SecureStore,
+  network: createExpoNetworkMonitor(),
   speech: expoSpeechSynthesizer,
   audio: expoAudioPlayer,
   mail: expoMailComposer,

@@ -1,10 +1,23 @@
+import axios from 'axios';
 import Constants from 'expo-constants';
 
+import type { SignInProvider } from '@/shared/api/auth-protocol';
+
+import { createBrowserIdentityProvider } from './auth/browser-identity-provider';
 import { deviceServices } from './device-services';
 import type { AppConfig, Services } from './services';
 
+/** The `extra` field that app.config.ts validates and sets at build time. */
+interface BuildConfig extends AppConfig {
+  clientIds: Record<SignInProvider, string>;
+}
+
 export function createNativeServices(): Services {
-  // app.config.ts validates these values at build time.
-  const config = Constants.expoConfig?.extra as AppConfig;
-  return { ...deviceServices, config };
+  const config = Constants.expoConfig?.extra as BuildConfig;
+  return {
+    ...deviceServices,
+    config,
+    httpClient: axios.create({ baseURL: config.apiUrl }),
+    identity: createBrowserIdentityProvider(config.apiUrl, config.clientIds),
+  };
 }

@@ -1,14 +1,20 @@
+import type { AxiosInstance } from 'axios';
+
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { RandomGenerator } from '@/shared/random/shuffle';
 
 import type { AudioPlayer } from './audio/audio-player';
+import type { IdentityProvider } from './auth/identity-provider';
+import type { SecureStorage } from './auth/session-storage';
 import type { MailComposer } from './mail/mail-composer';
+import type { NetworkMonitor } from './network/network-monitor';
 import type { SpeechSynthesizer } from './speech/speech-synthesizer';
 import type { KeyValueStorage } from './storage/key-value-storage';
 
 export interface AppConfig {
   appVersion: string;
   supportEmail: string;
+  apiUrl: string;
 }
 
 /** Every external dependency of the app. An entry point or a test creates them. */
@@ -20,6 +26,11 @@ export interface Services {
   random: RandomGenerator;
   createUuid: () => string;
   storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  network: NetworkMonitor;
+  /** Sends requests to `config.apiUrl`. */
+  httpClient: AxiosInstance;
+  identity: IdentityProvider;
   speech: SpeechSynthesizer;
   audio: AudioPlayer;
   mail: MailComposer;

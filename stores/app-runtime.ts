@@ -2,8 +2,8 @@ import { createSoundChannel, type SoundChannel } from '@/services/audio/sound-ch
 import type { Services } from '@/services/services';
 import { createDeviceDatabase, type DeviceDatabase } from '@/services/storage/device-database';
 
+import { loadSessionStore, type SessionStore } from './account/session-store';
 import { loadInstallationStore, type InstallationStore } from './installation-store';
-import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from './learner-stores';
 import { createOverlayStore, type OverlayStore } from './overlay-store';
 
 /** The services and stores of one running app. Nothing is global, so a test can run several. */
@@ -13,21 +13,18 @@ export interface AppRuntime {
   soundChannel: SoundChannel;
   overlay: OverlayStore;
   installation: InstallationStore;
-  learner: LearnerStores;
+  session: SessionStore;
 }
 
 export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
   const database = createDeviceDatabase(services.storage);
-  const [installation, learner] = await Promise.all([
-    loadInstallationStore(database),
-    loadLearnerStores(services, database, GUEST_OWNER_ID),
-  ]);
+  const installation = await loadInstallationStore(database);
   return {
     services,
     database,
     soundChannel: createSoundChannel(),
     overlay: createOverlayStore(),
     installation,
-    learner,
+    session: await loadSessionStore(services, database, installation),
   };
 }

@@ -5,22 +5,33 @@ import {
   type Timestamp,
 } from '@/shared/time/timestamp';
 
-/** Issues strictly increasing timestamps, even if the device clock moves back. */
+import type { SyncStateStore } from './persistence/sync-state-store';
+
+/** Issues strictly increasing timestamps on the server's clock, even if the device clock is wrong. */
 export interface ChangeClock {
   issueTimestamp: () => Timestamp;
   /** Makes every timestamp issued from now on later than `timestamp`. */
   advanceTo: (timestamp: Timestamp) => void;
+  /** Like `advanceTo`, but also moves back. No stored change may be later than `timestamp`. */
+  restartAt: (timestamp: Timestamp) => void;
 }
 
-export function createChangeClock(getCurrentTime: () => number): ChangeClock {
-  let latestTimestamp = EPOCH_TIMESTAMP;
+export function createChangeClock(
+  getCurrentTime: () => number,
+  syncState: SyncStateStore,
+): ChangeClock {
+  let latestTimestamp = syncState.getState().lastServerTime ?? EPOCH_TIMESTAMP;
   return {
     issueTimestamp() {
-      latestTimestamp = toTimestamp(Math.max(getCurrentTime(), Date.parse(latestTimestamp) + 1));
+      const serverTime = getCurrentTime() + syncState.getState().serverOffsetMs;
+      latestTimestamp = toTimestamp(Math.max(serverTime, Date.parse(latestTimestamp) + 1));
       return latestTimestamp;
     },
     advanceTo(timestamp) {
       latestTimestamp = getLaterTimestamp(latestTimestamp, timestamp);
+    },
+    restartAt(timestamp) {
+      latestTimestamp = timestamp;
     },
   };
 }

@@ -1,10 +1,17 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 
-import { createChangeClock } from './change-clock';
+import { createChangeClock, type ChangeClock } from './change-clock';
 import { createFlashcardStore, type FlashcardStore } from './flashcard-store';
 import { loadDeckStore } from './persistence/deck-store';
-import { listChangeTimestamps, loadSyncedCollections } from './persistence/synced-collections';
+import { loadSyncStateStore, type SyncStateStore } from './persistence/sync-state-store';
+import {
+  listChangeTimestamps,
+  loadSyncedCollections,
+  type SyncedCollections,
+} from './persistence/synced-collections';
 import { createProgressStore, type ProgressStore } from './progress-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 
@@ -13,11 +20,16 @@ export const GUEST_OWNER_ID = 'guest';
 /** The data of one owner: the guest or an account. */
 export interface LearnerStores {
   ownerId: string;
+  collections: SyncedCollections;
+  syncState: SyncStateStore;
+  clock: ChangeClock;
   progress: ProgressStore;
   settings: SettingsStore;
   flashcards: FlashcardStore;
   /** A separate deck for search results, so that a search leaves the main deck where it was. */
   searchFlashcards: FlashcardStore;
+  /** Unsent text by field. It is not persisted. */
+  drafts: StoreApi<Record<string, string>>;
 }
 
 export async function loadLearnerStores(
@@ -25,12 +37,13 @@ export async function loadLearnerStores(
   database: DeviceDatabase,
   ownerId: string,
 ): Promise<LearnerStores> {
-  const [collections, deck, searchDeck] = await Promise.all([
+  const [collections, syncState, deck, searchDeck] = await Promise.all([
     loadSyncedCollections(database, ownerId),
+    loadSyncStateStore(database, ownerId),
     loadDeckStore(database, `${ownerId}/deck`),
-    loadDeckStore(database, `${ownerId}/search-deck`),
+    loadDeckStore(database, `${ownerId}/searchDeck`),
   ]);
-  const clock = createChangeClock(services.getCurrentTime);
+  const clock = createChangeClock(services.getCurrentTime, syncState);
   listChangeTimestamps(collections).forEach(clock.advanceTo);
   const progress = createProgressStore(collections, clock);
   const flashcards = createFlashcardStore(services, deck, progress);
@@ -41,9 +54,13 @@ export async function loadLearnerStores(
 
   return {
     ownerId,
+    collections,
+    syncState,
+    clock,
     progress,
     settings: createSettingsStore(collections, clock),
     flashcards,
     searchFlashcards,
+    drafts: createStore(() => ({})),
   };
 }

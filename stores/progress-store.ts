@@ -8,11 +8,13 @@ import {
 import { changeFields } from '@/shared/sync/field-merge';
 
 import type { ChangeClock } from './change-clock';
-import { SINGLETON_ID, type SyncedCollections } from './persistence/synced-collections';
+import { getSingleton, type SyncedCollections } from './persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 
 export interface ProgressStore extends ReadonlyStore<ProgressView> {
   changeProgress: (wordId: string, changes: Partial<ProgressFields>) => void;
+  /** Applies the changes for each word ID at one timestamp. */
+  changeManyWords: (changesByWordId: [string, Partial<ProgressFields>][]) => void;
   /** Sets `seenAt` if it is empty. */
   markSeen: (wordId: string) => void;
   /** Clears `field` on every word, in one write. */
@@ -23,7 +25,7 @@ export function createProgressStore(
   collections: SyncedCollections,
   clock: ChangeClock,
 ): ProgressStore {
-  const getResets = (): Resets => collections.resets.getState().getRecord(SINGLETON_ID) ?? {};
+  const getResets = (): Resets => getSingleton(collections.resets) ?? {};
 
   const store = createDerivedStore([collections.progress, collections.resets], (): ProgressView => {
     const { getRecord } = collections.progress.getState();
@@ -37,14 +39,24 @@ export function createProgressStore(
     };
   });
 
+  function changeManyWords(changesByWordId: [string, Partial<ProgressFields>][]): void {
+    const { getRecord } = collections.progress.getState();
+    const timestamp = clock.issueTimestamp();
+    collections.progress.saveRecords(
+      changesByWordId.map(([wordId, changes]) =>
+        changeFields(getRecord(wordId) ?? createEmptyProgress(wordId), changes, timestamp),
+      ),
+    );
+  }
+
   function changeProgress(wordId: string, changes: Partial<ProgressFields>): void {
-    const record = collections.progress.getState().getRecord(wordId) ?? createEmptyProgress(wordId);
-    collections.progress.saveRecords([changeFields(record, changes, clock.issueTimestamp())]);
+    changeManyWords([[wordId, changes]]);
   }
 
   return {
     ...store,
     changeProgress,
+    changeManyWords,
     markSeen(wordId) {
       if (store.getState().getProgress(wordId).seenAt) return;
       changeProgress(wordId, { seenAt: clock.issueTimestamp() });

@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS, type Settings, type SettingsFields } from '@/shared/s
 import { changeFields } from '@/shared/sync/field-merge';
 
 import type { ChangeClock } from './change-clock';
-import { SINGLETON_ID, type SyncedCollections } from './persistence/synced-collections';
+import { getSingleton, type SyncedCollections } from './persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 
 export interface SettingsStore extends ReadonlyStore<Settings> {
@@ -15,7 +15,7 @@ export function createSettingsStore(
 ): SettingsStore {
   const store = createDerivedStore(
     [collections.settings],
-    () => collections.settings.getState().getRecord(SINGLETON_ID) ?? DEFAULT_SETTINGS,
+    () => getSingleton(collections.settings) ?? DEFAULT_SETTINGS,
   );
 
   return {

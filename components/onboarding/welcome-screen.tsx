@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { SignInButtons } from '@/components/account/sign-in-buttons';
 import { Column } from '@/components/ui/layout';
 import { MascotBadge } from '@/components/ui/mascot-badge';
 import { Screen } from '@/components/ui/screen';
@@ -22,7 +22,10 @@ export function WelcomeScreen(): ReactElement {
             CAT.
           </Text>
         </Column>
-        <Button label="Continue as guest" size="large" onPress={() => router.push('/setup')} />
+        <SignInButtons
+          onSignedIn={() => router.replace('/')}
+          onContinueAsGuest={() => router.push('/setup')}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,22 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AccountSection } from '@/components/account/account-section';
+import { LeaveAccountSection } from '@/components/account/leave-account-section';
 import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { useFeedbackMail } from '@/hooks/settings/use-feedback-mail';
+import { useAccount } from '@/hooks/use-runtime';
 
 import { PreferenceSections } from './preference-sections';
 import { ResetRows } from './reset-rows';
 
 export function SettingsScreen(): ReactElement {
   const composeFeedback = useFeedbackMail();
+  const account = useAccount();
   return (
     <Screen>
       <Header title="Settings" />
       <ScrollContent>
+        <AccountSection />
         <PreferenceSections />
         <Section title="Help">
           <ListRow title="Send feedback" icon="mail-outline" onPress={composeFeedback} />
@@ -29,6 +34,7 @@ export function SettingsScreen(): ReactElement {
         <Section title="Start fresh">
           <ResetRows />
         </Section>
+        {account && <LeaveAccountSection account={account} />}
       </ScrollContent>
     </Screen>
   );

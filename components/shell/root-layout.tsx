@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/layout';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useThemeName } from '@/hooks/use-theme-colors';
 
+import { BackgroundTasks } from './background-tasks';
 import { MessageOverlay } from './message-overlay';
 import { StackLayout } from './stack-layout';
 
@@ -28,6 +29,7 @@ export function RootLayout(): ReactElement {
         </Column>
       </PortalProvider>
       <MessageOverlay />
+      <BackgroundTasks />
     </GestureHandlerRootView>
   );
 }

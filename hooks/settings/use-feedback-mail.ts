@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
-import { useRuntime } from '@/hooks/use-runtime';
+import { useServices } from '@/hooks/use-runtime';
 
-/** Returns a function that opens the mail composer with the app version filled in. */
+/** Returns a function that opens the mail composer or, with no mail app, the feedback form. */
 export function useFeedbackMail(): () => void {
-  const { services, overlay } = useRuntime();
+  const services = useServices();
   const { appVersion, supportEmail } = services.config;
 
   return () => {
@@ -14,6 +15,6 @@ export function useFeedbackMail(): () => void {
         subject: `Wordlark ${appVersion} feedback`,
         body: `\n\nWordlark ${appVersion} on ${Platform.OS} ${Platform.Version}`,
       })
-      .catch(() => overlay.showToast(`No mail app is set up. Write to ${supportEmail}.`));
+      .catch(() => router.push('/feedback'));
   };
 }

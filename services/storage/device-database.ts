@@ -28,6 +28,8 @@ export interface DeviceDatabase {
   readShards: <Data>(path: string, schema: z.ZodType<Data>) => Promise<ShardListing<Data>>;
   /** Enqueues a write. `getData` runs when the write starts. */
   writeShard: (path: string, index: number, getData: () => unknown) => void;
+  /** Enqueues the removal of every shard below `path`. */
+  removePath: (path: string) => Promise<void>;
   /** Resolves when every enqueued write is stored. */
   flushWrites: () => Promise<void>;
 }
@@ -70,6 +72,11 @@ export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
       writeQueue.enqueueWrite(`${path}/${index}`, () =>
         JSON.stringify({ version: FORMAT_VERSION, data: getData() }),
       );
+    },
+    async removePath(path) {
+      const pendingKeys = writeQueue.listPendingKeys().filter((key) => key.startsWith(`${path}/`));
+      const storedKeys = await listKeys(path);
+      [...pendingKeys, ...storedKeys].forEach((key) => writeQueue.enqueueWrite(key, () => null));
     },
     flushWrites: writeQueue.flushWrites,
   };

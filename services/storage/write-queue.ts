@@ -9,6 +9,7 @@ type Serializer = () => string | null;
 export interface WriteQueue {
   /** Replaces a pending write to `key`. `serialize` runs when the write starts. */
   enqueueWrite: (key: string, serialize: Serializer) => void;
+  listPendingKeys: () => string[];
   /** Resolves when no write is pending. Rejects if a write fails; that write stays pending. */
   flushWrites: () => Promise<void>;
 }
@@ -58,6 +59,7 @@ export function createWriteQueue(
       if (pendingWrites.size === 0) flushInBackground();
       pendingWrites.set(key, serialize);
     },
+    listPendingKeys: () => [...pendingWrites.keys()],
     flushWrites,
   };
 }

@@ -42,7 +42,7 @@ export interface DeckStore extends ReadonlyStore<DeckState> {
 export async function loadDeckStore(database: DeviceDatabase, path: string): Promise<DeckStore> {
   const [deck, position] = await Promise.all([
     loadValueStore(database, path, deckSchema, EMPTY_DECK),
-    loadValueStore(database, `${path}-position`, positionSchema, {
+    loadValueStore(database, `${path}Position`, positionSchema, {
       deckId: EMPTY_DECK.id,
       ...INITIAL_POSITION,
     }),

@@ -1,0 +1,1 @@
+export { resolveIncomingLink as redirectSystemPath } from '@/services/links/incoming-links';

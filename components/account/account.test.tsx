@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMemoryStorage } from '@/dev/fakes/memory-storage';
+import { signInFromSettings } from '@/e2e/support/account-interactions';
+import { advanceTime, changeAppState, pressControl, setOnline } from '@/e2e/support/interactions';
+import { renderApp } from '@/e2e/support/render-app';
+import {
+  createGuestDevice,
+  createSignedInDevice,
+  createTestDevice,
+  readStoredProgress,
+  seedProgress,
+  type TestDevice,
+} from '@/e2e/support/test-device';
+import { getTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
+import { readSession } from '@/services/auth/session-storage';
+
+describe('sign-in', () => {
+  it('leads from onboarding to Home', async () => {
+    await renderApp(createTestDevice());
+
+    await pressControl('Continue with Apple');
+
+    expect(screen.getByLabelText(/^Word of the day/)).toBeOnTheScreen();
+  });
+
+  it('stays on the screen with no message when it is cancelled', async () => {
+    await renderApp(createTestDevice({ identity: { requestCredentials: async () => null } }));
+
+    await pressControl('Continue with Google');
+
+    expect(screen.getByLabelText('Continue with Google')).toBeEnabled();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it("shows a toast and keeps the guest's progress if the first pull fails", async () => {
+    const device = await createGuestDevice();
+    const { server } = device;
+    device.server = (request) =>
+      request.url === '/sync' ? Promise.reject(new Error('Network Error')) : server(request);
+    await seedProgress(device, [getTestWord('abate')], { mastered: true });
+    await renderApp(device);
+
+    await signInFromSettings();
+
+    expect(screen.getByText(/^Couldn't sign in/)).toBeOnTheScreen();
+    expect(await readStoredProgress(device, getTestWord('abate'))).toMatchObject({
+      mastered: true,
+    });
+  });
+
+  it('does not resume a session that the keychain kept through a reinstall', async () => {
+    const device = await createSignedInDevice();
+    device.storage = createMemoryStorage();
+
+    await renderApp(device);
+
+    expect(screen.getByLabelText('Continue as guest')).toBeOnTheScreen();
+    expect(await readSession(device.secureStorage)).toBeUndefined();
+  });
+});
+
+describe('the sync status in Settings', () => {
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await createSignedInDevice();
+  });
+
+  it('counts the changes that wait across a restart, and sends them on reconnect', async () => {
+    await seedProgress(device, GRE_STUDY_ORDER.slice(0, 3), { favorite: true });
+    device.network.setState({ isOnline: false });
+    await renderApp(device, '/settings');
+    expect(screen.getByText('3 changes waiting')).toBeOnTheScreen();
+
+    await setOnline(device, true);
+
+    expect(screen.getByText('No changes waiting')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Sync now is pressed', () => pressControl('Sync now')],
+    ['the app moves to the background', () => changeAppState('background')],
+  ])('sends a change at once when %s', async (_description, triggerSync) => {
+    await renderApp(device, '/settings');
+    await pressControl('Sage');
+    expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
+
+    await triggerSync();
+
+    expect(screen.getByText('No changes waiting')).toBeOnTheScreen();
+  });
+
+  it('retries a failed sync after 4, 8 and 16 seconds', async () => {
+    device.server = jest.fn().mockRejectedValue(new Error('Network Error'));
+    await renderApp(device, '/settings');
+
+    await advanceTime(27_999);
+    expect(device.server).toHaveBeenCalledTimes(3);
+    await advanceTime(1);
+    expect(device.server).toHaveBeenCalledTimes(4);
+  });
+});

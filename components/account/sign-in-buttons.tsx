@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useRuntime } from '@/hooks/use-runtime';
+import { SIGN_IN_PROVIDERS, type SignInProvider } from '@/shared/api/auth-protocol';
+
+const PROVIDER_NAMES: Record<SignInProvider, string> = { google: 'Google', apple: 'Apple' };
+
+interface SignInButtonsProps {
+  onSignedIn: () => void;
+  onContinueAsGuest: () => void;
+}
+
+export function SignInButtons({ onSignedIn, onContinueAsGuest }: SignInButtonsProps): ReactElement {
+  const { session } = useRuntime();
+  const { runAction: signIn, pending } = useAsyncAction(
+    "Couldn't sign in.",
+    async (provider: SignInProvider) => {
+      if ((await session.signIn(provider)) === 'signed_in') onSignedIn();
+    },
+  );
+
+  return (
+    <Column gap="$sm">
+      {SIGN_IN_PROVIDERS.map((provider) => (
+        <Button
+          key={provider}
+          label={`Continue with ${PROVIDER_NAMES[provider]}`}
+          icon={`logo-${provider}`}
+          size="large"
+          tone="neutral"
+          isDisabled={pending !== null}
+          isLoading={pending?.input === provider}
+          onPress={() => signIn(provider)}
+        />
+      ))}
+      <Button
+        label="Continue as guest"
+        size="large"
+        isDisabled={pending !== null}
+        onPress={onContinueAsGuest}
+      />
+      <Text variant="caption" textAlign="center">
+        Questions you ask the assistants are sent to the AI services that Wordlark uses.
+      </Text>
+    </Column>
+  );
+}

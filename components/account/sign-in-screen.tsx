@@ -1,0 +1,42 @@
+import { useNavigation } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { BackButton } from '@/components/ui/back-button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Header } from '@/components/ui/header';
+import { Column } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { navigateBack } from '@/hooks/navigation';
+import { useRuntime } from '@/hooks/use-runtime';
+
+import { SignInButtons } from './sign-in-buttons';
+
+const INVITATION = {
+  title: 'Sign in to continue',
+  hint: 'Ask the AI assistants, take AI quizzes and keep your progress on every device. What you have studied so far comes with you.',
+};
+const EXPIRY_NOTICE = {
+  title: 'Please sign in again',
+  hint: "You've been signed out on this phone. Any changes that hadn't synced will upload when you sign back in.",
+};
+
+export function SignInScreen(): ReactElement {
+  const hasExpired = useStore(useRuntime().session, (state) => state.hasExpired);
+  const navigation = useNavigation();
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigateBack();
+  }
+
+  return (
+    <Screen>
+      <Header title="Sign in" left={<BackButton />} />
+      <EmptyState {...(hasExpired ? EXPIRY_NOTICE : INVITATION)}>
+        <Column alignSelf="stretch" marginTop="$md">
+          <SignInButtons onSignedIn={closeScreen} onContinueAsGuest={closeScreen} />
+        </Column>
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Card, Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useStoreWhileFocused } from '@/hooks/use-store-while-focused';
+import { formatCount } from '@/shared/text/format-count';
+import { formatDateTime } from '@/shared/time/format-date';
+import type { Account } from '@/stores/account/account';
+
+export function SyncCard({ account }: { account: Account }): ReactElement {
+  const { isSyncing, unsentCount, lastSyncedAt } = useStoreWhileFocused(account.sync);
+  const isOnline = useIsOnline();
+  const { runAction: runSync } = useAsyncAction("Couldn't sync.", account.sync.runSync);
+
+  return (
+    <Card backgroundColor="$tint">
+      <Column>
+        <Text variant="label">{account.session.user.email ?? 'Signed in'}</Text>
+        <Text variant="caption">
+          {lastSyncedAt ? `Last synced ${formatDateTime(lastSyncedAt)}` : 'Not synced yet'}
+        </Text>
+        <Text variant="caption">
+          {unsentCount > 0 ? `${formatCount(unsentCount, 'change')} waiting` : 'No changes waiting'}
+        </Text>
+      </Column>
+      <Button
+        label={isOnline ? 'Sync now' : OFFLINE_MESSAGE}
+        icon={isOnline ? 'sync' : 'cloud-offline'}
+        size="small"
+        tone="neutral"
+        isDisabled={!isOnline}
+        isLoading={isSyncing}
+        onPress={runSync}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { BackButton } from '@/components/ui/back-button';
+import { Button } from '@/components/ui/button';
+import { Header } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useFeedbackForm } from '@/hooks/settings/use-feedback-form';
+import { useServices } from '@/hooks/use-runtime';
+import { MAX_FEEDBACK_LENGTH } from '@/shared/api/feedback-protocol';
+
+export function FeedbackScreen(): ReactElement {
+  const { appVersion } = useServices().config;
+  const { message, setMessage, isSending, sendFeedback } = useFeedbackForm();
+
+  return (
+    <Screen>
+      <Header title="Feedback" left={<BackButton />} />
+      <ScrollContent>
+        <Section title="Your message">
+          <TextField
+            label="Your message"
+            placeholder="What went wrong, or what would help?"
+            value={message}
+            maxLength={MAX_FEEDBACK_LENGTH}
+            minHeight={140}
+            multiline
+            onChangeText={setMessage}
+          />
+        </Section>
+        <Text variant="caption">We add the app version, {appVersion}.</Text>
+        <Button
+          label="Send"
+          isDisabled={message.trim() === ''}
+          isLoading={isSending}
+          onPress={sendFeedback}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

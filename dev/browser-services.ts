@@ -1,0 +1,9 @@
+import { deviceServices } from '@/services/device-services';
+import type { Services } from '@/services/services';
+
+import { createFakeSecureStorage } from './fakes/fake-secure-storage';
+
+/** Stand-ins for the device services that a browser lacks. */
+export function createBrowserServices(): Partial<Services> {
+  return { secureStorage: createFakeSecureStorage(deviceServices.storage) };
+}

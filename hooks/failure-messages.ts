@@ -1,0 +1,21 @@
+import { getRequestFailure, type RequestFailure } from '@/services/api/request-error';
+
+export const OFFLINE_MESSAGE = "You're offline";
+const GENERIC_MESSAGE = 'Something went wrong. Try again.';
+
+const FAILURE_MESSAGES: Record<RequestFailure, string> = {
+  unreachable: "Can't reach Wordlark. Check your connection and try again.",
+  timeout: 'Wordlark is taking too long to answer. Try again.',
+  aborted: 'That was interrupted. Try again.',
+  unauthorized: 'Please sign in again.',
+  ai_limit_reached: "You've used today's AI questions.",
+  rate_limited: "That's a lot at once. Wait a minute and try again.",
+  rejected: GENERIC_MESSAGE,
+  server_failed: 'Wordlark is having trouble right now. Try again soon.',
+};
+
+/** Describes any error in the learner's words. */
+export function describeFailure(error: unknown): string {
+  const failure = getRequestFailure(error);
+  return failure ? FAILURE_MESSAGES[failure] : GENERIC_MESSAGE;
+}

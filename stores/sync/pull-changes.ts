@@ -1,0 +1,44 @@
+import { fetchChanges } from '@/services/api/sync-api';
+import type { PullResponse } from '@/shared/sync/sync-protocol';
+import type { AccountContext } from '@/stores/account/account-context';
+import type { SyncedCollections } from '@/stores/persistence/synced-collections';
+
+import { adoptServerTime, storeResetEffects } from './adopt-server-time';
+
+/** Makes the next pull start from the beginning if a shard of the account has become unreadable. */
+function resetCursorAfterDataLoss({ database, learner }: AccountContext): void {
+  const { restoredKeys } = learner.syncState.getState();
+  const lostKeys = database.status
+    .getState()
+    .unreadableKeys.filter((key) => key.startsWith(learner.ownerId) && !restoredKeys.includes(key));
+  if (lostKeys.length === 0) return;
+  learner.syncState.updateValue({ cursor: null, restoredKeys: [...restoredKeys, ...lostKeys] });
+}
+
+function applyPage(collections: SyncedCollections, page: PullResponse): void {
+  collections.resets.applyServerRecords([page.resets]);
+  collections.progress.applyServerRecords(page.progress);
+  collections.quizSessions.applyServerRecords(page.quizSessions);
+  if (page.settings) collections.settings.applyServerRecords([page.settings]);
+  // `historyClearedAt` covers every tombstone, so the device does not store them.
+  if (page.historyClearedAt)
+    collections.historyClearedAt.applyServerRecords([page.historyClearedAt]);
+  collections.aiQueries.applyServerRecords(page.aiQueries.filter((query) => !query.deleted));
+}
+
+/** Fetches and stores every page of changes after the stored cursor. */
+export async function pullChanges(context: AccountContext): Promise<void> {
+  const { client, database, learner } = context;
+  resetCursorAfterDataLoss(context);
+  await storeResetEffects(context);
+
+  let page: PullResponse;
+  do {
+    page = await fetchChanges(client, learner.syncState.getState().cursor);
+    adoptServerTime(context, page.serverTime);
+    applyPage(learner.collections, page);
+    // The cursor must never be stored ahead of the records that it covers.
+    await database.flushWrites();
+    learner.syncState.updateValue({ cursor: page.cursor });
+  } while (page.hasMore);
+}
