@@ -45,7 +45,6 @@ export const wordProgressSchema = z
     fieldUpdatedAt: createFieldTimestampsSchema(PROGRESS_FIELDS).optional(),
   })
   .transform((record): WordProgress => ({
-    ...EMPTY_PROGRESS_FIELDS,
     ...record,
     fieldUpdatedAt: resolveFieldTimestamps(PROGRESS_FIELDS, record),
   }));

@@ -13,10 +13,15 @@ export function getLaterTimestamp(left: Timestamp, right: Timestamp): Timestamp 
   return left > right ? left : right;
 }
 
+/** True if the valid ISO 8601 `value` is already a `Timestamp`, as nearly every input is. */
+function isNormalized(value: string): boolean {
+  return value.length === EPOCH_TIMESTAMP.length && value.endsWith('Z');
+}
+
 /** Accepts ISO 8601 with any offset and precision, and normalizes it to a `Timestamp`. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((value) => toTimestamp(value))
+  .transform((value) => (isNormalized(value) ? value : toTimestamp(value)))
   // A year above 9999 is formatted with a leading "+", which also sorts before the epoch.
   .refine((timestamp) => timestamp >= EPOCH_TIMESTAMP, 'Year must be between 1970 and 9999');
 
