@@ -8,6 +8,7 @@ const FAILURE_MESSAGES: Record<RequestFailure, string> = {
   timeout: 'Wordlark is taking too long to answer. Try again.',
   aborted: 'That was interrupted. Try again.',
   unauthorized: 'Please sign in again.',
+  account_deleted: 'This account has already been deleted.',
   ai_limit_reached: "You've used today's AI questions.",
   rate_limited: "That's a lot at once. Wait a minute and try again.",
   rejected: GENERIC_MESSAGE,

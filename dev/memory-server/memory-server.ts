@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError } from '@/shared/api/api-error';
+import { ApiError, type ErrorCode } from '@/shared/api/api-error';
 import type { Session } from '@/shared/api/auth-protocol';
 import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 import { toTimestamp } from '@/shared/time/timestamp';
@@ -17,9 +17,9 @@ export function createMemoryServer(getCurrentTime = () => Date.now()): AxiosAdap
   const accountsBySubject = new Map<string, MemoryAccount>();
   let serverTimeMs = 0;
 
-  function getAccount(subject = ''): MemoryAccount {
+  function getAccount(subject = '', errorCode: ErrorCode = 'unauthorized'): MemoryAccount {
     const account = accountsBySubject.get(subject);
-    if (!account) throw new ApiError('unauthorized', `No account has subject "${subject}"`);
+    if (!account) throw new ApiError(errorCode, `No account has subject "${subject}"`);
     return account;
   }
 
@@ -43,12 +43,13 @@ export function createMemoryServer(getCurrentTime = () => Date.now()): AxiosAdap
       case 'POST /auth/apple':
         return signIn(body.idToken);
       case 'POST /auth/refresh':
-        getAccount(body.refreshToken);
+        getAccount(body.refreshToken, 'account_deleted');
         return { sessionToken: body.refreshToken };
       case 'POST /auth/sign-out':
       case 'POST /feedback':
         return undefined;
       case 'DELETE /account':
+        getAccount(subject);
         accountsBySubject.delete(subject);
         return undefined;
     }

@@ -206,6 +206,12 @@ describe('Delete account', () => {
     expect([...phone.storage.values.keys()]).toEqual(['installation/0']);
   });
 
+  it('leaves nothing of the account on the other device once it connects', async () => {
+    await renderApp(tablet);
+
+    expect([...tablet.storage.values.keys()]).toEqual(['installation/0']);
+  });
+
   it('returns the other device to sign-in, from which it cannot bring the data back', async () => {
     await renderApp(tablet);
     expect(screen.getByText('Please sign in again')).toBeOnTheScreen();

@@ -4,13 +4,15 @@ import { fetchSessionToken } from './account-api';
 import type { ApiClient } from './api-client';
 import { getRequestFailure } from './request-error';
 
+export type SessionExpiryHandler = (cause: { isAccountDeleted: boolean }) => void;
+
 interface AuthorizedClientOptions {
   session: Session;
   /** Cancels every request, including those sent later. */
   signal: AbortSignal;
   onSessionRefreshed: (session: Session) => void;
   /** Called when the server rejects the refresh token. */
-  onSessionExpired: () => void;
+  onSessionExpired: SessionExpiryHandler;
 }
 
 /** Adds the bearer token to each request. After a 401 it refreshes the token and retries once. */
@@ -37,7 +39,9 @@ export function createAuthorizedClient(
       sessionToken = await fetchSessionToken(bearerClient, session.refreshToken);
       onSessionRefreshed({ ...session, sessionToken });
     } catch (error) {
-      if (getRequestFailure(error) === 'unauthorized') onSessionExpired();
+      const failure = getRequestFailure(error);
+      const isAccountDeleted = failure === 'account_deleted';
+      if (failure === 'unauthorized' || isAccountDeleted) onSessionExpired({ isAccountDeleted });
       throw error;
     }
   }

@@ -6,6 +6,7 @@ export type RequestFailure =
   | 'timeout'
   | 'aborted'
   | 'unauthorized'
+  | 'account_deleted'
   | 'ai_limit_reached'
   | 'rate_limited'
   /** Any other 4xx response. */
@@ -27,6 +28,7 @@ const FAILURES_BY_ERROR_CODE: Record<string, RequestFailure> = {
   not_found: 'rejected',
   payload_too_large: 'rejected',
   unauthorized: 'unauthorized',
+  account_deleted: 'account_deleted',
   ai_limit_reached: 'ai_limit_reached',
   rate_limited: 'rate_limited',
   upstream_timeout: 'timeout',

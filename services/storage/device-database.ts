@@ -32,6 +32,8 @@ export interface DeviceDatabase {
   removePath: (path: string) => Promise<void>;
   /** Resolves when every enqueued write is stored. */
   flushWrites: () => Promise<void>;
+  /** Like `flushWrites`, but resolves to false if a write fails. */
+  tryFlushWrites: () => Promise<boolean>;
 }
 
 export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
@@ -79,5 +81,10 @@ export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
       [...pendingKeys, ...storedKeys].forEach((key) => writeQueue.enqueueWrite(key, () => null));
     },
     flushWrites: writeQueue.flushWrites,
+    tryFlushWrites: () =>
+      writeQueue.flushWrites().then(
+        () => true,
+        () => false,
+      ),
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
+  account_deleted: 401,
   not_found: 404,
   payload_too_large: 413,
   ai_limit_reached: 429,

@@ -1,3 +1,4 @@
+import { RESET_FIELDS } from '@/shared/progress/resets';
 import { toTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
 import type { FieldTimestamps, VersionedRecord } from './field-merge';
@@ -41,4 +42,9 @@ export function clampChanges(changes: TimestampedChanges, limit: Timestamp): Tim
     settings: changes.settings && clampRecord(changes.settings),
     resets: changes.resets && clampFields(changes.resets),
   };
+}
+
+/** Returns the latest timestamp that `clampChanges` can produce for `limit`. */
+export function getLatestClampedTimestamp(limit: Timestamp): Timestamp {
+  return toTimestamp(Date.parse(limit) + RESET_FIELDS.length);
 }

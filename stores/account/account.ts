@@ -1,5 +1,8 @@
 import { createApiClient } from '@/services/api/api-client';
-import { createAuthorizedClient } from '@/services/api/authorized-client';
+import {
+  createAuthorizedClient,
+  type SessionExpiryHandler,
+} from '@/services/api/authorized-client';
 import { writeSession } from '@/services/auth/session-storage';
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
@@ -21,7 +24,7 @@ export async function openAccount(
   services: Services,
   database: DeviceDatabase,
   session: Session,
-  onSessionExpired: () => void,
+  onSessionExpired: SessionExpiryHandler,
 ): Promise<Account> {
   const ownerId = session.user.id;
   const learner = await loadLearnerStores(services, database, ownerId);

@@ -37,33 +37,38 @@ export async function loadSessionStore(
   const { secureStorage, identity } = services;
   const anonymousClient = createApiClient(services.httpClient);
 
-  async function loadGuestState(): Promise<SessionState> {
-    const learner = await loadLearnerStores(services, database, GUEST_OWNER_ID);
-    return { account: null, learner, hasExpired: false };
-  }
+  const loadGuestStores = (): Promise<LearnerStores> =>
+    loadLearnerStores(services, database, GUEST_OWNER_ID);
 
-  /** Runs after the session is stored, and again at launch in case the app was killed in between. */
-  async function enterAccount(account: Account): Promise<SessionState> {
-    await database.removePath(GUEST_OWNER_ID);
-    return { account, learner: account.learner, hasExpired: false };
+  async function moveGuestData(guest: LearnerStores, account: Account): Promise<void> {
+    mergeGuestData(guest, account.learner);
+    if (await database.tryFlushWrites()) await database.removePath(GUEST_OWNER_ID);
   }
 
   async function loadInitialState(): Promise<SessionState> {
     // The iOS keychain outlives an uninstall.
     if (!installation.getState().hasCompletedOnboarding) await removeSession(secureStorage);
-    const session = await readSession(secureStorage);
-    if (!session) return loadGuestState();
-    return enterAccount(await openAccount(services, database, session, handleExpiry));
+    const [session, guest] = await Promise.all([readSession(secureStorage), loadGuestStores()]);
+    const account = session ? await openAccount(services, database, session, handleExpiry) : null;
+    // The guest still has data only if the app was killed during sign-in.
+    if (account) await moveGuestData(guest, account);
+    return { account, learner: account?.learner ?? guest, hasExpired: false };
   }
 
-  async function leaveAccount({ hasExpired }: Pick<SessionState, 'hasExpired'>): Promise<void> {
-    await store.getState().account?.closeAccount();
-    await removeSession(secureStorage);
-    store.setState({ ...(await loadGuestState()), hasExpired });
+  async function switchToGuest({ hasExpired = false, isAccountDeleted = false }): Promise<void> {
+    const { account } = store.getState();
+    if (!account) return;
+    await account.closeAccount();
+    store.setState({ account: null, learner: await loadGuestStores(), hasExpired });
+    if (isAccountDeleted) await database.removePath(account.learner.ownerId);
   }
 
-  function handleExpiry(): void {
-    void leaveAccount({ hasExpired: true });
+  function handleExpiry({ isAccountDeleted }: { isAccountDeleted: boolean }): void {
+    // If either step fails, the next launch gets the same 401 and repeats it.
+    void Promise.allSettled([
+      removeSession(secureStorage),
+      switchToGuest({ hasExpired: true, isAccountDeleted }),
+    ]);
   }
 
   const initialState = await loadInitialState();
@@ -81,18 +86,20 @@ export async function loadSessionStore(
       // Sign-out deleted the history that the stored cursor covers.
       account.learner.syncState.updateValue({ cursor: null });
       await pullChanges(account);
-      mergeGuestData(store.getState().learner, account.learner);
       installation.updateValue({ hasCompletedOnboarding: true });
       await database.flushWrites();
 
       await writeSession(secureStorage, session);
-      store.setState(await enterAccount(account));
+      const guest = store.getState().learner;
+      store.setState({ account, learner: account.learner, hasExpired: false });
+      await moveGuestData(guest, account);
       return 'signed_in';
     },
     async signOut() {
       const { account } = store.getState();
       if (!account) return;
-      await leaveAccount({ hasExpired: false });
+      await removeSession(secureStorage);
+      await switchToGuest({});
       // Sign-out also works offline. The device no longer has the token, which expires unused.
       postSignOut(anonymousClient, account.session.refreshToken).catch(() => undefined);
     },
@@ -100,8 +107,8 @@ export async function loadSessionStore(
       const { account } = store.getState();
       if (!account) return;
       await requestAccountDeletion(account.client);
-      await leaveAccount({ hasExpired: false });
-      await database.removePath(account.learner.ownerId);
+      await switchToGuest({ isAccountDeleted: true });
+      await removeSession(secureStorage);
     },
   };
 }

@@ -11,6 +11,8 @@ const syncStateSchema = z.object({
   serverOffsetMs: z.number(),
   /** The `serverTime` of the last pull. */
   lastServerTime: timestampSchema.nullable(),
+  /** When a pull and a push last both succeeded. */
+  lastSyncedAt: timestampSchema.nullable(),
   /** The unreadable storage keys after whose loss the cursor has been reset. */
   restoredKeys: z.array(z.string()),
 });
@@ -25,6 +27,7 @@ export function loadSyncStateStore(
     cursor: null,
     serverOffsetMs: 0,
     lastServerTime: null,
+    lastSyncedAt: null,
     restoredKeys: [],
   });
 }

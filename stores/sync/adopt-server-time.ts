@@ -1,5 +1,5 @@
-import { applyResets, RESET_FIELDS } from '@/shared/progress/resets';
-import { clampChanges } from '@/shared/sync/clamp-changes';
+import { applyResets } from '@/shared/progress/resets';
+import { clampChanges, getLatestClampedTimestamp } from '@/shared/sync/clamp-changes';
 import { getEarlierTimestamp, toTimestamp, type Timestamp } from '@/shared/time/timestamp';
 import type { AccountContext } from '@/stores/account/account-context';
 
@@ -14,38 +14,42 @@ export async function storeResetEffects({ learner, database }: AccountContext): 
   progress.saveRecords(
     progress.listUnsentRecords().map((record) => applyResets(record, unsentResets)),
   );
-  await database.flushWrites();
+  await database.tryFlushWrites();
 }
 
-/** Sets the change clock to `serverTime`, and moves back the unsent changes that are dated after it. */
+/**
+ * Corrects the change clock with `serverTime`, which the server read between `requestSentAt` (on the
+ * device clock) and now. Then moves back the unsent changes that are dated in the future.
+ */
 export function adoptServerTime(
   { learner, services }: AccountContext,
   serverTime: Timestamp,
+  requestSentAt: number,
 ): void {
   const { progress, resets, settings, historyClearedAt } = learner.collections;
-  const serverTimeMs = Date.parse(serverTime);
+  const deviceTime = services.getCurrentTime();
 
-  const clamped = clampChanges(
-    {
-      progress: progress.listUnsentRecords(),
-      resets: resets.listUnsentRecords()[0],
-      settings: settings.listUnsentRecords()[0],
-    },
-    toTimestamp(serverTimeMs + 1),
-  );
+  // The offset changes only as far as this response proves it wrong, so latency adds no error.
+  const minOffsetMs = Date.parse(serverTime) - deviceTime;
+  const maxOffsetMs = Date.parse(serverTime) - requestSentAt;
+  const storedOffsetMs = learner.syncState.getState().serverOffsetMs;
+  const serverOffsetMs = Math.max(minOffsetMs, Math.min(storedOffsetMs, maxOffsetMs));
+  const now = toTimestamp(deviceTime + serverOffsetMs);
+  const limit = toTimestamp(Date.parse(now) + 1);
+
+  const unsentChanges = {
+    progress: progress.listUnsentRecords(),
+    resets: resets.listUnsentRecords()[0],
+    settings: settings.listUnsentRecords()[0],
+  };
+  const clamped = clampChanges(unsentChanges, limit);
   if (clamped.resets) resets.saveRecords([clamped.resets]);
   if (clamped.settings) settings.saveRecords([clamped.settings]);
   progress.saveRecords(clamped.progress);
   historyClearedAt.saveRecords(
-    historyClearedAt
-      .listUnsentRecords()
-      .map((clearedAt) => getEarlierTimestamp(clearedAt, serverTime)),
+    historyClearedAt.listUnsentRecords().map((clearedAt) => getEarlierTimestamp(clearedAt, now)),
   );
 
-  const latestClampedTimestamp = toTimestamp(serverTimeMs + 1 + RESET_FIELDS.length);
-  learner.clock.restartAt(latestClampedTimestamp);
-  learner.syncState.updateValue({
-    serverOffsetMs: serverTimeMs - services.getCurrentTime(),
-    lastServerTime: serverTime,
-  });
+  learner.clock.restartAt(getLatestClampedTimestamp(limit));
+  learner.syncState.updateValue({ serverOffsetMs, lastServerTime: serverTime });
 }

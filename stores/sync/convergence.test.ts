@@ -14,6 +14,7 @@ const NETWORK_FAULTS = [
   'response_dropped',
   'repeated',
   'reordered',
+  'slow_response',
 ] as const;
 const PROPERTY_OPTIONS = { seed: 20_270_107, numRuns: 60 };
 
@@ -50,13 +51,15 @@ interface SimulatedDevice {
   listMarks: () => string[];
 }
 
-/** Applies `fault` to pushes. A reordered push fails now and reaches the server later. */
+/** Applies `fault` to requests. A reordered push fails now and reaches the server later. */
 function injectFault(
   server: AxiosAdapter,
-  fault: string,
+  fault: (typeof NETWORK_FAULTS)[number],
   delayedPushes: (() => unknown)[],
 ): AxiosAdapter {
   return async (request) => {
+    if (fault === 'slow_response')
+      return server(request).finally(() => jest.advanceTimersByTime(20_000));
     if (request.method !== 'put' || fault === 'none') return server(request);
     if (fault === 'repeated') return server(request).then(() => server(request));
     if (fault === 'response_dropped') await server(request);
@@ -80,7 +83,7 @@ async function createSimulatedDevice(
   return {
     async performAction(action) {
       const { learner, account } = runtime.session.getState();
-      jest.advanceTimersByTime(60_000);
+      jest.advanceTimersByTime(5000);
       if (action.type === 'mark')
         learner.progress.changeProgress(action.wordId, { [action.field]: action.value });
       if (action.type === 'reset') learner.progress.resetField(action.field);
@@ -156,3 +159,25 @@ it('three devices whose clocks jump still converge', () =>
     }),
     PROPERTY_OPTIONS,
   ));
+
+it("keeps a mark made during a pull, after another device's reset", async () => {
+  const server = createMemoryServer();
+  let duringPull: (() => Promise<void>) | undefined;
+  const phone = await createSimulatedDevice(async (request) => {
+    const response = await server(request);
+    await duringPull?.();
+    return response;
+  }, 0);
+  const tablet = await createSimulatedDevice(server, 0);
+  duringPull = async () => {
+    duringPull = undefined;
+    await tablet.performAction({ type: 'reset', field: 'mastered' });
+    await tablet.performAction({ type: 'sync', fault: 'none' });
+    await phone.performAction({ type: 'mark', wordId: 'abate', field: 'mastered', value: true });
+  };
+
+  await phone.performAction({ type: 'sync', fault: 'none' });
+  await phone.performAction({ type: 'sync', fault: 'none' });
+
+  expect(phone.listMarks()).toEqual(['abate.mastered']);
+});

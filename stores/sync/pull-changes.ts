@@ -26,19 +26,19 @@ function applyPage(collections: SyncedCollections, page: PullResponse): void {
   collections.aiQueries.applyServerRecords(page.aiQueries.filter((query) => !query.deleted));
 }
 
-/** Fetches and stores every page of changes after the stored cursor. */
+/** Fetches and stores every page after the stored cursor. A full disk does not make it fail. */
 export async function pullChanges(context: AccountContext): Promise<void> {
   const { client, database, learner } = context;
   resetCursorAfterDataLoss(context);
   await storeResetEffects(context);
 
-  let page: PullResponse;
+  let page: PullResponse | undefined;
   do {
-    page = await fetchChanges(client, learner.syncState.getState().cursor);
-    adoptServerTime(context, page.serverTime);
+    const requestSentAt = context.services.getCurrentTime();
+    page = await fetchChanges(client, page?.cursor ?? learner.syncState.getState().cursor);
+    adoptServerTime(context, page.serverTime, requestSentAt);
     applyPage(learner.collections, page);
     // The cursor must never be stored ahead of the records that it covers.
-    await database.flushWrites();
-    learner.syncState.updateValue({ cursor: page.cursor });
+    if (await database.tryFlushWrites()) learner.syncState.updateValue({ cursor: page.cursor });
   } while (page.hasMore);
 }

@@ -29,7 +29,7 @@ export function createSyncStore(context: AccountContext): SyncStore {
   const status = createDerivedStore([activity, syncState, ...collections], () => ({
     ...activity.getState(),
     unsentCount: collections.reduce((sum, store) => sum + store.getState().unsentCount, 0),
-    lastSyncedAt: syncState.getState().lastServerTime,
+    lastSyncedAt: syncState.getState().lastSyncedAt,
   }));
 
   let lastSync: Promise<void> = Promise.resolve();
@@ -41,6 +41,7 @@ export function createSyncStore(context: AccountContext): SyncStore {
     try {
       await pullChanges(context);
       await pushChanges(context);
+      syncState.updateValue({ lastSyncedAt: syncState.getState().lastServerTime });
       activity.setState({ isSyncing: false, failureCount: 0 });
     } catch (error) {
       activity.setState(({ failureCount }) => ({

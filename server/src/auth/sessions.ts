@@ -6,8 +6,9 @@ import { and, eq, gt } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 
 import { ApiError } from '@/shared/api/api-error';
+import { uuidSchema } from '@/shared/api/uuid';
 
-import { sessions } from '../database/schema';
+import { sessions, users } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 
 const SESSION_TOKEN_LIFETIME_MINUTES = 15;
@@ -36,7 +37,8 @@ export async function createSession(
   dependencies: Dependencies,
   userId: string,
 ): Promise<{ sessionToken: string; refreshToken: string }> {
-  const refreshToken = randomBytes(32).toString('base64url');
+  // The prefix lets `createRefreshError` tell a device that its account has been deleted.
+  const refreshToken = `${userId}.${randomBytes(32).toString('base64url')}`;
   const session = {
     id: crypto.randomUUID(),
     userId,
@@ -45,6 +47,16 @@ export async function createSession(
   };
   await dependencies.database.insert(sessions).values(session);
   return { sessionToken: await signSessionToken(dependencies, session), refreshToken };
+}
+
+async function createRefreshError(
+  { database }: Dependencies,
+  refreshToken: string,
+): Promise<ApiError> {
+  const { data: userId } = uuidSchema.safeParse(refreshToken.split('.')[0]);
+  return userId && (await database.$count(users, eq(users.id, userId))) === 0
+    ? new ApiError('account_deleted', 'refreshToken: The account has been deleted')
+    : new ApiError('unauthorized', 'refreshToken: Unknown or expired');
 }
 
 /** Returns a new session token. `refreshToken` does not rotate: a lost response would sign the user out. */
@@ -63,7 +75,7 @@ export async function refreshSession(
       ),
     )
     .returning();
-  if (!session) throw new ApiError('unauthorized', 'refreshToken is unknown or expired');
+  if (!session) throw await createRefreshError(dependencies, refreshToken);
   return signSessionToken(dependencies, session);
 }
 
