@@ -1,22 +1,33 @@
 import type { AudioPlayer } from '@/services/audio/audio-player';
 
+/** The position at which every playback stops. */
+export const FAKE_POSITION_SECONDS = 1.5;
+
 export interface FakeAudioPlayer extends AudioPlayer {
   playsInSilentMode: boolean;
   failsToLoad: boolean;
-  playedUris: string[];
+  playbacks: { uri: string; rate?: number; startSeconds?: number }[];
+  /** Ends the playback in progress. Undefined while nothing plays. */
+  finishPlayback?: () => void;
 }
 
 export function createFakeAudioPlayer(): FakeAudioPlayer {
   const audio: FakeAudioPlayer = {
     playsInSilentMode: false,
     failsToLoad: false,
-    playedUris: [],
+    playbacks: [],
     async enableSilentModePlayback() {
       audio.playsInSilentMode = true;
     },
-    async playAudio(uri) {
+    async playAudio(uri, signal, options) {
       if (audio.failsToLoad) throw new Error(`Audio did not load: ${uri}`);
-      audio.playedUris.push(uri);
+      audio.playbacks.push({ uri, ...options });
+      await new Promise<void>((resolve) => {
+        audio.finishPlayback = resolve;
+        signal.addEventListener('abort', () => resolve());
+      });
+      audio.finishPlayback = undefined;
+      return FAKE_POSITION_SECONDS;
     },
   };
   return audio;

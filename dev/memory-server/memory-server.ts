@@ -6,8 +6,9 @@ import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 import { toTimestamp } from '@/shared/time/timestamp';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-import { ACCOUNT_ROUTES } from './account-routes';
+import { CANNED_ROUTES } from './canned-routes';
 import { createMemoryAccount, type MemoryAccount } from './memory-account';
+import { SYNC_ROUTES } from './sync-routes';
 
 /** Each request takes this long on the server's clock, so order is defined under Jest's frozen time. */
 const REQUEST_DURATION_MS = 10;
@@ -53,7 +54,7 @@ export function createMemoryServer(getCurrentTime = () => Date.now()): AxiosAdap
         accountsBySubject.delete(subject);
         return undefined;
     }
-    const handleRoute = ACCOUNT_ROUTES[route];
+    const handleRoute = SYNC_ROUTES[route] ?? CANNED_ROUTES[route];
     if (!handleRoute) throw new ApiError('not_found', `The memory server has no route ${route}`);
     return handleRoute({
       account: getAccount(subject),
@@ -64,7 +65,8 @@ export function createMemoryServer(getCurrentTime = () => Date.now()): AxiosAdap
   }
 
   return async (config: InternalAxiosRequestConfig<string>) => {
-    const response = { config, headers: {}, statusText: '' };
+    const contentType = config.responseType === 'arraybuffer' ? 'audio/wav' : 'application/json';
+    const response = { config, headers: { 'content-type': contentType }, statusText: '' };
     try {
       const data = await handleRequest(config);
       return { ...response, status: data === undefined ? 204 : 200, data };

@@ -1,23 +1,44 @@
+import type { ModelConfig } from '@/server/src/config/model-config';
 import { createApp } from '@/server/src/create-app';
 import { createDatabase } from '@/server/src/database/database';
 import type { ServerDependencies } from '@/server/src/dependencies';
 import { createErrorHandler } from '@/server/src/http/error-handler';
+import { createModelClients } from '@/server/src/models/model-clients';
+import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import cors from 'cors';
 import express, { type Express, type Request } from 'express';
 import type { Logger } from 'pino';
 
 import { createDevIdentityRoutes, createDevIssuer } from './dev-identity';
+import { createFakeChatModel } from './fake-chat-model';
 
-/** Creates the real database client and a fake for every outside service. */
-export function createDevDependencies(databaseUrl: string, logger: Logger): ServerDependencies {
+/** Creates the real database client and the models in `modelConfig`, and fakes the rest. */
+export function createDevDependencies(
+  databaseUrl: string,
+  logger: Logger,
+  modelConfig: ModelConfig = { serviceNames: [] },
+): ServerDependencies {
+  const models = createModelClients(modelConfig);
   return {
     database: createDatabase(databaseUrl, logger),
     logger,
     getCurrentTime: () => Date.now(),
     sessionSecret: 'wordlark-development-session-secret',
     trustedProxyCount: 0,
-    rateLimits: { perAddress: Infinity, perUser: Infinity, feedbackPerAddress: Infinity },
+    rateLimits: {
+      perAddress: Infinity,
+      perUser: Infinity,
+      speechPerUser: Infinity,
+      feedbackPerAddress: Infinity,
+    },
     idTokenIssuers: { google: createDevIssuer('google'), apple: createDevIssuer('apple') },
+    catalog: bundledCatalog,
+    random: Math.random,
+    ...models,
+    assistants: {
+      A: models.assistants.A ?? createFakeChatModel('A'),
+      B: models.assistants.B ?? createFakeChatModel('B'),
+    },
   };
 }
 

@@ -1,7 +1,6 @@
-import dotenv from 'dotenv';
-import { Client, escapeIdentifier } from 'pg';
+import 'dotenv/config';
 
-dotenv.config({ quiet: true });
+import { Client, escapeIdentifier } from 'pg';
 
 export const DEV_DATABASE_URL: string =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/wordlark';

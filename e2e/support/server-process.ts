@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { devNull } from 'node:os';
 
 export interface ServerProcess {
   url: string;
@@ -14,7 +15,14 @@ export async function spawnServer(
   entryPoint = 'dev/server/main.ts',
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPoint], {
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
+    // Without the developer's variables and .env file, so that no test reaches a real AI service.
+    env: {
+      NODE_ENV: 'test',
+      DOTENV_CONFIG_PATH: devNull,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      ...environment,
+    },
   });
   const exit = once(child, 'close');
   let errorOutput = '';

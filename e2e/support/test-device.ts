@@ -11,6 +11,7 @@ import {
   createFakeSpeechSynthesizer,
   type FakeSpeechSynthesizer,
 } from '@/dev/fakes/fake-speech-synthesizer';
+import { createMemoryAudioCache, type MemoryAudioCache } from '@/dev/fakes/memory-audio-cache';
 import { createMemoryStorage, type MemoryStorage } from '@/dev/fakes/memory-storage';
 import { createSeededRandom } from '@/dev/fakes/seeded-random';
 import { createMemoryServer } from '@/dev/memory-server/memory-server';
@@ -28,6 +29,7 @@ export interface TestDevice extends Services {
   storage: MemoryStorage;
   speech: FakeSpeechSynthesizer;
   audio: FakeAudioPlayer;
+  audioCache: MemoryAudioCache;
   mail: FakeMailComposer;
 }
 
@@ -59,6 +61,7 @@ export function createTestDevice(overrides: Partial<TestDevice> = {}): TestDevic
     identity: createFakeIdentityProvider(httpClient),
     speech: createFakeSpeechSynthesizer(),
     audio: createFakeAudioPlayer(),
+    audioCache: createMemoryAudioCache((key, { extension }) => `${key}.${extension}`),
     mail: createFakeMailComposer(),
     ...overrides,
   };

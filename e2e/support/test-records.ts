@@ -56,6 +56,7 @@ export function createQuizSession(
     score: answerCount,
     createdAt: createTimestamp(1),
     completedAt: isCompleted ? answeredAt : null,
+    wordIds: questions.map((question) => question.wordId),
     questions,
   };
 }

@@ -1,3 +1,11 @@
+CREATE TABLE "ai_calls" (
+	"user_id" uuid NOT NULL,
+	"call_id" text NOT NULL,
+	"date" date NOT NULL,
+	"reserved_until" timestamp with time zone,
+	CONSTRAINT "ai_calls_user_id_call_id_pk" PRIMARY KEY("user_id","call_id")
+);
+--> statement-breakpoint
 CREATE TABLE "feedback" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -43,6 +51,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
 );
 --> statement-breakpoint
+ALTER TABLE "ai_calls" ADD CONSTRAINT "ai_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "synced_records" ADD CONSTRAINT "synced_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

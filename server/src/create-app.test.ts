@@ -25,6 +25,10 @@ describe.each([
   ['PUT', '/sync'],
   ['DELETE', '/history'],
   ['DELETE', '/account'],
+  ['POST', '/ai/ask'],
+  ['POST', '/ai/quiz'],
+  ['POST', '/ai/speak'],
+  ['GET', '/usage'],
 ])('%s %s', (method, url) => {
   it('returns 401 without a token', async () => {
     expectErrorResponse(await anonymousClient.request({ method, url }), 401, 'Authorization');
@@ -42,6 +46,9 @@ describe.each([
   ['POST', '/auth/refresh'],
   ['POST', '/auth/sign-out'],
   ['POST', '/feedback'],
+  ['POST', '/ai/ask'],
+  ['POST', '/ai/quiz'],
+  ['POST', '/ai/speak'],
 ])('the body of %s %s', (method, url) => {
   it.each([
     ['malformed JSON', '{"a":', 400],
@@ -65,6 +72,15 @@ it.each([
   ['/feedback', 'message', { message: '\ud83d', appVersion: '1' }],
   ['/feedback', 'message', { message: '  ', appVersion: '1' }],
   ['/feedback', 'message', { message: 'x'.repeat(4001), appVersion: '1' }],
+  ['/ai/ask', 'provider', { provider: 'C', prompt: 'Hello' }],
+  ['/ai/ask', 'prompt', { provider: 'A', prompt: ' ' }],
+  ['/ai/ask', 'prompt', { provider: 'A', prompt: 'a\0' }],
+  ['/ai/ask', 'prompt', { provider: 'A', prompt: 'x'.repeat(4001) }],
+  ['/ai/ask', 'id', { provider: 'A', prompt: 'Hello', id: '7' }],
+  ['/ai/quiz', 'wordIds', { provider: 'A', source: 'all', wordIds: ['abate', 'candor', 'naive'] }],
+  ['/ai/quiz', 'wordIds', { provider: 'A', source: 'all', wordIds: Array(4).fill('abate') }],
+  ['/ai/quiz', 'wordIds', { provider: 'A', source: 'all', wordIds: ['x1', 'x2', 'x3', 'x4'] }],
+  ['/ai/speak', 'queryId', { queryId: 'x', voice: 1, text: 'Hello' }],
   ['/feedback', 'appVersion', { message: 'Hello' }],
 ])('POST %s names an invalid %s and writes nothing', async (url, field, body) => {
   const expectedDump = await server.dumpDatabase();

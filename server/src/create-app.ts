@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { ApiError } from '@/shared/api/api-error';
 
 import { createAccountRoutes } from './account/account-routes';
+import { createAskRoutes } from './ask/ask-routes';
 import { createAuthRoutes } from './auth/auth-routes';
 import { createAuthenticator } from './auth/authenticate';
 import { createCallbackRoutes } from './auth/callback-routes';
@@ -14,7 +15,10 @@ import { createHistoryRoutes } from './history/history-routes';
 import { createErrorHandler } from './http/error-handler';
 import { createRateLimiter } from './http/rate-limiter';
 import { createRequestLogger } from './http/request-logger';
+import { createQuizRoutes } from './quiz/quiz-routes';
+import { createSpeechRoutes } from './speech/speech-routes';
 import { createSyncRoutes } from './sync/sync-routes';
+import { createUsageRoutes } from './usage/usage-routes';
 
 export function createApp(dependencies: ServerDependencies): Express {
   const { database, logger, rateLimits, trustedProxyCount } = dependencies;
@@ -38,6 +42,10 @@ export function createApp(dependencies: ServerDependencies): Express {
     createSyncRoutes(dependencies, authenticate),
     createAuthRoutes(dependencies),
     createCallbackRoutes(dependencies),
+    createAskRoutes(dependencies, authenticate),
+    createQuizRoutes(dependencies, authenticate),
+    createSpeechRoutes(dependencies, authenticate),
+    createUsageRoutes(dependencies, authenticate),
     createHistoryRoutes(dependencies, authenticate),
     createAccountRoutes(dependencies, authenticate),
     createFeedbackRoutes(dependencies),

@@ -1,16 +1,21 @@
 import type { Logger } from 'pino';
 
 import type { SignInProvider } from '@/shared/api/auth-protocol';
+import type { Provider } from '@/shared/assistant/providers';
+import type { Catalog } from '@/shared/catalog/catalog';
+import type { RandomGenerator } from '@/shared/random/shuffle';
 
 import type { AppleTokenClient } from './auth/apple-token-client';
 import type { GoogleCodeExchanger } from './auth/google-code-exchanger';
 import type { IdTokenIssuer } from './auth/verify-id-token';
 import type { Database } from './database/database';
+import type { ChatModel, SpeechModel } from './models/model-types';
 
 /** Requests a minute that one instance accepts. */
 export interface RateLimits {
   perAddress: number;
   perUser: number;
+  speechPerUser: number;
   feedbackPerAddress: number;
 }
 
@@ -29,4 +34,12 @@ export interface ServerDependencies {
   idTokenIssuers: Partial<Record<SignInProvider, IdTokenIssuer>>;
   exchangeGoogleCode?: GoogleCodeExchanger;
   appleTokenClient?: AppleTokenClient;
+  catalog: Catalog;
+  random: RandomGenerator;
+  /** An assistant that is absent is disabled. */
+  assistants: Partial<Record<Provider, ChatModel>>;
+  speechModel?: SpeechModel;
+  aiServiceNames: string[];
+  /** The time allowed for all the model requests of one API request. */
+  aiTimeoutMs: number;
 }

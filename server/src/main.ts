@@ -1,4 +1,6 @@
-import dotenv from 'dotenv';
+import 'dotenv/config';
+
+import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 
 import { createSignInProviders } from './auth/sign-in-providers';
 import { readServerConfig } from './config/server-config';
@@ -7,13 +9,18 @@ import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { RateLimits, ServerDependencies } from './dependencies';
 import { createLogger } from './logger';
+import { createModelClients } from './models/model-clients';
 import { runServer } from './run-server';
 
 // The address limit is high because a campus or a mobile carrier puts many learners behind one address.
-const RATE_LIMITS: RateLimits = { perAddress: 6000, perUser: 300, feedbackPerAddress: 5 };
+const RATE_LIMITS: RateLimits = {
+  perAddress: 6000,
+  perUser: 300,
+  speechPerUser: 30,
+  feedbackPerAddress: 5,
+};
 
 async function main(): Promise<void> {
-  dotenv.config({ path: 'server/.env', quiet: true });
   const config = readServerConfig(process.env);
   const { DATABASE_URL, HOST, PORT, SESSION_SECRET, TRUSTED_PROXY_COUNT } = config.core;
   await migrateDatabase(DATABASE_URL);
@@ -26,7 +33,10 @@ async function main(): Promise<void> {
     sessionSecret: SESSION_SECRET,
     trustedProxyCount: TRUSTED_PROXY_COUNT,
     rateLimits: RATE_LIMITS,
+    catalog: bundledCatalog,
+    random: Math.random,
     ...createSignInProviders(config),
+    ...createModelClients(config.models),
   };
   await runServer(createApp(dependencies), dependencies, { host: HOST, port: PORT });
 }

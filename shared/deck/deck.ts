@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { shuffleItems, type RandomGenerator } from '@/shared/random/shuffle';
-import { queryWords, wordQuerySchema } from '@/shared/words/word-query';
+import { listByImportance, wordQuerySchema } from '@/shared/words/word-query';
 
 export const DECK_ORDERS = ['importance', 'alphabetical', 'shuffled'] as const;
 export type DeckOrder = (typeof DECK_ORDERS)[number];
@@ -18,19 +18,13 @@ export function listDeckWordIds(
   view: ProgressView,
   random: RandomGenerator,
 ): string[] {
-  const words = queryWords(catalog, query, view).filter((word) => !view.isLocked(word));
-  const wordIds = words.map((word) => word.id);
-
+  const wordIds = listByImportance(catalog, query, view).map((word) => word.id);
   switch (query.order) {
-    case 'alphabetical':
+    case 'importance':
       return wordIds;
+    case 'alphabetical':
+      return wordIds.sort();
     case 'shuffled':
       return shuffleItems(wordIds, random);
-    case 'importance': {
-      const matches = new Set(words);
-      const coreWords = catalog.listStudyOrder(query.exam).filter((word) => matches.has(word));
-      const bonusWords = words.filter((word) => word.isBonus);
-      return [...coreWords, ...bonusWords].map((word) => word.id);
-    }
   }
 }

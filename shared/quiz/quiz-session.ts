@@ -49,6 +49,8 @@ export const quizSessionSchema = z.object({
   score: countSchema,
   createdAt: timestampSchema,
   completedAt: timestampSchema.nullable().default(null),
+  /** The words to ask, which a retry of a failed generation sends again. */
+  wordIds: z.array(wordIdSchema).max(MAX_QUESTION_COUNT).default([]),
   questions: z.array(quizQuestionSchema).max(MAX_QUESTION_COUNT).default([]),
 });
 export type QuizSession = z.infer<typeof quizSessionSchema>;

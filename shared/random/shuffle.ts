@@ -1,12 +1,19 @@
 /** Returns a number in [0, 1), like `Math.random`. */
 export type RandomGenerator = () => number;
 
-/** Returns a uniformly shuffled copy of `items`. */
-export function shuffleItems<Item>(items: readonly Item[], random: RandomGenerator): Item[] {
-  const shuffled = [...items];
-  for (let index = shuffled.length - 1; index > 0; index -= 1) {
-    const swapIndex = Math.floor(random() * (index + 1));
-    [shuffled[index], shuffled[swapIndex]] = [shuffled[swapIndex] as Item, shuffled[index] as Item];
+/** Yields `items` in uniformly random order. A caller that stops early does not pay for the rest. */
+export function* iterateShuffled<Item>(
+  items: readonly Item[],
+  random: RandomGenerator,
+): Generator<Item> {
+  const remaining = items.slice();
+  for (let lastIndex = remaining.length - 1; lastIndex >= 0; lastIndex -= 1) {
+    const index = Math.floor(random() * (lastIndex + 1));
+    yield remaining[index] as Item;
+    remaining[index] = remaining[lastIndex] as Item;
   }
-  return shuffled;
+}
+
+export function shuffleItems<Item>(items: readonly Item[], random: RandomGenerator): Item[] {
+  return [...iterateShuffled(items, random)];
 }

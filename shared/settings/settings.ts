@@ -29,6 +29,8 @@ export interface SettingsFields {
   defaultProvider: Provider;
   voice: Voice;
   accent: Accent;
+  /** True once the learner has agreed to send questions to the AI services. */
+  hasAiConsent: boolean;
 }
 
 export interface Settings extends SettingsFields {
@@ -43,6 +45,7 @@ const DEFAULT_SETTINGS_FIELDS: SettingsFields = {
   defaultProvider: 'A',
   voice: 1,
   accent: 'en-US',
+  hasAiConsent: false,
 };
 
 const SETTINGS_FIELDS = Object.keys(DEFAULT_SETTINGS_FIELDS) as (keyof SettingsFields)[];
@@ -61,6 +64,7 @@ export const settingsSchema = z
     defaultProvider: providerSchema,
     voice: voiceSchema,
     accent: z.enum(ACCENTS).optional(),
+    hasAiConsent: z.boolean().optional(),
     updatedAt: timestampSchema,
     fieldUpdatedAt: createFieldTimestampsSchema(SETTINGS_FIELDS).optional(),
   })

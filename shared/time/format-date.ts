@@ -6,3 +6,8 @@ import type { Timestamp } from './timestamp';
 export function formatDateTime(timestamp: Timestamp): string {
   return format(timestamp, 'MMM d, yyyy, h:mm a');
 }
+
+/** Formats `time` in the device's time zone: `9:05 PM`. */
+export function formatTime(time: Timestamp | Date): string {
+  return format(time, 'h:mm a');
+}

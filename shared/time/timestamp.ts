@@ -28,3 +28,10 @@ export const timestampSchema = z.iso
 export function getEarlierTimestamp(left: Timestamp, right: Timestamp): Timestamp {
   return left < right ? left : right;
 }
+
+export function compareNewestFirst(
+  left: { createdAt: Timestamp },
+  right: { createdAt: Timestamp },
+): number {
+  return Number(left.createdAt < right.createdAt) - Number(left.createdAt > right.createdAt);
+}

@@ -66,3 +66,16 @@ export function queryWords(
   const searchResults = searchWords(catalog.listWords(query.exam), query.searchText);
   return filterWords(searchResults, query.filter, view);
 }
+
+/** Returns the unlocked words that match `query`: core words in study order, then bonus words. */
+export function listByImportance(
+  catalog: Catalog,
+  query: WordQuery,
+  view: ProgressView,
+): readonly Word[] {
+  const bonusWords = catalog
+    .listWords(query.exam)
+    .filter((word) => word.isBonus && !view.isLocked(word));
+  const words = catalog.listStudyOrder(query.exam).concat(bonusWords);
+  return filterWords(searchWords(words, query.searchText), query.filter, view);
+}

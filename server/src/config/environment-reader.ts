@@ -7,8 +7,11 @@ export type Values<Shape extends z.ZodRawShape> = z.infer<z.ZodObject<Shape>>;
 export interface EnvironmentReader {
   /** The result is valid only if `assertValid` does not throw. */
   readRequired: <Shape extends z.ZodRawShape>(shape: Shape) => Values<Shape>;
-  /** Returns `undefined` if no variable of `shape` is set. A partly set group is a problem. */
-  readOptional: <Shape extends z.ZodRawShape>(shape: Shape) => Values<Shape> | undefined;
+  /** Reads `prefix` + each key of `shape`. Returns `undefined` if none of them is set. */
+  readOptional: <Shape extends z.ZodRawShape>(
+    shape: Shape,
+    prefix?: string,
+  ) => Values<Shape> | undefined;
   /** Throws an error that names each missing or invalid variable. */
   assertValid: () => void;
 }
@@ -17,10 +20,11 @@ export function createEnvironmentReader(environment: Environment): EnvironmentRe
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const problems: string[] = [];
 
-  function readRequired<Shape extends z.ZodRawShape>(shape: Shape): Values<Shape> {
-    const { data, error } = z.object(shape).safeParse(variables);
+  function readRequired<Shape extends z.ZodRawShape>(shape: Shape, prefix = ''): Values<Shape> {
+    const entries = Object.keys(shape).map((key) => [key, variables[prefix + key]]);
+    const { data, error } = z.object(shape).safeParse(Object.fromEntries(entries));
     for (const issue of error?.issues ?? []) {
-      const name = String(issue.path[0]);
+      const name = prefix + String(issue.path[0]);
       problems.push(`${name}: ${name in variables ? issue.message : 'Missing'}`);
     }
     return data as Values<Shape>;
@@ -28,8 +32,10 @@ export function createEnvironmentReader(environment: Environment): EnvironmentRe
 
   return {
     readRequired,
-    readOptional: (shape) =>
-      Object.keys(shape).some((name) => name in variables) ? readRequired(shape) : undefined,
+    readOptional: (shape, prefix = '') =>
+      Object.keys(shape).some((key) => prefix + key in variables)
+        ? readRequired(shape, prefix)
+        : undefined,
     assertValid() {
       if (problems.length > 0) throw new Error(['Invalid environment:', ...problems].join('\n  '));
     },

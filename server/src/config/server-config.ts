@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { createEnvironmentReader, type Environment, type Values } from './environment-reader';
+import { readModelConfig, type ModelConfig } from './model-config';
 
 const secretSchema = z.string().min(32);
 const fileContentSchema = z
@@ -34,6 +35,7 @@ export interface ServerConfig {
   core: Values<typeof CORE_VARIABLES>;
   google?: Values<typeof GOOGLE_VARIABLES>;
   apple?: Values<typeof APPLE_VARIABLES>;
+  models: ModelConfig;
 }
 
 export function readServerConfig(environment: Environment): ServerConfig {
@@ -42,6 +44,7 @@ export function readServerConfig(environment: Environment): ServerConfig {
     core: reader.readRequired(CORE_VARIABLES),
     google: reader.readOptional(GOOGLE_VARIABLES),
     apple: reader.readOptional(APPLE_VARIABLES),
+    models: readModelConfig(reader),
   };
   reader.assertValid();
   return config;

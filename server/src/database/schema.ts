@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   bigserial,
+  date,
   index,
   json,
   pgTable,
@@ -82,6 +83,21 @@ export const syncedRecords = pgTable(
       .on(table.deletedAt)
       .where(sql`${table.deletedAt} is not null`),
   ],
+);
+
+/** One row for each AI call that counts towards a daily limit. */
+export const aiCalls = pgTable(
+  'ai_calls',
+  {
+    ...ownerColumns,
+    /** The collection and ID of the record that the call creates. */
+    callId: text().notNull(),
+    /** The UTC day. */
+    date: date().notNull(),
+    /** `null` once the call has succeeded. A reservation expires if its server instance dies. */
+    reservedUntil: timestamp(WITH_TIME_ZONE),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.callId] })],
 );
 
 export const feedback = pgTable(

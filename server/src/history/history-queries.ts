@@ -1,12 +1,12 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import { TOMBSTONE_FIELDS } from '@/shared/assistant/ai-query';
+import { TOMBSTONE_FIELDS, type AiQuery } from '@/shared/assistant/ai-query';
 import { AI_QUERY_COLLECTION } from '@/shared/sync/collections';
 import type { Timestamp } from '@/shared/time/timestamp';
 
 import { withUserLock, type Database } from '../database/database';
 import { syncedRecords, users } from '../database/schema';
-import { matchCollection } from '../sync/record-queries';
+import { matchCollection, selectRecords } from '../sync/record-queries';
 
 /** Turns the user's entries created at or before `clearedAt` into tombstones with no text. */
 export function clearHistory(
@@ -35,4 +35,14 @@ export function clearHistory(
         ),
       );
   });
+}
+
+/** Returns the user's own entry, unless it has been cleared. */
+export async function selectQuery(
+  database: Database,
+  userId: string,
+  queryId: string,
+): Promise<AiQuery | undefined> {
+  const queries = await selectRecords(database, userId, AI_QUERY_COLLECTION, [queryId]);
+  return queries.find((query) => !query.deleted);
 }

@@ -16,8 +16,8 @@ export interface RouteContext {
   serverTime: Timestamp;
 }
 
-/** The memory server's routes that need a session. Each returns the response body. */
-export const ACCOUNT_ROUTES: Record<string, (context: RouteContext) => unknown> = {
+/** Each route returns the response body. */
+export const SYNC_ROUTES: Record<string, (context: RouteContext) => unknown> = {
   'GET /sync': ({ account, request, serverTime }) =>
     account.pullChanges(parseInput(pullQuerySchema, request.params ?? {}).cursor, serverTime),
 

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { parseInput } from '@/shared/api/api-error';
+import {
+  askRequestSchema,
+  DAILY_AI_LIMITS,
+  quizRequestSchema,
+} from '@/shared/assistant/ai-protocol';
+import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
+import { createReadySession } from '@/shared/quiz/quiz-transitions';
+import { AI_QUERY_COLLECTION, QUIZ_SESSION_COLLECTION } from '@/shared/sync/collections';
+import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
+import { toTimestamp } from '@/shared/time/timestamp';
+
+import { createSampleAnswer, createSampleQuestion } from '@/dev/fakes/sample-replies';
+
+import type { RouteContext } from './sync-routes';
+
+export const CANNED_ROUTES: Record<string, (context: RouteContext) => unknown> = {
+  'POST /ai/ask': ({ account, body, serverTime }) => {
+    const {
+      id,
+      provider,
+      prompt,
+      wordId = null,
+      previousQueryId = null,
+    } = parseInput(askRequestSchema, body);
+    const query = {
+      id: id ?? randomUUID(),
+      wordId,
+      provider,
+      prompt,
+      response: createSampleAnswer(provider, prompt, bundledCatalog.getWord(wordId ?? '')),
+      createdAt: serverTime,
+      deleted: false,
+      previousQueryId,
+      isTruncated: false,
+    };
+    account.mergeRecords(AI_QUERY_COLLECTION, [query]);
+    return `data: ${JSON.stringify({ query })}\n\n`;
+  },
+
+  'POST /ai/quiz': ({ account, body, serverTime }) => {
+    const request = parseInput(quizRequestSchema, body);
+    const words = request.wordIds.flatMap((wordId) => bundledCatalog.getWord(wordId) ?? []);
+    const identity = { ...request, id: request.id ?? randomUUID(), createdAt: serverTime };
+    const session = createReadySession(identity, words.map(createSampleQuestion), Math.random);
+    account.mergeRecords(QUIZ_SESSION_COLLECTION, [session]);
+    return session;
+  },
+
+  'POST /ai/speak': () =>
+    new Uint8Array(readFileSync(path.join(__dirname, 'sample-speech.wav'))).buffer,
+
+  'GET /usage': ({ account, serverTime }) => {
+    const date = serverTime.slice(0, 'YYYY-MM-DD'.length);
+    const { aiQueries } = account.pullChanges(0, serverTime);
+    return {
+      aiCalls: aiQueries.filter((query) => query.createdAt.startsWith(date)).length,
+      dailyLimit: DAILY_AI_LIMITS.free,
+      resetsAt: toTimestamp(Date.parse(date) + MILLISECONDS_PER_DAY),
+      serviceNames: ['Example AI'],
+    };
+  },
+};

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import { Router, type RequestHandler } from 'express';
+
+import { ApiError, parseInput } from '@/shared/api/api-error';
+import { quizRequestSchema } from '@/shared/assistant/ai-protocol';
+import type { Catalog } from '@/shared/catalog/catalog';
+import type { Word } from '@/shared/catalog/word-schema';
+import { createReadySession } from '@/shared/quiz/quiz-transitions';
+import { QUIZ_SESSION_COLLECTION } from '@/shared/sync/collections';
+import { toTimestamp } from '@/shared/time/timestamp';
+
+import { generateQuestions } from './generate-questions';
+import { getUserId } from '../auth/authenticate';
+import type { ServerDependencies } from '../dependencies';
+import { parseJsonBody } from '../http/json-body';
+import { runMeteredCall } from '../usage/metered-call';
+
+function requireWord(catalog: Catalog, wordId: string): Word {
+  const word = catalog.getWord(wordId);
+  if (!word) throw new ApiError('invalid_request', `wordIds: "${wordId}" is not in the catalog`);
+  return word;
+}
+
+export function createQuizRoutes(
+  dependencies: ServerDependencies,
+  authenticate: RequestHandler,
+): Router {
+  const { catalog, getCurrentTime, random } = dependencies;
+
+  return Router().post('/ai/quiz', authenticate, parseJsonBody, async (request, response) => {
+    const quizRequest = parseInput(quizRequestSchema, request.body);
+    const words = quizRequest.wordIds.map((wordId) => requireWord(catalog, wordId));
+    const userId = getUserId(response);
+    const id = quizRequest.id ?? randomUUID();
+    const createdAt = toTimestamp(getCurrentTime());
+
+    const session = await runMeteredCall(dependencies, userId, {
+      collection: QUIZ_SESSION_COLLECTION,
+      recordId: id,
+      isGenerated: ({ questions }) => questions.length > 0,
+      async generateRecord() {
+        const questions = await generateQuestions(dependencies, quizRequest, words);
+        return createReadySession({ ...quizRequest, id, createdAt }, questions, random);
+      },
+    });
+    response.json({ userId, ...session });
+  });
+}

@@ -1,0 +1,35 @@
+import { getBlockText, parseMarkdown } from '@/shared/text/markdown';
+
+import { MAX_SPEECH_CHUNK_LENGTH } from './ai-protocol';
+
+/** Whitespace after end punctuation and before a capital, a digit or a quotation mark; or a line break. */
+const SENTENCE_BOUNDARY =
+  /(?<=[.!?]["”’')]?)(?<!\b(?:Dr|Mr|Mrs|Ms|St|vs|e\.g|i\.e)\.)\s+(?=["“‘'(A-Z\d])|\n/;
+/** Up to 1,000 characters, ending at whitespace if possible. Android's speech fails near 4,000. */
+const SENTENCE_PART = /\S.{0,999}(?=\s|$)|\S{1,1000}/gu;
+
+/** Returns the sentences of `markdown` without Markdown marks. Each ends in punctuation, for a pause. */
+export function splitIntoSentences(markdown: string): string[] {
+  return parseMarkdown(markdown)
+    .flatMap((block) => getBlockText(block).split(SENTENCE_BOUNDARY))
+    .flatMap((sentence) => sentence.trim().match(SENTENCE_PART) ?? [])
+    .map((sentence) => (/[.!?:;,]["”’')]?$/.test(sentence) ? sentence : `${sentence}.`));
+}
+
+export function joinSentences(sentences: string[]): string {
+  return sentences.join(' ');
+}
+
+/** Groups consecutive `sentences` into chunks whose joined text fits one speech request. */
+export function groupIntoChunks(sentences: string[]): string[][] {
+  const chunks: string[][] = [];
+  for (const sentence of sentences) {
+    const chunk = chunks.at(-1);
+    if (chunk && joinSentences([...chunk, sentence]).length <= MAX_SPEECH_CHUNK_LENGTH) {
+      chunk.push(sentence);
+    } else {
+      chunks.push([sentence]);
+    }
+  }
+  return chunks;
+}

@@ -1,0 +1,36 @@
+import { hasSynonym } from '@/shared/catalog/synonyms';
+import type { Word } from '@/shared/catalog/word-schema';
+import { iterateShuffled, type RandomGenerator } from '@/shared/random/shuffle';
+
+import { OPTION_COUNT } from './quiz-session';
+
+const ROOT_LENGTH = 5;
+
+/** True if the words share a root, are synonyms, or have a synonym or an antonym in common. */
+function areRelated(left: Word, right: Word): boolean {
+  return (
+    left.id.slice(0, ROOT_LENGTH) === right.id.slice(0, ROOT_LENGTH) ||
+    hasSynonym(right, left.headword) ||
+    [right.headword, ...right.synonyms].some((term) => hasSynonym(left, term)) ||
+    right.antonyms.some((antonym) => left.antonyms.includes(antonym))
+  );
+}
+
+/**
+ * Returns three random `candidates` with the part of speech of `word` that are unrelated to it and
+ * to each other, or `undefined` if there are fewer.
+ */
+export function selectDistractors(
+  word: Word,
+  candidates: readonly Word[],
+  random: RandomGenerator,
+): Word[] | undefined {
+  const options = [word];
+  for (const candidate of iterateShuffled(candidates, random)) {
+    if (candidate.partOfSpeech !== word.partOfSpeech) continue;
+    if (options.some((option) => areRelated(option, candidate))) continue;
+    options.push(candidate);
+    if (options.length === OPTION_COUNT) return options.slice(1);
+  }
+  return undefined;
+}
