@@ -2,8 +2,12 @@ import { deviceServices } from '@/services/device-services';
 import type { Services } from '@/services/services';
 
 import { createFakeSecureStorage } from './fakes/fake-secure-storage';
+import { createMemoryAudioCache } from './fakes/memory-audio-cache';
 
 /** Stand-ins for the device services that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
-  return { secureStorage: createFakeSecureStorage(deviceServices.storage) };
+  return {
+    secureStorage: createFakeSecureStorage(deviceServices.storage),
+    audioCache: createMemoryAudioCache((_key, { bytes }) => URL.createObjectURL(new Blob([bytes]))),
+  };
 }

@@ -1,9 +1,7 @@
 // Starts the dev server and Expo. Expo owns the terminal, so its QR code and keys work.
 import { spawn } from 'node:child_process';
 
-import dotenv from 'dotenv';
-
-dotenv.config({ quiet: true });
+import 'dotenv/config';
 
 const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
   stdio: ['ignore', 'inherit', 'inherit'],

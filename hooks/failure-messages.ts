@@ -20,3 +20,12 @@ export function describeFailure(error: unknown): string {
   const failure = getRequestFailure(error);
   return failure ? FAILURE_MESSAGES[failure] : GENERIC_MESSAGE;
 }
+
+/** Like `describeFailure`, for a request to an assistant. */
+export function describeAiFailure(error: unknown): string {
+  const failure = getRequestFailure(error);
+  if (failure === 'timeout') return 'The assistant is not responding';
+  if (failure === 'server_failed')
+    return "The assistant couldn't answer. This didn't count toward your daily limit.";
+  return describeFailure(error);
+}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 /** Goes back, or to Home if the screen was opened by a link and has no history. */
 export function navigateBack(): void {
@@ -13,4 +13,8 @@ export function navigateHome(): void {
 
 export function openWord(wordId: string): void {
   router.push({ pathname: '/word/[id]', params: { id: wordId } });
+}
+
+export function getQuizHref(sessionId: string): Href {
+  return { pathname: '/quizzes/[id]', params: { id: sessionId } };
 }

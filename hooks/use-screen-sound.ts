@@ -19,20 +19,27 @@ function describeSoundFailure(error: unknown): string {
 
 type SoundTask = (signal: AbortSignal) => Promise<void>;
 
-/**
- * Returns a function that plays a sound and shows a toast if it fails.
- * The sound is aborted when another one starts or the screen loses focus.
- */
-export function useScreenSound(): (task: SoundTask) => Promise<void> {
+interface ScreenSound {
+  /** Stops any other sound and runs `task`. A toast reports a failure. */
+  playSound: (task: SoundTask) => void;
+  stopSound: () => void;
+}
+
+/** Plays sounds that stop when the screen loses focus or the component unmounts. */
+export function useScreenSound(): ScreenSound {
   const { soundChannel, overlay } = useRuntime();
   const soundRef = useRef<AbortController>(null);
+  const stopSound = useCallback(() => soundRef.current?.abort(), []);
 
-  useFocusEffect(useCallback(() => () => soundRef.current?.abort(), []));
+  useFocusEffect(useCallback(() => stopSound, [stopSound]));
 
-  return (task) => {
-    soundRef.current = soundChannel.startSound();
-    return task(soundRef.current.signal).catch((error: unknown) =>
-      overlay.showToast(describeSoundFailure(error)),
-    );
+  return {
+    playSound(task) {
+      soundRef.current = soundChannel.startSound();
+      task(soundRef.current.signal).catch((error: unknown) =>
+        overlay.showToast(describeSoundFailure(error)),
+      );
+    },
+    stopSound,
   };
 }

@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 
 import { expoAudioPlayer } from './audio/expo-audio-player';
+import { fileAudioCache } from './audio/file-audio-cache';
 import { expoMailComposer } from './mail/expo-mail-composer';
 import { createExpoNetworkMonitor } from './network/expo-network-monitor';
 import type { Services } from './services';
@@ -21,5 +22,6 @@ export const deviceServices = {
   network: createExpoNetworkMonitor(),
   speech: expoSpeechSynthesizer,
   audio: expoAudioPlayer,
+  audioCache: fileAudioCache,
   mail: expoMailComposer,
 } satisfies Partial<Services>;

@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { RandomGenerator } from '@/shared/random/shuffle';
 
+import type { AudioCache } from './audio/audio-cache';
 import type { AudioPlayer } from './audio/audio-player';
 import type { IdentityProvider } from './auth/identity-provider';
 import type { SecureStorage } from './auth/session-storage';
@@ -33,5 +34,6 @@ export interface Services {
   identity: IdentityProvider;
   speech: SpeechSynthesizer;
   audio: AudioPlayer;
+  audioCache: AudioCache;
   mail: MailComposer;
 }

@@ -5,7 +5,9 @@ import type { DeviceDatabase } from '@/services/storage/device-database';
 
 import { createChangeClock, type ChangeClock } from './change-clock';
 import { createFlashcardStore, type FlashcardStore } from './flashcard-store';
+import { createHistoryStore, type HistoryStore } from './history-store';
 import { loadDeckStore } from './persistence/deck-store';
+import { loadQueryCache, type QueryCache } from './persistence/query-cache';
 import { loadSyncStateStore, type SyncStateStore } from './persistence/sync-state-store';
 import {
   listChangeTimestamps,
@@ -13,6 +15,7 @@ import {
   type SyncedCollections,
 } from './persistence/synced-collections';
 import { createProgressStore, type ProgressStore } from './progress-store';
+import { createQuizStore, type QuizStore } from './quiz-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 
 export const GUEST_OWNER_ID = 'guest';
@@ -28,6 +31,9 @@ export interface LearnerStores {
   flashcards: FlashcardStore;
   /** A separate deck for search results, so that a search leaves the main deck where it was. */
   searchFlashcards: FlashcardStore;
+  history: HistoryStore;
+  quizzes: QuizStore;
+  queryCache: QueryCache;
   /** Unsent text by field. It is not persisted. */
   drafts: StoreApi<Record<string, string>>;
 }
@@ -37,9 +43,10 @@ export async function loadLearnerStores(
   database: DeviceDatabase,
   ownerId: string,
 ): Promise<LearnerStores> {
-  const [collections, syncState, deck, searchDeck] = await Promise.all([
+  const [collections, syncState, queryCache, deck, searchDeck] = await Promise.all([
     loadSyncedCollections(database, ownerId),
     loadSyncStateStore(database, ownerId),
+    loadQueryCache(services.storage, ownerId),
     loadDeckStore(database, `${ownerId}/deck`),
     loadDeckStore(database, `${ownerId}/searchDeck`),
   ]);
@@ -61,6 +68,9 @@ export async function loadLearnerStores(
     settings: createSettingsStore(collections, clock),
     flashcards,
     searchFlashcards,
+    history: createHistoryStore(collections, clock, services.audioCache),
+    quizzes: createQuizStore(services, collections, clock, progress),
+    queryCache,
     drafts: createStore(() => ({})),
   };
 }

@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from './readonly-store';
 
+/** A sheet that any screen can open. */
+type GlobalSheet = { type: 'ai_consent'; onAgree: () => void } | { type: 'ai_limit' };
+
 interface OverlayState {
+  globalSheet: GlobalSheet | null;
   toast: { message: string } | null;
   openSheetCount: number;
 }
@@ -11,12 +15,18 @@ interface OverlayState {
 export interface OverlayStore extends ReadonlyStore<OverlayState> {
   showToast: (message: string) => void;
   hideToast: () => void;
+  openGlobalSheet: (sheet: GlobalSheet) => void;
+  closeGlobalSheet: () => void;
   /** Counts a sheet as open until the returned function is called. */
   registerOpenSheet: () => () => void;
 }
 
 export function createOverlayStore(): OverlayStore {
-  const store = createStore<OverlayState>(() => ({ toast: null, openSheetCount: 0 }));
+  const store = createStore<OverlayState>(() => ({
+    globalSheet: null,
+    toast: null,
+    openSheetCount: 0,
+  }));
   const addToSheetCount = (increment: number): void =>
     store.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + increment }));
 
@@ -24,6 +34,8 @@ export function createOverlayStore(): OverlayStore {
     ...store,
     showToast: (message) => store.setState({ toast: { message } }),
     hideToast: () => store.setState({ toast: null }),
+    openGlobalSheet: (globalSheet) => store.setState({ globalSheet }),
+    closeGlobalSheet: () => store.setState({ globalSheet: null }),
     registerOpenSheet() {
       addToSheetCount(1);
       return () => addToSheetCount(-1);

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useOpenConversation } from '@/hooks/assistant/use-open-conversation';
+import { useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { PROMPT_CATEGORIES, type PromptCategory } from '@/shared/catalog/prompt-schema';
 
@@ -17,10 +18,11 @@ const CATEGORY_LABELS: Record<PromptCategory, string> = {
 };
 
 export function PromptBrowser(): ReactElement {
-  const { services, overlay } = useRuntime();
+  const { catalog } = useServices();
+  const openConversation = useOpenConversation();
   const [exam] = useSetting('selectedExam');
   const [category, setCategory] = useState<PromptCategory>('blogs');
-  const prompts = services.catalog.prompts.filter(
+  const prompts = catalog.prompts.filter(
     (prompt) => prompt.category === category && (exam === null || prompt.exam === exam),
   );
 
@@ -39,7 +41,7 @@ export function PromptBrowser(): ReactElement {
           key={prompt.id}
           title={exam ? prompt.title : `${prompt.exam}: ${prompt.title}`}
           subtitle={prompt.summary}
-          onPress={() => overlay.showToast('Ask AI needs an account.')}
+          onPress={() => openConversation({ draft: prompt.text })}
         />
       ))}
     </Section>

@@ -1,14 +1,74 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/empty-state';
+import { ExamMenu } from '@/components/exam/exam-menu';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
+import { FILTER_LABELS } from '@/components/word-query/filter-chips';
+import { useQuizSetup } from '@/hooks/quiz/use-quiz-setup';
+import {
+  MAX_QUESTION_COUNT,
+  MIN_QUESTION_COUNT,
+  MIN_SOURCE_WORD_COUNT,
+} from '@/shared/quiz/quiz-limits';
+import { QUIZ_SOURCES } from '@/shared/quiz/quiz-session';
+import { formatCount } from '@/shared/text/format-count';
+
+import { AiQuizCard } from './ai-quiz-card';
+import { UnfinishedQuiz } from './unfinished-quiz';
 
 export function QuizSetupScreen(): ReactElement {
+  const { setup, sourceWordCount, setSource, setQuestionCount } = useQuizSetup();
+  const hasEnoughWords = sourceWordCount >= MIN_SOURCE_WORD_COUNT;
+
   return (
     <Screen>
-      <Header title="Quiz" />
-      <EmptyState title="Quizzes need an account" hint="Flashcards work without one." />
+      <Header
+        title="Quiz"
+        left={
+          <IconButton
+            label="Past quizzes"
+            icon="time-outline"
+            onPress={() => router.push('/quizzes')}
+          />
+        }
+        right={<ExamMenu />}
+      />
+      <ScrollContent>
+        <UnfinishedQuiz />
+        <Section title="Words to ask">
+          <ChipGroup
+            label="Quiz source"
+            options={QUIZ_SOURCES}
+            value={setup.source}
+            getOptionLabel={(source) => FILTER_LABELS[source]}
+            onChange={setSource}
+          />
+          {hasEnoughWords ? (
+            <Text variant="caption">
+              {Math.min(setup.questionCount, sourceWordCount)} questions from{' '}
+              {formatCount(sourceWordCount, 'word')}
+            </Text>
+          ) : (
+            <Notice message={`Add at least ${MIN_SOURCE_WORD_COUNT} words to this list`} />
+          )}
+        </Section>
+        <Stepper
+          label="Questions"
+          value={setup.questionCount}
+          min={MIN_QUESTION_COUNT}
+          max={MAX_QUESTION_COUNT}
+          onChange={setQuestionCount}
+        />
+        <AiQuizCard setup={setup} isDisabled={!hasEnoughWords} />
+      </ScrollContent>
     </Screen>
   );
 }

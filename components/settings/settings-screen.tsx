@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/section';
 import { useFeedbackMail } from '@/hooks/settings/use-feedback-mail';
 import { useAccount } from '@/hooks/use-runtime';
 
+import { ClearHistoryRow } from './clear-history-row';
 import { PreferenceSections } from './preference-sections';
 import { ResetRows } from './reset-rows';
 
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title="Start fresh">
           <ResetRows />
+          {account && <ClearHistoryRow />}
         </Section>
         {account && <LeaveAccountSection account={account} />}
       </ScrollContent>

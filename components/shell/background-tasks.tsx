@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAutomaticSync } from '@/hooks/account/use-automatic-sync';
 import { useExpiryRedirect } from '@/hooks/account/use-expiry-redirect';
+import { useQueryRefresh } from '@/hooks/account/use-query-refresh';
 import { useAccount } from '@/hooks/use-runtime';
 import type { Account } from '@/stores/account/account';
 
@@ -14,5 +15,6 @@ export function BackgroundTasks(): ReactElement | null {
 
 function AccountTasks({ account }: { account: Account }): null {
   useAutomaticSync(account.sync);
+  useQueryRefresh(account.learner.queryCache.queryClient);
   return null;
 }

@@ -10,6 +10,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useThemeName } from '@/hooks/use-theme-colors';
 
 import { BackgroundTasks } from './background-tasks';
+import { GlobalSheets } from './global-sheets';
 import { MessageOverlay } from './message-overlay';
 import { StackLayout } from './stack-layout';
 
@@ -27,6 +28,7 @@ export function RootLayout(): ReactElement {
         <Column aria-hidden={isSheetOpen} collapsable={false} flex={1}>
           <StackLayout />
         </Column>
+        <GlobalSheets />
       </PortalProvider>
       <MessageOverlay />
       <BackgroundTasks />

@@ -24,7 +24,7 @@ interface ChipGroupProps<Option> {
 }
 
 /** A single choice among `options`. */
-export function ChipGroup<Option extends string | number | null>({
+export function ChipGroup<Option>({
   label,
   options,
   value,
@@ -49,7 +49,7 @@ export function ChipGroup<Option extends string | number | null>({
     >
       {options.map((option) => (
         <View
-          key={String(option)}
+          key={getOptionLabel(option)}
           style={styles.chip}
           onLayout={option === value ? centerChip : undefined}
         >

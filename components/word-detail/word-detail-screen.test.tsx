@@ -96,7 +96,7 @@ describe('pronunciation', () => {
   it('plays audioUrl if the word has one', async () => {
     await pronounceWord(RECORDED_WORD);
 
-    expect(device.audio.playedUris).toEqual([RECORDED_WORD.audioUrl]);
+    expect(device.audio.playbacks).toEqual([{ uri: RECORDED_WORD.audioUrl }]);
     expect(device.speech.utterances).toEqual([]);
   });
 

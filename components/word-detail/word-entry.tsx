@@ -17,6 +17,7 @@ import { useLearnerStores } from '@/hooks/use-runtime';
 import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import type { Word } from '@/shared/catalog/word-schema';
 
+import { AskBar } from './ask-bar';
 import { RelatedWords } from './related-words';
 
 export function WordEntry({ word }: { word: Word }): ReactElement {
@@ -77,6 +78,7 @@ export function WordEntry({ word }: { word: Word }): ReactElement {
           onChange={(isChecked) => changeProgress(word.id, { mastered: isChecked })}
         />
       </ScrollContent>
+      <AskBar word={word} />
     </Screen>
   );
 }

@@ -22,6 +22,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A multiline field on a phone grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -5,11 +5,17 @@ import express from 'express';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
 import { listenOnLoopback, type LoopbackServer } from '@/dev/loopback-server';
+import { dropDatabase } from '@/dev/server/dev-database';
+import { spawnServer } from '@/e2e/support/server-process';
+import { createTestDatabaseUrl } from '@/e2e/support/test-database';
+import { launchChromium } from '@/scripts/chromium';
+
+type BuildMode = 'development' | 'production';
 
 /** Exports the Expo project in `projectDirectory` for the web, and serves it on a free port. */
-export async function servePreview(
+export async function serveExport(
   projectDirectory: string,
-  mode: 'development' | 'production',
+  mode: BuildMode,
 ): Promise<LoopbackServer> {
   const outputDirectory = path.resolve(projectDirectory, 'dist', mode);
   const exportArguments = ['--platform', 'web', '--output-dir', outputDirectory];
@@ -25,6 +31,34 @@ export async function servePreview(
       .use(express.static(outputDirectory))
       .use((_request, response) => response.sendFile('index.html', { root: outputDirectory })),
   );
+}
+
+export interface Preview {
+  url: string;
+  browser: Browser;
+  close: () => Promise<void>;
+}
+
+/** Starts the web export, a dev server on a temporary database, and a Chromium that reaches both. */
+export async function startPreview(
+  mode: BuildMode,
+  serverEnvironment: Record<string, string> = {},
+): Promise<Preview> {
+  const site = await serveExport('dev', mode);
+  const databaseUrl = createTestDatabaseUrl();
+  const server = await spawnServer({ ...serverEnvironment, DATABASE_URL: databaseUrl });
+  // The export has the dev server's default port built in.
+  const browser = await launchChromium([
+    `--host-resolver-rules=MAP 127.0.0.1:8787 ${new URL(server.url).host}`,
+  ]);
+  return {
+    url: site.url,
+    browser,
+    async close() {
+      await Promise.all([browser.close(), site.close(), server.stopServer()]);
+      await dropDatabase(databaseUrl);
+    },
+  };
 }
 
 export function openPhonePage(

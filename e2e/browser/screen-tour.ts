@@ -58,9 +58,71 @@ async function visitSettings(page: Page, captureScreen: CaptureScreen): Promise<
   await captureScreen('not-found');
 }
 
+async function visitAssistant(page: Page, captureScreen: CaptureScreen): Promise<void> {
+  await captureScreen('ai-consent');
+  await clickControl(page, 'Agree and continue');
+  await page.getByLabel('Copy answer').waitFor();
+  await captureScreen('ask-answer');
+  await clickControl(page, /recite options/);
+  await captureScreen('recite-options');
+  await clickControl(page, 'Done');
+  await clickControl(page, 'History');
+  await captureScreen('history');
+  await page.goto('/');
+  await clickControl(page, /^Inside the shorter GRE/);
+  await captureScreen('ask-prompt');
+  await page.context().setOffline(true);
+  await captureScreen('ask-offline');
+  await page.context().setOffline(false);
+  await clickControl(page, 'Back');
+}
+
+async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promise<void> {
+  async function answerAllQuestions(): Promise<void> {
+    for (let questionIndex = 0; questionIndex < 10; questionIndex += 1) {
+      await page.getByTestId('answer-option').first().click();
+      if (questionIndex === 3) await captureScreen('quiz-question');
+      await clickControl(page, /Next question|See results/);
+    }
+  }
+
+  await clickControl(page, 'Quiz');
+  await captureScreen('quiz-setup');
+  await clickControl(page, 'Generate');
+  await answerAllQuestions();
+  await clickControl(page, 'Retry');
+  await answerAllQuestions();
+  await captureScreen('quiz-results');
+  await clickControl(page, 'Done');
+
+  await page.route('**/ai/quiz', (route) =>
+    captureScreen('quiz-generating').then(() => route.abort()),
+  );
+  await clickControl(page, 'Generate');
+  await page.getByLabel('Retry').waitFor();
+  await captureScreen('quiz-failed');
+  await clickControl(page, 'Back');
+  await clickControl(page, 'Past quizzes');
+  await captureScreen('past-quizzes');
+  await clickControl(page, 'Back');
+}
+
 /** Uses the app from a fresh install, and calls `captureScreen` on each screen. */
-export async function visitEveryScreen(page: Page, captureScreen: CaptureScreen): Promise<void> {
-  for (const visitScreens of [visitOnboarding, visitFlashcards, visitWords, visitSettings]) {
+export async function visitEveryScreen(
+  page: Page,
+  providerName: 'Google' | 'Apple',
+  captureScreen: CaptureScreen,
+): Promise<void> {
+  for (const visitScreens of [visitOnboarding, visitFlashcards, visitWords]) {
+    await visitScreens(page, captureScreen);
+  }
+  await page.goto('/word/obdurate');
+  await clickControl(page, 'Sage');
+  await clickControl(page, 'Use in a sentence');
+  await captureScreen('sign-in');
+  await clickControl(page, `Continue with ${providerName}`);
+  await page.getByRole('dialog').waitFor();
+  for (const visitScreens of [visitAssistant, visitQuiz, visitSettings]) {
     await visitScreens(page, captureScreen);
   }
 }

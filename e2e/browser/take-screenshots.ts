@@ -1,9 +1,7 @@
 // Usage: npm run screenshots -- [--width 390] [--height 844] [--theme light|dark]
 import { parseArgs } from 'node:util';
 
-import { launchChromium } from '@/scripts/chromium';
-
-import { openPhonePage, servePreview } from './preview';
+import { openPhonePage, startPreview } from './preview';
 import { visitEveryScreen } from './screen-tour';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -18,17 +16,16 @@ const { values: options } = parseArgs({
 });
 
 async function takeScreenshots(): Promise<void> {
-  const preview = await servePreview('dev', 'production');
-  const browser = await launchChromium();
+  const preview = await startPreview('production');
 
-  async function captureTheme(theme: string): Promise<void> {
-    const page = await openPhonePage(browser, {
+  async function captureTheme(theme: string, themeIndex: number): Promise<void> {
+    const page = await openPhonePage(preview.browser, {
       baseURL: preview.url,
       colorScheme: theme === 'dark' ? 'dark' : 'light',
       deviceScaleFactor: 2,
       viewport: { width: Number(options.width), height: Number(options.height) },
     });
-    await visitEveryScreen(page, async (name) => {
+    await visitEveryScreen(page, themeIndex === 0 ? 'Google' : 'Apple', async (name) => {
       await page.waitForTimeout(ANIMATION_DELAY_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${theme}/${name}.png` });
     });
@@ -38,7 +35,7 @@ async function takeScreenshots(): Promise<void> {
     await Promise.all(options.theme.map(captureTheme));
     console.log(`Screenshots are in ${OUTPUT_DIRECTORY}/`);
   } finally {
-    await Promise.all([browser.close(), preview.close()]);
+    await preview.close();
   }
 }
 

@@ -7,7 +7,7 @@ import type { Word } from '@/shared/catalog/word-schema';
 /** Returns a function that plays the pronunciation of `word`. */
 export function usePronunciation(word: Word): () => void {
   const services = useServices();
-  const playSound = useScreenSound();
+  const { playSound } = useScreenSound();
   const [accent] = useSetting('accent');
-  return () => void playSound((signal) => pronounceWord(services, word, accent, signal));
+  return () => playSound((signal) => pronounceWord(services, word, accent, signal));
 }

@@ -45,6 +45,12 @@ async function fetchResponse(
   throw new RequestError(failure, `${config.url} returned no response`);
 }
 
+/** Binary data comes with its content type. */
+function getSuccessBody({ status, data, headers, config }: AxiosResponse<unknown>): unknown {
+  if (config.responseType === 'arraybuffer') return { data, contentType: headers['content-type'] };
+  return status === 204 ? undefined : data;
+}
+
 /** An error body is JSON whatever `responseType` the request had. */
 function decodeErrorBody(data: unknown): unknown {
   const body = data instanceof ArrayBuffer ? new TextDecoder().decode(data) : data;
@@ -54,9 +60,10 @@ function decodeErrorBody(data: unknown): unknown {
 export function createApiClient(httpClient: AxiosInstance): ApiClient {
   return {
     async sendRequest(request, schema) {
-      const { status, data } = await fetchResponse(httpClient, request);
+      const response = await fetchResponse(httpClient, request);
+      const { status, data } = response;
       if (status < 300) {
-        const result = schema.safeParse(status === 204 ? undefined : data);
+        const result = schema.safeParse(getSuccessBody(response));
         if (result.success) return result.data;
       } else {
         const result = errorResponseSchema.safeParse(decodeErrorBody(data));

@@ -1,6 +1,12 @@
+interface PlaybackOptions {
+  /** 1 is the normal speed. */
+  rate?: number;
+  startSeconds?: number;
+}
+
 export interface AudioPlayer {
   /** Makes audio and speech audible on an iPhone that is on silent. */
   enableSilentModePlayback: () => Promise<void>;
-  /** Resolves when `uri` ends or `signal` aborts. Rejects if `uri` does not load. */
-  playAudio: (uri: string, signal: AbortSignal) => Promise<void>;
+  /** Resolves to the position in seconds when `uri` ends or `signal` aborts. Rejects if it does not load. */
+  playAudio: (uri: string, signal: AbortSignal, options?: PlaybackOptions) => Promise<number>;
 }

@@ -8,8 +8,8 @@ const LOAD_TIMEOUT_MS = 5000;
 export const expoAudioPlayer: AudioPlayer = {
   enableSilentModePlayback: () => setAudioModeAsync({ playsInSilentMode: true }),
 
-  async playAudio(uri, signal) {
-    if (signal.aborted) return;
+  async playAudio(uri, signal, { rate = 1, startSeconds = 0 } = {}) {
+    if (signal.aborted) return startSeconds;
     const player = createAudioPlayer(uri);
     let loadTimer: ReturnType<typeof setTimeout> | undefined;
     try {
@@ -23,8 +23,12 @@ export const expoAudioPlayer: AudioPlayer = {
           if (status.isLoaded) clearTimeout(loadTimer);
           if (status.didJustFinish) resolve();
         });
+        player.setPlaybackRate(rate, 'high');
+        // On iOS the default seek tolerance is unlimited.
+        if (startSeconds > 0) void player.seekTo(startSeconds, 0, 0);
         player.play();
       });
+      return Math.max(player.currentTime, startSeconds);
     } finally {
       clearTimeout(loadTimer);
       player.pause();

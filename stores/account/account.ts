@@ -12,10 +12,14 @@ import { loadLearnerStores } from '@/stores/learner-stores';
 import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
 
 import type { AccountContext } from './account-context';
+import { createConversationStore, type ConversationStore } from './conversation-store';
+import { createQuizGenerator, type QuizGenerator } from './quiz-generator';
 
 export interface Account extends AccountContext {
   session: Session;
   sync: SyncStore;
+  conversation: ConversationStore;
+  quizGenerator: QuizGenerator;
   /** Cancels the account's requests and deletes its AI history from the device. Unsent changes stay. */
   closeAccount: () => Promise<void>;
 }
@@ -38,13 +42,18 @@ export async function openAccount(
       void writeSession(services.secureStorage, newSession).catch(() => undefined),
   });
   const context = { services, database, learner, client };
+  const sync = createSyncStore(context);
 
   return {
     ...context,
     session,
-    sync: createSyncStore(context),
+    sync,
+    conversation: createConversationStore(context, sync),
+    quizGenerator: createQuizGenerator(context),
     async closeAccount() {
       requestController.abort();
+      learner.queryCache.stopPersisting();
+      services.audioCache.deleteAllAudio();
       await database.removePath(`${ownerId}/${AI_QUERY_COLLECTION.name}`);
     },
   };

@@ -1,28 +1,24 @@
-import type { Browser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
-import type { LoopbackServer } from '@/dev/loopback-server';
 import { findTestWord, getGreWord } from '@/e2e/support/test-words';
-import { launchChromium } from '@/scripts/chromium';
 
-import { clickControl, openPhonePage, servePreview, startDrag } from './preview';
+import { clickControl, openPhonePage, startDrag, startPreview, type Preview } from './preview';
 
 const EXPORT_TIMEOUT_MS = 900_000;
 
-let preview: LoopbackServer;
-let browser: Browser;
+let preview: Preview;
 let page: Page;
 let consoleErrors: string[];
 
 beforeAll(async () => {
-  browser = await launchChromium();
-  preview = await servePreview('dev', 'development');
+  preview = await startPreview('development');
 }, EXPORT_TIMEOUT_MS);
 
-afterAll(() => Promise.all([browser.close(), preview.close()]));
+afterAll(() => preview.close());
 
 beforeEach(async () => {
   consoleErrors = [];
-  page = await openPhonePage(browser);
+  page = await openPhonePage(preview.browser);
   page.on('pageerror', (error) => consoleErrors.push(error.message));
   page.on('console', (message) => {
     if (message.type() === 'error') consoleErrors.push(message.text());
@@ -96,4 +92,17 @@ it('opens Word Detail and a sheet in the dark theme', async () => {
   await clickControl(page, 'Deck options');
 
   expect(await page.getByRole('dialog').innerText()).toContain('Most important first');
+});
+
+it('shows part of an answer while the rest is still being written', async () => {
+  await clickControl(page, /^Inside the shorter GRE/);
+  await clickControl(page, 'Continue with Google');
+  await clickControl(page, 'Sage');
+  await clickControl(page, 'Send');
+
+  await clickControl(page, 'Agree and continue');
+
+  await page.getByText(getGreWord(0).examples[0]).waitFor();
+  expect(await page.getByLabel('Writing the answer').isVisible()).toBe(true);
+  await page.getByLabel('Recite', { exact: true }).waitFor();
 });

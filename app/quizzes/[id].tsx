@@ -1,0 +1,1 @@
+export { QuizSessionScreen as default } from '@/components/quiz-session/quiz-session-screen';

@@ -1,0 +1,1 @@
+export { PastQuizzesScreen as default } from '@/components/quiz/past-quizzes-screen';

@@ -1,0 +1,178 @@
+import { screen } from '@testing-library/react-native';
+import type { AxiosProgressEvent } from 'axios';
+import { setStringAsync } from 'expo-clipboard';
+
+import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
+import { advanceTime, changeAppState, pressControl } from '@/e2e/support/interactions';
+import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
+import {
+  interceptRoute,
+  respondWith,
+  respondWithError,
+  withholdResponse,
+} from '@/e2e/support/server-faults';
+import { createSignedInDevice, type TestDevice } from '@/e2e/support/test-device';
+import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
+import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
+
+jest.mock('expo-clipboard');
+
+/** Returns the list to which the bodies of the device's /ai/ask requests are added. */
+function recordQuestions(device: TestDevice): Record<string, unknown>[] {
+  const bodies: Record<string, unknown>[] = [];
+  const { server } = device;
+  interceptRoute(device, '/ai/ask', (request) => {
+    bodies.push(JSON.parse(String(request.data)) as Record<string, unknown>);
+    return server(request);
+  });
+  return bodies;
+}
+
+describe('a guest', () => {
+  it('continues from sign-in to Ask AI with the tapped prompt prefilled', async () => {
+    const prompt = bundledCatalog.prompts.find(
+      ({ exam, category }) => exam === 'GRE' && category === 'blogs',
+    );
+    await renderGuestApp();
+
+    await pressControl(`${prompt?.title}, ${prompt?.summary}`);
+    await pressControl('Continue with Google');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue(String(prompt?.text));
+  });
+
+  it('returns to the word if sign-in is declined', async () => {
+    await renderGuestApp('/word/abate');
+
+    await pressControl('Mnemonic');
+    await pressControl('Continue as guest');
+
+    expect(screen.getByLabelText('Pronounce abate')).toBeOnTheScreen();
+  });
+});
+
+describe('consent', () => {
+  let questions: unknown[];
+
+  beforeEach(async () => {
+    const device = await createSignedInDevice();
+    questions = recordQuestions(device);
+    await renderApp(device, '/ask');
+    await askQuestion('Hello');
+  });
+
+  it('sends nothing and keeps the question if it is declined', async () => {
+    await pressControl('Not now');
+
+    expect(questions).toEqual([]);
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Hello');
+  });
+
+  it('is requested only once', async () => {
+    await pressControl('Agree and continue');
+    await askQuestion('Hello again');
+
+    expect(questions).toHaveLength(2);
+  });
+});
+
+describe('a question from Word Detail', () => {
+  it('goes to the chosen assistant with the word, and its answer opens in Ask AI', async () => {
+    const device = await createAiDevice();
+    const questions = recordQuestions(device);
+    await renderApp(device, '/word/abate');
+
+    await pressControl('Sage');
+    await pressControl('Etymology');
+
+    expect(questions).toMatchObject([{ provider: 'B', wordId: 'abate' }]);
+    expect(screen.getByText(/sample answer/)).toBeOnTheScreen();
+  });
+});
+
+describe('a question in Ask AI', () => {
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await createAiDevice();
+    await renderApp(device, '/ask');
+  });
+
+  it('shows the text received so far, with no Markdown mark, link or image', async () => {
+    const text = '**Terse**: see [this](https://a.example) ![bird](https://a.example/b.png)';
+    const responseText = `data: ${JSON.stringify({ text })}\n\ndata: {"te`;
+    interceptRoute(device, '/ai/ask', (request) => {
+      request.onDownloadProgress?.({ event: { target: { responseText } } } as AxiosProgressEvent);
+      return withholdResponse(request);
+    });
+
+    await askQuestion('Hello');
+
+    expect(screen.getByText('Terse: see this bird')).toBeOnTheScreen();
+  });
+
+  it('refers to the previous answer in a follow-up', async () => {
+    const questions = recordQuestions(device);
+
+    await askQuestion('Hello');
+    await askQuestion('Why?');
+
+    expect(questions[1]).toMatchObject({ previousQueryId: questions[0]?.id });
+  });
+
+  it('times out after 30 s, and Retry sends it with the same id', async () => {
+    interceptRoute(device, '/ai/ask', withholdResponse);
+    const questions = recordQuestions(device);
+    await askQuestion('Hello');
+
+    await advanceTime(30_000);
+    expect(screen.getByText('The assistant is not responding')).toBeOnTheScreen();
+    await pressControl('Retry');
+
+    expect(questions).toEqual([questions[0], questions[0]]);
+  });
+
+  it.each([
+    ['ai_limit_reached', "You've used today's 20 AI questions"],
+    ['rate_limited', "That's a lot at once. Wait a minute and try again."],
+  ] as const)('shows the message for a 429 with the code %s', async (code, expectedText) => {
+    interceptRoute(device, '/ai/ask', respondWithError(code));
+
+    await askQuestion('Hello');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that a truncated answer was cut off', async () => {
+    const { server } = device;
+    interceptRoute(device, '/ai/ask', async (request) => {
+      const { data } = await server(request);
+      return respondWith(
+        200,
+        String(data).replace('"isTruncated":false', '"isTruncated":true'),
+      )(request);
+    });
+
+    await askQuestion('Hello');
+
+    expect(screen.getByText(/answer was cut off/)).toBeOnTheScreen();
+  });
+
+  it('copies the answer', async () => {
+    await askQuestion('Hello');
+
+    await pressControl('Copy answer');
+
+    expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining('sample answer'));
+  });
+
+  it('lowers the calls left, until the app returns to the foreground on the next day', async () => {
+    await askQuestion('Hello');
+    expect(screen.getByText('19 of 20 left today')).toBeOnTheScreen();
+
+    jest.setSystemTime(Date.now() + MILLISECONDS_PER_DAY);
+    await changeAppState('active');
+
+    expect(screen.getByText('20 of 20 left today')).toBeOnTheScreen();
+  });
+});

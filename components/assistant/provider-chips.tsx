@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { ChipGroup } from '@/components/ui/chip-group';
+import { ASSISTANT_NAMES, PROVIDERS, type Provider } from '@/shared/assistant/providers';
+
+interface ProviderChipsProps {
+  value: Provider;
+  onChange: (provider: Provider) => void;
+}
+
+export function ProviderChips(props: ProviderChipsProps): ReactElement {
+  return (
+    <ChipGroup
+      label="Assistant"
+      options={PROVIDERS}
+      getOptionLabel={(provider) => ASSISTANT_NAMES[provider]}
+      {...props}
+    />
+  );
+}

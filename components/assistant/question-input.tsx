@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { MAX_PROMPT_LENGTH } from '@/shared/assistant/ai-protocol';
+
+/** A prefilled prompt longer than this gets a tall field, so that the learner can read it. */
+const LONG_TEXT_LENGTH = 60;
+const TALL_FIELD_HEIGHT = 130;
+
+interface QuestionInputProps {
+  text: string;
+  placeholder: string;
+  isBusy?: boolean;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+}
+
+export function QuestionInput({
+  text,
+  placeholder,
+  isBusy = false,
+  onChangeText,
+  onSend,
+}: QuestionInputProps): ReactElement {
+  const isOnline = useIsOnline();
+  return (
+    <Column gap="$sm">
+      {!isOnline && <Notice icon="cloud-offline" message={OFFLINE_MESSAGE} />}
+      <Row alignItems="flex-end">
+        <Column flex={1}>
+          <TextField
+            label="Your question"
+            placeholder={placeholder}
+            value={text}
+            editable={isOnline}
+            maxLength={MAX_PROMPT_LENGTH}
+            minHeight={text.length > LONG_TEXT_LENGTH ? TALL_FIELD_HEIGHT : undefined}
+            multiline
+            onChangeText={onChangeText}
+          />
+        </Column>
+        <Button
+          label="Send"
+          icon="send"
+          isIconOnly
+          isDisabled={!isOnline || isBusy || text.trim() === ''}
+          onPress={onSend}
+        />
+      </Row>
+    </Column>
+  );
+}

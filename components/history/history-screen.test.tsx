@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import { signInFromSettings, signOutFromSettings } from '@/e2e/support/account-interactions';
+import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
+import { pressControl, setOnline } from '@/e2e/support/interactions';
+import { renderApp } from '@/e2e/support/render-app';
+import { interceptRoute, respondWithError } from '@/e2e/support/server-faults';
+import type { TestDevice } from '@/e2e/support/test-device';
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 7, 21, 5) });
+  device = await createAiDevice();
+  await renderApp(device, '/ask');
+  await askQuestion('Teach me abate');
+  await pressControl('Recite');
+  await pressControl('Sage');
+  await askQuestion('Teach me candor');
+});
+
+async function clearFromSettings(): Promise<void> {
+  await renderApp(device, '/settings');
+  await pressControl('Clear chat history');
+  await pressControl('Clear for good');
+}
+
+function expectNoTextOrAudio(): void {
+  expect([...device.storage.values.values()].join()).not.toContain('Teach me');
+  expect(device.audioCache.urisByKey.size).toBe(0);
+}
+
+it('lists the entries newest first, with provider and date', async () => {
+  await pressControl('History');
+
+  expect(
+    screen.getAllByLabelText(/^Teach me/).map((row): unknown => row.props.accessibilityLabel),
+  ).toEqual([
+    'Teach me candor, Sage · Jan 7, 2027, 9:05 PM',
+    'Teach me abate, Wren · Jan 7, 2027, 9:05 PM',
+  ]);
+});
+
+it('reopens an entry offline after a restart', async () => {
+  await setOnline(device, false);
+  await renderApp(device, '/history');
+
+  await pressControl(/^Teach me abate/);
+
+  expect(screen.getByText(/^abate \(verb\)/)).toBeOnTheScreen();
+});
+
+it('leaves no text or audio on the device after Clear chat history, even offline', async () => {
+  await setOnline(device, false);
+
+  await clearFromSettings();
+
+  expectNoTextOrAudio();
+});
+
+it('sends a queued clear before a new question, which survives it', async () => {
+  const restoreRoute = interceptRoute(device, '/history', respondWithError('service_unavailable'));
+  await clearFromSettings();
+  await renderApp(device, '/ask');
+  restoreRoute();
+
+  await askQuestion('Teach me laconic');
+
+  await renderApp(await createAiDevice({ server: device.server }), '/history');
+  expect(screen.getByText(/^Teach me/)).toHaveTextContent('Teach me laconic');
+});
+
+it('deletes the text and audio at sign-out, and restores the text at sign-in', async () => {
+  await renderApp(device);
+
+  await signOutFromSettings();
+  expectNoTextOrAudio();
+
+  await signInFromSettings();
+  await renderApp(device, '/history');
+  expect(screen.getAllByText(/^Teach me/)).toHaveLength(2);
+});

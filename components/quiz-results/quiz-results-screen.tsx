@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Header } from '@/components/ui/header';
+import { Column, Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { DefinitionRow } from '@/components/word/definition-row';
+import { getQuizHref, navigateBack } from '@/hooks/navigation';
+import { useQuizSessions } from '@/hooks/quiz/use-quiz-sessions';
+import { useLearnerStores, useServices } from '@/hooks/use-runtime';
+import type { QuizSession } from '@/shared/quiz/quiz-session';
+import { getScorePercentage, isAnsweredCorrectly } from '@/shared/quiz/quiz-transitions';
+
+import { ScoreChart } from './score-chart';
+import { ScoreRing } from './score-ring';
+
+const CHARTED_SESSION_COUNT = 10;
+
+function describeScore(percentage: number, otherPercentages: number[]): string {
+  if (percentage === 100) return 'A perfect score';
+  if (otherPercentages.length > 0 && otherPercentages.every((other) => other < percentage))
+    return 'Your best so far';
+  return percentage >= 70 ? 'Nicely done' : 'Keep at it';
+}
+
+export function QuizResultsScreen({ session }: { session: QuizSession }): ReactElement {
+  const { catalog } = useServices();
+  const { quizzes } = useLearnerStores();
+  const completedSessions = useQuizSessions().filter(({ status }) => status === 'completed');
+
+  const percentage = getScorePercentage(session);
+  const otherPercentages = completedSessions
+    .filter(({ id }) => id !== session.id)
+    .map(getScorePercentage);
+  const chartedPercentages = completedSessions
+    .slice(0, CHARTED_SESSION_COUNT)
+    .map(getScorePercentage)
+    .reverse();
+  const missedWords = session.questions
+    .filter((question) => !isAnsweredCorrectly(question))
+    .flatMap((question) => catalog.getWord(question.wordId) ?? []);
+
+  return (
+    <Screen>
+      <Header title="Quiz results" />
+      <ScrollContent>
+        <Row flexWrap="wrap" gap="$xl" justifyContent="center">
+          <ScoreRing percentage={percentage} />
+          <Column>
+            <Text
+              variant="display"
+              aria-label={`${session.score} of ${session.questionCount} correct`}
+            >
+              {session.score} / {session.questionCount}
+            </Text>
+            <Text>{describeScore(percentage, otherPercentages)}</Text>
+          </Column>
+        </Row>
+        <Section title="Past scores">
+          <ScoreChart percentages={chartedPercentages} />
+        </Section>
+        {missedWords.length > 0 && (
+          <Section title="Missed words">
+            {missedWords.map((word) => (
+              <DefinitionRow key={word.id} word={word} />
+            ))}
+          </Section>
+        )}
+      </ScrollContent>
+      <Row padding="$lg" paddingTop="$sm">
+        <Button
+          label="Retry"
+          tone="neutral"
+          isFlexible
+          onPress={() => router.replace(getQuizHref(quizzes.createRetry(session).id))}
+        />
+        <Button label="Done" isFlexible onPress={navigateBack} />
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ProviderChips } from '@/components/assistant/provider-chips';
+import { RemainingCalls } from '@/components/assistant/remaining-calls';
+import { Button } from '@/components/ui/button';
+import { Card, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useAiCall } from '@/hooks/assistant/use-ai-call';
+import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
+import { getQuizHref } from '@/hooks/navigation';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useAccount } from '@/hooks/use-runtime';
+import { useSettingOverride } from '@/hooks/use-setting';
+import type { QuizSetup } from '@/stores/quiz-store';
+
+interface AiQuizCardProps {
+  setup: QuizSetup;
+  isDisabled: boolean;
+}
+
+export function AiQuizCard({ setup, isDisabled }: AiQuizCardProps): ReactElement {
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const runAiCall = useAiCall();
+  const [provider, setProvider] = useSettingOverride('defaultProvider');
+
+  function generateQuiz(): void {
+    runAiCall(({ learner, quizGenerator }) => {
+      const session = learner.quizzes.createAiQuiz(setup, provider);
+      router.push(getQuizHref(session.id));
+      return quizGenerator.generateQuestions(session);
+    });
+  }
+
+  return (
+    <Card>
+      <Row flexWrap="wrap" justifyContent="space-between">
+        <Text variant="heading" role="heading">
+          AI quiz
+        </Text>
+        {account && <RemainingCalls account={account} />}
+      </Row>
+      <Text variant="caption">
+        New questions in {setup.exam ?? 'exam'} style, written by your assistant.
+      </Text>
+      <ProviderChips value={provider} onChange={setProvider} />
+      {!isOnline && <Notice icon="cloud-offline" message={OFFLINE_MESSAGE} />}
+      <Button
+        label="Generate"
+        icon="sparkles"
+        isDisabled={isDisabled || !isOnline}
+        onPress={generateQuiz}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { Section } from '@/components/ui/section';
+import { useQuizSessions } from '@/hooks/quiz/use-quiz-sessions';
+
+import { QuizSessionRow } from './quiz-session-row';
+
+/** Offers the latest quiz if it is not completed. */
+export function UnfinishedQuiz(): ReactElement | null {
+  const [latestSession] = useQuizSessions();
+  if (!latestSession || latestSession.status === 'completed') return null;
+  return (
+    <Section title="Pick up where you left off">
+      <QuizSessionRow session={latestSession} />
+    </Section>
+  );
+}

@@ -1,0 +1,35 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { Column } from './layout';
+
+interface RowListProps<Item> {
+  items: readonly Item[];
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactElement;
+}
+
+/** The body of a screen that lists any number of rows. Only the visible ones are rendered. */
+export function RowList<Item extends { id: string }>({
+  items,
+  renderRow,
+  header,
+}: RowListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <Column paddingBottom="$sm">{renderRow(item)}</Column>}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { ProviderChips } from '@/components/assistant/provider-chips';
+import { QuestionInput } from '@/components/assistant/question-input';
+import { Chip } from '@/components/ui/chip';
+import { ChipScroller } from '@/components/ui/chip-group';
+import { Footer } from '@/components/ui/footer';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useAiCall } from '@/hooks/assistant/use-ai-call';
+import { useDraft } from '@/hooks/use-draft';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSetting } from '@/hooks/use-setting';
+import type { Word } from '@/shared/catalog/word-schema';
+
+export function AskBar({ word }: { word: Word }): ReactElement {
+  const runAiCall = useAiCall();
+  const isOnline = useIsOnline();
+  const [defaultProvider] = useSetting('defaultProvider');
+  const [provider, setProvider] = useState(defaultProvider);
+  const [draft, setDraft] = useDraft(`question/${word.id}`);
+
+  const presets = [
+    { label: 'Use in a sentence', prompt: `Use “${word.headword}” in a sentence.` },
+    { label: 'Etymology', prompt: `What is the etymology of “${word.headword}”?` },
+    { label: 'Mnemonic', prompt: `Give me a mnemonic for “${word.headword}”.` },
+  ];
+
+  function askQuestion(prompt: string): void {
+    runAiCall(({ conversation }) => {
+      if (prompt === draft) setDraft('');
+      conversation.startConversation({ provider, wordId: word.id });
+      router.push('/ask');
+      return conversation.askQuestion(prompt);
+    });
+  }
+
+  return (
+    <Footer>
+      <Row flexWrap="wrap" justifyContent="space-between">
+        <Text variant="overline" role="heading">
+          Ask AI
+        </Text>
+        <ProviderChips value={provider} onChange={setProvider} />
+      </Row>
+      <ChipScroller>
+        <Row>
+          {presets.map(({ label, prompt }) => (
+            <Chip
+              key={label}
+              label={label}
+              isDisabled={!isOnline}
+              onPress={() => askQuestion(prompt)}
+            />
+          ))}
+        </Row>
+      </ChipScroller>
+      <QuestionInput
+        text={draft}
+        placeholder={`Ask about “${word.headword}”`}
+        onChangeText={setDraft}
+        onSend={() => askQuestion(draft)}
+      />
+    </Footer>
+  );
+}

@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchUsage } from '@/services/api/ai-api';
+import type { Usage } from '@/shared/assistant/ai-protocol';
+import type { Account } from '@/stores/account/account';
+
+export const USAGE_QUERY_KEY = ['usage'];
+
+/** Returns the account's AI usage for today, or `undefined` until it is first known. */
+export function useUsage({ client, learner }: Account): Usage | undefined {
+  const query = { queryKey: USAGE_QUERY_KEY, queryFn: () => fetchUsage(client) };
+  return useQuery(query, learner.queryCache.queryClient).data;
+}

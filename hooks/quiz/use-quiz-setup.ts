@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+import { useProgressView } from '@/hooks/use-progress';
+import { useServices } from '@/hooks/use-runtime';
+import { useSetting, useSettingOverride } from '@/hooks/use-setting';
+import type { QuizSource } from '@/shared/quiz/quiz-session';
+import { listByImportance } from '@/shared/words/word-query';
+import type { QuizSetup } from '@/stores/quiz-store';
+
+interface QuizSetupForm {
+  setup: QuizSetup;
+  sourceWordCount: number;
+  setSource: (source: QuizSource) => void;
+  setQuestionCount: (questionCount: number) => void;
+}
+
+export function useQuizSetup(): QuizSetupForm {
+  const { catalog } = useServices();
+  const view = useProgressView();
+  const [exam] = useSetting('selectedExam');
+  const [source, setSource] = useState<QuizSource>('all');
+  const [questionCount, setQuestionCount] = useSettingOverride('defaultQuizCount');
+  const sourceWordCount = listByImportance(
+    catalog,
+    { exam, filter: source, searchText: '' },
+    view,
+  ).length;
+
+  return { setup: { exam, source, questionCount }, sourceWordCount, setSource, setQuestionCount };
+}

@@ -1,0 +1,83 @@
+import { createParser } from 'eventsource-parser';
+import { z } from 'zod';
+
+import type { AudioData } from '@/services/audio/audio-cache';
+import {
+  answerEventSchema,
+  usageSchema,
+  type AnswerEvent,
+  type AskRequest,
+  type QuizRequest,
+  type SpeakRequest,
+  type Usage,
+} from '@/shared/assistant/ai-protocol';
+import type { AiQuery } from '@/shared/assistant/ai-query';
+import { AUDIO_CONTENT_TYPES } from '@/shared/assistant/audio-formats';
+import { quizSessionSchema, type QuizSession } from '@/shared/quiz/quiz-session';
+import { parseJsonOrUndefined } from '@/shared/text/parse-json';
+
+import type { ApiClient, ApiRequest } from './api-client';
+import { RequestError, toRequestError } from './request-error';
+
+const audioResponseSchema = z.object({ data: z.instanceof(ArrayBuffer), contentType: z.string() });
+
+/** Returns the complete events in `streamText`. */
+function parseAnswerEvents(streamText: string): AnswerEvent[] {
+  const events: AnswerEvent[] = [];
+  createParser({
+    onEvent({ data }) {
+      const result = answerEventSchema.safeParse(parseJsonOrUndefined(data));
+      if (result.success) events.push(result.data);
+    },
+  }).feed(streamText);
+  return events;
+}
+
+/** Calls `onPartialAnswer` with all the text received so far, as the answer is written. */
+export async function postQuestion(
+  client: ApiClient,
+  data: AskRequest,
+  onPartialAnswer: (text: string) => void,
+): Promise<AiQuery> {
+  const request: ApiRequest = {
+    method: 'POST',
+    url: '/ai/ask',
+    data,
+    headers: { Accept: 'text/event-stream' },
+    responseType: 'text',
+    onDownloadProgress(progress) {
+      const { target } = progress.event as { target: XMLHttpRequest };
+      const events = parseAnswerEvents(target.responseText);
+      onPartialAnswer(events.map((event) => ('text' in event ? event.text : '')).join(''));
+    },
+  };
+
+  const lastEvent = parseAnswerEvents(await client.sendRequest(request, z.string())).at(-1);
+  if (lastEvent && 'query' in lastEvent) return lastEvent.query;
+  if (lastEvent && 'error' in lastEvent) throw toRequestError(lastEvent);
+  throw new RequestError('unreachable', 'The /ai/ask stream ended without a query or error event');
+}
+
+export function postQuizRequest(client: ApiClient, data: QuizRequest): Promise<QuizSession> {
+  return client.sendRequest({ method: 'POST', url: '/ai/quiz', data }, quizSessionSchema);
+}
+
+export async function fetchSpeech(
+  client: ApiClient,
+  data: SpeakRequest,
+  signal: AbortSignal,
+): Promise<AudioData> {
+  const response = await client.sendRequest(
+    { method: 'POST', url: '/ai/speak', data, responseType: 'arraybuffer', signals: [signal] },
+    audioResponseSchema,
+  );
+  const format = Object.entries(AUDIO_CONTENT_TYPES).find(
+    ([, type]) => type === response.contentType,
+  );
+  if (!format) throw new RequestError('unreachable', `/ai/speak returned ${response.contentType}`);
+  return { bytes: new Uint8Array(response.data), extension: format[0] };
+}
+
+export function fetchUsage(client: ApiClient): Promise<Usage> {
+  return client.sendRequest({ url: '/usage' }, usageSchema);
+}

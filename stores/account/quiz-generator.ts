@@ -1,0 +1,46 @@
+import { createStore } from 'zustand/vanilla';
+
+import { postQuizRequest } from '@/services/api/ai-api';
+import { mergeQuizSessions, type QuizSession } from '@/shared/quiz/quiz-session';
+import type { ReadonlyStore } from '@/stores/readonly-store';
+
+import type { AccountContext } from './account-context';
+
+/** By session ID, the generations that this run of the app has started and not completed. */
+type GenerationState = Record<string, 'in_progress' | Error | undefined>;
+
+export interface QuizGenerator extends ReadonlyStore<GenerationState> {
+  /** Fetches the questions of `session`. If that fails, it sets the status `failed` and rejects. */
+  generateQuestions: (session: QuizSession) => Promise<void>;
+}
+
+export function createQuizGenerator({ client, learner }: AccountContext): QuizGenerator {
+  const store = createStore<GenerationState>(() => ({}));
+  const { quizSessions } = learner.collections;
+
+  /** A sync can deliver the generated questions before the response does. */
+  function saveSession(session: QuizSession): void {
+    const storedSession = quizSessions.getState().getRecord(session.id) ?? session;
+    learner.clock.advanceTo(session.createdAt);
+    quizSessions.saveRecords([mergeQuizSessions(storedSession, session)]);
+  }
+
+  return {
+    ...store,
+    async generateQuestions(session) {
+      const { id, source, wordIds } = session;
+      const { defaultProvider, selectedExam: exam } = learner.settings.getState();
+      const provider = session.provider ?? defaultProvider;
+
+      store.setState({ [id]: 'in_progress' });
+      try {
+        saveSession(await postQuizRequest(client, { id, provider, source, wordIds, exam }));
+        store.setState({ [id]: undefined });
+      } catch (error) {
+        saveSession({ ...session, status: 'failed' });
+        store.setState({ [id]: error as Error });
+        throw error;
+      }
+    },
+  };
+}

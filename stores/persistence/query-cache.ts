@@ -1,0 +1,44 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import type { KeyValueStorage } from '@/services/storage/key-value-storage';
+
+/** A change discards every stored cache. */
+const CACHE_FORMAT_VERSION = '1';
+
+export interface QueryCache {
+  queryClient: QueryClient;
+  stopPersisting: () => void;
+}
+
+/** Loads the owner's cache of small values that the server can send again. They never expire. */
+export async function loadQueryCache(
+  storage: KeyValueStorage,
+  ownerId: string,
+): Promise<QueryCache> {
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity, networkMode: 'always', retry: false } },
+  });
+  const options = {
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage,
+      key: `${ownerId}/queryCache`,
+      throttleTime: 0,
+    }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+  };
+  // The library removes a cache that it cannot read, and the queries then fetch again.
+  await persistQueryClientRestore(options).catch(() => undefined);
+  const stopPersisting = persistQueryClientSubscribe({
+    ...options,
+    // By default, a refetch that fails offline would drop the query's last value from storage.
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  });
+  return { queryClient, stopPersisting };
+}
