@@ -18,20 +18,24 @@ interface AnsweredExchangeProps {
 export function AnsweredExchange({ account, query }: AnsweredExchangeProps): ReactElement {
   const copyText = useCopyText();
   return (
-    <Exchange prompt={query.prompt} provider={query.provider}>
+    <Exchange
+      prompt={query.prompt}
+      provider={query.provider}
+      action={
+        <IconButton
+          label="Copy answer"
+          icon="copy-outline"
+          onPress={() => copyText(query.response)}
+        />
+      }
+    >
       <MarkdownText markdown={query.response} />
       {query.isTruncated && (
         <Text variant="caption" color="$dangerText">
           This answer was cut off. Ask a follow-up for the rest.
         </Text>
       )}
-      <ReciteControls account={account} query={query}>
-        <IconButton
-          label="Copy answer"
-          icon="copy-outline"
-          onPress={() => copyText(query.response)}
-        />
-      </ReciteControls>
+      <ReciteControls account={account} query={query} />
     </Exchange>
   );
 }

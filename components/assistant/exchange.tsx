@@ -1,18 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, Column } from '@/components/ui/layout';
+import { Card, Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { ASSISTANT_NAMES, type Provider } from '@/shared/assistant/providers';
 
 interface ExchangeProps {
   prompt: string;
   provider: Provider;
+  /** A control beside the assistant's name. */
+  action?: ReactNode;
   /** The content of the answer card. */
   children: ReactNode;
 }
 
 /** A question bubble and the card of its answer. */
-export function Exchange({ prompt, provider, children }: ExchangeProps): ReactElement {
+export function Exchange({ prompt, provider, action, children }: ExchangeProps): ReactElement {
   return (
     <Column gap="$md">
       <Card alignSelf="flex-end" backgroundColor="$primary" maxWidth="85%" paddingVertical="$md">
@@ -20,8 +23,11 @@ export function Exchange({ prompt, provider, children }: ExchangeProps): ReactEl
           {prompt}
         </Text>
       </Card>
-      <Card>
-        <Text variant="overline">{ASSISTANT_NAMES[provider]}</Text>
+      <Card paddingTop="$xxs">
+        <Row justifyContent="space-between" marginBottom={-SPACING.sm} minHeight="$touchTarget">
+          <Text variant="overline">{ASSISTANT_NAMES[provider]}</Text>
+          {action}
+        </Row>
         {children}
       </Card>
     </Column>

@@ -8,10 +8,6 @@ import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { MAX_PROMPT_LENGTH } from '@/shared/assistant/ai-protocol';
 
-/** A prefilled prompt longer than this gets a tall field, so that the learner can read it. */
-const LONG_TEXT_LENGTH = 60;
-const TALL_FIELD_HEIGHT = 130;
-
 interface QuestionInputProps {
   text: string;
   placeholder: string;
@@ -39,7 +35,6 @@ export function QuestionInput({
             value={text}
             editable={isOnline}
             maxLength={MAX_PROMPT_LENGTH}
-            minHeight={text.length > LONG_TEXT_LENGTH ? TALL_FIELD_HEIGHT : undefined}
             multiline
             onChangeText={onChangeText}
           />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -20,11 +20,9 @@ const PLAYBACK_BUTTONS = {
 interface ReciteControlsProps {
   account: Account;
   query: AiQuery;
-  /** Further controls for the same row. */
-  children: ReactNode;
 }
 
-export function ReciteControls({ account, query, children }: ReciteControlsProps): ReactElement {
+export function ReciteControls({ account, query }: ReciteControlsProps): ReactElement {
   const recitation = useRecitation(account, query);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
@@ -54,7 +52,6 @@ export function ReciteControls({ account, query, children }: ReciteControlsProps
           icon="chevron-down"
           onPress={() => setAreOptionsOpen(true)}
         />
-        {children}
       </Row>
       {areOptionsOpen && (
         <ReciteOptionsSheet

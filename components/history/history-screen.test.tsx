@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { signInFromSettings, signOutFromSettings } from '@/e2e/support/account-interactions';
+import {
+  signInFromSettings,
+  signOutFromSettings,
+  waitForSync,
+} from '@/e2e/support/account-interactions';
 import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
 import { pressControl, setOnline } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
@@ -79,4 +83,19 @@ it('deletes the text and audio at sign-out, and restores the text at sign-in', a
   await signInFromSettings();
   await renderApp(device, '/history');
   expect(screen.getAllByText(/^Teach me/)).toHaveLength(2);
+});
+
+it('clears a question that was sent before the clear and reaches the server after it', async () => {
+  const { server } = device;
+  let deliverQuestion = (): void => undefined;
+  const delivery = new Promise<void>((resolve) => (deliverQuestion = resolve));
+  interceptRoute(device, '/ai/ask', (request) => delivery.then(() => server(request)));
+  await askQuestion('Teach me laconic');
+  for (const label of ['History', 'Clear history', 'Clear for good']) await pressControl(label);
+
+  deliverQuestion();
+  await waitForSync();
+
+  await renderApp(await createAiDevice({ server }), '/history');
+  expect(screen.getByText('No questions yet')).toBeOnTheScreen();
 });

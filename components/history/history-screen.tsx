@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { SignedInScreen } from '@/components/account/signed-in-screen';
@@ -8,23 +9,32 @@ import { Footer } from '@/components/ui/footer';
 import { ListRow } from '@/components/ui/list-row';
 import { RowList } from '@/components/ui/row-list';
 import { useClearHistory } from '@/hooks/assistant/use-clear-history';
-import { useOpenConversation } from '@/hooks/assistant/use-open-conversation';
-import { useLearnerStores } from '@/hooks/use-runtime';
 import { useStoreWhileFocused } from '@/hooks/use-store-while-focused';
 import { ASSISTANT_NAMES } from '@/shared/assistant/providers';
 import { formatDateTime } from '@/shared/time/format-date';
+import type { Account } from '@/stores/account/account';
+import type { ConversationStart } from '@/stores/account/conversation-store';
 
 import { CLEAR_HISTORY_TEXT } from './clear-history-text';
 
 export function HistoryScreen(): ReactElement {
-  return <SignedInScreen title="History">{() => <HistoryList />}</SignedInScreen>;
+  return (
+    <SignedInScreen title="History">
+      {(account) => <HistoryList account={account} />}
+    </SignedInScreen>
+  );
 }
 
-function HistoryList(): ReactElement {
-  const queries = useStoreWhileFocused(useLearnerStores().history).listQueries();
-  const openConversation = useOpenConversation();
+function HistoryList({ account }: { account: Account }): ReactElement {
+  const queries = useStoreWhileFocused(account.learner.history).listQueries();
   const clearHistory = useClearHistory();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function openConversation(start: ConversationStart): void {
+    const { draft } = account.conversation.getState();
+    account.conversation.startConversation({ ...start, draft });
+    router.dismissTo('/ask');
+  }
 
   if (queries.length === 0) {
     return (

@@ -30,6 +30,8 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
       <Text
         role="heading"
         flexGrow={1}
+        flexShrink={0}
+        maxWidth="80%"
         fontFamily="$heavy"
         letterSpacing={1}
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}

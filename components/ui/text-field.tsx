@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useThemeColors, useThemeName } from '@/hooks/use-theme-colors';
@@ -7,7 +7,8 @@ import { useThemeColors, useThemeName } from '@/hooks/use-theme-colors';
 import { Icon, type IconName } from './icon';
 import { Card } from './layout';
 
-const MAX_INPUT_HEIGHT = 160;
+/** A multiline input grows to this fraction of the window's height, and then scrolls. */
+const MAX_HEIGHT_FRACTION = 0.18;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** The accessible name of the input. */
@@ -26,6 +27,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
   const themeName = useThemeName();
+  const maxHeight = Math.max(minHeight, useWindowDimensions().height * MAX_HEIGHT_FRACTION);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -45,7 +47,7 @@ export function TextField({
         placeholderTextColor={colors.mutedText}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         {...inputProps}
-        style={[styles.input, { color: colors.text, minHeight }]}
+        style={[styles.input, { color: colors.text, minHeight, maxHeight }]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
@@ -59,7 +61,6 @@ const styles = StyleSheet.create({
     flex: 1,
     fontFamily: FONT_FAMILIES.body,
     fontSize: 16,
-    maxHeight: MAX_INPUT_HEIGHT,
     minWidth: 0,
     // The field's border shows the focus.
     outlineStyle: 'solid',

@@ -44,18 +44,20 @@ export function AskBar({ word }: { word: Word }): ReactElement {
         </Text>
         <ProviderChips value={provider} onChange={setProvider} />
       </Row>
-      <ChipScroller>
-        <Row>
-          {presets.map(({ label, prompt }) => (
-            <Chip
-              key={label}
-              label={label}
-              isDisabled={!isOnline}
-              onPress={() => askQuestion(prompt)}
-            />
-          ))}
-        </Row>
-      </ChipScroller>
+      {draft === '' && (
+        <ChipScroller>
+          <Row>
+            {presets.map(({ label, prompt }) => (
+              <Chip
+                key={label}
+                label={label}
+                isDisabled={!isOnline}
+                onPress={() => askQuestion(prompt)}
+              />
+            ))}
+          </Row>
+        </ChipScroller>
+      )}
       <QuestionInput
         text={draft}
         placeholder={`Ask about “${word.headword}”`}

@@ -1,6 +1,6 @@
 import type { AudioPlayer } from '@/services/audio/audio-player';
 
-/** The position at which every playback stops. */
+/** The position at which an aborted playback stops. */
 export const FAKE_POSITION_SECONDS = 1.5;
 
 export interface FakeAudioPlayer extends AudioPlayer {
@@ -27,7 +27,7 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
         signal.addEventListener('abort', () => resolve());
       });
       audio.finishPlayback = undefined;
-      return FAKE_POSITION_SECONDS;
+      return signal.aborted ? FAKE_POSITION_SECONDS : null;
     },
   };
   return audio;

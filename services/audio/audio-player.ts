@@ -7,6 +7,13 @@ interface PlaybackOptions {
 export interface AudioPlayer {
   /** Makes audio and speech audible on an iPhone that is on silent. */
   enableSilentModePlayback: () => Promise<void>;
-  /** Resolves to the position in seconds when `uri` ends or `signal` aborts. Rejects if it does not load. */
-  playAudio: (uri: string, signal: AbortSignal, options?: PlaybackOptions) => Promise<number>;
+  /**
+   * Resolves to `null` when `uri` ends, or to the position in seconds if `signal` aborts or the
+   * system pauses it. Rejects if it does not load.
+   */
+  playAudio: (
+    uri: string,
+    signal: AbortSignal,
+    options?: PlaybackOptions,
+  ) => Promise<number | null>;
 }

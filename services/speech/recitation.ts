@@ -45,7 +45,8 @@ export function createRecitation(
     position = { chunkIndex, audioSeconds: 0, sentenceIndex: 0 };
   }
 
-  async function playServerAudio(sentences: string[], signal: AbortSignal): Promise<void> {
+  /** Resolves to true if the chunk played to its end. */
+  async function playServerAudio(sentences: string[], signal: AbortSignal): Promise<boolean> {
     const key = [query.id, voice, isSentenceMode ? 'sentence' : 'chunk', position.chunkIndex].join(
       '-',
     );
@@ -54,35 +55,39 @@ export function createRecitation(
       const uri =
         audioCache.findAudio(key) ??
         audioCache.storeAudio(key, await fetchSpeech(client, request, signal));
-      position.audioSeconds = await audio.playAudio(uri, signal, {
+      const pausedAtSeconds = await audio.playAudio(uri, signal, {
         rate,
         startSeconds: position.audioSeconds,
       });
+      position.audioSeconds = pausedAtSeconds ?? 0;
+      return pausedAtSeconds === null;
     } catch {
+      if (signal.aborted) return false;
       audioCache.deleteAudio(key);
-      hasAudioFailed = !signal.aborted;
+      hasAudioFailed = true;
+      return speakWithDevice(sentences, signal);
     }
   }
 
   /** Android's speech engine cannot pause, so a pause resumes at the start of the sentence. */
-  async function speakWithDevice(sentences: string[], signal: AbortSignal): Promise<void> {
+  async function speakWithDevice(sentences: string[], signal: AbortSignal): Promise<boolean> {
     const voices = await listEnglishVoices(speech, accent);
-    const ownVoice = voices[voice - 1];
-    const pitch = ownVoice ? 1 : SUBSTITUTE_PITCHES[voice];
+    const deviceVoice = voices[voice - 1];
+    const pitch = deviceVoice ? 1 : SUBSTITUTE_PITCHES[voice];
     for (const text of sentences.slice(position.sentenceIndex)) {
-      await speech.speakUtterance({ text, voice: ownVoice ?? voices[0], rate, pitch }, signal);
-      if (signal.aborted) return;
+      await speech.speakUtterance({ text, voice: deviceVoice ?? voices[0], rate, pitch }, signal);
+      if (signal.aborted) return false;
       position.sentenceIndex += 1;
     }
+    return true;
   }
 
   return {
     async resumePlayback(signal) {
       await audio.enableSilentModePlayback();
       for (const sentences of chunks.slice(position.chunkIndex)) {
-        if (!hasAudioFailed) await playServerAudio(sentences, signal);
-        if (hasAudioFailed) await speakWithDevice(sentences, signal);
-        if (signal.aborted) return 'paused';
+        const playChunk = hasAudioFailed ? speakWithDevice : playServerAudio;
+        if (!(await playChunk(sentences, signal))) return 'paused';
         moveToChunk(position.chunkIndex + 1);
         if (isSentenceMode) return 'sentence_ended';
       }

@@ -4,7 +4,7 @@ import { MAX_SPEECH_CHUNK_LENGTH } from './ai-protocol';
 
 /** Whitespace after end punctuation and before a capital, a digit or a quotation mark; or a line break. */
 const SENTENCE_BOUNDARY =
-  /(?<=[.!?]["”’')]?)(?<!\b(?:Dr|Mr|Mrs|Ms|St|vs|e\.g|i\.e)\.)\s+(?=["“‘'(A-Z\d])|\n/;
+  /(?<=[.!?]["”’')]?)(?<!\b(?:[A-Z]|Dr|Mr|Mrs|Ms|St|vs|e\.g|i\.e)\.)\s+(?=["“‘'(A-Z\d])|\n/;
 /** Up to 1,000 characters, ending at whitespace if possible. Android's speech fails near 4,000. */
 const SENTENCE_PART = /\S.{0,999}(?=\s|$)|\S{1,1000}/gu;
 

@@ -5,3 +5,11 @@ export function hasSynonym(word: Word, term: string): boolean {
   const termId = toWordId(term);
   return word.synonyms.some((synonym) => toWordId(synonym) === termId);
 }
+
+/** True if either word lists the other as a synonym, or both list the same one. */
+export function areCloseInMeaning(left: Word, right: Word): boolean {
+  return (
+    hasSynonym(right, left.headword) ||
+    [right.headword, ...right.synonyms].some((term) => hasSynonym(left, term))
+  );
+}

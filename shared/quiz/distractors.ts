@@ -1,4 +1,4 @@
-import { hasSynonym } from '@/shared/catalog/synonyms';
+import { areCloseInMeaning } from '@/shared/catalog/synonyms';
 import type { Word } from '@/shared/catalog/word-schema';
 import { iterateShuffled, type RandomGenerator } from '@/shared/random/shuffle';
 
@@ -10,8 +10,7 @@ const ROOT_LENGTH = 5;
 function areRelated(left: Word, right: Word): boolean {
   return (
     left.id.slice(0, ROOT_LENGTH) === right.id.slice(0, ROOT_LENGTH) ||
-    hasSynonym(right, left.headword) ||
-    [right.headword, ...right.synonyms].some((term) => hasSynonym(left, term)) ||
+    areCloseInMeaning(left, right) ||
     right.antonyms.some((antonym) => left.antonyms.includes(antonym))
   );
 }

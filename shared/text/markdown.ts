@@ -1,3 +1,4 @@
+import { decode } from 'html-entities';
 import { Lexer, type MarkedToken, type Token } from 'marked';
 
 export interface TextSpan {
@@ -21,7 +22,8 @@ function toSpans(tokens: Token[], style: Omit<TextSpan, 'text'> = {}): TextSpan[
     if (token.type === 'strong') return toSpans(token.tokens, { ...style, isBold: true });
     if (token.type === 'em') return toSpans(token.tokens, { ...style, isItalic: true });
     if ('tokens' in token && token.tokens) return toSpans(token.tokens, style);
-    return [{ ...style, text: 'text' in token ? token.text : '\n' }];
+    if (!('text' in token) || /^<br ?\/?>$/.test(token.raw)) return [{ text: '\n' }];
+    return [{ ...style, text: decode(token.text) }];
   });
 }
 

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { postQuestion } from '@/services/api/ai-api';
 import type { Provider } from '@/shared/assistant/providers';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+import { getSingleton } from '@/stores/persistence/synced-collections';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 import type { SyncStore } from '@/stores/sync/sync-store';
 
@@ -43,6 +44,7 @@ export function createConversationStore(
   { client, learner, services }: AccountContext,
   sync: SyncStore,
 ): ConversationStore {
+  const { historyClearedAt } = learner.collections;
   const createInitialState = (): ConversationState => ({
     provider: learner.settings.getState().defaultProvider,
     wordId: null,
@@ -63,13 +65,18 @@ export function createConversationStore(
     store.setState({ pendingQuestion: question });
     try {
       // A Clear history that reached the server after this question could delete it.
-      if (learner.collections.historyClearedAt.getState().unsentCount > 0) await sync.runSync();
+      if (historyClearedAt.getState().unsentCount > 0) await sync.runSync();
+      const clearedAt = getSingleton(historyClearedAt);
       const previousQueryId = learner.history.getState().listThread(lastQueryId).at(-1)?.id;
       const query = await postQuestion(
         client,
         { id, provider, prompt, wordId, previousQueryId },
         (partialAnswer) => updateWhilePending({ pendingQuestion: { ...question, partialAnswer } }),
       );
+      // A clear made since the question was sent covers it, even if the question reached the server later.
+      const latestClearedAt = getSingleton(historyClearedAt) ?? '';
+      if (latestClearedAt > (clearedAt ?? '') && latestClearedAt < query.createdAt)
+        historyClearedAt.saveRecords([query.createdAt]);
       learner.history.addQuery(query);
       updateWhilePending({ pendingQuestion: null, lastQueryId: id });
     } catch (error) {

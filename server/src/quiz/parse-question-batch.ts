@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Catalog } from '@/shared/catalog/catalog';
 import { findHeadwordRanges } from '@/shared/catalog/headword-match';
-import { hasSynonym } from '@/shared/catalog/synonyms';
+import { areCloseInMeaning, hasSynonym } from '@/shared/catalog/synonyms';
 import { toWordId } from '@/shared/catalog/word-id';
 import type { Word } from '@/shared/catalog/word-schema';
 import { questionContentSchema, type QuestionContent } from '@/shared/quiz/quiz-session';
@@ -23,7 +23,8 @@ function findQuestionError(
   const isSynonym = (optionId: string): boolean => {
     const optionWord = catalog.getWord(optionId);
     return (
-      hasSynonym(word, optionId) || (optionWord !== undefined && hasSynonym(optionWord, word.id))
+      hasSynonym(word, optionId) ||
+      (optionWord !== undefined && areCloseInMeaning(optionWord, word))
     );
   };
   const spellings = [word.headword, word.id, ...(word.spellingVariants ?? [])];
@@ -34,6 +35,7 @@ function findQuestionError(
   if (spellings.some((spelling) => findHeadwordRanges(stem, spelling).length > 0)) {
     return `stem must not contain "${word.headword}"`;
   }
+  if (!stem.includes('___')) return 'stem must contain the blank _____';
   const synonymId = optionIds.find((optionId) => optionId !== word.id && isSynonym(optionId));
   return synonymId && `the option "${synonymId}" is a synonym of the answer`;
 }

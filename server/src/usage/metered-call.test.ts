@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Response } from 'express';
+
 import { fetchAiCallCount, setUpAiServer } from '@/e2e/support/ai-server';
+import { sendReply } from '@/e2e/support/model-stub';
 import { spawnServer } from '@/e2e/support/server-process';
 import { setUpTestServer } from '@/e2e/support/test-server';
 
@@ -71,4 +74,26 @@ it('gives simultaneous requests with one id the same answer, and counts one call
 
   expect(second.data).toEqual(first.data);
   expect(await fetchAiCallCount(client)).toBe(1);
+});
+
+it('does not exceed the limit when a call fails while its duplicate is in progress', async () => {
+  const { client, stub } = await startAiServer();
+  const request = { ...QUESTION, id: randomUUID() };
+  const replyAtOnce = stub.handleRequest;
+  const holdNextReply = (): Promise<Response> =>
+    new Promise((resolve) => (stub.handleRequest = resolve));
+  for (let callCount = 0; callCount < 19; callCount += 1) await client.post('/ai/ask', QUESTION);
+  const original = client.post('/ai/ask', request);
+  const originalReply = await holdNextReply();
+  const duplicate = client.post('/ai/ask', request);
+  const duplicateReply = await holdNextReply();
+  stub.handleRequest = replyAtOnce;
+
+  originalReply.sendStatus(500);
+  await original;
+  await client.post('/ai/ask', QUESTION);
+  sendReply(duplicateReply, ['Answer']);
+  await duplicate;
+
+  expect(await fetchAiCallCount(client)).toBe(20);
 });

@@ -32,10 +32,12 @@ export async function runMeteredCall<Item>(
     return (await selectRecords(executor, userId, collection, [recordId])).find(isGenerated);
   }
 
-  function storeRecord(generatedRecord: Item): Promise<Item> {
+  function storeRecord(generatedRecord: Item, isDuplicate: boolean): Promise<Item> {
     return withUserLock(database, userId, async (transaction, user) => {
       const duplicateResult = await findStoredRecord(transaction);
       if (duplicateResult) return duplicateResult;
+      // The first request may have failed and released the shared reservation.
+      if (isDuplicate) await reserveCall(transaction, call);
       const record = finalizeRecord?.(generatedRecord, user) ?? generatedRecord;
       await upsertRecords(transaction, userId, collection, [record]);
       await completeCall(transaction, call);
@@ -50,7 +52,7 @@ export async function runMeteredCall<Item>(
   if ('storedRecord' in reservation) return reservation.storedRecord;
 
   try {
-    return await storeRecord(await generateRecord(reservation));
+    return await storeRecord(await generateRecord(reservation), reservation.isDuplicate);
   } catch (error) {
     // A duplicate shares the first request's reservation.
     if (!reservation.isDuplicate) await releaseCall(database, call);
