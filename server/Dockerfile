@@ -15,6 +15,7 @@ ENV NODE_ENV=production PORT=8787
 COPY --from=build /app/server/dist server/dist
 COPY server/migrations server/migrations
 COPY server/prompts server/prompts
+COPY docs/privacy.md docs/terms.md docs/
 USER node
 EXPOSE 8787
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((response) => process.exit(response.ok ? 0 : 1))"]

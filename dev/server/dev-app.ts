@@ -11,6 +11,7 @@ import type { Logger } from 'pino';
 
 import { createDevIdentityRoutes, createDevIssuer } from './dev-identity';
 import { createFakeChatModel } from './fake-chat-model';
+import { createFakeReceiptVerifier } from './fake-receipt-verifier';
 
 /** Creates the real database client and the models in `modelConfig`, and fakes the rest. */
 export function createDevDependencies(
@@ -32,6 +33,7 @@ export function createDevDependencies(
       feedbackPerAddress: Infinity,
     },
     idTokenIssuers: { google: createDevIssuer('google'), apple: createDevIssuer('apple') },
+    receiptVerifiers: { ios: createFakeReceiptVerifier(), android: createFakeReceiptVerifier() },
     catalog: bundledCatalog,
     random: Math.random,
     ...models,

@@ -29,6 +29,8 @@ describe.each([
   ['POST', '/ai/quiz'],
   ['POST', '/ai/speak'],
   ['GET', '/usage'],
+  ['GET', '/entitlements'],
+  ['POST', '/entitlements'],
 ])('%s %s', (method, url) => {
   it('returns 401 without a token', async () => {
     expectErrorResponse(await anonymousClient.request({ method, url }), 401, 'Authorization');
@@ -49,6 +51,8 @@ describe.each([
   ['POST', '/ai/ask'],
   ['POST', '/ai/quiz'],
   ['POST', '/ai/speak'],
+  ['POST', '/entitlements'],
+  ['POST', '/app-store/notifications'],
 ])('the body of %s %s', (method, url) => {
   it.each([
     ['malformed JSON', '{"a":', 400],
@@ -82,6 +86,12 @@ it.each([
   ['/ai/quiz', 'wordIds', { provider: 'A', source: 'all', wordIds: ['x1', 'x2', 'x3', 'x4'] }],
   ['/ai/speak', 'queryId', { queryId: 'x', voice: 1, text: 'Hello' }],
   ['/feedback', 'appVersion', { message: 'Hello' }],
+  ['/entitlements', 'platform', { platform: 'web', productId: 'ai_plus', receipt: 'x' }],
+  ['/entitlements', 'productId', { platform: 'ios', productId: 'unknown', receipt: 'x' }],
+  ['/entitlements', 'receipt', { platform: 'ios', productId: 'ai_plus', active: true }],
+  ['/entitlements', 'receipt', { platform: 'ios', productId: 'ai_plus', receipt: 'a\0' }],
+  ['/entitlements', 'receipt', { platform: 'ios', productId: 'ai_plus', receipt: 'forged' }],
+  ['/app-store/notifications', 'signedPayload', { signedPayload: 7 }],
 ])('POST %s names an invalid %s and writes nothing', async (url, field, body) => {
   const expectedDump = await server.dumpDatabase();
 
@@ -142,6 +152,7 @@ it("does not log the learner's text when a query fails", async () => {
 it.each([
   ['GET', '/health', undefined],
   ['GET', '/sync', undefined],
+  ['GET', '/entitlements', undefined],
   ['POST', '/auth/refresh', { refreshToken: 'token' }],
 ])('%s %s returns 503 without the database', async (method, url, data) => {
   const database = createDatabase(createTestDatabaseUrl(), server.dependencies.logger);

@@ -10,11 +10,13 @@ import { createAuthRoutes } from './auth/auth-routes';
 import { createAuthenticator } from './auth/authenticate';
 import { createCallbackRoutes } from './auth/callback-routes';
 import type { ServerDependencies } from './dependencies';
+import { createEntitlementRoutes } from './entitlements/entitlement-routes';
 import { createFeedbackRoutes } from './feedback/feedback-routes';
 import { createHistoryRoutes } from './history/history-routes';
 import { createErrorHandler } from './http/error-handler';
 import { createRateLimiter } from './http/rate-limiter';
 import { createRequestLogger } from './http/request-logger';
+import { createLegalRoutes } from './legal/legal-routes';
 import { createQuizRoutes } from './quiz/quiz-routes';
 import { createSpeechRoutes } from './speech/speech-routes';
 import { createSyncRoutes } from './sync/sync-routes';
@@ -47,8 +49,10 @@ export function createApp(dependencies: ServerDependencies): Express {
     createSpeechRoutes(dependencies, authenticate),
     createUsageRoutes(dependencies, authenticate),
     createHistoryRoutes(dependencies, authenticate),
+    createEntitlementRoutes(dependencies, authenticate),
     createAccountRoutes(dependencies, authenticate),
     createFeedbackRoutes(dependencies),
+    createLegalRoutes(),
   );
 
   app.use(() => {

@@ -3,12 +3,14 @@ import type { Logger } from 'pino';
 import type { SignInProvider } from '@/shared/api/auth-protocol';
 import type { Provider } from '@/shared/assistant/providers';
 import type { Catalog } from '@/shared/catalog/catalog';
+import type { StorePlatform } from '@/shared/entitlements/entitlement';
 import type { RandomGenerator } from '@/shared/random/shuffle';
 
 import type { AppleTokenClient } from './auth/apple-token-client';
 import type { GoogleCodeExchanger } from './auth/google-code-exchanger';
 import type { IdTokenIssuer } from './auth/verify-id-token';
 import type { Database } from './database/database';
+import type { AppStoreClient, PlayClient, ReceiptVerifier } from './entitlements/store-types';
 import type { ChatModel, SpeechModel } from './models/model-types';
 
 /** Requests a minute that one instance accepts. */
@@ -34,6 +36,10 @@ export interface ServerDependencies {
   idTokenIssuers: Partial<Record<SignInProvider, IdTokenIssuer>>;
   exchangeGoogleCode?: GoogleCodeExchanger;
   appleTokenClient?: AppleTokenClient;
+  /** A store that is absent is disabled. */
+  receiptVerifiers: Partial<Record<StorePlatform, ReceiptVerifier>>;
+  verifyAppStoreNotification?: AppStoreClient['verifyNotification'];
+  fetchPlayRefunds?: PlayClient['fetchRefunds'];
   catalog: Catalog;
   random: RandomGenerator;
   /** An assistant that is absent is disabled. */

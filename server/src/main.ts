@@ -8,6 +8,8 @@ import { createApp } from './create-app';
 import { createDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import type { RateLimits, ServerDependencies } from './dependencies';
+import { createStoreClients } from './entitlements/store-clients';
+import { UPSTREAM_TIMEOUT_MS } from './http/post-form';
 import { createLogger } from './logger';
 import { createModelClients } from './models/model-clients';
 import { runServer } from './run-server';
@@ -36,6 +38,7 @@ async function main(): Promise<void> {
     catalog: bundledCatalog,
     random: Math.random,
     ...createSignInProviders(config),
+    ...createStoreClients(config, { fetch, timeoutMs: UPSTREAM_TIMEOUT_MS }),
     ...createModelClients(config.models),
   };
   await runServer(createApp(dependencies), dependencies, { host: HOST, port: PORT });

@@ -1,6 +1,9 @@
+import { X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 
 import { z } from 'zod';
+
+import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 
 import { createEnvironmentReader, type Environment, type Values } from './environment-reader';
 import { readModelConfig, type ModelConfig } from './model-config';
@@ -9,7 +12,16 @@ const secretSchema = z.string().min(32);
 const fileContentSchema = z
   .string()
   .refine((file) => existsSync(file), 'The file does not exist')
-  .transform((file) => readFileSync(file));
+  .transform((file): Buffer => readFileSync(file));
+
+function isCertificate(content: Buffer): boolean {
+  try {
+    new X509Certificate(content);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const CORE_VARIABLES = {
   DATABASE_URL: z.url(),
@@ -30,11 +42,34 @@ const APPLE_VARIABLES = {
   APPLE_TOKEN_SECRET: secretSchema,
 };
 
+const APP_STORE_VARIABLES = {
+  BUNDLE_ID: z.string(),
+  APP_ID: z.coerce.number().int().positive(),
+  ROOT_CERTIFICATE_FILE: fileContentSchema.refine(isCertificate, 'Must be an X.509 certificate'),
+};
+export type AppStoreConfig = Values<typeof APP_STORE_VARIABLES>;
+
+const SERVICE_ACCOUNT_ERROR = 'Must be a JSON key with client_email and private_key';
+const serviceAccountSchema = z.object(
+  { client_email: z.string(SERVICE_ACCOUNT_ERROR), private_key: z.string(SERVICE_ACCOUNT_ERROR) },
+  SERVICE_ACCOUNT_ERROR,
+);
+
+const PLAY_VARIABLES = {
+  PACKAGE_NAME: z.string(),
+  SERVICE_ACCOUNT_FILE: fileContentSchema
+    .transform((content) => parseJsonOrUndefined(content.toString()))
+    .pipe(serviceAccountSchema),
+};
+export type PlayConfig = Values<typeof PLAY_VARIABLES>;
+
 /** A variable whose name ends in `_FILE` holds that file's content. */
 export interface ServerConfig {
   core: Values<typeof CORE_VARIABLES>;
   google?: Values<typeof GOOGLE_VARIABLES>;
   apple?: Values<typeof APPLE_VARIABLES>;
+  appStore?: AppStoreConfig;
+  play?: PlayConfig;
   models: ModelConfig;
 }
 
@@ -44,6 +79,8 @@ export function readServerConfig(environment: Environment): ServerConfig {
     core: reader.readRequired(CORE_VARIABLES),
     google: reader.readOptional(GOOGLE_VARIABLES),
     apple: reader.readOptional(APPLE_VARIABLES),
+    appStore: reader.readOptional(APP_STORE_VARIABLES, 'APP_STORE_'),
+    play: reader.readOptional(PLAY_VARIABLES, 'PLAY_'),
     models: readModelConfig(reader),
   };
   reader.assertValid();

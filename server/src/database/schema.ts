@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   bigserial,
+  boolean,
   date,
   index,
   json,
@@ -13,6 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { SignInProvider } from '@/shared/api/auth-protocol';
+import type { ProductId, StorePlatform } from '@/shared/entitlements/entitlement';
 import type { Resets } from '@/shared/progress/resets';
 import type { Settings } from '@/shared/settings/settings';
 
@@ -98,6 +100,38 @@ export const aiCalls = pgTable(
     reservedUntil: timestamp(WITH_TIME_ZONE),
   },
   (table) => [primaryKey({ columns: [table.userId, table.callId] })],
+);
+
+const purchaseKeyColumns = {
+  platform: text().$type<StorePlatform>().notNull(),
+  purchaseId: text().notNull(),
+};
+
+/** One row for each purchase whose receipt a store has verified. */
+export const purchases = pgTable(
+  'purchases',
+  {
+    ...purchaseKeyColumns,
+    /** The latest user to post the receipt, or `null` once that account is deleted. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    productId: text().$type<ProductId>().notNull(),
+    purchasedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.platform, table.purchaseId] }),
+    index().on(table.userId),
+  ],
+);
+
+/** A purchase's latest refund event. It has no foreign key, because it can precede the receipt. */
+export const refunds = pgTable(
+  'refunds',
+  {
+    ...purchaseKeyColumns,
+    occurredAt: timestamp(WITH_TIME_ZONE).notNull(),
+    isReversed: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.platform, table.purchaseId] })],
 );
 
 export const feedback = pgTable(

@@ -1,6 +1,6 @@
 import { ApiError } from '@/shared/api/api-error';
 
-const UPSTREAM_TIMEOUT_MS = 10_000;
+export const UPSTREAM_TIMEOUT_MS = 10_000;
 
 /** Posts a form to another service. Returns a 2xx or 400 response, and throws a 502 error otherwise. */
 export async function postForm(url: string, fields: Record<string, string>): Promise<Response> {

@@ -7,6 +7,7 @@ import { toTimestamp } from '@/shared/time/timestamp';
 
 import type { QueryExecutor } from '../database/database';
 import { aiCalls } from '../database/schema';
+import { selectEntitlements } from '../entitlements/entitlement-queries';
 
 /** Longer than any call takes on a running server. */
 export const RESERVATION_DURATION_MS = 60_000;
@@ -42,6 +43,12 @@ async function upsertCall(
     .onConflictDoUpdate({ target: [aiCalls.userId, aiCalls.callId], set: columns });
 }
 
+async function selectDailyLimit(executor: QueryExecutor, userId: string): Promise<number> {
+  const entitlements = await selectEntitlements(executor, userId);
+  const hasAiPlus = entitlements.some(({ kind, active }) => kind === 'ai_plus' && active);
+  return hasAiPlus ? DAILY_AI_LIMITS.aiPlus : DAILY_AI_LIMITS.free;
+}
+
 /** Counts the user's completed and reserved calls on the UTC day of `now`. */
 export async function selectUsage(
   executor: QueryExecutor,
@@ -55,7 +62,7 @@ export async function selectUsage(
       aiCalls,
       and(eq(aiCalls.userId, userId), eq(aiCalls.date, date), isCounted),
     ),
-    dailyLimit: DAILY_AI_LIMITS.free,
+    dailyLimit: await selectDailyLimit(executor, userId),
     resetsAt: toTimestamp(Date.parse(date) + MILLISECONDS_PER_DAY),
   };
 }

@@ -1,0 +1,19 @@
+import { computeSha256 } from '@/server/src/auth/sessions';
+import type { ReceiptVerifier } from '@/server/src/entitlements/store-types';
+import { ApiError } from '@/shared/api/api-error';
+
+/** Fixed, so that a receipt gives the same purchase each time, as a real one does. */
+const PURCHASE_DATE = new Date('2026-01-01T00:00:00Z');
+
+/** Accepts only receipts of the form `dev-receipt:<productId>:<unique id>`. */
+export function createFakeReceiptVerifier(): ReceiptVerifier {
+  return {
+    async verifyReceipt(productId, receipt) {
+      const prefix = `dev-receipt:${productId}:`;
+      if (!receipt.startsWith(prefix) || receipt === prefix) {
+        throw new ApiError('invalid_request', `receipt: Must have the form ${prefix}<unique id>`);
+      }
+      return { purchaseId: computeSha256(receipt), purchasedAt: PURCHASE_DATE };
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { and, desc, eq, gte, isNull, lt, not, sql } from 'drizzle-orm';
+
+import type { Entitlement, ReceiptRequest, StorePlatform } from '@/shared/entitlements/entitlement';
+
+import type { RefundEvent, VerifiedPurchase } from './store-types';
+import { withUserLock, type Database, type QueryExecutor } from '../database/database';
+import { purchases, refunds } from '../database/schema';
+
+/** Returns one entitlement for each product: the user's latest active purchase, or else the latest. */
+export async function selectEntitlements(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<Entitlement[]> {
+  const isRefundInEffect = and(
+    eq(refunds.platform, purchases.platform),
+    eq(refunds.purchaseId, purchases.purchaseId),
+    not(refunds.isReversed),
+    // A refund does not end a later purchase, even if the store gives both the same ID.
+    gte(refunds.occurredAt, purchases.purchasedAt),
+  );
+  const isActive = isNull(refunds.purchaseId).mapWith(Boolean);
+  const rows = await executor
+    .selectDistinctOn([purchases.productId], {
+      productId: purchases.productId,
+      active: isActive,
+      purchasedAt: purchases.purchasedAt,
+    })
+    .from(purchases)
+    .leftJoin(refunds, isRefundInEffect)
+    .where(eq(purchases.userId, userId))
+    .orderBy(purchases.productId, desc(isActive), desc(purchases.purchasedAt));
+  return rows.map(({ productId, active, purchasedAt }) => ({
+    productId,
+    kind: productId,
+    active,
+    purchasedAt: purchasedAt.toISOString(),
+  }));
+}
+
+/** Keeps a purchase's latest refund event, in whichever order the events arrive. */
+export async function upsertRefund(
+  executor: QueryExecutor,
+  platform: StorePlatform,
+  event: RefundEvent,
+): Promise<void> {
+  await executor
+    .insert(refunds)
+    .values({ platform, ...event })
+    .onConflictDoUpdate({
+      target: [refunds.platform, refunds.purchaseId],
+      set: event,
+      setWhere: lt(refunds.occurredAt, event.occurredAt),
+    });
+}
+
+/** Assigns the purchase to `userId`, which removes it from any other account. */
+export function upsertPurchase(
+  database: Database,
+  userId: string,
+  { platform, productId }: Omit<ReceiptRequest, 'receipt'>,
+  { purchaseId, purchasedAt, refundedAt }: VerifiedPurchase,
+): Promise<void> {
+  return withUserLock(database, userId, async (transaction) => {
+    await transaction
+      .insert(purchases)
+      .values({ platform, purchaseId, userId, productId, purchasedAt })
+      .onConflictDoUpdate({
+        target: [purchases.platform, purchases.purchaseId],
+        set: { userId, purchasedAt: sql`greatest(${purchases.purchasedAt}, ${purchasedAt})` },
+      });
+    if (refundedAt) {
+      const refund = { purchaseId, occurredAt: refundedAt, isReversed: false };
+      await upsertRefund(transaction, platform, refund);
+    }
+  });
+}
