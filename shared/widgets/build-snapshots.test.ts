@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+
+import { createSeededRandom } from '@/dev/fakes/seeded-random';
+import { findTestWord } from '@/e2e/support/test-words';
+import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
+import { EXAM_CODES } from '@/shared/catalog/exams';
+import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
+import type { ProgressView } from '@/shared/progress/progress-view';
+import { EMPTY_PROGRESS_FIELDS } from '@/shared/progress/word-progress';
+import { toLocalDate } from '@/shared/time/local-date';
+
+import {
+  buildDefaultSnapshot,
+  buildStudySnapshot,
+  buildWordOfTheDaySnapshot,
+  STUDY_SAMPLE_SIZE,
+  type StudySnapshotInput,
+} from './build-snapshots';
+import { getPeriod, getWidgetWord, type WidgetSnapshot } from './widget-snapshot';
+
+const CURRENT_PERIOD = 500_000;
+const DEFAULT_STUDY_SNAPSHOT = buildDefaultSnapshot(bundledCatalog, 'Study');
+
+function createView(isMastered: (wordId: string) => boolean): ProgressView {
+  return {
+    getProgress: (wordId) => ({ ...EMPTY_PROGRESS_FIELDS, mastered: isMastered(wordId) }),
+    isLocked: (word) => word.isBonus,
+  };
+}
+
+function buildSample(overrides: Partial<StudySnapshotInput> = {}): WidgetSnapshot {
+  return buildStudySnapshot({
+    catalog: bundledCatalog,
+    exam: 'GRE',
+    view: createView(() => false),
+    previousSnapshot: DEFAULT_STUDY_SNAPSHOT,
+    currentPeriod: CURRENT_PERIOD,
+    random: createSeededRandom(1),
+    ...overrides,
+  });
+}
+
+function listWordIds(snapshot: WidgetSnapshot): string[] {
+  return snapshot.words.map((word) => word.id);
+}
+
+describe('buildWordOfTheDaySnapshot', () => {
+  test.each([...EXAM_CODES, null])(
+    'agrees with getWordOfTheDay on any date for exam %s',
+    (exam) => {
+      const snapshot = buildWordOfTheDaySnapshot(bundledCatalog, exam);
+      const times = fc.integer({ min: Date.UTC(2020), max: Date.UTC(2100) });
+
+      fc.assert(
+        fc.property(times, (time) => {
+          const expectedWord = getWordOfTheDay(bundledCatalog, exam, toLocalDate(time));
+          expect(getWidgetWord(snapshot, getPeriod('WordOfTheDay', time))).toEqual({
+            id: expectedWord?.id,
+            headword: expectedWord?.headword,
+            definition: expectedWord?.definitions[0],
+          });
+        }),
+      );
+    },
+  );
+
+  test('is under 120 kB as JSON', () => {
+    const json = JSON.stringify(buildWordOfTheDaySnapshot(bundledCatalog, 'GRE'));
+
+    expect(json.length).toBeLessThan(120_000);
+  });
+});
+
+describe('buildStudySnapshot', () => {
+  test('samples distinct words', () => {
+    expect(new Set(listWordIds(buildSample())).size).toBe(STUDY_SAMPLE_SIZE);
+  });
+
+  test('takes its order from the random generator', () => {
+    expect(buildSample({ random: createSeededRandom(2) })).not.toEqual(buildSample());
+  });
+
+  test('samples only the words of the exam', () => {
+    const examWordIds = bundledCatalog.listWords('TOEFL').map((word) => word.id);
+
+    expect(examWordIds).toEqual(
+      expect.arrayContaining(listWordIds(buildSample({ exam: 'TOEFL' }))),
+    );
+  });
+
+  test('omits mastered words', () => {
+    const view = createView((wordId) => wordId !== 'abate');
+
+    expect(listWordIds(buildSample({ view }))).toEqual(['abate']);
+  });
+
+  test('includes a bonus word only when it is unlocked', () => {
+    const bonusWord = findTestWord((word) => word.isBonus);
+    const view = createView((wordId) => wordId !== bonusWord.id);
+
+    expect(listWordIds(buildSample({ view }))).toEqual([]);
+    expect(listWordIds(buildSample({ view: { ...view, isLocked: () => false } }))).toEqual([
+      bonusWord.id,
+    ]);
+  });
+
+  test('has no words when every word is mastered', () => {
+    expect(buildSample({ view: createView(() => true) }).words).toEqual([]);
+  });
+
+  test('refills an empty sample after the marks are reset', () => {
+    const previousSnapshot = buildSample({ view: createView(() => true) });
+
+    expect(buildSample({ previousSnapshot }).words).toHaveLength(STUDY_SAMPLE_SIZE);
+  });
+
+  test('starts the first sample with the word that the default snapshot shows', () => {
+    expect(buildSample().words[0]).toEqual(getWidgetWord(DEFAULT_STUDY_SNAPSHOT, CURRENT_PERIOD));
+  });
+
+  test('removes the visible word once it is mastered', () => {
+    const previousSnapshot = buildSample();
+    const [visibleWordId] = listWordIds(previousSnapshot);
+    const view = createView((wordId) => wordId === visibleWordId);
+
+    expect(listWordIds(buildSample({ previousSnapshot, view }))).not.toContain(visibleWordId);
+  });
+
+  test('keeps the visible word when another word of the sample is mastered', () => {
+    const previousSnapshot = buildSample();
+    const currentPeriod = CURRENT_PERIOD + 5;
+    const view = createView((wordId) => wordId === previousSnapshot.words[2]?.id);
+
+    const snapshot = buildSample({ previousSnapshot, currentPeriod, view });
+
+    expect(getWidgetWord(snapshot, currentPeriod)).toEqual(previousSnapshot.words[5]);
+  });
+
+  test('returns the previous snapshot when a word outside the sample is mastered', () => {
+    const previousSnapshot = buildSample();
+    const sampledIds = listWordIds(previousSnapshot);
+    const view = createView((wordId) => !sampledIds.includes(wordId));
+
+    expect(buildSample({ previousSnapshot, view })).toBe(previousSnapshot);
+  });
+
+  test('draws a new sample after the last word of the previous one', () => {
+    const currentPeriod = CURRENT_PERIOD + STUDY_SAMPLE_SIZE;
+
+    expect(buildSample({ previousSnapshot: buildSample(), currentPeriod }).firstPeriod).toBe(
+      currentPeriod,
+    );
+  });
+
+  test('draws a new sample when the exam changes to All exams', () => {
+    const previousSnapshot = buildSample();
+
+    expect(buildSample({ previousSnapshot, exam: null }).words).not.toEqual(previousSnapshot.words);
+  });
+});

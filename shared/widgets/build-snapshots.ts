@@ -1,0 +1,83 @@
+import type { Catalog } from '@/shared/catalog/catalog';
+import type { ExamSelection } from '@/shared/catalog/exams';
+import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
+import type { Word } from '@/shared/catalog/word-schema';
+import type { ProgressView } from '@/shared/progress/progress-view';
+import { shuffleItems, type RandomGenerator } from '@/shared/random/shuffle';
+import { DEFAULT_SETTINGS } from '@/shared/settings/settings';
+import { MILLISECONDS_PER_DAY, type LocalDate } from '@/shared/time/local-date';
+import { listByImportance } from '@/shared/words/word-query';
+
+import {
+  getWidgetWord,
+  type WidgetName,
+  type WidgetSnapshot,
+  type WidgetWord,
+} from './widget-snapshot';
+
+/** Two weeks of hours. */
+export const STUDY_SAMPLE_SIZE = 336;
+
+export interface StudySnapshotInput {
+  catalog: Catalog;
+  exam: ExamSelection;
+  view: ProgressView;
+  previousSnapshot: WidgetSnapshot;
+  currentPeriod: number;
+  random: RandomGenerator;
+}
+
+function toWidgetWord({ id, headword, definitions }: Word): WidgetWord {
+  return { id, headword, definition: definitions[0] };
+}
+
+function formatDayNumber(dayNumber: number): LocalDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Lists one full cycle of `getWordOfTheDay`, so the snapshot agrees with Home on every date. */
+export function buildWordOfTheDaySnapshot(catalog: Catalog, exam: ExamSelection): WidgetSnapshot {
+  const cycle = new Set<Word>();
+  for (let dayNumber = 0; ; dayNumber += 1) {
+    const word = getWordOfTheDay(catalog, exam, formatDayNumber(dayNumber));
+    if (!word || cycle.has(word)) break;
+    cycle.add(word);
+  }
+  return { exam, firstPeriod: 0, words: [...cycle].map(toWidgetWord) };
+}
+
+/**
+ * Returns a shuffled sample of the unmastered, unlocked words. It keeps the previous sample while
+ * that is valid. A new sample starts with the visible word, unless that word no longer qualifies.
+ */
+export function buildStudySnapshot(input: StudySnapshotInput): WidgetSnapshot {
+  const { catalog, exam, view, previousSnapshot, currentPeriod, random } = input;
+  const candidates = listByImportance(
+    catalog,
+    { exam, filter: 'unmastered', searchText: '' },
+    view,
+  );
+  const candidateIds = new Set(candidates.map((word) => word.id));
+  const sampleSize = Math.min(STUDY_SAMPLE_SIZE, candidates.length);
+
+  const isPreviousSampleValid =
+    previousSnapshot.exam === exam &&
+    currentPeriod < previousSnapshot.firstPeriod + STUDY_SAMPLE_SIZE &&
+    previousSnapshot.words.length === sampleSize &&
+    previousSnapshot.words.every((word) => candidateIds.has(word.id));
+  if (isPreviousSampleValid) return previousSnapshot;
+
+  const visibleWordId = getWidgetWord(previousSnapshot, currentPeriod)?.id;
+  const visibleWords = candidates.filter((word) => word.id === visibleWordId);
+  const otherWords = candidates.filter((word) => word.id !== visibleWordId);
+  const sample = visibleWords.concat(shuffleItems(otherWords, random)).slice(0, sampleSize);
+  return { exam, firstPeriod: currentPeriod, words: sample.map(toWidgetWord) };
+}
+
+/** Returns what a widget shows until the app has stored a snapshot for it. */
+export function buildDefaultSnapshot(catalog: Catalog, widgetName: WidgetName): WidgetSnapshot {
+  const exam = DEFAULT_SETTINGS.selectedExam;
+  if (widgetName === 'WordOfTheDay') return buildWordOfTheDaySnapshot(catalog, exam);
+  const words = catalog.listStudyOrder(exam).slice(0, STUDY_SAMPLE_SIZE);
+  return { exam, firstPeriod: 0, words: words.map(toWidgetWord) };
+}
