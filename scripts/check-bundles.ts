@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { EXAMPLE_BUILD_SETTINGS } from './example-build-settings';
+
 const OUTPUT_DIRECTORY = 'dist';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|bench|scripts|server)\//;
 
@@ -22,6 +24,7 @@ function formatTotalSize(files: string[]): string {
 
 execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
   encoding: 'utf8',
+  env: { ...process.env, ...EXAMPLE_BUILD_SETTINGS },
 });
 
 const { fileMetadata } = readExportedJson('metadata.json') as ExportMetadata;
