@@ -6,7 +6,10 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser-services';
+import { createFakeAdService } from './fakes/fake-ad-service';
+import { createFakeBilling } from './fakes/fake-billing';
 import { createFakeIdentityProvider } from './fakes/fake-identity-provider';
+import { createFakeWidgetHost } from './fakes/fake-widget-host';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -25,6 +28,9 @@ export function createDevServices(): Services {
     config: { appVersion: appConfig.version, supportEmail: 'support@wordlark.example', apiUrl },
     httpClient,
     identity: createFakeIdentityProvider(httpClient),
+    ads: createFakeAdService(),
+    billing: createFakeBilling(deviceServices.createUuid),
+    widgets: createFakeWidgetHost(),
     ...(IS_BROWSER ? createBrowserServices() : {}),
   };
 }

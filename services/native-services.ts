@@ -3,9 +3,12 @@ import Constants from 'expo-constants';
 
 import type { SignInProvider } from '@/shared/api/auth-protocol';
 
+import { unavailableAdService } from './ads/ad-service';
 import { createBrowserIdentityProvider } from './auth/browser-identity-provider';
+import { createNativeBilling } from './billing/native-billing';
 import { deviceServices } from './device-services';
 import type { AppConfig, Services } from './services';
+import { nativeWidgetHost } from './widgets/native-widget-host';
 
 /** The `extra` field that app.config.ts validates and sets at build time. */
 interface BuildConfig extends AppConfig {
@@ -19,5 +22,8 @@ export function createNativeServices(): Services {
     config,
     httpClient: axios.create({ baseURL: config.apiUrl }),
     identity: createBrowserIdentityProvider(config.apiUrl, config.clientIds),
+    ads: unavailableAdService,
+    billing: createNativeBilling(),
+    widgets: nativeWidgetHost,
   };
 }

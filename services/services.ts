@@ -3,14 +3,17 @@ import type { AxiosInstance } from 'axios';
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { RandomGenerator } from '@/shared/random/shuffle';
 
+import type { AdService } from './ads/ad-service';
 import type { AudioCache } from './audio/audio-cache';
 import type { AudioPlayer } from './audio/audio-player';
 import type { IdentityProvider } from './auth/identity-provider';
 import type { SecureStorage } from './auth/session-storage';
+import type { Billing } from './billing/billing';
 import type { MailComposer } from './mail/mail-composer';
 import type { NetworkMonitor } from './network/network-monitor';
 import type { SpeechSynthesizer } from './speech/speech-synthesizer';
 import type { KeyValueStorage } from './storage/key-value-storage';
+import type { WidgetHost } from './widgets/widget-host';
 
 export interface AppConfig {
   appVersion: string;
@@ -36,4 +39,7 @@ export interface Services {
   audio: AudioPlayer;
   audioCache: AudioCache;
   mail: MailComposer;
+  ads: AdService;
+  billing: Billing;
+  widgets: WidgetHost;
 }

@@ -6,6 +6,7 @@ import type { DeviceDatabase } from '@/services/storage/device-database';
 import { createChangeClock, type ChangeClock } from './change-clock';
 import { createFlashcardStore, type FlashcardStore } from './flashcard-store';
 import { createHistoryStore, type HistoryStore } from './history-store';
+import { createOwnershipStore, type OwnershipStore } from './ownership-store';
 import { loadDeckStore } from './persistence/deck-store';
 import { loadQueryCache, type QueryCache } from './persistence/query-cache';
 import { loadSyncStateStore, type SyncStateStore } from './persistence/sync-state-store';
@@ -34,6 +35,7 @@ export interface LearnerStores {
   history: HistoryStore;
   quizzes: QuizStore;
   queryCache: QueryCache;
+  ownership: OwnershipStore;
   /** Unsent text by field. It is not persisted. */
   drafts: StoreApi<Record<string, string>>;
 }
@@ -52,7 +54,8 @@ export async function loadLearnerStores(
   ]);
   const clock = createChangeClock(services.getCurrentTime, syncState);
   listChangeTimestamps(collections).forEach(clock.advanceTo);
-  const progress = createProgressStore(collections, clock);
+  const ownership = createOwnershipStore(queryCache.queryClient);
+  const progress = createProgressStore(collections, clock, ownership);
   const flashcards = createFlashcardStore(services, deck, progress);
   const searchFlashcards = createFlashcardStore(services, searchDeck, progress);
   // Undo must not restore a mark that a reset has cleared since the swipe.
@@ -71,6 +74,7 @@ export async function loadLearnerStores(
     history: createHistoryStore(collections, clock, services.audioCache),
     quizzes: createQuizStore(services, collections, clock, progress),
     queryCache,
+    ownership,
     drafts: createStore(() => ({})),
   };
 }

@@ -8,6 +8,7 @@ import {
 import { changeFields } from '@/shared/sync/field-merge';
 
 import type { ChangeClock } from './change-clock';
+import type { OwnershipStore } from './ownership-store';
 import { getSingleton, type SyncedCollections } from './persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 
@@ -24,20 +25,25 @@ export interface ProgressStore extends ReadonlyStore<ProgressView> {
 export function createProgressStore(
   collections: SyncedCollections,
   clock: ChangeClock,
+  ownership: OwnershipStore,
 ): ProgressStore {
   const getResets = (): Resets => getSingleton(collections.resets) ?? {};
 
-  const store = createDerivedStore([collections.progress, collections.resets], (): ProgressView => {
-    const { getRecord } = collections.progress.getState();
-    const resets = getResets();
-    return {
-      getProgress(wordId) {
-        const record = getRecord(wordId);
-        return record ? applyResets(record, resets) : EMPTY_PROGRESS_FIELDS;
-      },
-      isLocked: (word) => word.isBonus && !getRecord(word.id)?.unlocked,
-    };
-  });
+  const store = createDerivedStore(
+    [collections.progress, collections.resets, ownership],
+    (): ProgressView => {
+      const { getRecord } = collections.progress.getState();
+      const resets = getResets();
+      const ownsAllBonus = ownership.getState().all_bonus;
+      return {
+        getProgress(wordId) {
+          const record = getRecord(wordId);
+          return record ? applyResets(record, resets) : EMPTY_PROGRESS_FIELDS;
+        },
+        isLocked: (word) => word.isBonus && !ownsAllBonus && !getRecord(word.id)?.unlocked,
+      };
+    },
+  );
 
   function changeManyWords(changesByWordId: [string, Partial<ProgressFields>][]): void {
     const { getRecord } = collections.progress.getState();

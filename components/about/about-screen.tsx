@@ -12,6 +12,7 @@ import { credits } from '@/data';
 import { useServices } from '@/hooks/use-runtime';
 
 import { CreditRow } from './credit-row';
+import { LegalLinks } from './legal-links';
 
 export function AboutScreen(): ReactElement {
   const { appVersion } = useServices().config;
@@ -24,6 +25,7 @@ export function AboutScreen(): ReactElement {
           <Text variant="title">Wordlark</Text>
           <Text variant="caption">Version {appVersion}</Text>
         </Column>
+        <LegalLinks />
         <Section title="The words">
           <Text>
             Definitions and examples are model-written: an AI model wrote them for learners, and

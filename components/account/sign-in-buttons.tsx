@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LegalLinks } from '@/components/about/legal-links';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -46,6 +47,7 @@ export function SignInButtons({ onSignedIn, onContinueAsGuest }: SignInButtonsPr
       <Text variant="caption" textAlign="center">
         Questions you ask the assistants are sent to the AI services that Wordlark uses.
       </Text>
+      <LegalLinks />
     </Column>
   );
 }

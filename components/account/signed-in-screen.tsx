@@ -28,7 +28,10 @@ export function SignedInScreen({
       {account ? (
         <Fragment key={account.learner.ownerId}>{children(account)}</Fragment>
       ) : (
-        <EmptyState title={`${title} needs an account`} hint="Your progress so far comes with you.">
+        <EmptyState
+          title="You need an account for this"
+          hint="Your progress so far comes with you."
+        >
           <Button label="Sign in" onPress={() => router.push('/sign-in')} />
         </EmptyState>
       )}

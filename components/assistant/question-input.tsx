@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { TextField } from '@/components/ui/text-field';
-import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { MAX_PROMPT_LENGTH } from '@/shared/assistant/ai-protocol';
 
@@ -26,7 +25,7 @@ export function QuestionInput({
   const isOnline = useIsOnline();
   return (
     <Column gap="$sm">
-      {!isOnline && <Notice icon="cloud-offline" message={OFFLINE_MESSAGE} />}
+      <OfflineNotice />
       <Row alignItems="flex-end">
         <Column flex={1}>
           <TextField

@@ -1,16 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { BackButton } from '@/components/ui/back-button';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import type { Word } from '@/shared/catalog/word-schema';
 
+import { UnlockSheet } from './unlock-sheet';
+
 export function LockedWordScreen({ word }: { word: Word }): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(true);
+  const closeSheet = (): void => setIsSheetOpen(false);
+
   return (
     <Screen>
       <Header title="Bonus word" left={<BackButton />} />
-      <EmptyState title={word.headword} hint="This rare word is still locked." />
+      <EmptyState title={word.headword} hint="This rare word is still locked.">
+        <Button label="Unlock this word" onPress={() => setIsSheetOpen(true)} />
+      </EmptyState>
+      {isSheetOpen && <UnlockSheet word={word} onUnlocked={closeSheet} onClose={closeSheet} />}
     </Screen>
   );
 }

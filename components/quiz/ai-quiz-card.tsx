@@ -5,10 +5,9 @@ import { ProviderChips } from '@/components/assistant/provider-chips';
 import { RemainingCalls } from '@/components/assistant/remaining-calls';
 import { Button } from '@/components/ui/button';
 import { Card, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Text } from '@/components/ui/text';
 import { useAiCall } from '@/hooks/assistant/use-ai-call';
-import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
 import { getQuizHref } from '@/hooks/navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useAccount } from '@/hooks/use-runtime';
@@ -46,7 +45,7 @@ export function AiQuizCard({ setup, isDisabled }: AiQuizCardProps): ReactElement
         New questions in {setup.exam ?? 'exam'} style, written by your assistant.
       </Text>
       <ProviderChips value={provider} onChange={setProvider} />
-      {!isOnline && <Notice icon="cloud-offline" message={OFFLINE_MESSAGE} />}
+      <OfflineNotice />
       <Button
         label="Generate"
         icon="sparkles"

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { THEME_COLORS } from '@/constants/theme';
@@ -12,6 +13,8 @@ import {
   type TestDevice,
 } from '@/e2e/support/test-device';
 import { getTestWord } from '@/e2e/support/test-words';
+
+jest.mock('expo-web-browser');
 
 describe('preferences', () => {
   it.each(['Dark', 'UK English', 'Sage', 'Voice 3'])('keeps %s after a restart', async (label) => {
@@ -121,6 +124,15 @@ describe('About', () => {
   it('shows the version and the origin of the catalog', () => {
     expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
     expect(screen.getByText(/model-labelled estimates, not official lists/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Privacy policy', '/privacy'],
+    ['Terms of use', '/terms'],
+  ])('opens the %s', async (label, path) => {
+    await pressControl(label);
+
+    expect(openBrowserAsync).toHaveBeenLastCalledWith(`https://api.wordlark.example${path}`);
   });
 
   it('opens the licence notice of a data source', async () => {

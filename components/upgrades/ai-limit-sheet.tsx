@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -8,6 +9,8 @@ import { DAILY_AI_LIMITS } from '@/shared/assistant/ai-protocol';
 import { formatTime } from '@/shared/time/format-date';
 import type { Account } from '@/stores/account/account';
 
+import { ProductCard } from './product-card';
+
 interface AiLimitSheetProps {
   account: Account;
   onClose: () => void;
@@ -15,7 +18,11 @@ interface AiLimitSheetProps {
 
 export function AiLimitSheet({ account, onClose }: AiLimitSheetProps): ReactElement {
   const usage = useUsage(account);
-  const dailyLimit = usage?.dailyLimit ?? DAILY_AI_LIMITS.free;
+  const hasAiPlus = useStore(account.learner.ownership, (ownership) => ownership.ai_plus);
+  const dailyLimit = hasAiPlus ? DAILY_AI_LIMITS.aiPlus : DAILY_AI_LIMITS.free;
+
+  // A purchase lifts the limit.
+  useEffect(() => account.learner.ownership.subscribe(onClose), [account, onClose]);
 
   return (
     <Sheet title={`You've used today's ${dailyLimit} AI questions`} onClose={onClose}>
@@ -24,7 +31,8 @@ export function AiLimitSheet({ account, onClose }: AiLimitSheetProps): ReactElem
           You get {dailyLimit} more at {formatTime(usage.resetsAt)}.
         </Text>
       )}
-      <Button label="OK" tone="neutral" onPress={onClose} />
+      {!hasAiPlus && <ProductCard account={account} productId="ai_plus" />}
+      <Button label="I'll wait" tone="neutral" onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,5 +1,7 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
+import { UnlockSheet } from '@/components/bonus/unlock-sheet';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -16,6 +18,8 @@ const MARKERS = [
 
 export function WordRow({ word }: { word: Word }): ReactElement {
   const progress = useWordProgress(word);
+  // FlashList reuses a row for other words, and this state resets when it does.
+  const [isUnlockOpen, setIsUnlockOpen] = useRecyclingState(false, [word.id]);
   const markers = MARKERS.filter(({ field }) => progress[field]);
   const subtitle = progress.isLocked ? 'Bonus word' : word.partOfSpeech;
 
@@ -32,8 +36,15 @@ export function WordRow({ word }: { word: Word }): ReactElement {
             ))}
           </Row>
         }
-        onPress={() => openWord(word.id)}
+        onPress={() => (progress.isLocked ? setIsUnlockOpen(true) : openWord(word.id))}
       />
+      {isUnlockOpen && (
+        <UnlockSheet
+          word={word}
+          onUnlocked={() => openWord(word.id)}
+          onClose={() => setIsUnlockOpen(false)}
+        />
+      )}
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import {
   quizRequestSchema,
 } from '@/shared/assistant/ai-protocol';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
+import { receiptRequestSchema } from '@/shared/entitlements/entitlement';
 import { createReadySession } from '@/shared/quiz/quiz-transitions';
 import { AI_QUERY_COLLECTION, QUIZ_SESSION_COLLECTION } from '@/shared/sync/collections';
 import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
@@ -54,12 +55,27 @@ export const CANNED_ROUTES: Record<string, (context: RouteContext) => unknown> =
   'POST /ai/speak': () =>
     new Uint8Array(readFileSync(path.join(__dirname, 'sample-speech.wav'))).buffer,
 
+  'GET /entitlements': ({ account }) => ({ entitlements: account.entitlements }),
+
+  'POST /entitlements': ({ account, body, serverTime }) => {
+    const { productId } = parseInput(receiptRequestSchema, body);
+    account.entitlements.push({
+      productId,
+      kind: productId,
+      active: true,
+      purchasedAt: serverTime,
+    });
+    return { entitlements: account.entitlements };
+  },
+
   'GET /usage': ({ account, serverTime }) => {
     const date = serverTime.slice(0, 'YYYY-MM-DD'.length);
     const { aiQueries } = account.pullChanges(0, serverTime);
     return {
       aiCalls: aiQueries.filter((query) => query.createdAt.startsWith(date)).length,
-      dailyLimit: DAILY_AI_LIMITS.free,
+      dailyLimit: account.entitlements.some(({ kind }) => kind === 'ai_plus')
+        ? DAILY_AI_LIMITS.aiPlus
+        : DAILY_AI_LIMITS.free,
       resetsAt: toTimestamp(Date.parse(date) + MILLISECONDS_PER_DAY),
       serviceNames: ['Example AI'],
     };

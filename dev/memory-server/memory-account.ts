@@ -1,4 +1,5 @@
 import { TOMBSTONE_FIELDS } from '@/shared/assistant/ai-query';
+import type { Entitlement } from '@/shared/entitlements/entitlement';
 import { mergeResets } from '@/shared/progress/resets';
 import { mergeSettings } from '@/shared/settings/settings';
 import { clampChanges } from '@/shared/sync/clamp-changes';
@@ -16,6 +17,7 @@ import { getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
 /** One account's synced data, on the same merge rules as the real server. */
 export interface MemoryAccount {
   userId: string;
+  entitlements: Entitlement[];
   mergeRecords: <Item>(collection: CollectionDefinition<Item>, records: Item[]) => void;
   pullChanges: (cursor: number, serverTime: Timestamp) => PullResponse;
   pushChanges: (changes: ChangeSet, serverTime: Timestamp) => void;
@@ -43,6 +45,7 @@ export function createMemoryAccount(userId: string): MemoryAccount {
 
   return {
     userId,
+    entitlements: [],
     mergeRecords,
     pullChanges(cursor, serverTime) {
       const changedRows = [...rows.values()]

@@ -107,6 +107,25 @@ async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promise<void
   await clickControl(page, 'Back');
 }
 
+async function visitUpgrades(page: Page, captureScreen: CaptureScreen): Promise<void> {
+  await page.goto('/word/petrichor');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('unlock');
+  await clickControl(page, 'Get all bonus words');
+  await clickControl(page, /^Get Ad-free/);
+  await captureScreen('upgrades');
+
+  await page.goto('/word/abate');
+  const json = { error: { code: 'ai_limit_reached', message: '' } };
+  await page.route('**/ai/ask', (route) => route.fulfill({ status: 429, json }));
+  await clickControl(page, 'Mnemonic');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('ai-limit');
+  await clickControl(page, "I'll wait");
+  await captureScreen('ask-failed');
+  await page.goto('/');
+}
+
 /** Uses the app from a fresh install, and calls `captureScreen` on each screen. */
 export async function visitEveryScreen(
   page: Page,
@@ -122,7 +141,7 @@ export async function visitEveryScreen(
   await captureScreen('sign-in');
   await clickControl(page, `Continue with ${providerName}`);
   await page.getByRole('dialog').waitFor();
-  for (const visitScreens of [visitAssistant, visitQuiz, visitSettings]) {
+  for (const visitScreens of [visitAssistant, visitQuiz, visitUpgrades, visitSettings]) {
     await visitScreens(page, captureScreen);
   }
 }

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import axios, { type AxiosAdapter } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
+import { createFakeAdService } from '@/dev/fakes/fake-ad-service';
 import { createFakeAudioPlayer, type FakeAudioPlayer } from '@/dev/fakes/fake-audio-player';
+import { createFakeBilling, type FakeBilling } from '@/dev/fakes/fake-billing';
 import { createFakeIdentityProvider } from '@/dev/fakes/fake-identity-provider';
 import { createFakeMailComposer, type FakeMailComposer } from '@/dev/fakes/fake-mail-composer';
 import { createFakeSecureStorage } from '@/dev/fakes/fake-secure-storage';
@@ -11,6 +13,7 @@ import {
   createFakeSpeechSynthesizer,
   type FakeSpeechSynthesizer,
 } from '@/dev/fakes/fake-speech-synthesizer';
+import { createFakeWidgetHost, type FakeWidgetHost } from '@/dev/fakes/fake-widget-host';
 import { createMemoryAudioCache, type MemoryAudioCache } from '@/dev/fakes/memory-audio-cache';
 import { createMemoryStorage, type MemoryStorage } from '@/dev/fakes/memory-storage';
 import { createSeededRandom } from '@/dev/fakes/seeded-random';
@@ -31,6 +34,8 @@ export interface TestDevice extends Services {
   audio: FakeAudioPlayer;
   audioCache: MemoryAudioCache;
   mail: FakeMailComposer;
+  billing: FakeBilling;
+  widgets: FakeWidgetHost;
 }
 
 /** Creates a device on which the app has never run. */
@@ -63,6 +68,9 @@ export function createTestDevice(overrides: Partial<TestDevice> = {}): TestDevic
     audio: createFakeAudioPlayer(),
     audioCache: createMemoryAudioCache((key, { extension }) => `${key}.${extension}`),
     mail: createFakeMailComposer(),
+    ads: createFakeAdService(),
+    billing: createFakeBilling(randomUUID),
+    widgets: createFakeWidgetHost(),
     ...overrides,
   };
   return device;

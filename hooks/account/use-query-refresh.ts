@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/hooks/subscribe-to-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 /** Refetches the cached server values on reconnect and when the app returns to the foreground. */
@@ -11,9 +11,6 @@ export function useQueryRefresh(queryClient: QueryClient): void {
   useEffect(() => {
     if (!isOnline) return;
     void queryClient.invalidateQueries();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void queryClient.invalidateQueries();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(() => void queryClient.invalidateQueries());
   }, [queryClient, isOnline]);
 }

@@ -2,8 +2,7 @@ import { useRequireAccount } from '@/hooks/account/use-require-account';
 import { useRuntime } from '@/hooks/use-runtime';
 import { getRequestFailure } from '@/services/api/request-error';
 import type { Account } from '@/stores/account/account';
-
-import { USAGE_QUERY_KEY } from './use-usage';
+import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 
 /** Stores its own error for the screen to show, and then rejects. */
 type AiCall = (account: Account) => Promise<void>;
@@ -18,7 +17,7 @@ export function useAiCall(): (call: AiCall) => void {
       if (getRequestFailure(error) === 'ai_limit_reached')
         overlay.openGlobalSheet({ type: 'ai_limit' });
     });
-    await account.learner.queryCache.queryClient.invalidateQueries({ queryKey: USAGE_QUERY_KEY });
+    await account.learner.queryCache.queryClient.invalidateQueries({ queryKey: QUERY_KEYS.usage });
   }
 
   return (call) =>

@@ -3,11 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchUsage } from '@/services/api/ai-api';
 import type { Usage } from '@/shared/assistant/ai-protocol';
 import type { Account } from '@/stores/account/account';
-
-export const USAGE_QUERY_KEY = ['usage'];
+import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 
 /** Returns the account's AI usage for today, or `undefined` until it is first known. */
 export function useUsage({ client, learner }: Account): Usage | undefined {
-  const query = { queryKey: USAGE_QUERY_KEY, queryFn: () => fetchUsage(client) };
+  const query = { queryKey: QUERY_KEYS.usage, queryFn: () => fetchUsage(client) };
   return useQuery(query, learner.queryCache.queryClient).data;
 }

@@ -10,6 +10,12 @@ import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 /** A change discards every stored cache. */
 const CACHE_FORMAT_VERSION = '1';
 
+export const QUERY_KEYS = {
+  usage: ['usage'],
+  entitlements: ['entitlements'],
+  products: ['products'],
+};
+
 export interface QueryCache {
   queryClient: QueryClient;
   stopPersisting: () => void;

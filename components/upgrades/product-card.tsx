@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Card, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useProduct } from '@/hooks/upgrades/use-product';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { DAILY_AI_LIMITS } from '@/shared/assistant/ai-protocol';
+import type { ProductId } from '@/shared/entitlements/entitlement';
+import type { Account } from '@/stores/account/account';
+
+const PRODUCTS = {
+  ad_free: {
+    name: 'Ad-free',
+    icon: 'flash',
+    benefit: 'Unlock any bonus word with one tap. Wordlark never loads an ad.',
+  },
+  all_bonus: {
+    name: 'All bonus words',
+    icon: 'lock-open',
+    benefit: 'Every rare bonus word joins your flashcards and quizzes at once, with no ads.',
+  },
+  ai_plus: {
+    name: 'AI Plus',
+    icon: 'sparkles',
+    benefit: `${DAILY_AI_LIMITS.aiPlus} AI questions or quizzes a day instead of ${DAILY_AI_LIMITS.free}.`,
+  },
+} as const;
+
+interface ProductCardProps {
+  account: Account;
+  productId: ProductId;
+}
+
+export function ProductCard({ account, productId }: ProductCardProps): ReactElement {
+  const { name, icon, benefit } = PRODUCTS[productId];
+  const product = useProduct(account, productId);
+  const isOnline = useIsOnline();
+
+  const purchaseButton = product.localizedPrice ? (
+    <Button
+      label={`Get ${name} for ${product.localizedPrice}`}
+      isDisabled={!isOnline}
+      isLoading={product.isPurchasing}
+      onPress={product.startPurchase}
+    />
+  ) : (
+    <Button
+      label={product.isLoadingPrice ? 'Loading the price' : 'Price unavailable. Try again'}
+      tone="neutral"
+      isLoading={product.isLoadingPrice}
+      onPress={product.reloadPrice}
+    />
+  );
+
+  return (
+    <Card backgroundColor={product.isOwned ? '$tint' : '$surface'}>
+      <Row>
+        <Icon name={icon} color="linkText" size={22} />
+        <Text variant="heading" role="heading" flex={1}>
+          {name}
+        </Text>
+      </Row>
+      <Text>{benefit}</Text>
+      {product.isOwned ? (
+        <Row accessible aria-label={`${name}: owned`} gap="$xs">
+          <Icon name="checkmark-circle" color="successText" />
+          <Text variant="label" color="$successText">
+            Owned
+          </Text>
+        </Row>
+      ) : (
+        purchaseButton
+      )}
+    </Card>
+  );
+}

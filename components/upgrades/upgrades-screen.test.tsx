@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+
+import { signInFromSettings, signOutFromSettings } from '@/e2e/support/account-interactions';
+import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
+import { advanceTime, pressControl, setOnline } from '@/e2e/support/interactions';
+import { setUpRealServer } from '@/e2e/support/real-server';
+import { renderApp } from '@/e2e/support/render-app';
+import { interceptRoute, respondWithError } from '@/e2e/support/server-faults';
+import type { TestDevice } from '@/e2e/support/test-device';
+import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
+import { formatNumber } from '@/shared/text/format-count';
+
+const server = setUpRealServer();
+const TOTAL_WITH_BONUS = `Total: ${formatNumber(bundledCatalog.listWords('GRE').length)}`;
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createAiDevice({ server });
+  await renderApp(device, '/upgrades');
+});
+
+describe('a purchase', () => {
+  it('is shown as owned and finished once the server has stored it', async () => {
+    await pressControl(/^Get AI Plus for .*9.99/);
+
+    expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
+    expect(await device.billing.listUnfinishedPurchases()).toEqual([]);
+  });
+
+  it.each([
+    ['cancelled', async () => ({ status: 'cancelled' }) as const, /weren't charged/],
+    ['pending', async () => ({ status: 'pending' }) as const, /payment is pending/],
+    ['failed', () => Promise.reject(new Error('BILLING_UNAVAILABLE')), /couldn't complete/],
+  ])(
+    'that is %s has its own message and grants nothing',
+    async (_status, purchase, expectedMessage) => {
+      device.billing.purchase = purchase;
+
+      await pressControl(/^Get AI Plus/);
+
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+      expect(screen.queryByText('Owned')).toBeNull();
+    },
+  );
+
+  it('is granted when the store approves it later', async () => {
+    device.billing.approvePurchase('ai_plus');
+    await advanceTime(0);
+
+    expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
+  });
+
+  it('stays unfinished if the server fails, and is sent again at the next launch', async () => {
+    const restoreRoute = interceptRoute(
+      device,
+      '/entitlements',
+      respondWithError('service_unavailable'),
+    );
+    await pressControl(/^Get AI Plus/);
+    expect(await device.billing.listUnfinishedPurchases()).toHaveLength(1);
+    restoreRoute();
+
+    await renderApp(device, '/upgrades');
+
+    expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Restore purchases', 'Restored 1 purchase.'],
+    [/^Get AI Plus/, /already own this/],
+  ])(
+    'returns to a new account after Delete account, through %s',
+    async (label, expectedMessage) => {
+      await pressControl(/^Get AI Plus/);
+      await renderApp(device, '/settings');
+      await pressControl('Delete account');
+      await pressControl('Delete for good');
+      await signInFromSettings();
+      await pressControl('Upgrades');
+
+      await pressControl(label);
+
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+      expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('ad_free', () => {
+  it('unlocks a chosen word without loading an ad', async () => {
+    const loadAd = jest.spyOn(device.ads, 'load');
+    await pressControl(/^Get Ad-free/);
+    await renderApp(device, '/word/petrichor');
+
+    await pressControl('Unlock');
+
+    expect(screen.getByLabelText('Pronounce petrichor')).toBeOnTheScreen();
+    expect(loadAd).not.toHaveBeenCalled();
+  });
+});
+
+describe('all_bonus', () => {
+  beforeEach(() => pressControl(/^Get All bonus words/));
+
+  it('unlocks every bonus word, also after two launches offline', async () => {
+    await setOnline(device, false);
+
+    await renderApp(device);
+    await renderApp(device);
+
+    expect(screen.getByLabelText(TOTAL_WITH_BONUS)).toBeOnTheScreen();
+  });
+
+  it('does not apply to the guest after sign-out', async () => {
+    await renderApp(device);
+    await signOutFromSettings();
+
+    await renderApp(device, '/word/petrichor');
+
+    expect(screen.getByLabelText('Watch ad to unlock')).toBeOnTheScreen();
+  });
+});
+
+describe('ai_plus', () => {
+  beforeEach(async () => {
+    interceptRoute(device, '/ai/ask', respondWithError('ai_limit_reached'));
+    await renderApp(device, '/ask');
+    await askQuestion('Hello');
+    await pressControl(/^Get AI Plus/);
+  });
+
+  it('bought in the upgrade sheet raises the limit to 200', () => {
+    expect(screen.getByText('200 of 200 left today')).toBeOnTheScreen();
+  });
+
+  it('is not offered again at the limit, which says when it resets', async () => {
+    await pressControl('Retry');
+
+    expect(screen.getByText(/^You get 200 more at/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Get AI Plus/)).toBeNull();
+  });
+});

@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useRuntime } from '@/hooks/use-runtime';
+import type { ProductId } from '@/shared/entitlements/entitlement';
+import type { Account } from '@/stores/account/account';
+import { purchaseProduct, type PurchaseOutcome } from '@/stores/account/purchases';
+import { QUERY_KEYS } from '@/stores/persistence/query-cache';
+
+const OUTCOME_MESSAGES: Record<PurchaseOutcome, string> = {
+  purchased: 'Thank you! Your upgrade is ready.',
+  already_owned: "You already own this, so we've restored it at no charge.",
+  pending: 'Your payment is pending. The upgrade starts as soon as it goes through.',
+  cancelled: "Purchase cancelled. You weren't charged.",
+  failed: "The store couldn't complete the purchase. Try again.",
+  unconfirmed:
+    "We couldn't confirm your purchase yet. We'll keep trying, and you won't be charged twice.",
+};
+
+interface ProductState {
+  isOwned: boolean;
+  /** `undefined` until the store has sent it. */
+  localizedPrice: string | undefined;
+  isLoadingPrice: boolean;
+  isPurchasing: boolean;
+  reloadPrice: () => void;
+  startPurchase: () => void;
+}
+
+export function useProduct(account: Account, productId: ProductId): ProductState {
+  const { overlay } = useRuntime();
+  const { learner, services } = account;
+  const isOwned = useStore(learner.ownership, (ownership) => ownership[productId]);
+  const products = useQuery(
+    { queryKey: QUERY_KEYS.products, queryFn: () => services.billing.getProducts() },
+    learner.queryCache.queryClient,
+  );
+  const { runAction, pending } = useAsyncAction("Couldn't buy the upgrade.", async () => {
+    overlay.showToast(OUTCOME_MESSAGES[await purchaseProduct(account, productId)]);
+  });
+
+  return {
+    isOwned,
+    localizedPrice: products.data?.find((product) => product.productId === productId)
+      ?.localizedPrice,
+    isLoadingPrice: products.isFetching,
+    isPurchasing: pending !== null,
+    reloadPrice: () => void products.refetch(),
+    startPurchase: runAction,
+  };
+}
