@@ -117,7 +117,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
     extra: {
       appVersion: config.version,
       supportEmail: environment.SUPPORT_EMAIL,
-      apiUrl: environment.EXPO_PUBLIC_API_URL,
+      apiUrl: environment.EXPO_PUBLIC_API_URL?.replace(/\/$/, ''),
       clientIds: { google: environment.GOOGLE_CLIENT_ID, apple: environment.APPLE_CLIENT_ID },
     },
   };

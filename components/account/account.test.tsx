@@ -4,6 +4,7 @@ import { createMemoryStorage } from '@/dev/fakes/memory-storage';
 import { signInFromSettings } from '@/e2e/support/account-interactions';
 import { advanceTime, changeAppState, pressControl, setOnline } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
+import { interceptRoute } from '@/e2e/support/server-faults';
 import {
   createGuestDevice,
   createSignedInDevice,
@@ -92,12 +93,13 @@ describe('the sync status in Settings', () => {
   });
 
   it('retries a failed sync after 4, 8 and 16 seconds', async () => {
-    device.server = jest.fn().mockRejectedValue(new Error('Network Error'));
+    const syncRoute = jest.fn().mockRejectedValue(new Error('Network Error'));
+    interceptRoute(device, '/sync', syncRoute);
     await renderApp(device, '/settings');
 
     await advanceTime(27_999);
-    expect(device.server).toHaveBeenCalledTimes(3);
+    expect(syncRoute).toHaveBeenCalledTimes(3);
     await advanceTime(1);
-    expect(device.server).toHaveBeenCalledTimes(4);
+    expect(syncRoute).toHaveBeenCalledTimes(4);
   });
 });

@@ -38,6 +38,7 @@ export function MessageOverlay(): ReactElement {
     >
       {storageStatus.hasReadFailure && (
         <Notice
+          isFloating
           icon="warning"
           message="Some data saved on this phone couldn't be read. Everything else is safe."
         >
@@ -46,11 +47,12 @@ export function MessageOverlay(): ReactElement {
       )}
       {storageStatus.hasWriteFailure && (
         <Notice
+          isFloating
           icon="warning"
           message="Your latest changes aren't saved yet. Free up some space on this phone, and Wordlark will save them."
         />
       )}
-      {toast && <Notice message={toast.message} />}
+      {toast && <Notice isFloating message={toast.message} />}
     </Column>
   );
 }

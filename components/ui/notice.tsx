@@ -8,6 +8,8 @@ import { Text } from './text';
 interface NoticeProps {
   message: string;
   icon?: IconName;
+  /** Inverts the colours, for a notice that floats above other content. */
+  isFloating?: boolean;
   /** An action, shown below the message. */
   children?: ReactNode;
 }
@@ -16,17 +18,19 @@ interface NoticeProps {
 export function Notice({
   message,
   icon = 'information-circle',
+  isFloating = false,
   children,
 }: NoticeProps): ReactElement {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
+  const color = isFloating ? 'background' : 'text';
   return (
-    <Card backgroundColor="$tint" padding="$md">
+    <Card backgroundColor={isFloating ? '$text' : '$tint'} padding="$md">
       <Row>
-        <Icon name={icon} />
-        <Text variant="label" role="alert" flex={1}>
+        <Icon name={icon} color={color} />
+        <Text variant="label" role="alert" color={`$${color}`} flex={1}>
           {message}
         </Text>
       </Row>

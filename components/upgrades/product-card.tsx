@@ -53,6 +53,11 @@ export function ProductCard({ account, productId }: ProductCardProps): ReactElem
       onPress={product.reloadPrice}
     />
   );
+  const offer = product.isIncluded ? (
+    <Text variant="caption">With All bonus words, you already see no ads.</Text>
+  ) : (
+    purchaseButton
+  );
 
   return (
     <Card backgroundColor={product.isOwned ? '$tint' : '$surface'}>
@@ -71,7 +76,7 @@ export function ProductCard({ account, productId }: ProductCardProps): ReactElem
           </Text>
         </Row>
       ) : (
-        purchaseButton
+        offer
       )}
     </Card>
   );

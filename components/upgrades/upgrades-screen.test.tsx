@@ -5,8 +5,9 @@ import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
 import { advanceTime, pressControl, setOnline } from '@/e2e/support/interactions';
 import { setUpRealServer } from '@/e2e/support/real-server';
 import { renderApp } from '@/e2e/support/render-app';
-import { interceptRoute, respondWithError } from '@/e2e/support/server-faults';
+import { interceptRoute, respondWith, respondWithError } from '@/e2e/support/server-faults';
 import type { TestDevice } from '@/e2e/support/test-device';
+import { PURCHASE_RETRY_INTERVAL_MS } from '@/hooks/upgrades/use-entitlement-updates';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { formatNumber } from '@/shared/text/format-count';
 
@@ -46,6 +47,21 @@ describe('a purchase', () => {
   it('is granted when the store approves it later', async () => {
     device.billing.approvePurchase('ai_plus');
     await advanceTime(0);
+
+    expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
+  });
+
+  it('that the server cannot confirm says so, and is sent again a minute later', async () => {
+    const restoreRoute = interceptRoute(
+      device,
+      '/entitlements',
+      respondWithError('service_unavailable'),
+    );
+    await pressControl(/^Get AI Plus/);
+    expect(screen.getByText(/couldn't confirm your purchase yet/)).toBeOnTheScreen();
+    restoreRoute();
+
+    await advanceTime(PURCHASE_RETRY_INTERVAL_MS);
 
     expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
   });
@@ -109,6 +125,24 @@ describe('all_bonus', () => {
     await renderApp(device);
 
     expect(screen.getByLabelText(TOTAL_WITH_BONUS)).toBeOnTheScreen();
+  });
+
+  it('ends the offer of ad_free', () => {
+    expect(screen.queryByLabelText(/^Get Ad-free/)).toBeNull();
+  });
+
+  it('locks the words again after a refund', async () => {
+    const refunded = {
+      productId: 'all_bonus',
+      kind: 'all_bonus',
+      active: false,
+      purchasedAt: '2027-01-01T00:00:00Z',
+    };
+    interceptRoute(device, '/entitlements', respondWith(200, { entitlements: [refunded] }));
+
+    await renderApp(device, '/word/petrichor');
+
+    expect(screen.getByLabelText('Watch ad to unlock')).toBeOnTheScreen();
   });
 
   it('does not apply to the guest after sign-out', async () => {

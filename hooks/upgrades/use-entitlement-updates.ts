@@ -8,6 +8,8 @@ import type { Account } from '@/stores/account/account';
 import { submitUnfinishedPurchases } from '@/stores/account/purchases';
 import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 
+export const PURCHASE_RETRY_INTERVAL_MS = 60_000;
+
 /** Keeps the entitlements current, and sends the server any purchase that it has not yet stored. */
 export function useEntitlementUpdates(account: Account): void {
   const isOnline = useIsOnline();
@@ -21,6 +23,7 @@ export function useEntitlementUpdates(account: Account): void {
     // A purchase that fails stays unfinished, and the next trigger sends it again.
     const submitInBackground = (): void =>
       void submitUnfinishedPurchases(account).catch(() => undefined);
+    const retryTimer = setInterval(submitInBackground, PURCHASE_RETRY_INTERVAL_MS);
     const stopListening = account.services.billing.addPurchaseListener(() => {
       submitInBackground();
       // The change may be a refund, which is not an unfinished purchase.
@@ -29,6 +32,7 @@ export function useEntitlementUpdates(account: Account): void {
     const unsubscribe = subscribeToForeground(submitInBackground);
     submitInBackground();
     return () => {
+      clearInterval(retryTimer);
       stopListening();
       unsubscribe();
     };

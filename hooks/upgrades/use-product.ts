@@ -20,6 +20,8 @@ const OUTCOME_MESSAGES: Record<PurchaseOutcome, string> = {
 
 interface ProductState {
   isOwned: boolean;
+  /** True if another owned product already gives everything that this one does. */
+  isIncluded: boolean;
   /** `undefined` until the store has sent it. */
   localizedPrice: string | undefined;
   isLoadingPrice: boolean;
@@ -31,7 +33,7 @@ interface ProductState {
 export function useProduct(account: Account, productId: ProductId): ProductState {
   const { overlay } = useRuntime();
   const { learner, services } = account;
-  const isOwned = useStore(learner.ownership, (ownership) => ownership[productId]);
+  const ownership = useStore(learner.ownership);
   const products = useQuery(
     { queryKey: QUERY_KEYS.products, queryFn: () => services.billing.getProducts() },
     learner.queryCache.queryClient,
@@ -41,7 +43,8 @@ export function useProduct(account: Account, productId: ProductId): ProductState
   });
 
   return {
-    isOwned,
+    isOwned: ownership[productId],
+    isIncluded: productId === 'ad_free' && ownership.all_bonus,
     localizedPrice: products.data?.find((product) => product.productId === productId)
       ?.localizedPrice,
     isLoadingPrice: products.isFetching,
