@@ -8,10 +8,11 @@ export interface CatalogData {
   words: readonly Word[];
   studyOrders: Record<ExamCode, readonly string[]>;
   prompts: readonly PromptTemplate[];
+  /** The IDs of the common words, in bands from the most common. */
+  frequencyBands: readonly string[][];
 }
 
-export interface Catalog {
-  prompts: readonly PromptTemplate[];
+export interface Catalog extends Pick<CatalogData, 'prompts' | 'frequencyBands'> {
   getWord: (wordId: string) => Word | undefined;
   /** Finds the entry whose headword or British spelling is `term`, ignoring case and accents. */
   findWord: (term: string) => Word | undefined;
@@ -38,7 +39,12 @@ function interleaveStudyOrders(studyOrders: CatalogData['studyOrders']): string[
   return [...new Set(rankedIds.map(({ wordId }) => wordId))];
 }
 
-export function createCatalog({ words, studyOrders, prompts }: CatalogData): Catalog {
+export function createCatalog({
+  words,
+  studyOrders,
+  prompts,
+  frequencyBands,
+}: CatalogData): Catalog {
   const wordsById = new Map<string, Word>();
   const wordsByVariantId = new Map<string, Word>();
   for (const word of words) {
@@ -48,6 +54,7 @@ export function createCatalog({ words, studyOrders, prompts }: CatalogData): Cat
 
   return {
     prompts,
+    frequencyBands,
     getWord: (wordId) => wordsById.get(wordId),
     findWord: (term) => {
       const termId = toWordId(term);

@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
 import { wordIdSchema } from '@/shared/catalog/word-id';
+import { reviewStateSchema, type ReviewState } from '@/shared/review/review-state';
 import {
   createFieldTimestampsSchema,
   mergeFields,
   resolveFieldTimestamps,
   type FieldTimestamps,
 } from '@/shared/sync/field-merge';
+import { createTextSchema } from '@/shared/text/text-schema';
 import { EPOCH_TIMESTAMP, timestampSchema, type Timestamp } from '@/shared/time/timestamp';
+
+export const MAX_NOTE_LENGTH = 500;
 
 export interface ProgressFields {
   favorite: boolean;
@@ -15,6 +19,8 @@ export interface ProgressFields {
   mastered: boolean;
   seenAt: Timestamp | null;
   unlocked: boolean;
+  note: string;
+  review: ReviewState | null;
 }
 
 export interface WordProgress extends ProgressFields {
@@ -29,6 +35,8 @@ export const EMPTY_PROGRESS_FIELDS: ProgressFields = {
   mastered: false,
   seenAt: null,
   unlocked: false,
+  note: '',
+  review: null,
 };
 
 const PROGRESS_FIELDS = Object.keys(EMPTY_PROGRESS_FIELDS) as (keyof ProgressFields)[];
@@ -41,11 +49,15 @@ export const wordProgressSchema = z
     mastered: z.boolean(),
     seenAt: timestampSchema.nullable().default(null),
     unlocked: z.boolean(),
+    note: createTextSchema(MAX_NOTE_LENGTH).optional(),
+    review: reviewStateSchema.nullish(),
     updatedAt: timestampSchema,
     fieldUpdatedAt: createFieldTimestampsSchema(PROGRESS_FIELDS).optional(),
   })
   .transform((record): WordProgress => ({
     ...record,
+    note: record.note ?? '',
+    review: record.review ?? null,
     fieldUpdatedAt: resolveFieldTimestamps(PROGRESS_FIELDS, record),
   }));
 

@@ -6,10 +6,14 @@ import { OPTION_COUNT } from './quiz-session';
 
 const ROOT_LENGTH = 5;
 
+export function haveSameRoot(left: Word, right: Word): boolean {
+  return left.id.slice(0, ROOT_LENGTH) === right.id.slice(0, ROOT_LENGTH);
+}
+
 /** True if the words share a root, are synonyms, or have a synonym or an antonym in common. */
 function areRelated(left: Word, right: Word): boolean {
   return (
-    left.id.slice(0, ROOT_LENGTH) === right.id.slice(0, ROOT_LENGTH) ||
+    haveSameRoot(left, right) ||
     areCloseInMeaning(left, right) ||
     right.antonyms.some((antonym) => left.antonyms.includes(antonym))
   );

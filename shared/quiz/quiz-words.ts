@@ -2,6 +2,7 @@ import type { Catalog } from '@/shared/catalog/catalog';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
+import type { LocalDate } from '@/shared/time/local-date';
 import { listByImportance } from '@/shared/words/word-query';
 
 import type { QuizSource } from './quiz-session';
@@ -10,22 +11,30 @@ interface QuizWordQuery {
   exam: ExamSelection;
   source: QuizSource;
   lastQuizWordIds: string[];
+  today: LocalDate;
 }
 
 /** Returns the unlocked words of a quiz source, those most worth asking first. */
 export function rankQuizWords(
   catalog: Catalog,
   view: ProgressView,
-  { exam, source, lastQuizWordIds }: QuizWordQuery,
+  { exam, source, lastQuizWordIds, today }: QuizWordQuery,
 ): Word[] {
   const recentWordIds = new Set(lastQuizWordIds);
-  const groups: Record<'seen' | 'unseen' | 'recent', Word[]> = { seen: [], unseen: [], recent: [] };
+  const groups: Record<'due' | 'seen' | 'unseen' | 'recent', Word[]> = {
+    due: [],
+    seen: [],
+    unseen: [],
+    recent: [],
+  };
 
   for (const word of listByImportance(catalog, { exam, filter: source, searchText: '' }, view)) {
     const progress = view.getProgress(word.id);
     if (recentWordIds.has(word.id)) groups.recent.push(word);
+    // A missed word is due at once.
+    else if (progress.review && progress.review.dueDate <= today) groups.due.push(word);
     else if (progress.seenAt) groups.seen.push(word);
     else groups.unseen.push(word);
   }
-  return [...groups.seen, ...groups.unseen, ...groups.recent];
+  return [...groups.due, ...groups.seen, ...groups.unseen, ...groups.recent];
 }

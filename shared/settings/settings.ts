@@ -14,6 +14,7 @@ import {
   resolveFieldTimestamps,
   type FieldTimestamps,
 } from '@/shared/sync/field-merge';
+import type { LocalDate } from '@/shared/time/local-date';
 import { EPOCH_TIMESTAMP, timestampSchema, type Timestamp } from '@/shared/time/timestamp';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -31,6 +32,10 @@ export interface SettingsFields {
   accent: Accent;
   /** True once the learner has agreed to send questions to the AI services. */
   hasAiConsent: boolean;
+  examDate: LocalDate | null;
+  dailyMinutes: number;
+  /** The placement check's result: the number of frequency bands that the plan defers. */
+  knownBandCount: number;
 }
 
 export interface Settings extends SettingsFields {
@@ -46,6 +51,9 @@ const DEFAULT_SETTINGS_FIELDS: SettingsFields = {
   voice: 1,
   accent: 'en-US',
   hasAiConsent: false,
+  examDate: null,
+  dailyMinutes: 15,
+  knownBandCount: 0,
 };
 
 const SETTINGS_FIELDS = Object.keys(DEFAULT_SETTINGS_FIELDS) as (keyof SettingsFields)[];
@@ -65,6 +73,9 @@ export const settingsSchema = z
     voice: voiceSchema,
     accent: z.enum(ACCENTS).optional(),
     hasAiConsent: z.boolean().optional(),
+    examDate: z.iso.date().nullish(),
+    dailyMinutes: z.int().min(1).max(240).optional(),
+    knownBandCount: z.int().min(0).max(100).optional(),
     updatedAt: timestampSchema,
     fieldUpdatedAt: createFieldTimestampsSchema(SETTINGS_FIELDS).optional(),
   })

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { aiQuerySchema, type AiQuery } from '@/shared/assistant/ai-query';
+import { mergeStudyDays, studyDaySchema, type StudyDay } from '@/shared/plan/study-day';
 import {
   mergeProgress,
   wordProgressSchema,
@@ -28,6 +29,13 @@ export const QUIZ_SESSION_COLLECTION: CollectionDefinition<QuizSession> = {
   schema: quizSessionSchema,
   getId: (session) => session.id,
   mergeRecords: mergeQuizSessions,
+};
+
+export const STUDY_DAY_COLLECTION: CollectionDefinition<StudyDay> = {
+  name: 'studyDays',
+  schema: studyDaySchema,
+  getId: (day) => day.id,
+  mergeRecords: mergeStudyDays,
 };
 
 /** Only the server writes these records. */

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
 import { createProgress, createQuizSession, createTimestamp } from '@/e2e/support/test-records';
+import { mergeStudyDays } from '@/shared/plan/study-day';
 import { applyResets, mergeResets } from '@/shared/progress/resets';
 import { createEmptyProgress, mergeProgress } from '@/shared/progress/word-progress';
 import { mergeQuizSessions } from '@/shared/quiz/quiz-session';
+import { scheduleReview } from '@/shared/review/scheduler';
 import { DEFAULT_SETTINGS, mergeSettings } from '@/shared/settings/settings';
 
 import { changeFields, type VersionedRecord } from './field-merge';
@@ -31,6 +33,10 @@ const progressRecords = createEditedRecords(
       mastered: fc.boolean(),
       unlocked: fc.boolean(),
       seenAt: fc.option(timestamps),
+      note: fc.constantFrom('', 'a', 'b'),
+      review: fc.option(
+        fc.boolean().map((isCorrect) => scheduleReview(null, isCorrect, '2025-01-01')),
+      ),
     },
     OPTIONAL_KEYS,
   ),
@@ -49,6 +55,15 @@ const resetRecords = fc.record({ favorite: timestamps, seenAt: timestamps }, OPT
 const quizSessions = fc
   .tuple(fc.integer({ min: 0, max: 5 }), timestamps)
   .map(([answerCount, answeredAt]) => createQuizSession(answerCount, answeredAt, 'id'));
+const studyDays = fc
+  .record({ answerCount: fc.nat(2), version: fc.nat(2) })
+  .map((counts) => ({
+    id: 'id',
+    date: '2025-01-01',
+    utcOffsetMinutes: 0,
+    planCardCount: 0,
+    ...counts,
+  }));
 
 function describeMergeLaws<Item>(
   merge: (left: Item, right: Item) => Item,
@@ -84,6 +99,7 @@ function describeMergeLaws<Item>(
 describeMergeLaws(mergeProgress, progressRecords);
 describeMergeLaws(mergeSettings, settingsRecords);
 describeMergeLaws(mergeResets, resetRecords);
+describeMergeLaws(mergeStudyDays, studyDays);
 describeMergeLaws(mergeQuizSessions, quizSessions);
 
 it('gives the same progress whether resets are applied before or after a merge', () => {

@@ -5,6 +5,7 @@ import {
   AI_QUERY_COLLECTION,
   PROGRESS_COLLECTION,
   QUIZ_SESSION_COLLECTION,
+  STUDY_DAY_COLLECTION,
   type CollectionDefinition,
 } from './collections';
 import { MAX_RECORDS_PER_REQUEST, type PullResponse } from './sync-protocol';
@@ -36,6 +37,7 @@ export function buildPullResponse(
   return {
     progress: listRecords(PROGRESS_COLLECTION).map((record) => applyResets(record, resets)),
     quizSessions: listRecords(QUIZ_SESSION_COLLECTION),
+    studyDays: listRecords(STUDY_DAY_COLLECTION),
     aiQueries: listRecords(AI_QUERY_COLLECTION),
     settings,
     resets,

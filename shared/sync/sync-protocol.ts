@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { aiQuerySchema } from '@/shared/assistant/ai-query';
+import { studyDaySchema } from '@/shared/plan/study-day';
 import { resetsSchema } from '@/shared/progress/resets';
 import { wordProgressSchema } from '@/shared/progress/word-progress';
 import { quizSessionSchema } from '@/shared/quiz/quiz-session';
@@ -13,6 +14,7 @@ export const MAX_RECORDS_PER_REQUEST = 1000;
 const changeSetSchema = z.object({
   progress: z.array(wordProgressSchema).default([]),
   quizSessions: z.array(quizSessionSchema).default([]),
+  studyDays: z.array(studyDaySchema).default([]),
   settings: settingsSchema.nullish(),
   resets: resetsSchema.nullish(),
 });
@@ -47,6 +49,7 @@ export const pullQuerySchema = z.object({
 export const pullResponseSchema = z.object({
   progress: z.array(wordProgressSchema),
   quizSessions: z.array(quizSessionSchema),
+  studyDays: z.array(studyDaySchema),
   aiQueries: z.array(aiQuerySchema),
   settings: settingsSchema.nullable(),
   resets: resetsSchema,

@@ -10,7 +10,22 @@ export function toLocalDate(time: number): LocalDate {
   return formatISO(time, { representation: 'date' });
 }
 
+/** Returns how far the device's time zone is ahead of UTC at `time`. */
+export function getUtcOffsetMinutes(time: number): number {
+  return 0 - new Date(time).getTimezoneOffset();
+}
+
 /** Returns the number of days from 1970-01-01 to `date`. Daylight saving time has no effect. */
 export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  const timestamp = new Date((toDayNumber(date) + dayCount) * MILLISECONDS_PER_DAY).toISOString();
+  return timestamp.slice(0, date.length);
+}
+
+/** Negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return toDayNumber(endDate) - toDayNumber(startDate);
 }

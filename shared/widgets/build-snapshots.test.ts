@@ -24,6 +24,7 @@ const DEFAULT_STUDY_SNAPSHOT = buildDefaultSnapshot(bundledCatalog, 'Study');
 function createView(isMastered: (wordId: string) => boolean): ProgressView {
   return {
     getProgress: (wordId) => ({ ...EMPTY_PROGRESS_FIELDS, mastered: isMastered(wordId) }),
+    listProgress: () => [],
     isLocked: (word) => word.isBonus,
   };
 }

@@ -7,6 +7,7 @@ import { clampChanges } from '@/shared/sync/clamp-changes';
 import {
   PROGRESS_COLLECTION,
   QUIZ_SESSION_COLLECTION,
+  STUDY_DAY_COLLECTION,
   type CollectionDefinition,
 } from '@/shared/sync/collections';
 import { mergeIncomingRecords } from '@/shared/sync/merge-incoming';
@@ -56,6 +57,7 @@ export function pushChanges(
       ...user.recordCounts,
       ...(await mergeCollection(transaction, user, PROGRESS_COLLECTION, progress)),
       ...(await mergeCollection(transaction, user, QUIZ_SESSION_COLLECTION, changes.quizSessions)),
+      ...(await mergeCollection(transaction, user, STUDY_DAY_COLLECTION, changes.studyDays)),
     };
     await transaction
       .update(users)

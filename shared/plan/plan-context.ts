@@ -1,0 +1,30 @@
+import type { Catalog } from '@/shared/catalog/catalog';
+import type { Word } from '@/shared/catalog/word-schema';
+import type { ProgressView } from '@/shared/progress/progress-view';
+import type { ReviewState } from '@/shared/review/review-state';
+import type { SettingsFields } from '@/shared/settings/settings';
+import type { LocalDate } from '@/shared/time/local-date';
+
+export interface PlanContext {
+  catalog: Catalog;
+  view: ProgressView;
+  settings: Pick<SettingsFields, 'selectedExam' | 'examDate' | 'dailyMinutes' | 'knownBandCount'>;
+  today: LocalDate;
+}
+
+export interface StartedWord {
+  word: Word;
+  review: ReviewState;
+}
+
+/** Returns the reviewed words that the plan covers: those of the exam, and any bookmarked word. */
+export function listStartedWords({ catalog, view, settings }: PlanContext): StartedWord[] {
+  const exam = settings.selectedExam;
+  const startedWords: StartedWord[] = [];
+  for (const { wordId, review, bookmarked } of view.listProgress()) {
+    const word = review && catalog.getWord(wordId);
+    if (!word || view.isLocked(word)) continue;
+    if (bookmarked || !exam || word.exams.includes(exam)) startedWords.push({ word, review });
+  }
+  return startedWords;
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { uuidSchema } from '@/shared/api/uuid';
+
+/** One run of the app's answers on one local date. Only that run writes it, so counts never conflict. */
+export const studyDaySchema = z.object({
+  id: uuidSchema,
+  date: z.iso.date(),
+  utcOffsetMinutes: z.int().min(-1440).max(1440),
+  answerCount: z.int().nonnegative(),
+  /** The cards of the daily plan that these answers have used. */
+  planCardCount: z.int().nonnegative(),
+  /** Increases at each change, including an undo that lowers the counts. */
+  version: z.int().nonnegative(),
+});
+export type StudyDay = z.infer<typeof studyDaySchema>;
+
+export function mergeStudyDays(left: StudyDay, right: StudyDay): StudyDay {
+  if (left.version !== right.version) return left.version > right.version ? left : right;
+  return JSON.stringify(left) >= JSON.stringify(right) ? left : right;
+}
