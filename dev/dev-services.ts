@@ -9,6 +9,7 @@ import { createBrowserServices } from './browser-services';
 import { createFakeAdService } from './fakes/fake-ad-service';
 import { createFakeBilling } from './fakes/fake-billing';
 import { createFakeIdentityProvider } from './fakes/fake-identity-provider';
+import { createFakeReminderScheduler } from './fakes/fake-reminder-scheduler';
 import { createFakeWidgetHost } from './fakes/fake-widget-host';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -28,6 +29,7 @@ export function createDevServices(): Services {
     config: { appVersion: appConfig.version, supportEmail: 'support@wordlark.example', apiUrl },
     httpClient,
     identity: createFakeIdentityProvider(httpClient),
+    reminders: createFakeReminderScheduler(),
     ads: createFakeAdService(),
     billing: createFakeBilling(deviceServices.createUuid),
     widgets: createFakeWidgetHost(),

@@ -6,7 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { AppProvider } from '@/components/shell/app-provider';
-import { WIDGET_DEBOUNCE_MS } from '@/hooks/widgets/use-widget-updates';
+import { UPDATE_DEBOUNCE_MS } from '@/hooks/deferred-updates';
 import { loadSnapshot } from '@/services/widgets/stored-snapshots';
 import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
 import {
@@ -191,10 +191,10 @@ describe('widget updates', () => {
   test('run once, when the debounce after the last mark ends', async () => {
     const device = await initializeWidgets(await createGuestDevice());
     await openStudyWord(device);
-    await advanceTime(WIDGET_DEBOUNCE_MS - 1);
+    await advanceTime(UPDATE_DEBOUNCE_MS - 1);
 
     await pressControl('Mastered');
-    await advanceTime(WIDGET_DEBOUNCE_MS - 1);
+    await advanceTime(UPDATE_DEBOUNCE_MS - 1);
     expect(device.widgets.reloadedWidgets).toEqual([]);
 
     await advanceTime(1);

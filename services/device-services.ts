@@ -6,6 +6,8 @@ import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 
 import { expoAudioPlayer } from './audio/expo-audio-player';
 import { fileAudioCache } from './audio/file-audio-cache';
+import { NativeDateTimePicker } from './date-time-picker/native-date-time-picker';
+import { expoFileExchange } from './files/expo-file-exchange';
 import { expoMailComposer } from './mail/expo-mail-composer';
 import { createExpoNetworkMonitor } from './network/expo-network-monitor';
 import type { Services } from './services';
@@ -23,5 +25,7 @@ export const deviceServices = {
   speech: expoSpeechSynthesizer,
   audio: expoAudioPlayer,
   audioCache: fileAudioCache,
+  files: expoFileExchange,
+  DateTimePicker: NativeDateTimePicker,
   mail: expoMailComposer,
 } satisfies Partial<Services>;

@@ -7,6 +7,7 @@ import { unavailableAdService } from './ads/ad-service';
 import { createBrowserIdentityProvider } from './auth/browser-identity-provider';
 import { createNativeBilling } from './billing/native-billing';
 import { deviceServices } from './device-services';
+import { expoReminderScheduler } from './reminders/expo-reminder-scheduler';
 import type { AppConfig, Services } from './services';
 import { nativeWidgetHost } from './widgets/native-widget-host';
 
@@ -22,6 +23,7 @@ export function createNativeServices(): Services {
     config,
     httpClient: axios.create({ baseURL: config.apiUrl }),
     identity: createBrowserIdentityProvider(config.apiUrl, config.clientIds),
+    reminders: expoReminderScheduler,
     ads: unavailableAdService,
     billing: createNativeBilling(),
     widgets: nativeWidgetHost,

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
 
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { RandomGenerator } from '@/shared/random/shuffle';
@@ -9,8 +10,11 @@ import type { AudioPlayer } from './audio/audio-player';
 import type { IdentityProvider } from './auth/identity-provider';
 import type { SecureStorage } from './auth/session-storage';
 import type { Billing } from './billing/billing';
+import type { DateTimePickerProps } from './date-time-picker/date-time-picker';
+import type { FileExchange } from './files/file-exchange';
 import type { MailComposer } from './mail/mail-composer';
 import type { NetworkMonitor } from './network/network-monitor';
+import type { ReminderScheduler } from './reminders/reminder-scheduler';
 import type { SpeechSynthesizer } from './speech/speech-synthesizer';
 import type { KeyValueStorage } from './storage/key-value-storage';
 import type { WidgetHost } from './widgets/widget-host';
@@ -39,6 +43,9 @@ export interface Services {
   audio: AudioPlayer;
   audioCache: AudioCache;
   mail: MailComposer;
+  files: FileExchange;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  reminders: ReminderScheduler;
   ads: AdService;
   billing: Billing;
   widgets: WidgetHost;

@@ -3,11 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from '@/services/services';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import { listDeckWordIds, type DeckQuery } from '@/shared/deck/deck';
-import type { ProgressFields } from '@/shared/progress/word-progress';
 
 import type { DeckState, DeckStore } from './persistence/deck-store';
 import type { ProgressStore } from './progress-store';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
+import type { ReviewRecorder } from './review-recorder';
 
 export type FlashcardState = DeckState & { canUndo: boolean };
 
@@ -29,9 +29,8 @@ export interface FlashcardStore extends ReadonlyStore<FlashcardState> {
 }
 
 interface Swipe {
-  wordId: string;
   isMastered: boolean;
-  previousFields: Partial<ProgressFields>;
+  undoReview: () => void;
   previousSwipe: Swipe | null;
 }
 
@@ -39,6 +38,7 @@ export function createFlashcardStore(
   { catalog, random, createUuid }: Services,
   deck: DeckStore,
   progress: ProgressStore,
+  recordReview: ReviewRecorder,
 ): FlashcardStore {
   const undoStack = createStore<{ lastSwipe: Swipe | null }>(() => ({ lastSwipe: null }));
   const clearUndoStack = (): void => undoStack.setState({ lastSwipe: null });
@@ -104,19 +104,17 @@ export function createFlashcardStore(
       const { wordIds, cardIndex } = deck.getState();
       const wordId = wordIds[cardIndex];
       if (!wordId) return;
-      const { mastered, seenAt } = progress.getState().getProgress(wordId);
+      const undoReview = recordReview(wordId, isMastered, 'flashcards');
       undoStack.setState(({ lastSwipe: previousSwipe }) => ({
-        lastSwipe: { wordId, isMastered, previousFields: { mastered, seenAt }, previousSwipe },
+        lastSwipe: { isMastered, undoReview, previousSwipe },
       }));
-      progress.markSeen(wordId);
-      progress.changeProgress(wordId, { mastered: isMastered });
       movePosition(1, isMastered);
     },
     undoSwipe() {
       const swipe = undoStack.getState().lastSwipe;
       if (!swipe) return;
       undoStack.setState({ lastSwipe: swipe.previousSwipe });
-      progress.changeProgress(swipe.wordId, swipe.previousFields);
+      swipe.undoReview();
       movePosition(-1, swipe.isMastered);
     },
   };

@@ -6,6 +6,9 @@ import { loadValueStore, type ValueStore } from './persistence/value-store';
 
 const installationSchema = z.object({
   hasCompletedOnboarding: z.boolean(),
+  isReminderEnabled: z.boolean(),
+  /** The local time of the daily reminder, as `HH:mm`. */
+  reminderTime: z.iso.time({ precision: -1 }),
   /** The unreadable storage keys that the learner has been told about. */
   reportedUnreadableKeys: z.array(z.string()),
 });
@@ -16,6 +19,8 @@ export type InstallationStore = ValueStore<z.infer<typeof installationSchema>>;
 export function loadInstallationStore(database: DeviceDatabase): Promise<InstallationStore> {
   return loadValueStore(database, 'installation', installationSchema, {
     hasCompletedOnboarding: false,
+    isReminderEnabled: false,
+    reminderTime: '19:00',
     reportedUnreadableKeys: [],
   });
 }

@@ -17,7 +17,9 @@ import {
 } from './persistence/synced-collections';
 import { createProgressStore, type ProgressStore } from './progress-store';
 import { createQuizStore, type QuizStore } from './quiz-store';
+import { createReviewRecorder, type ReviewRecorder } from './review-recorder';
 import { createSettingsStore, type SettingsStore } from './settings-store';
+import { createStudyDayStore, type StudyDayStore } from './study-day-store';
 
 export const GUEST_OWNER_ID = 'guest';
 
@@ -29,6 +31,8 @@ export interface LearnerStores {
   clock: ChangeClock;
   progress: ProgressStore;
   settings: SettingsStore;
+  studyDays: StudyDayStore;
+  recordReview: ReviewRecorder;
   flashcards: FlashcardStore;
   /** A separate deck for search results, so that a search leaves the main deck where it was. */
   searchFlashcards: FlashcardStore;
@@ -56,8 +60,10 @@ export async function loadLearnerStores(
   listChangeTimestamps(collections).forEach(clock.advanceTo);
   const ownership = createOwnershipStore(queryCache.queryClient);
   const progress = createProgressStore(collections, clock, ownership);
-  const flashcards = createFlashcardStore(services, deck, progress);
-  const searchFlashcards = createFlashcardStore(services, searchDeck, progress);
+  const studyDays = createStudyDayStore(services, collections.studyDays);
+  const recordReview = createReviewRecorder(services, clock, progress, studyDays);
+  const flashcards = createFlashcardStore(services, deck, progress, recordReview);
+  const searchFlashcards = createFlashcardStore(services, searchDeck, progress, recordReview);
   // Undo must not restore a mark that a reset has cleared since the swipe.
   collections.resets.subscribe(flashcards.clearUndoStack);
   collections.resets.subscribe(searchFlashcards.clearUndoStack);
@@ -69,10 +75,12 @@ export async function loadLearnerStores(
     clock,
     progress,
     settings: createSettingsStore(collections, clock),
+    studyDays,
+    recordReview,
     flashcards,
     searchFlashcards,
     history: createHistoryStore(collections, clock, services.audioCache),
-    quizzes: createQuizStore(services, collections, clock, progress),
+    quizzes: createQuizStore(services, collections, clock, progress, recordReview),
     queryCache,
     ownership,
     drafts: createStore(() => ({})),

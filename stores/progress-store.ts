@@ -32,7 +32,7 @@ export function createProgressStore(
   const store = createDerivedStore(
     [collections.progress, collections.resets, ownership],
     (): ProgressView => {
-      const { getRecord } = collections.progress.getState();
+      const { getRecord, listRecords } = collections.progress.getState();
       const resets = getResets();
       const ownsAllBonus = ownership.getState().all_bonus;
       return {
@@ -40,6 +40,7 @@ export function createProgressStore(
           const record = getRecord(wordId);
           return record ? applyResets(record, resets) : EMPTY_PROGRESS_FIELDS;
         },
+        listProgress: () => listRecords().map((record) => applyResets(record, resets)),
         isLocked: (word) => word.isBonus && !ownsAllBonus && !getRecord(word.id)?.unlocked,
       };
     },

@@ -2,7 +2,8 @@ import type { Services } from '@/services/services';
 import type { Provider } from '@/shared/assistant/providers';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
-import type { QuizSession, QuizSource } from '@/shared/quiz/quiz-session';
+import { buildPracticeQuestion } from '@/shared/quiz/practice-questions';
+import type { QuestionContent, QuizSession, QuizSource } from '@/shared/quiz/quiz-session';
 import {
   createGeneratingSession,
   createReadySession,
@@ -11,12 +12,14 @@ import {
 } from '@/shared/quiz/quiz-transitions';
 import { rankQuizWords } from '@/shared/quiz/quiz-words';
 import { shuffleItems } from '@/shared/random/shuffle';
+import { toLocalDate } from '@/shared/time/local-date';
 import { compareNewestFirst } from '@/shared/time/timestamp';
 
 import type { ChangeClock } from './change-clock';
 import type { SyncedCollections } from './persistence/synced-collections';
 import type { ProgressStore } from './progress-store';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
+import type { ReviewRecorder } from './review-recorder';
 
 export interface QuizSetup {
   exam: ExamSelection;
@@ -33,6 +36,8 @@ interface QuizView {
 export interface QuizStore extends ReadonlyStore<QuizView> {
   /** Stores a session that has words and awaits its questions. */
   createAiQuiz: (setup: QuizSetup, provider: Provider) => QuizSession;
+  /** Stores a session whose questions come from the catalog. */
+  createPractice: (setup: QuizSetup) => QuizSession;
   /** Stores a new session with the questions of `session`, reshuffled. */
   createRetry: (session: QuizSession) => QuizSession;
   /** Does nothing if the question already has an answer. */
@@ -40,10 +45,11 @@ export interface QuizStore extends ReadonlyStore<QuizView> {
 }
 
 export function createQuizStore(
-  { catalog, createUuid, random }: Services,
+  { catalog, createUuid, getCurrentTime, random }: Services,
   { quizSessions }: SyncedCollections,
   clock: ChangeClock,
   progress: ProgressStore,
+  recordReview: ReviewRecorder,
 ): QuizStore {
   const store = createDerivedStore([quizSessions], (): QuizView => {
     const { getRecord, listRecords } = quizSessions.getState();
@@ -63,6 +69,7 @@ export function createQuizStore(
       exam,
       source,
       lastQuizWordIds: lastQuiz?.wordIds ?? [],
+      today: toLocalDate(getCurrentTime()),
     });
   }
 
@@ -84,6 +91,21 @@ export function createQuizStore(
         ),
       );
     },
+    createPractice(setup) {
+      const questions: QuestionContent[] = [];
+      for (const word of rankWords(setup)) {
+        const question = buildPracticeQuestion(catalog, setup.exam, word, random);
+        if (question) questions.push(question);
+        if (questions.length === setup.questionCount) break;
+      }
+      return saveSession(
+        createReadySession(
+          createIdentity(null, setup.source),
+          shuffleItems(questions, random),
+          random,
+        ),
+      );
+    },
     createRetry({ provider, source, questions }) {
       return saveSession(
         createReadySession(
@@ -98,7 +120,7 @@ export function createQuizStore(
       const question = session?.questions[questionIndex];
       if (!session || question?.chosenIndex !== null) return;
       saveSession(recordAnswer(session, questionIndex, chosenIndex, clock.issueTimestamp()));
-      progress.markSeen(question.wordId);
+      recordReview(question.wordId, chosenIndex === question.correctIndex, 'quiz');
     },
   };
 }

@@ -168,11 +168,11 @@ describe('a question in Ask AI', () => {
 
   it('lowers the calls left, until the app returns to the foreground on the next day', async () => {
     await askQuestion('Hello');
-    expect(screen.getByText('19 of 20 left today')).toBeOnTheScreen();
+    expect(await screen.findByText('19 of 20 left today')).toBeOnTheScreen();
 
     jest.setSystemTime(Date.now() + MILLISECONDS_PER_DAY);
     await changeAppState('active');
 
-    expect(screen.getByText('20 of 20 left today')).toBeOnTheScreen();
+    expect(await screen.findByText('20 of 20 left today')).toBeOnTheScreen();
   });
 });

@@ -8,6 +8,7 @@ import { DefinitionList } from '@/components/word/definition-list';
 import { Headword } from '@/components/word/headword';
 import { PhoneticLine } from '@/components/word/phonetic-line';
 import { SPACING } from '@/constants/theme';
+import { useWordProgress } from '@/hooks/use-progress';
 import type { Word } from '@/shared/catalog/word-schema';
 
 export function CardFront({ word }: { word: Word }): ReactElement {
@@ -21,6 +22,7 @@ export function CardFront({ word }: { word: Word }): ReactElement {
 
 /** Shows only the first example, because practice questions use the second. */
 export function CardBack({ word }: { word: Word }): ReactElement {
+  const { note } = useWordProgress(word);
   return (
     <ScrollView testID="card-back" contentContainerStyle={styles.backContent}>
       <Column>
@@ -34,6 +36,12 @@ export function CardBack({ word }: { word: Word }): ReactElement {
         <Column gap="$xxs">
           <Text variant="overline">Synonyms</Text>
           <Text>{word.synonyms.join(', ')}</Text>
+        </Column>
+      )}
+      {note !== '' && (
+        <Column gap="$xxs">
+          <Text variant="overline">My note</Text>
+          <Text>{note}</Text>
         </Column>
       )}
     </ScrollView>

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Card, Column, Row } from '@/components/ui/layout';
+import { Card, Column } from '@/components/ui/layout';
 import { RULE_WIDTH, SPACING } from '@/constants/theme';
 import { useTopCard } from '@/hooks/flashcards/use-top-card';
 import type { Word } from '@/shared/catalog/word-schema';
 
+import { AnswerButtons } from './answer-buttons';
 import { DeckCounter } from './deck-counter';
 import { FlipCard } from './flip-card';
 import { NEXT_CARD_SCALE, type SwipeLabels } from './swipe';
 import { SwipeCard } from './swipe-card';
 
-const MIN_WIDTH_FOR_ICONS = 360;
 /** With less height, as above an open keyboard, the card needs the buttons' space. */
 const MIN_HEIGHT_FOR_BUTTONS = 340;
 
@@ -21,6 +21,8 @@ interface CardStackProps {
   cardCount: number;
   caption: string;
   labels: SwipeLabels;
+  /** Accepts an answer only after the back has been shown. */
+  requiresFlip?: boolean;
   /** Called once for each card. `isKnown` is true for a right swipe. */
   onAnswer: (isKnown: boolean) => void;
 }
@@ -31,11 +33,12 @@ export function CardStack({
   cardCount,
   caption,
   labels,
+  requiresFlip = false,
   onAnswer,
 }: CardStackProps): ReactElement {
   const topCard = useTopCard({ word, cardIndex }, onAnswer);
-  const [size, setSize] = useState({ width: Infinity, height: Infinity });
-  const hasButtonIcons = size.width >= MIN_WIDTH_FOR_ICONS;
+  const canAnswer = topCard.isRevealed || !requiresFlip;
+  const [height, setHeight] = useState(Infinity);
 
   return (
     <Column
@@ -44,7 +47,7 @@ export function CardStack({
       gap="$lg"
       overflow="hidden"
       padding="$lg"
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       <DeckCounter cardIndex={cardIndex} cardCount={cardCount} caption={caption} />
       <Column flex={1} marginBottom="$md" marginHorizontal="$sm">
@@ -62,32 +65,18 @@ export function CardStack({
           key={topCard.key}
           labels={labels}
           exitDirection={topCard.exitDirection}
-          isEnabled={!topCard.exitDirection}
+          isEnabled={canAnswer && !topCard.exitDirection}
           onSwipe={topCard.swipeCard}
         >
           <FlipCard word={topCard.word} isFlipped={topCard.isFlipped} onFlip={topCard.flipCard} />
         </SwipeCard>
       </Column>
-      {size.height >= MIN_HEIGHT_FOR_BUTTONS && (
-        <Row flexWrap="wrap">
-          <Button
-            label={labels.left}
-            tone="neutral"
-            icon={hasButtonIcons ? 'close' : undefined}
-            iconColor="dangerText"
-            isFlexible
-            onPress={() => topCard.swipeCard('left')}
-          />
-          <Button
-            label={labels.right}
-            tone="neutral"
-            icon={hasButtonIcons ? 'checkmark' : undefined}
-            iconColor="successText"
-            isFlexible
-            onPress={() => topCard.swipeCard('right')}
-          />
-        </Row>
-      )}
+      {height >= MIN_HEIGHT_FOR_BUTTONS &&
+        (canAnswer ? (
+          <AnswerButtons labels={labels} onSwipe={topCard.swipeCard} />
+        ) : (
+          <Button label="Show meaning" tone="neutral" onPress={topCard.flipCard} />
+        ))}
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import { useSetting } from '@/hooks/use-setting';
 
 import { EXAM_SELECTIONS, getExamDescription, getExamLabel } from './exam-labels';
 
-export function ExamList({ onSelected }: { onSelected?: () => void }): ReactElement {
+export function ExamList({ onSelected }: { onSelected: () => void }): ReactElement {
   const [selectedExam, setSelectedExam] = useSetting('selectedExam');
   return (
     <Column role="radiogroup" aria-label="Exam" gap="$sm">
@@ -27,7 +27,7 @@ export function ExamList({ onSelected }: { onSelected?: () => void }): ReactElem
           }
           onPress={() => {
             setSelectedExam(exam);
-            onSelected?.();
+            onSelected();
           }}
         />
       ))}

@@ -7,8 +7,11 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useOpenConversation } from '@/hooks/assistant/use-open-conversation';
 
+import { PlanCard } from './plan-card';
+import { PracticeRow } from './practice-row';
 import { ProgressCounts } from './progress-counts';
 import { PromptBrowser } from './prompt-browser';
+import { StreakChip } from './streak-chip';
 import { WordOfTheDayCard } from './word-of-the-day-card';
 
 export function HomeScreen(): ReactElement {
@@ -17,6 +20,7 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <Header
         title="Wordlark"
+        right={<StreakChip />}
         left={
           <IconButton
             label="Ask AI"
@@ -29,6 +33,8 @@ export function HomeScreen(): ReactElement {
         <ExamChips isScrollable />
         <WordOfTheDayCard />
         <ProgressCounts />
+        <PlanCard />
+        <PracticeRow />
         <PromptBrowser />
       </ScrollContent>
     </Screen>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ExamList } from '@/components/exam/exam-list';
+import { PlanForm } from '@/components/plan/plan-form';
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { TextButton } from '@/components/ui/text-button';
 import { useRuntime } from '@/hooks/use-runtime';
 
 export function SetupScreen(): ReactElement {
@@ -20,11 +20,13 @@ export function SetupScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title="Your exam" left={<BackButton />} />
-      <ScrollContent>
-        <ExamList />
-      </ScrollContent>
-      <Column padding="$lg">
+      <Header
+        title="Your plan"
+        left={<BackButton />}
+        right={<TextButton label="Skip" onPress={completeOnboarding} />}
+      />
+      <PlanForm />
+      <Column padding="$lg" paddingTop="$sm">
         <Button label="Start learning" size="large" onPress={completeOnboarding} />
       </Column>
     </Screen>

@@ -22,6 +22,7 @@ import { QUIZ_SOURCES } from '@/shared/quiz/quiz-session';
 import { formatCount } from '@/shared/text/format-count';
 
 import { AiQuizCard } from './ai-quiz-card';
+import { PracticeCard } from './practice-card';
 import { UnfinishedQuiz } from './unfinished-quiz';
 
 export function QuizSetupScreen(): ReactElement {
@@ -68,6 +69,7 @@ export function QuizSetupScreen(): ReactElement {
           onChange={setQuestionCount}
         />
         <AiQuizCard setup={setup} isDisabled={!hasEnoughWords} />
+        <PracticeCard setup={setup} isDisabled={!hasEnoughWords} />
       </ScrollContent>
     </Screen>
   );

@@ -23,6 +23,12 @@ const RESETS = [
     icon: 'checkmark-circle-outline',
     effect: 'Every word will be unmastered.',
   },
+  {
+    field: 'review',
+    name: 'review schedule',
+    icon: 'refresh-outline',
+    effect: 'The plan will forget when each word is due and how often you missed it.',
+  },
 ] as const;
 
 export function ResetRows(): ReactElement[] {

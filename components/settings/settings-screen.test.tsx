@@ -13,6 +13,7 @@ import {
   type TestDevice,
 } from '@/e2e/support/test-device';
 import { getTestWord } from '@/e2e/support/test-words';
+import { scheduleReview } from '@/shared/review/scheduler';
 
 jest.mock('expo-web-browser');
 
@@ -53,6 +54,8 @@ describe('resets', () => {
     favorite: true,
     bookmarked: true,
     mastered: true,
+    note: 'A hook',
+    review: scheduleReview(null, true, '2026-01-01'),
     seenAt: '2026-01-01T00:00:00.000Z',
   };
   let device: TestDevice;
@@ -67,6 +70,7 @@ describe('resets', () => {
     ['Reset favorites', { favorite: false }],
     ['Reset bookmarks', { bookmarked: false }],
     ['Reset seen', { seenAt: null }],
+    ['Reset review schedule', { review: null }],
     ['Reset mastered', { mastered: false }],
   ])('%s changes only %j', async (label, expectedChange) => {
     await pressControl(label);

@@ -14,6 +14,7 @@ import { useAccount } from '@/hooks/use-runtime';
 import { ClearHistoryRow } from './clear-history-row';
 import { PreferenceSections } from './preference-sections';
 import { ResetRows } from './reset-rows';
+import { StudySection } from './study-section';
 
 export function SettingsScreen(): ReactElement {
   const composeFeedback = useFeedbackMail();
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <Header title="Settings" />
       <ScrollContent>
         <AccountSection />
+        <StudySection />
         <PreferenceSections />
         <Section title="Help">
           <ListRow title="Send feedback" icon="mail-outline" onPress={composeFeedback} />

@@ -16,6 +16,7 @@ export function TextButton({ label, onPress }: TextButtonProps): ReactElement {
         <Text
           variant="label"
           color={isPressed ? '$text' : '$linkText'}
+          fontSize={13}
           textAlign="center"
           textDecorationLine="underline"
         >

@@ -16,6 +16,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   icon?: IconName;
   accessory?: ReactNode;
   minHeight?: number;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 export function TextField({
@@ -23,12 +24,18 @@ export function TextField({
   icon,
   accessory,
   minHeight = MIN_TOUCH_TARGET,
+  onFocusChange,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
   const themeName = useThemeName();
   const maxHeight = Math.max(minHeight, useWindowDimensions().height * MAX_HEIGHT_FRACTION);
   const [isFocused, setIsFocused] = useState(false);
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <Card
@@ -48,8 +55,8 @@ export function TextField({
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         {...inputProps}
         style={[styles.input, { color: colors.text, minHeight, maxHeight }]}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
       />
       {accessory}
     </Card>

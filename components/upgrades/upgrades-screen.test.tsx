@@ -163,8 +163,8 @@ describe('ai_plus', () => {
     await pressControl(/^Get AI Plus/);
   });
 
-  it('bought in the upgrade sheet raises the limit to 200', () => {
-    expect(screen.getByText('200 of 200 left today')).toBeOnTheScreen();
+  it('bought in the upgrade sheet raises the limit to 200', async () => {
+    expect(await screen.findByText('200 of 200 left today')).toBeOnTheScreen();
   });
 
   it('is not offered again at the limit, which says when it resets', async () => {

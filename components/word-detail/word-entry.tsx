@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
-import { IconButton } from '@/components/ui/icon-button';
 import { Card, Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -18,40 +18,32 @@ import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { AskBar } from './ask-bar';
+import { MarkButtons } from './mark-buttons';
+import { NoteField } from './note-field';
 import { RelatedWords } from './related-words';
 
 export function WordEntry({ word }: { word: Word }): ReactElement {
   const { markSeen, changeProgress } = useLearnerStores().progress;
-  const { favorite, bookmarked, mastered } = useWordProgress(word);
+  const { mastered } = useWordProgress(word);
   const playPronunciation = usePronunciation(word);
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => markSeen(word.id), [markSeen, word.id]);
 
+  /** The note is the last item, and the keyboard shrinks the scroll view. */
+  function keepNoteVisible(): void {
+    if (isEditingNote) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     <Screen>
-      <Header
-        title="Word"
-        left={<BackButton />}
-        right={
-          <>
-            <IconButton
-              label="Favorite"
-              icon={favorite ? 'heart' : 'heart-outline'}
-              color={favorite ? 'danger' : 'text'}
-              isChecked={favorite}
-              onPress={() => changeProgress(word.id, { favorite: !favorite })}
-            />
-            <IconButton
-              label="Bookmark"
-              icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
-              color={bookmarked ? 'linkText' : 'text'}
-              isChecked={bookmarked}
-              onPress={() => changeProgress(word.id, { bookmarked: !bookmarked })}
-            />
-          </>
-        }
-      />
-      <ScrollContent>
+      <Header title="Word" left={<BackButton />} right={<MarkButtons word={word} />} />
+      <ScrollContent
+        ref={scrollViewRef}
+        onLayout={keepNoteVisible}
+        onContentSizeChange={keepNoteVisible}
+      >
         <Row>
           <Column flex={1}>
             <Headword word={word} />
@@ -77,8 +69,9 @@ export function WordEntry({ word }: { word: Word }): ReactElement {
           isChecked={mastered}
           onChange={(isChecked) => changeProgress(word.id, { mastered: isChecked })}
         />
+        <NoteField word={word} onFocusChange={setIsEditingNote} />
       </ScrollContent>
-      <AskBar word={word} />
+      {!isEditingNote && <AskBar word={word} />}
     </Screen>
   );
 }

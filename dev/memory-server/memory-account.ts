@@ -7,6 +7,7 @@ import {
   AI_QUERY_COLLECTION,
   PROGRESS_COLLECTION,
   QUIZ_SESSION_COLLECTION,
+  STUDY_DAY_COLLECTION,
   type CollectionDefinition,
 } from '@/shared/sync/collections';
 import { mergeIncomingRecords } from '@/shared/sync/merge-incoming';
@@ -57,6 +58,7 @@ export function createMemoryAccount(userId: string): MemoryAccount {
       const { progress, settings, resets } = clampChanges(changes, serverTime);
       mergeRecords(PROGRESS_COLLECTION, progress);
       mergeRecords(QUIZ_SESSION_COLLECTION, changes.quizSessions);
+      mergeRecords(STUDY_DAY_COLLECTION, changes.studyDays);
       if (resets) state.resets = mergeResets(state.resets, resets);
       if (settings) state.settings = mergeSettings(state.settings ?? settings, settings);
     },

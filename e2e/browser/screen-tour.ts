@@ -10,7 +10,7 @@ async function visitOnboarding(page: Page, captureScreen: CaptureScreen): Promis
   await clickControl(page, 'Continue as guest');
   await captureScreen('setup');
   await clickControl(page, 'Start learning');
-  await captureScreen('home');
+  await captureScreen('home-first-launch');
 }
 
 async function visitFlashcards(page: Page, captureScreen: CaptureScreen): Promise<void> {
@@ -107,6 +107,41 @@ async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promise<void
   await clickControl(page, 'Back');
 }
 
+async function visitPlan(page: Page, captureScreen: CaptureScreen): Promise<void> {
+  await clickControl(page, 'Home');
+  await clickControl(page, 'Set exam date');
+  await clickControl(page, '8 weeks');
+  await captureScreen('plan');
+  await clickControl(page, /^Skip words/);
+  await captureScreen('placement');
+  await clickControl(page, "I don't know");
+  await clickControl(page, "I don't know");
+  await captureScreen('placement-result');
+
+  await page.goto('/study');
+  await captureScreen('study-front');
+  for (const answer of ['Got it', 'Again', 'Got it', 'Again']) {
+    await clickControl(page, 'Show meaning');
+    await clickControl(page, answer);
+  }
+  await clickControl(page, 'Show meaning');
+  await captureScreen('study-back');
+  await clickControl(page, 'Finish later');
+  await captureScreen('home');
+  await clickControl(page, /^Progress/);
+  await captureScreen('progress');
+  await clickControl(page, 'Study these words');
+  for (const name of ['Show meaning', 'Got it', 'Show meaning', 'Got it'])
+    await clickControl(page, name);
+  await captureScreen('study-summary');
+
+  await page.goto('/import');
+  await page.getByLabel('Word list').fill('1. Abate (v)\n2. candour\n3. blorft');
+  await captureScreen('import');
+  await clickControl(page, 'Find these words');
+  await captureScreen('import-result');
+}
+
 async function visitUpgrades(page: Page, captureScreen: CaptureScreen): Promise<void> {
   await page.goto('/word/petrichor');
   await page.getByRole('dialog').waitFor();
@@ -132,7 +167,7 @@ export async function visitEveryScreen(
   providerName: 'Google' | 'Apple',
   captureScreen: CaptureScreen,
 ): Promise<void> {
-  for (const visitScreens of [visitOnboarding, visitFlashcards, visitWords]) {
+  for (const visitScreens of [visitOnboarding, visitFlashcards, visitWords, visitPlan]) {
     await visitScreens(page, captureScreen);
   }
   await page.goto('/word/obdurate');

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { DURATIONS_MS } from '@/constants/theme';
 import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
 
-import { advanceTime } from './interactions';
+import { advanceTime, pressControl } from './interactions';
 
 /** Drags the top card by `translationX` points and releases it. */
 export async function dragCard(translationX: number): Promise<void> {
@@ -27,4 +27,13 @@ export async function swipeCard(direction: SwipeDirection): Promise<void> {
 
 export function getCardHeadword(): string {
   return within(screen.getByTestId('card-face')).getByRole('heading').props.children as string;
+}
+
+/** Reveals and answers `cardCount` cards of a study session. */
+export async function answerPlanCards(answer: 'Again' | 'Got it', cardCount = 1): Promise<void> {
+  for (let index = 0; index < cardCount; index += 1) {
+    await pressControl('Show meaning');
+    await pressControl(answer);
+    await advanceTime(DURATIONS_MS.normal);
+  }
 }

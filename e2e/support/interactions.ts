@@ -55,3 +55,9 @@ export async function setOnline(device: TestDevice, isOnline: boolean): Promise<
   act(() => device.network.setState({ isOnline }));
   await advanceTime(0);
 }
+
+/** Chooses `value` in the open date or time picker. */
+export async function pickDateTime(device: TestDevice, value: Date): Promise<void> {
+  fireEvent(screen.UNSAFE_getByType(device.DateTimePicker), 'change', value);
+  await advanceTime(0);
+}

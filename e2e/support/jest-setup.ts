@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { notifyManager } from '@tanstack/react-query';
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/lib/module/mock'),
 );
@@ -35,3 +37,6 @@ jest.mock('react-native-reanimated/mock', () => {
 jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
+
+// By default react-query renders after a timer, which the frozen clock can leave pending.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));

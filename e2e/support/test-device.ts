@@ -6,8 +6,13 @@ import { createStore } from 'zustand/vanilla';
 import { createFakeAdService } from '@/dev/fakes/fake-ad-service';
 import { createFakeAudioPlayer, type FakeAudioPlayer } from '@/dev/fakes/fake-audio-player';
 import { createFakeBilling, type FakeBilling } from '@/dev/fakes/fake-billing';
+import { createFakeFileExchange, type FakeFileExchange } from '@/dev/fakes/fake-file-exchange';
 import { createFakeIdentityProvider } from '@/dev/fakes/fake-identity-provider';
 import { createFakeMailComposer, type FakeMailComposer } from '@/dev/fakes/fake-mail-composer';
+import {
+  createFakeReminderScheduler,
+  type FakeReminderScheduler,
+} from '@/dev/fakes/fake-reminder-scheduler';
 import { createFakeSecureStorage } from '@/dev/fakes/fake-secure-storage';
 import {
   createFakeSpeechSynthesizer,
@@ -34,6 +39,8 @@ export interface TestDevice extends Services {
   audio: FakeAudioPlayer;
   audioCache: MemoryAudioCache;
   mail: FakeMailComposer;
+  files: FakeFileExchange;
+  reminders: FakeReminderScheduler;
   billing: FakeBilling;
   widgets: FakeWidgetHost;
 }
@@ -68,6 +75,9 @@ export function createTestDevice(overrides: Partial<TestDevice> = {}): TestDevic
     audio: createFakeAudioPlayer(),
     audioCache: createMemoryAudioCache((key, { extension }) => `${key}.${extension}`),
     mail: createFakeMailComposer(),
+    files: createFakeFileExchange(),
+    DateTimePicker: () => null,
+    reminders: createFakeReminderScheduler(),
     ads: createFakeAdService(),
     billing: createFakeBilling(randomUUID),
     widgets: createFakeWidgetHost(),

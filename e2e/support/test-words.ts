@@ -23,5 +23,5 @@ export function getGreWord(index: number): Word {
 /** Creates a catalog of only `words`, in the bundled study orders. */
 export function createTestCatalog(words: readonly Word[]): Catalog {
   const sortedWords = [...words].sort((left, right) => (left.id < right.id ? -1 : 1));
-  return createCatalog({ words: sortedWords, studyOrders, prompts: bundledCatalog.prompts });
+  return createCatalog({ ...bundledCatalog, words: sortedWords, studyOrders });
 }

@@ -16,6 +16,8 @@ interface TopCard {
   key: string;
   word: Word;
   isFlipped: boolean;
+  /** True once the back has been shown, even if the card was flipped again. */
+  isRevealed: boolean;
   exitDirection: SwipeDirection | null;
   flipCard: () => void;
   swipeCard: (direction: SwipeDirection) => void;
@@ -28,13 +30,14 @@ interface TopCard {
 export function useTopCard(currentCard: DeckCard, onAnswer: (isKnown: boolean) => void): TopCard {
   const [exit, setExit] = useState<{ card: DeckCard; direction: SwipeDirection } | null>(null);
   const [exitCount, setExitCount] = useState(0);
-  const [flippedKey, setFlippedKey] = useState('');
+  const [lastFlip, setLastFlip] = useState({ key: '', isFlipped: false });
   // Unlike `exit`, the ref also blocks a second swipe that arrives before the next render.
   const isInputLockedRef = useRef(false);
 
   const { word, cardIndex } = exit?.card ?? currentCard;
   const key = `${exitCount}:${cardIndex}:${word.id}`;
-  const isFlipped = flippedKey === key;
+  const isRevealed = lastFlip.key === key;
+  const isFlipped = isRevealed && lastFlip.isFlipped;
   useChangeAnnouncement(isFlipped ? word.definitions[0] : word.headword);
 
   useEffect(() => {
@@ -51,8 +54,9 @@ export function useTopCard(currentCard: DeckCard, onAnswer: (isKnown: boolean) =
     key,
     word,
     isFlipped,
+    isRevealed,
     exitDirection: exit?.direction ?? null,
-    flipCard: () => setFlippedKey(isFlipped ? '' : key),
+    flipCard: () => setLastFlip({ key, isFlipped: !isFlipped }),
     swipeCard(direction) {
       if (isInputLockedRef.current) return;
       isInputLockedRef.current = true;

@@ -1,6 +1,7 @@
 import type { ProgressFields } from '@/shared/progress/word-progress';
 import type { SettingsFields } from '@/shared/settings/settings';
 import type { LearnerStores } from '@/stores/learner-stores';
+import type { RecordStore } from '@/stores/persistence/record-store';
 
 /** Returns the guest's values to apply. An unset mark is omitted, because it would erase the account's. */
 function selectGuestFields(
@@ -13,6 +14,8 @@ function selectGuestFields(
   if (guest.mastered) changes.mastered = true;
   if (guest.unlocked) changes.unlocked = true;
   if (guest.seenAt && !account.seenAt) changes.seenAt = guest.seenAt;
+  if (guest.note && !account.note) changes.note = guest.note;
+  if (guest.review && !account.review) changes.review = guest.review;
   return changes;
 }
 
@@ -40,8 +43,23 @@ function mergeGuestSettings(guest: LearnerStores, account: LearnerStores): void 
   }
 }
 
+function copyMissingRecords<Item extends { id: string }>(
+  source: RecordStore<Item>,
+  target: RecordStore<Item>,
+): void {
+  const { getRecord } = target.getState();
+  target.saveRecords(
+    source
+      .getState()
+      .listRecords()
+      .filter((record) => !getRecord(record.id)),
+  );
+}
+
 /** Applies the guest's data to `account` as new changes. `account` must have just pulled. */
 export function mergeGuestData(guest: LearnerStores, account: LearnerStores): void {
   mergeGuestProgress(guest, account);
   mergeGuestSettings(guest, account);
+  copyMissingRecords(guest.collections.studyDays, account.collections.studyDays);
+  copyMissingRecords(guest.collections.quizSessions, account.collections.quizSessions);
 }

@@ -19,6 +19,7 @@ function applyPage(collections: SyncedCollections, page: PullResponse): void {
   collections.resets.applyServerRecords([page.resets]);
   collections.progress.applyServerRecords(page.progress);
   collections.quizSessions.applyServerRecords(page.quizSessions);
+  collections.studyDays.applyServerRecords(page.studyDays);
   if (page.settings) collections.settings.applyServerRecords([page.settings]);
   // `historyClearedAt` covers every tombstone, so the device does not store them.
   if (page.historyClearedAt)

@@ -30,6 +30,7 @@ export async function pushChanges({ client, learner }: AccountContext): Promise<
   await pushCollection(collections.resets, ([resets]) => ({ resets }));
   await pushCollection(collections.settings, ([settings]) => ({ settings }));
   await pushCollection(collections.progress, (progress) => ({ progress }));
+  await pushCollection(collections.studyDays, (studyDays) => ({ studyDays }));
   await pushCollection(
     collections.quizSessions,
     (quizSessions) => ({ quizSessions }),

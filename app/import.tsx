@@ -1,0 +1,1 @@
+export { ImportScreen as default } from '@/components/word-lists/import-screen';

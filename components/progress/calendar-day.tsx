@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { Card, Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { formatLocalDate } from '@/shared/time/format-date';
+import type { LocalDate } from '@/shared/time/local-date';
+
+/** Just under a seventh, so that rounding never wraps the last cell of a week. */
+export const CELL_WIDTH_PERCENTAGE = 14.28;
+const DIAMETER = 34;
+
+interface CalendarDayProps {
+  date: LocalDate;
+  isStudied: boolean;
+  isToday: boolean;
+}
+
+/** A studied day is both filled and outlined, so it does not depend on colour. */
+export function CalendarDay({ date, isStudied, isToday }: CalendarDayProps): ReactElement {
+  return (
+    <Column
+      accessible
+      aria-label={formatLocalDate(date, 'MMMM d') + (isStudied ? ', studied' : '')}
+      alignItems="center"
+      paddingVertical={2}
+      width={`${CELL_WIDTH_PERCENTAGE}%`}
+    >
+      <Card
+        alignItems="center"
+        backgroundColor={isStudied ? '$primary' : 'transparent'}
+        borderColor={isStudied ? '$outline' : 'transparent'}
+        borderRadius="$round"
+        height={DIAMETER}
+        justifyContent="center"
+        padding={0}
+        width={DIAMETER}
+      >
+        <Text
+          variant="label"
+          allowFontScaling={false}
+          color={isStudied ? '$textOnFill' : '$mutedText'}
+          textDecorationLine={isToday ? 'underline' : 'none'}
+        >
+          {formatLocalDate(date, 'd')}
+        </Text>
+      </Card>
+    </Column>
+  );
+}

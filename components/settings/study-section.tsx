@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getExamLabel } from '@/components/exam/exam-labels';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { useSetting } from '@/hooks/use-setting';
+import { useWordExport } from '@/hooks/word-lists/use-word-export';
+
+import { ReminderRows } from './reminder-rows';
+
+export function StudySection(): ReactElement {
+  const [exam] = useSetting('selectedExam');
+  const [dailyMinutes] = useSetting('dailyMinutes');
+  const exportWords = useWordExport();
+
+  return (
+    <Section title="Study">
+      <ListRow
+        title="Study plan"
+        subtitle={`${getExamLabel(exam)} · ${dailyMinutes} minutes a day`}
+        icon="calendar-outline"
+        onPress={() => router.push('/plan')}
+      />
+      <ReminderRows />
+      <ListRow
+        title="Import a word list"
+        icon="download-outline"
+        onPress={() => router.push('/import')}
+      />
+      <ListRow
+        title="Export my words"
+        subtitle="Marks and notes, as a CSV file"
+        icon="share-outline"
+        onPress={exportWords}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { signInFromSettings, waitForSync } from '@/e2e/support/account-interactions';
+import { enterText, pressControl } from '@/e2e/support/interactions';
+import { renderApp } from '@/e2e/support/render-app';
+import {
+  createGuestDevice,
+  createSignedInDevice,
+  readStoredProgress,
+  seedProgress,
+  type TestDevice,
+} from '@/e2e/support/test-device';
+import { getGreWord } from '@/e2e/support/test-words';
+
+const WORD = getGreWord(0);
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createSignedInDevice();
+  await renderApp(device, `/word/${WORD.id}`);
+  await enterText('My note', 'Equal voices 🐦');
+  await waitForSync();
+});
+
+it('shows the note on the back of the card on another device', async () => {
+  await renderApp(await createSignedInDevice({ server: device.server }), '/flashcards');
+
+  await pressControl('Flip card');
+
+  expect(screen.getByText('Equal voices 🐦')).toBeOnTheScreen();
+});
+
+it("takes a guest's note only where the account has none", async () => {
+  const guest = await createGuestDevice({ server: device.server });
+  await seedProgress(guest, [WORD, getGreWord(1)], { note: 'Guest note' });
+  await renderApp(guest);
+
+  await signInFromSettings();
+
+  expect(await readStoredProgress(guest, WORD)).toMatchObject({ note: 'Equal voices 🐦' });
+  expect(await readStoredProgress(guest, getGreWord(1))).toMatchObject({ note: 'Guest note' });
+});
+
+it('drops the characters that the server would reject', async () => {
+  await enterText('My note', 'Cut\0 off \ud83d');
+
+  expect(await readStoredProgress(device, WORD)).toMatchObject({ note: 'Cut off ' });
+});

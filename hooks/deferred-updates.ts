@@ -1,0 +1,45 @@
+import { AppState } from 'react-native';
+
+import type { ReadonlyStore } from '@/stores/readonly-store';
+
+/** Longer than a pause between two swipes. Widgets and reminders show only outside the app. */
+export const UPDATE_DEBOUNCE_MS = 10_000;
+
+/**
+ * Runs `runUpdate` once, and again after each change to one of `sources`: when the debounce ends, or
+ * sooner if the app leaves the foreground. Returns a function that stops the updates.
+ */
+export function startDeferredUpdates(
+  runUpdate: () => Promise<void>,
+  sources: ReadonlyStore<unknown>[] = [],
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStale = false;
+
+  function flushUpdate(): void {
+    if (!isStale) return;
+    isStale = false;
+    runUpdate().catch((error: unknown) => {
+      isStale = true;
+      console.warn('A deferred update failed, and the next flush retries it', error);
+    });
+  }
+
+  function scheduleUpdate(): void {
+    isStale = true;
+    clearTimeout(timer);
+    timer = setTimeout(flushUpdate, UPDATE_DEBOUNCE_MS);
+  }
+
+  const unsubscribers = sources.map((source) => source.subscribe(scheduleUpdate));
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') flushUpdate();
+  });
+  scheduleUpdate();
+
+  return () => {
+    clearTimeout(timer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    appStateSubscription.remove();
+  };
+}
