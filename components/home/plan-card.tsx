@@ -12,7 +12,7 @@ import { usePlanContext } from '@/hooks/plan/use-plan-context';
 import { EXTRA_MINUTES } from '@/hooks/plan/use-study-session';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import { useStoreWhileFocused } from '@/hooks/use-store-while-focused';
-import { CARDS_PER_MINUTE, planRestOfDay } from '@/shared/plan/daily-plan';
+import { getDailyCardCount, planRestOfDay } from '@/shared/plan/daily-plan';
 
 export function PlanCard(): ReactElement {
   const context = usePlanContext();
@@ -21,7 +21,7 @@ export function PlanCard(): ReactElement {
   );
   const { newWords, reviewWords, startedWordCount } = planRestOfDay(context, usedCardCount);
   const isDone = newWords.length + reviewWords.length === 0;
-  const dailyCardCount = context.settings.dailyMinutes * CARDS_PER_MINUTE;
+  const dailyCardCount = getDailyCardCount(context);
 
   return (
     <Card paddingTop="$xxs">

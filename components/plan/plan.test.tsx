@@ -77,7 +77,7 @@ describe("Home's plan", () => {
   });
 
   it.each([
-    ['2027-01-08', 'Today: 1 new, 10 to review', /last days go to review/],
+    ['2027-01-08', 'Today: 0 new, 10 to review', /last days go to review/],
     ['2027-01-06', 'Today: 6 new, 0 to review', /exam date has passed/],
   ])('for an exam on %s reads "%s"', async (examDate, expectedPlan, expectedPace) => {
     await seedProgress(device, GRE_STUDY_ORDER.slice(0, 10), {

@@ -16,7 +16,7 @@ import { ImportError } from '@/shared/word-lists/import-error';
 import { ImportResult } from './import-result';
 
 export function ImportScreen(): ReactElement {
-  const { result, isReading, matchList, clearResult } = useWordImport();
+  const { result, isReading, matchPickedFile, matchText, clearResult } = useWordImport();
   const [pastedText, setPastedText] = useDraft('import');
 
   return (
@@ -35,7 +35,7 @@ export function ImportScreen(): ReactElement {
             icon="document-text-outline"
             tone="neutral"
             isLoading={isReading}
-            onPress={() => matchList(null)}
+            onPress={matchPickedFile}
           />
           {result && <Notice icon="warning" message={result.message} />}
           <Section title="Or paste a list">
@@ -53,7 +53,7 @@ export function ImportScreen(): ReactElement {
           <Button
             label="Find these words"
             isDisabled={pastedText.trim() === ''}
-            onPress={() => matchList(pastedText)}
+            onPress={() => matchText(pastedText)}
           />
         </ScrollContent>
       )}

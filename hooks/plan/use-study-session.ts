@@ -1,7 +1,12 @@
 import { useState } from 'react';
 
 import { useLearnerStores, useServices } from '@/hooks/use-runtime';
-import { CARDS_PER_MINUTE, listPlanWords, planCards } from '@/shared/plan/daily-plan';
+import {
+  CARDS_PER_MINUTE,
+  getDailyCardCount,
+  listPlanWords,
+  planCards,
+} from '@/shared/plan/daily-plan';
 import { listStartedWords } from '@/shared/plan/plan-context';
 import { listMostMissedWords } from '@/shared/plan/statistics';
 import { advanceQueue, createStudyQueue, type StudyQueue } from '@/shared/plan/study-queue';
@@ -32,8 +37,7 @@ export function useStudySession(mode: StudyMode): StudySession {
     const cardCount =
       mode === 'extra'
         ? EXTRA_MINUTES * CARDS_PER_MINUTE
-        : context.settings.dailyMinutes * CARDS_PER_MINUTE -
-          studyDays.getState().countUsedPlanCards(today);
+        : getDailyCardCount(context) - studyDays.getState().countUsedPlanCards(today);
     return createStudyQueue(listPlanWords(planCards(context, cardCount)), cardCount);
   }
 

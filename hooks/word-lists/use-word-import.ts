@@ -9,8 +9,8 @@ import { readListFile } from '@/shared/word-lists/read-list-file';
 interface WordImport {
   result: WordListMatch | ImportError | null;
   isReading: boolean;
-  /** Matches `pastedText`, or with `null` a file that the learner picks. */
-  matchList: (pastedText: string | null) => void;
+  matchPickedFile: () => void;
+  matchText: (text: string) => void;
   clearResult: () => void;
 }
 
@@ -18,25 +18,27 @@ export function useWordImport(): WordImport {
   const { catalog, files } = useServices();
   const [result, setResult] = useState<WordImport['result']>(null);
 
-  async function readAndMatch(pastedText: string | null): Promise<WordListMatch | null> {
-    if (pastedText !== null) return matchWordList(catalog, pastedText);
+  async function readPickedFile(): Promise<string | null> {
     const file = await files.pickFile();
-    return file && matchWordList(catalog, await readListFile(file));
+    return file && readListFile(file);
   }
 
   const { runAction, pending } = useAsyncAction(
     "Couldn't read the list.",
-    (pastedText: string | null) =>
-      readAndMatch(pastedText).then(setResult, (error: unknown) => {
-        if (!(error instanceof ImportError)) throw error;
-        setResult(error);
-      }),
+    (readText: () => Promise<string | null>) =>
+      readText()
+        .then((text) => setResult(text === null ? null : matchWordList(catalog, text)))
+        .catch((error: unknown) => {
+          if (!(error instanceof ImportError)) throw error;
+          setResult(error);
+        }),
   );
 
   return {
     result,
     isReading: pending !== null,
-    matchList: runAction,
+    matchPickedFile: () => runAction(readPickedFile),
+    matchText: (text) => runAction(() => Promise.resolve(text)),
     clearResult: () => setResult(null),
   };
 }

@@ -1,4 +1,4 @@
-import { CARDS_PER_MINUTE } from './daily-plan';
+import { getDailyCardCount } from './daily-plan';
 import type { PlanContext } from './plan-context';
 
 /** Estimates how many words the learner will have started after `daysLeft` more days. */
@@ -7,10 +7,10 @@ export function estimateCoverage(
   daysLeft: number,
   startedWordCount: number,
 ): number {
-  const cardCount = daysLeft * context.settings.dailyMinutes * CARDS_PER_MINUTE;
+  const cardCount = daysLeft * getDailyCardCount(context);
   // Intervals grow geometrically, so a word's reviews grow with the logarithm of the time left.
   // The factor matches the words seen in bench/learning.bench.ts.
-  const reviewsPerWord = 1.25 * Math.log2(daysLeft);
+  const reviewsPerWord = 1.25 * Math.log2(Math.max(1, daysLeft));
   const cardsForStartedWords = (startedWordCount * reviewsPerWord) / 2;
   const newWordCount = Math.max(0, cardCount - cardsForStartedWords) / (2 + reviewsPerWord);
   const examWordCount = context.catalog.listStudyOrder(context.settings.selectedExam).length;

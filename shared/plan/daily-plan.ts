@@ -9,6 +9,8 @@ import { listStartedWords, type PlanContext, type StartedWord } from './plan-con
 export const CARDS_PER_MINUTE = 6;
 /** A new word is usually missed once, and then returns in the same session. */
 export const CARDS_PER_NEW_WORD = 2;
+/** About one review in five is missed. */
+const CARDS_PER_REVIEW = 1.2;
 /** In this many days before the exam, every started word comes before any new one. */
 export const FINAL_REVIEW_DAYS = 3;
 
@@ -16,6 +18,10 @@ export interface DailyPlan {
   reviewWords: Word[];
   newWords: Word[];
   startedWordCount: number;
+}
+
+export function getDailyCardCount({ settings }: PlanContext): number {
+  return settings.dailyMinutes * CARDS_PER_MINUTE;
 }
 
 /** Returns the days from today to the exam, or `null` if it has no date or the date has passed. */
@@ -52,7 +58,9 @@ export function planCards(context: PlanContext, cardCount: number): DailyPlan {
   const reviewWords = sortByRecall(dueWords, context.today)
     .concat(listFinalReviews(context, startedWords))
     .slice(0, Math.max(0, cardCount));
-  const newWordCount = Math.floor((cardCount - reviewWords.length) / CARDS_PER_NEW_WORD);
+  const spareCardCount =
+    countDaysLeft(context) === 0 ? 0 : cardCount - reviewWords.length * CARDS_PER_REVIEW;
+  const newWordCount = Math.floor(spareCardCount / CARDS_PER_NEW_WORD);
   return {
     reviewWords,
     newWords: selectNewWords(context, newWordCount),
@@ -62,7 +70,7 @@ export function planCards(context: PlanContext, cardCount: number): DailyPlan {
 
 /** Plans what is left of today's minutes after `usedCardCount` cards. */
 export function planRestOfDay(context: PlanContext, usedCardCount: number): DailyPlan {
-  return planCards(context, context.settings.dailyMinutes * CARDS_PER_MINUTE - usedCardCount);
+  return planCards(context, getDailyCardCount(context) - usedCardCount);
 }
 
 export function listPlanWords({ reviewWords, newWords }: DailyPlan): Word[] {

@@ -4,7 +4,7 @@ import { selectDistractors } from '@/shared/quiz/distractors';
 import { shuffleItems, type RandomGenerator } from '@/shared/random/shuffle';
 
 const QUESTIONS_PER_BAND = 6;
-/** One slip is allowed in the whole check. */
+/** One incorrect answer is allowed in the whole check. */
 const MAX_MISS_COUNT = 1;
 
 export interface PlacementQuestion {

@@ -10,11 +10,27 @@ export function haveSameRoot(left: Word, right: Word): boolean {
   return left.id.slice(0, ROOT_LENGTH) === right.id.slice(0, ROOT_LENGTH);
 }
 
-/** True if the words share a root, are synonyms, or have a synonym or an antonym in common. */
+/** Returns the first five letters of each longer word in the first definition and the synonyms. */
+function listKeywordStems({ definitions, synonyms }: Word): string[] {
+  return (
+    [definitions[0], ...synonyms]
+      .join(' ')
+      .toLowerCase()
+      .match(/\b(?!some)[a-z]{5}/g) ?? []
+  );
+}
+
+function hasSharedKeyword(left: Word, right: Word): boolean {
+  const leftStems = listKeywordStems(left);
+  return listKeywordStems(right).some((stem) => leftStems.includes(stem));
+}
+
+/** Errs towards true, because rejecting a good distractor costs nothing. */
 function areRelated(left: Word, right: Word): boolean {
   return (
     haveSameRoot(left, right) ||
     areCloseInMeaning(left, right) ||
+    hasSharedKeyword(left, right) ||
     right.antonyms.some((antonym) => left.antonyms.includes(antonym))
   );
 }

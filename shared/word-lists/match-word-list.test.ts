@@ -13,6 +13,18 @@ it.each([
     'definitions on the line',
     'to abate - lessen, subside\ncandor: honesty\nnaive – simple\nblorft = ?',
   ],
+  ['uneven lines of words', 'abate, candor, naive\nblorft'],
+  ['Quizlet cards separated by semicolons', 'abate\tx;candor\ty;naive\tz;blorft\tz'],
+  ['two columns of words', 'Word,Meaning,Word,Meaning\nabate,x,candor,y\nnaive,z,blorft,z'],
+  ['definitions after a space', 'Abate to lessen\nCandor honesty\nNaive simple\nBlorft'],
+  [
+    'synonyms after a dash',
+    'abate - subside, wane\ncandor - veracity, probity, rectitude\nnaive - credulous\nblorft',
+  ],
+  [
+    'Anki metadata, HTML and a cloze',
+    '#tags column:2\n<div>abate</div><div>verb</div>\tvocab\nHer {{c1::candor}} won\tgre\nnaive\t\nblorft\t',
+  ],
   ['one line', 'abate, candor, naive, blorft'],
   [
     'a title and a header',

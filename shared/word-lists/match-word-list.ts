@@ -2,7 +2,7 @@ import type { Catalog } from '@/shared/catalog/catalog';
 
 import { extractTerm } from './extract-term';
 import { ImportError, MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from './import-error';
-import { parseListTable } from './list-table';
+import { countCatalogWords, parseListTable } from './list-table';
 import { selectWordCells } from './word-cells';
 
 export interface WordListMatch {
@@ -11,19 +11,33 @@ export interface WordListMatch {
   unmatchedTerms: string[];
 }
 
+/** In a list of lines such as `abate to lessen`, nothing marks where the term ends. */
+function removeTrailingDefinitions(catalog: Catalog, terms: string[]): string[] {
+  const firstWords = terms.map((term) => term.split(/[\s-]/, 1).join());
+  return countCatalogWords(catalog, firstWords) > 2 * countCatalogWords(catalog, terms)
+    ? firstWords
+    : terms;
+}
+
+/** Removes the leading capitalized phrases, such as `GRE week 1`, that are not catalog words. */
+function removeTitles(catalog: Catalog, terms: string[]): string[] {
+  const firstIndex = terms.findIndex((term) => !/^[A-Z]\S* /.test(term) || catalog.findWord(term));
+  return terms.slice(Math.max(0, firstIndex));
+}
+
 /** Matches plain lines, CSV, TSV or an Anki or Quizlet export to the catalog. Throws `ImportError`. */
 export function matchWordList(catalog: Catalog, text: string): WordListMatch {
   if (text.length > MAX_IMPORT_BYTES) throw new ImportError('too_large');
-  if (text.includes('\0')) throw new ImportError('not_text');
   const cells = selectWordCells(catalog, parseListTable(catalog, text));
   if (cells.length > MAX_IMPORT_ROWS) throw new ImportError('too_many_rows');
 
+  const terms = cells.map(extractTerm).filter((term) => term !== '');
   const matchedWordIds = new Set<string>();
   const unmatchedTerms = new Set<string>();
-  for (const term of cells.map(extractTerm)) {
+  for (const term of removeTitles(catalog, removeTrailingDefinitions(catalog, terms))) {
     const word = catalog.findWord(term) ?? catalog.findWord(term.replace(/^(to|an?|the) /i, ''));
     if (word) matchedWordIds.add(word.id);
-    else if (term !== '') unmatchedTerms.add(term.toLowerCase().normalize());
+    else unmatchedTerms.add(term.toLowerCase().normalize());
   }
   return { matchedWordIds: [...matchedWordIds], unmatchedTerms: [...unmatchedTerms] };
 }

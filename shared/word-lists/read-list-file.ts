@@ -9,6 +9,7 @@ export interface ListFile {
 export async function readListFile(file: ListFile): Promise<string> {
   if (file.byteCount > MAX_IMPORT_BYTES) throw new ImportError('too_large');
   const bytes = await file.readBytes();
+  if (bytes.includes(0)) throw new ImportError('not_text');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

@@ -1,35 +1,34 @@
 import type { Catalog } from '@/shared/catalog/catalog';
 
-import { extractTerm } from './extract-term';
-import { countCatalogWords, SAMPLE_ROW_COUNT } from './list-table';
+import { countCatalogWords, extractSampleTerms, MAX_TITLE_ROW_COUNT } from './list-table';
 
 const HEADWORD_HEADER =
-  /^((english|gre|sat|vocab(ulary)?)[ _])?(head ?words?|words?|terms?|vocab(ulary)?|front|english)$/i;
-const MAX_TITLE_ROW_COUNT = 10;
+  /^((english|gre|sat|vocab(ulary)?)[ _])?(head ?words?|words?|terms?|vocab(ulary)?|front|english)$|^(group|day|week|list|set) \d+$/i;
 
-/** Finds a cell such as `Word` above the first catalog word. */
-function findHeadwordHeader(
-  catalog: Catalog,
-  sampleRows: string[][],
-): { rowIndex: number; columnIndex: number } | undefined {
+/** Returns the index of a row with a cell such as `Word` above the first catalog word, or -1. */
+function findHeaderRow(catalog: Catalog, sampleRows: string[][]): number {
   const hasSeveralCells = (terms: string[] = []): boolean => terms.filter(Boolean).length > 1;
   for (const [rowIndex, terms] of sampleRows.slice(0, MAX_TITLE_ROW_COUNT).entries()) {
-    const columnIndex = terms.findIndex((term) => HEADWORD_HEADER.test(term));
     const isTableTitle = !hasSeveralCells(terms) && hasSeveralCells(sampleRows[rowIndex + 1]);
     if (isTableTitle) continue;
-    if (columnIndex !== -1) return { rowIndex, columnIndex };
+    // A tag such as "vocab" repeats in the next row, and a header does not.
+    const isHeaderCell = (term: string, index: number): boolean =>
+      HEADWORD_HEADER.test(term) && term !== sampleRows[rowIndex + 1]?.[index];
+    if (terms.some(isHeaderCell)) return rowIndex;
     if (countCatalogWords(catalog, terms) > 0) break;
   }
-  return undefined;
+  return -1;
 }
 
-/** True for a line or a grid in which nearly every cell is a word, such as `abate, candor, laconic`. */
+/** True if nearly every cell is a word, as in `abate, candor, laconic`. */
 function isWordGrid(catalog: Catalog, sampleRows: string[][]): boolean {
   const terms = sampleRows.flat().filter((term) => /[a-z]/i.test(term));
   const wordCount = countCatalogWords(catalog, terms);
   if (sampleRows.length === 1) return wordCount > 1;
   // Two words in a row can be a headword and its synonym.
-  return wordCount > 2 * sampleRows.length && wordCount > 0.7 * terms.length;
+  return (
+    wordCount > 0.7 * terms.length && sampleRows.some((row) => countCatalogWords(catalog, row) > 2)
+  );
 }
 
 function findColumnWithMostWords(catalog: Catalog, sampleRows: string[][]): number {
@@ -45,32 +44,24 @@ function findColumnWithMostWords(catalog: Catalog, sampleRows: string[][]): numb
   return wordCounts.findIndex((wordCount) => wordCount >= minWordCount);
 }
 
-/** A title is a capitalized phrase, such as `GRE week 1`, that is not a catalog word. */
-function isTitle(catalog: Catalog, cell: string): boolean {
-  const isCapitalizedPhrase = /^[A-Z]\S* /.test(extractTerm(cell)) || /^[A-Z]\w*: *\d/.test(cell);
-  return cell.trim() === '' || (isCapitalizedPhrase && !catalog.findWord(extractTerm(cell)));
-}
-
-/** Returns the cells that hold the list's words, without the title and header rows. */
+/** Returns the cells that hold the list's words, without a header and the rows above it. */
 export function selectWordCells(catalog: Catalog, rows: string[][]): string[] {
-  const sampleRows = rows
-    .slice(0, SAMPLE_ROW_COUNT)
-    .map((cells) => cells.slice(0, SAMPLE_ROW_COUNT).map(extractTerm));
-  const getColumn = (columnIndex: number): string[] =>
-    rows.map((cells) => cells[columnIndex] ?? '');
+  const sampleRows = extractSampleTerms(rows);
 
-  const header = findHeadwordHeader(catalog, sampleRows);
-  if (header) {
-    const [headerCell, ...cells] = getColumn(header.columnIndex).slice(header.rowIndex);
-    return cells.filter((cell) => cell !== headerCell);
+  const headerIndex = findHeaderRow(catalog, sampleRows);
+  if (headerIndex !== -1) {
+    const isWordColumn = sampleRows[headerIndex]?.map((term) => HEADWORD_HEADER.test(term));
+    return rows
+      .slice(headerIndex)
+      .flatMap((cells) =>
+        cells.filter((cell, index) => isWordColumn?.[index] && cell !== rows[headerIndex]?.[index]),
+      );
   }
-  if (isWordGrid(catalog, sampleRows)) return rows.flat();
+  // In `abate - subside, wane, ebb`, the commas are part of a definition.
+  const hasInlineDefinitions =
+    rows.filter(([cell = '']) => /\S( [-–—] |: |\t)/.test(cell)).length > rows.length / 2;
+  if (!hasInlineDefinitions && isWordGrid(catalog, sampleRows)) return rows.flat();
 
-  const cells = getColumn(findColumnWithMostWords(catalog, sampleRows));
-  return cells.slice(
-    Math.max(
-      0,
-      cells.findIndex((cell) => !isTitle(catalog, cell)),
-    ),
-  );
+  const columnIndex = findColumnWithMostWords(catalog, sampleRows);
+  return rows.map((cells) => cells[columnIndex] ?? '');
 }
