@@ -1,27 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import axios, { type AxiosAdapter } from 'axios';
-import { createStore } from 'zustand/vanilla';
 
-import { createFakeAdService } from '@/dev/fakes/fake-ad-service';
-import { createFakeAudioPlayer, type FakeAudioPlayer } from '@/dev/fakes/fake-audio-player';
-import { createFakeBilling, type FakeBilling } from '@/dev/fakes/fake-billing';
-import { createFakeFileExchange, type FakeFileExchange } from '@/dev/fakes/fake-file-exchange';
+import { createDeviceFakes, type DeviceFakes } from '@/dev/fakes/device-fakes';
 import { createFakeIdentityProvider } from '@/dev/fakes/fake-identity-provider';
-import { createFakeMailComposer, type FakeMailComposer } from '@/dev/fakes/fake-mail-composer';
-import {
-  createFakeReminderScheduler,
-  type FakeReminderScheduler,
-} from '@/dev/fakes/fake-reminder-scheduler';
-import { createFakeSecureStorage } from '@/dev/fakes/fake-secure-storage';
-import {
-  createFakeSpeechSynthesizer,
-  type FakeSpeechSynthesizer,
-} from '@/dev/fakes/fake-speech-synthesizer';
-import { createFakeWidgetHost, type FakeWidgetHost } from '@/dev/fakes/fake-widget-host';
-import { createMemoryAudioCache, type MemoryAudioCache } from '@/dev/fakes/memory-audio-cache';
-import { createMemoryStorage, type MemoryStorage } from '@/dev/fakes/memory-storage';
-import { createSeededRandom } from '@/dev/fakes/seeded-random';
 import { createMemoryServer } from '@/dev/memory-server/memory-server';
 import type { Services } from '@/services/services';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
@@ -31,18 +13,9 @@ import { loadAppRuntime } from '@/stores/app-runtime';
 import type { LearnerStores } from '@/stores/learner-stores';
 
 /** A phone: services whose state outlives a launch of the app. */
-export interface TestDevice extends Services {
+export interface TestDevice extends DeviceFakes, Omit<Services, keyof DeviceFakes> {
   /** Answers the device's requests. A test can replace it to inject a fault. */
   server: AxiosAdapter;
-  storage: MemoryStorage;
-  speech: FakeSpeechSynthesizer;
-  audio: FakeAudioPlayer;
-  audioCache: MemoryAudioCache;
-  mail: FakeMailComposer;
-  files: FakeFileExchange;
-  reminders: FakeReminderScheduler;
-  billing: FakeBilling;
-  widgets: FakeWidgetHost;
 }
 
 /** Creates a device on which the app has never run. */
@@ -56,31 +29,11 @@ export function createTestDevice(overrides: Partial<TestDevice> = {}): TestDevic
       }),
   });
   const device: TestDevice = {
-    config: {
-      appVersion: '1.2.3',
-      apiUrl: 'https://api.wordlark.example',
-      supportEmail: 'support@wordlark.example',
-    },
+    ...createDeviceFakes(randomUUID),
     catalog: bundledCatalog,
-    getCurrentTime: () => Date.now(),
-    random: createSeededRandom(1),
-    createUuid: randomUUID,
-    storage: createMemoryStorage(),
-    secureStorage: createFakeSecureStorage(createMemoryStorage()),
-    network: createStore((): { isOnline: boolean } => ({ isOnline: true })),
     server: createMemoryServer(),
     httpClient,
     identity: createFakeIdentityProvider(httpClient),
-    speech: createFakeSpeechSynthesizer(),
-    audio: createFakeAudioPlayer(),
-    audioCache: createMemoryAudioCache((key, { extension }) => `${key}.${extension}`),
-    mail: createFakeMailComposer(),
-    files: createFakeFileExchange(),
-    DateTimePicker: () => null,
-    reminders: createFakeReminderScheduler(),
-    ads: createFakeAdService(),
-    billing: createFakeBilling(randomUUID),
-    widgets: createFakeWidgetHost(),
     ...overrides,
   };
   return device;

@@ -31,6 +31,10 @@ export function countCatalogWords(catalog: Catalog, terms: string[]): number {
 
 /** Returns the delimiter that reveals a catalog word in the most rows and, on a tie, splits the most. */
 function chooseDelimiter(catalog: Catalog, text: string): string {
+  // Unlike the other delimiters, a tab is never punctuation.
+  const sampleLines = text.split('\n', SAMPLE_SIZE).filter((line) => !line.startsWith('#'));
+  if (sampleLines.filter((line) => /\t\S/.test(line)).length > sampleLines.length / 2) return '\t';
+
   const [best] = DELIMITERS.map((delimiter) => {
     const sampleRows = extractSampleTerms(parseRows(text, delimiter, SAMPLE_SIZE));
     const wordRowCount = sampleRows.filter((terms) => countCatalogWords(catalog, terms) > 0).length;

@@ -56,3 +56,9 @@ it('reports an unknown first word, and does not take it for a title', () => {
 it('matches nothing in an empty list', () => {
   expect(matchWordList(bundledCatalog, '\n')).toEqual({ matchedWordIds: [], unmatchedTerms: [] });
 });
+
+it('splits at tabs even if commas would reveal more catalog words', () => {
+  const text = 'blorft\tsubside, wane\ncandor\tveracity, probity';
+
+  expect(matchWordList(bundledCatalog, text).matchedWordIds).toEqual(['candor']);
+});
