@@ -9,6 +9,7 @@ const CONTENT = {
   body: 'A few minutes now keeps them fresh for exam day.',
 };
 
+/** No notification handler is set, so a reminder does not interrupt a learner who is in the app. */
 export const expoReminderScheduler: ReminderScheduler = {
   async requestPermission() {
     // Android 13 shows the permission prompt only once a channel exists.

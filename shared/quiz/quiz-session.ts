@@ -39,20 +39,25 @@ const quizQuestionSchema = questionContentSchema.extend({
 });
 export type QuizQuestion = z.infer<typeof quizQuestionSchema>;
 
-export const quizSessionSchema = z.object({
-  id: uuidSchema,
-  /** `null` for practice, whose questions come from the catalog. */
-  provider: providerSchema.nullable(),
-  source: z.enum(QUIZ_SOURCES),
-  questionCount: countSchema,
-  status: z.enum(QUIZ_STATUSES),
-  score: countSchema,
-  createdAt: timestampSchema,
-  completedAt: timestampSchema.nullable().default(null),
-  /** The words to ask, which a retry of a failed generation sends again. */
-  wordIds: z.array(wordIdSchema).max(MAX_QUESTION_COUNT).default([]),
-  questions: z.array(quizQuestionSchema).max(MAX_QUESTION_COUNT).default([]),
-});
+export const quizSessionSchema = z
+  .object({
+    id: uuidSchema,
+    /** `null` for practice, whose questions come from the catalog. */
+    provider: providerSchema.nullable(),
+    source: z.enum(QUIZ_SOURCES),
+    questionCount: countSchema,
+    status: z.enum(QUIZ_STATUSES),
+    score: countSchema,
+    createdAt: timestampSchema,
+    completedAt: timestampSchema.nullable().default(null),
+    /** The words to ask, which a retry of a failed generation sends again. */
+    wordIds: z.array(wordIdSchema).max(MAX_QUESTION_COUNT).default([]),
+    questions: z.array(quizQuestionSchema).max(MAX_QUESTION_COUNT).default([]),
+  })
+  .refine(({ score, questionCount }) => score <= questionCount, {
+    path: ['score'],
+    error: 'Must not exceed questionCount',
+  });
 export type QuizSession = z.infer<typeof quizSessionSchema>;
 
 export function countAnswers(session: QuizSession): number {
@@ -68,8 +73,8 @@ function getLastAnswerTime({ questions, completedAt }: QuizSession): number {
 export function mergeQuizSessions(left: QuizSession, right: QuizSession): QuizSession {
   const comparison =
     countAnswers(left) - countAnswers(right) ||
-    getLastAnswerTime(right) - getLastAnswerTime(left) ||
     QUIZ_STATUSES.indexOf(left.status) - QUIZ_STATUSES.indexOf(right.status) ||
+    getLastAnswerTime(right) - getLastAnswerTime(left) ||
     (JSON.stringify(left) >= JSON.stringify(right) ? 1 : -1);
   return comparison > 0 ? left : right;
 }

@@ -68,7 +68,7 @@ export const settingsSchema = z
   .object({
     theme: z.enum(THEME_PREFERENCES),
     selectedExam: examCodeSchema.nullable().default(null),
-    defaultQuizCount: z.int().min(MIN_QUESTION_COUNT).max(MAX_QUESTION_COUNT),
+    defaultQuizCount: z.int().min(MIN_QUESTION_COUNT).max(MAX_QUESTION_COUNT).optional(),
     defaultProvider: providerSchema,
     voice: voiceSchema,
     accent: z.enum(ACCENTS).optional(),

@@ -55,15 +55,13 @@ const resetRecords = fc.record({ favorite: timestamps, seenAt: timestamps }, OPT
 const quizSessions = fc
   .tuple(fc.integer({ min: 0, max: 5 }), timestamps)
   .map(([answerCount, answeredAt]) => createQuizSession(answerCount, answeredAt, 'id'));
-const studyDays = fc
-  .record({ answerCount: fc.nat(2), version: fc.nat(2) })
-  .map((counts) => ({
-    id: 'id',
-    date: '2025-01-01',
-    utcOffsetMinutes: 0,
-    planCardCount: 0,
-    ...counts,
-  }));
+const studyDays = fc.record({ answerCount: fc.nat(2), version: fc.nat(2) }).map((counts) => ({
+  id: 'id',
+  date: '2025-01-01',
+  utcOffsetMinutes: 0,
+  planCardCount: 0,
+  ...counts,
+}));
 
 function describeMergeLaws<Item>(
   merge: (left: Item, right: Item) => Item,
@@ -123,4 +121,12 @@ it('keeps the quiz session answered earlier if the answer counts are equal', () 
   const earlier = createQuizSession(2, createTimestamp(1), 'id');
 
   expect(mergeQuizSessions(createQuizSession(2, createTimestamp(2), 'id'), earlier)).toBe(earlier);
+});
+
+it('keeps a completed quiz session over a ready one if neither has questions', () => {
+  const completed = { ...createQuizSession(5), questions: [] };
+
+  expect(mergeQuizSessions({ ...completed, status: 'ready', completedAt: null }, completed)).toBe(
+    completed,
+  );
 });

@@ -60,4 +60,6 @@ export const pullResponseSchema = z.object({
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 
-export const clearHistoryQuerySchema = z.object({ createdBefore: timestampSchema.optional() });
+export const clearHistoryQuerySchema = z.object({
+  createdBefore: z.preprocess((value) => value || undefined, timestampSchema.optional()),
+});

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-/** Matches NUL and unpaired surrogates, which PostgreSQL cannot store. */
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
-
+/** Removes NUL and unpaired surrogates, which PostgreSQL cannot store. The group keeps a valid pair. */
 export function removeUnstorableCharacters(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '');
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1');
 }
 
 /** Returns the schema of storable text with at most `maxLength` characters. */
