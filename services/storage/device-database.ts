@@ -28,12 +28,21 @@ export interface DeviceDatabase {
   readShards: <Data>(path: string, schema: z.ZodType<Data>) => Promise<ShardListing<Data>>;
   /** Enqueues a write. `getData` runs when the write starts. */
   writeShard: (path: string, index: number, getData: () => unknown) => void;
+  listAllKeys: () => Promise<readonly string[]>;
+  /** Returns the unreadable keys below `path`, sorted. */
+  listUnreadableKeys: (path: string) => string[];
+  /** Enqueues the removal of `keys`. */
+  removeKeys: (keys: string[]) => void;
   /** Enqueues the removal of every shard below `path`. */
   removePath: (path: string) => Promise<void>;
   /** Resolves when every enqueued write is stored. */
   flushWrites: () => Promise<void>;
   /** Like `flushWrites`, but resolves to false if a write fails. */
   tryFlushWrites: () => Promise<boolean>;
+}
+
+function filterKeysByPath(keys: readonly string[], path: string): string[] {
+  return keys.filter((key) => key.startsWith(`${path}/`));
 }
 
 export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
@@ -43,7 +52,14 @@ export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
   );
 
   async function listKeys(path: string): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(`${path}/`));
+    return filterKeysByPath(await storage.getAllKeys(), path);
+  }
+
+  function removeKeys(keys: string[]): void {
+    keys.forEach((key) => writeQueue.enqueueWrite(key, () => null));
+    status.setState(({ unreadableKeys }) => ({
+      unreadableKeys: unreadableKeys.filter((key) => !keys.includes(key)),
+    }));
   }
 
   async function readValue<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined> {
@@ -75,10 +91,12 @@ export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
         JSON.stringify({ version: FORMAT_VERSION, data: getData() }),
       );
     },
+    listAllKeys: () => storage.getAllKeys(),
+    listUnreadableKeys: (path) => filterKeysByPath(status.getState().unreadableKeys, path).sort(),
+    removeKeys,
     async removePath(path) {
-      const pendingKeys = writeQueue.listPendingKeys().filter((key) => key.startsWith(`${path}/`));
-      const storedKeys = await listKeys(path);
-      [...pendingKeys, ...storedKeys].forEach((key) => writeQueue.enqueueWrite(key, () => null));
+      const pendingKeys = filterKeysByPath(writeQueue.listPendingKeys(), path);
+      removeKeys([...pendingKeys, ...(await listKeys(path))]);
     },
     flushWrites: writeQueue.flushWrites,
     tryFlushWrites: () =>

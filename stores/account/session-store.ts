@@ -6,6 +6,7 @@ import { readSession, removeSession, writeSession } from '@/services/auth/sessio
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import type { SignInProvider } from '@/shared/api/auth-protocol';
+import { PROGRESS_COLLECTION } from '@/shared/sync/collections';
 import type { InstallationStore } from '@/stores/installation-store';
 import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from '@/stores/learner-stores';
 import type { ReadonlyStore } from '@/stores/readonly-store';
@@ -13,6 +14,7 @@ import { pullChanges } from '@/stores/sync/pull-changes';
 
 import { openAccount, type Account } from './account';
 import { mergeGuestData } from './merge-guest-data';
+import { removeSignedOutHistory } from './stored-history';
 
 interface SessionState {
   /** `null` for a guest. */
@@ -21,6 +23,8 @@ interface SessionState {
   /** True if the server ended the last session. */
   hasExpired: boolean;
 }
+
+type SessionEnd = Pick<SessionState, 'hasExpired'>;
 
 export interface SessionStore extends ReadonlyStore<SessionState> {
   /** Rejects if sign-in fails. The guest's data is then unchanged. */
@@ -42,7 +46,10 @@ export async function loadSessionStore(
 
   async function moveGuestData(guest: LearnerStores, account: Account): Promise<void> {
     mergeGuestData(guest, account.learner);
-    if (await database.tryFlushWrites()) await database.removePath(GUEST_OWNER_ID);
+    if (!(await database.tryFlushWrites())) return;
+    // Progress goes first: merged again after a crash without its resets, it would restore cleared marks.
+    await database.removePath(`${GUEST_OWNER_ID}/${PROGRESS_COLLECTION.name}`);
+    await database.removePath(GUEST_OWNER_ID);
   }
 
   async function loadInitialState(): Promise<SessionState> {
@@ -52,23 +59,32 @@ export async function loadSessionStore(
     const account = session ? await openAccount(services, database, session, handleExpiry) : null;
     // The guest still has data only if the app was killed during sign-in.
     if (account) await moveGuestData(guest, account);
-    return { account, learner: account?.learner ?? guest, hasExpired: false };
+    const learner = account?.learner ?? guest;
+    await removeSignedOutHistory(database, services.audioCache, learner.ownerId);
+    return { account, learner, hasExpired: false };
   }
 
-  async function switchToGuest({ hasExpired = false, isAccountDeleted = false }): Promise<void> {
-    const { account } = store.getState();
-    if (!account) return;
+  async function switchToGuest(account: Account, { hasExpired }: SessionEnd): Promise<void> {
     await account.closeAccount();
     store.setState({ account: null, learner: await loadGuestStores(), hasExpired });
-    if (isAccountDeleted) await database.removePath(account.learner.ownerId);
+  }
+
+  async function removeDeletedAccount(account: Account, sessionEnd: SessionEnd): Promise<void> {
+    await switchToGuest(account, sessionEnd);
+    await database.removePath(account.learner.ownerId);
+    // The session goes last: while it is stored, the next launch gets a 401 and repeats the removal.
+    if (await database.tryFlushWrites()) await account.removeStoredSession();
   }
 
   function handleExpiry({ isAccountDeleted }: { isAccountDeleted: boolean }): void {
-    // If either step fails, the next launch gets the same 401 and repeats it.
-    void Promise.allSettled([
-      removeSession(secureStorage),
-      switchToGuest({ hasExpired: true, isAccountDeleted }),
-    ]);
+    const { account } = store.getState();
+    if (!account) return;
+    // If a step fails, the next launch gets the same 401 and repeats it.
+    void Promise.allSettled(
+      isAccountDeleted
+        ? [removeDeletedAccount(account, { hasExpired: true })]
+        : [account.removeStoredSession(), switchToGuest(account, { hasExpired: true })],
+    );
   }
 
   const initialState = await loadInitialState();
@@ -98,8 +114,8 @@ export async function loadSessionStore(
     async signOut() {
       const { account } = store.getState();
       if (!account) return;
-      await removeSession(secureStorage);
-      await switchToGuest({});
+      await account.removeStoredSession();
+      await switchToGuest(account, { hasExpired: false });
       // Sign-out also works offline. The device no longer has the token, which expires unused.
       postSignOut(anonymousClient, account.session.refreshToken).catch(() => undefined);
     },
@@ -107,8 +123,7 @@ export async function loadSessionStore(
       const { account } = store.getState();
       if (!account) return;
       await requestAccountDeletion(account.client);
-      await switchToGuest({ isAccountDeleted: true });
-      await removeSession(secureStorage);
+      await removeDeletedAccount(account, { hasExpired: false });
     },
   };
 }

@@ -5,16 +5,6 @@ import type { SyncedCollections } from '@/stores/persistence/synced-collections'
 
 import { adoptServerTime, storeResetEffects } from './adopt-server-time';
 
-/** Makes the next pull start from the beginning if a shard of the account has become unreadable. */
-function resetCursorAfterDataLoss({ database, learner }: AccountContext): void {
-  const { restoredKeys } = learner.syncState.getState();
-  const lostKeys = database.status
-    .getState()
-    .unreadableKeys.filter((key) => key.startsWith(learner.ownerId) && !restoredKeys.includes(key));
-  if (lostKeys.length === 0) return;
-  learner.syncState.updateValue({ cursor: null, restoredKeys: [...restoredKeys, ...lostKeys] });
-}
-
 function applyPage(collections: SyncedCollections, page: PullResponse): void {
   collections.resets.applyServerRecords([page.resets]);
   collections.progress.applyServerRecords(page.progress);
@@ -30,7 +20,6 @@ function applyPage(collections: SyncedCollections, page: PullResponse): void {
 /** Fetches and stores every page after the stored cursor. A full disk does not make it fail. */
 export async function pullChanges(context: AccountContext): Promise<void> {
   const { client, database, learner } = context;
-  resetCursorAfterDataLoss(context);
   await storeResetEffects(context);
 
   let page: PullResponse | undefined;

@@ -46,6 +46,7 @@ export async function withUserLock<Result>(
   const client = await database.$client.connect().catch((error: unknown) => {
     throw createOutageError(error);
   });
+  let isConnectionBroken = false;
   try {
     return await drizzle(client, DRIZZLE_OPTIONS).transaction(async (transaction) => {
       const [user] = await transaction
@@ -55,8 +56,12 @@ export async function withUserLock<Result>(
         .for('no key update');
       return operation(transaction, requireUser(user));
     });
+  } catch (error) {
+    isConnectionBroken = isDatabaseOutage(error);
+    throw error;
   } finally {
-    client.release();
+    // After a timeout the transaction can still be open, so the pool must not reuse the connection.
+    client.release(isConnectionBroken);
   }
 }
 
