@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { aiQuerySchema, type AiQuery } from '@/shared/assistant/ai-query';
 import { mergeStudyDays, studyDaySchema, type StudyDay } from '@/shared/plan/study-day';
@@ -19,14 +19,15 @@ export interface CollectionDefinition<Item> {
 
 export const PROGRESS_COLLECTION: CollectionDefinition<WordProgress> = {
   name: 'progress',
-  schema: wordProgressSchema,
+  // Launch validates thousands of records, and a compiled schema is several times as fast on Hermes.
+  schema: z.compile(wordProgressSchema),
   getId: (record) => record.wordId,
   mergeRecords: mergeProgress,
 };
 
 export const QUIZ_SESSION_COLLECTION: CollectionDefinition<QuizSession> = {
   name: 'quizSessions',
-  schema: quizSessionSchema,
+  schema: z.compile(quizSessionSchema),
   getId: (session) => session.id,
   mergeRecords: mergeQuizSessions,
 };
