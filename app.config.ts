@@ -81,7 +81,8 @@ function validateBuildSettings(environment: NodeJS.ProcessEnv): void {
     APPLE_TEAM_ID: z.string('must be the 10-character Apple team ID').regex(/^[A-Z0-9]{10}$/),
   });
 
-  const { error } = schema.safeParse(environment);
+  const requiredSchema = isRelease ? schema : schema.pick({ EXPO_PUBLIC_API_URL: true });
+  const { error } = requiredSchema.safeParse(environment);
   if (!error) return;
   const lines = error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
   throw new Error(`Set these variables in .env or the environment:\n${lines.join('\n')}`);

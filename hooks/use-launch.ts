@@ -23,7 +23,10 @@ export function useLaunch(services: Services): LaunchState {
     if (state.status !== 'loading') return;
     Promise.all([loadAppRuntime(services), loadAsync(FONT_SOURCES)]).then(
       ([runtime]) => setState({ status: 'ready', runtime }),
-      () => setState({ status: 'failed', retryLaunch: () => setState({ status: 'loading' }) }),
+      (error: unknown) => {
+        console.warn('Launch failed', error);
+        setState({ status: 'failed', retryLaunch: () => setState({ status: 'loading' }) });
+      },
     );
   }, [services, state.status]);
 

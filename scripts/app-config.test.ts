@@ -12,7 +12,7 @@ function evaluateConfig(
   variables: Partial<NodeJS.ProcessEnv>,
   commandLine = 'expo prebuild',
 ): Partial<ExpoConfig> {
-  jest.replaceProperty(process, 'env', { NODE_ENV: 'development', ...variables });
+  jest.replaceProperty(process, 'env', { NODE_ENV: 'production', ...variables });
   jest.replaceProperty(process, 'argv', ['node', ...commandLine.split(' ')]);
   return createAppConfig({ config: { version: '1.2.3' } } as ConfigContext);
 }
@@ -52,12 +52,15 @@ describe('app.config.ts', () => {
     );
   });
 
-  test('accepts an http server in a debug build', () => {
-    expect(evaluateConfig(HTTP_SETTINGS).extra?.apiUrl).toBe('http://localhost:8787');
+  test('needs only a server URL, which can be http, in a debug build', () => {
+    expect(
+      evaluateConfig({ NODE_ENV: 'development', EXPO_PUBLIC_API_URL: 'http://localhost:8787/' })
+        .extra?.apiUrl,
+    ).toBe('http://localhost:8787');
   });
 
   test('rejects an http server in a release build', () => {
-    expect(() => evaluateConfig({ ...HTTP_SETTINGS, NODE_ENV: 'production' })).toThrow('https URL');
+    expect(() => evaluateConfig(HTTP_SETTINGS)).toThrow('https URL');
   });
 
   test('rejects missing settings when Xcode or Gradle embeds the config', () => {

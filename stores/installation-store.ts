@@ -4,6 +4,8 @@ import type { DeviceDatabase } from '@/services/storage/device-database';
 
 import { loadValueStore, type ValueStore } from './persistence/value-store';
 
+export const INSTALLATION_PATH = 'installation';
+
 const installationSchema = z.object({
   hasCompletedOnboarding: z.boolean(),
   isReminderEnabled: z.boolean(),
@@ -17,7 +19,7 @@ const installationSchema = z.object({
 export type InstallationStore = ValueStore<z.infer<typeof installationSchema>>;
 
 export function loadInstallationStore(database: DeviceDatabase): Promise<InstallationStore> {
-  return loadValueStore(database, 'installation', installationSchema, {
+  return loadValueStore(database, INSTALLATION_PATH, installationSchema, {
     hasCompletedOnboarding: false,
     isReminderEnabled: false,
     reminderTime: '19:00',

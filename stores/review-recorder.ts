@@ -1,5 +1,4 @@
 import type { Services } from '@/services/services';
-import { CARDS_PER_NEW_WORD } from '@/shared/plan/daily-plan';
 import type { ProgressFields } from '@/shared/progress/word-progress';
 import { hasMasteryInterval, scheduleReview } from '@/shared/review/scheduler';
 import { toLocalDate } from '@/shared/time/local-date';
@@ -16,6 +15,8 @@ export type ReviewRecorder = (
   wordId: string,
   isCorrect: boolean,
   source: ReviewSource,
+  /** The cards of today's plan that the answer uses. */
+  planCardCount?: number,
 ) => () => void;
 
 export function createReviewRecorder(
@@ -24,7 +25,7 @@ export function createReviewRecorder(
   progress: ProgressStore,
   studyDays: StudyDayStore,
 ): ReviewRecorder {
-  return (wordId, isCorrect, source) => {
+  return (wordId, isCorrect, source, planCardCount = 0) => {
     const previous = progress.getState().getProgress(wordId);
     const review = scheduleReview(previous.review, isCorrect, toLocalDate(getCurrentTime()));
 
@@ -35,9 +36,7 @@ export function createReviewRecorder(
       changes.mastered = isCorrect;
 
     progress.changeProgress(wordId, changes);
-    // A new word that is known at once still uses its planned cards, so the day ends with its session.
-    const planCardCount = isCorrect && !previous.review ? CARDS_PER_NEW_WORD : 1;
-    const removeAnswer = studyDays.addAnswer(source === 'plan' ? planCardCount : 0);
+    const removeAnswer = studyDays.addAnswer(planCardCount);
 
     return () => {
       const changedFields = Object.keys(changes) as (keyof ProgressFields)[];

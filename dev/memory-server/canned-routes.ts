@@ -12,7 +12,7 @@ import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { receiptRequestSchema } from '@/shared/entitlements/entitlement';
 import { createReadySession } from '@/shared/quiz/quiz-transitions';
 import { AI_QUERY_COLLECTION, QUIZ_SESSION_COLLECTION } from '@/shared/sync/collections';
-import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
+import { MILLISECONDS_PER_DAY, toUtcDate } from '@/shared/time/local-date';
 import { toTimestamp } from '@/shared/time/timestamp';
 
 import { createSampleAnswer, createSampleQuestion } from '@/dev/fakes/sample-replies';
@@ -69,7 +69,7 @@ export const CANNED_ROUTES: Record<string, (context: RouteContext) => unknown> =
   },
 
   'GET /usage': ({ account, serverTime }) => {
-    const date = serverTime.slice(0, 'YYYY-MM-DD'.length);
+    const date = toUtcDate(Date.parse(serverTime));
     const { aiQueries } = account.pullChanges(0, serverTime);
     return {
       aiCalls: aiQueries.filter((query) => query.createdAt.startsWith(date)).length,

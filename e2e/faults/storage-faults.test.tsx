@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
 import { advanceTime, pressControl } from '@/e2e/support/interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
 import {
   createGuestDevice,
+  createSignedInDevice,
   readStoredProgress,
   seedProgress,
   type TestDevice,
@@ -34,6 +36,34 @@ describe('a full disk', () => {
       favorite: true,
     });
     expect(screen.queryByText(/changes aren't saved yet/)).toBeNull();
+  });
+});
+
+describe('a corrupt installation record', () => {
+  it('does not sign the learner out', async () => {
+    device = await createSignedInDevice();
+    device.storage.values.set('installation/0', '{');
+
+    await renderApp(device, '/settings');
+
+    expect(screen.getByText('ada@example.com')).toBeOnTheScreen();
+  });
+});
+
+describe('a history shard that is unreadable for one launch', () => {
+  it('leaves no change waiting once it is readable again', async () => {
+    device = await createAiDevice();
+    await renderApp(device, '/ask');
+    await askQuestion('Hello');
+    const [key = '', intactValue = ''] =
+      [...device.storage.values].find(([key]) => key.includes('/aiQueries/')) ?? [];
+    device.storage.values.set(key, '{');
+    await renderApp(device);
+    device.storage.values.set(key, intactValue);
+
+    await renderApp(device, '/settings');
+
+    expect(screen.getByText('No changes waiting')).toBeOnTheScreen();
   });
 });
 

@@ -1,16 +1,11 @@
 import { useState } from 'react';
 
 import { useLearnerStores, useServices } from '@/hooks/use-runtime';
-import {
-  CARDS_PER_MINUTE,
-  getDailyCardCount,
-  listPlanWords,
-  planCards,
-} from '@/shared/plan/daily-plan';
+import { CARDS_PER_MINUTE, listPlanWords, planCards } from '@/shared/plan/daily-plan';
 import { listStartedWords } from '@/shared/plan/plan-context';
 import { listMostMissedWords } from '@/shared/plan/statistics';
 import { advanceQueue, createStudyQueue, type StudyQueue } from '@/shared/plan/study-queue';
-import { toLocalDate } from '@/shared/time/local-date';
+import { readPlanState } from '@/stores/plan-state';
 
 export const EXTRA_MINUTES = 5;
 
@@ -25,19 +20,15 @@ interface StudySession {
 }
 
 export function useStudySession(mode: StudyMode): StudySession {
-  const { catalog, getCurrentTime } = useServices();
-  const { progress, settings, studyDays, recordReview } = useLearnerStores();
+  const services = useServices();
+  const learner = useLearnerStores();
 
   function createQueue(): StudyQueue {
-    const today = toLocalDate(getCurrentTime());
-    const context = { catalog, view: progress.getState(), settings: settings.getState(), today };
+    const { context, remainingCardCount } = readPlanState(services, learner);
     if (mode === 'missed')
       return createStudyQueue(listMostMissedWords(listStartedWords(context)), Infinity);
 
-    const cardCount =
-      mode === 'extra'
-        ? EXTRA_MINUTES * CARDS_PER_MINUTE
-        : getDailyCardCount(context) - studyDays.getState().countUsedPlanCards(today);
+    const cardCount = mode === 'extra' ? EXTRA_MINUTES * CARDS_PER_MINUTE : remainingCardCount;
     return createStudyQueue(listPlanWords(planCards(context, cardCount)), cardCount);
   }
 
@@ -49,9 +40,13 @@ export function useStudySession(mode: StudyMode): StudySession {
   function answerCard(isCorrect: boolean): void {
     const card = state.queue.cards[state.queue.cardIndex];
     if (!card) return;
-    const undoReview = recordReview(card.word.id, isCorrect, 'plan');
+    const queue = advanceQueue(state.queue, isCorrect);
+    // The last answer also uses the cards that were reserved for misses, so the day ends with its session.
+    const completesDay = mode === 'today' && queue.cardIndex === queue.cards.length;
+    const unusedCardCount = completesDay ? Math.max(0, queue.maxCardCount - queue.cardIndex) : 0;
+    const undoReview = learner.recordReview(card.word.id, isCorrect, 'plan', 1 + unusedCardCount);
     setState({
-      queue: advanceQueue(state.queue, isCorrect),
+      queue,
       undoAnswer() {
         undoReview();
         setState(state);

@@ -6,7 +6,7 @@ import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 
 import { RequestError, toRequestError } from './request-error';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 /** The schema of a 204 response. */
 export const NO_CONTENT = z.undefined();

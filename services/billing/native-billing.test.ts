@@ -361,7 +361,7 @@ describe('with Play Billing', () => {
       expect(await billing.purchase('ad_free')).toMatchObject(expectedResult);
     });
 
-    it('rejects when the second query lacks it too', async () => {
+    it('rejects when the second query also omits the purchase', async () => {
       nativeModule.getPurchases.mockResolvedValue([]);
       mockPaymentSheet({ status: 'already_owned' });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const ERROR_STATUSES = {
+const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
   account_deleted: 401,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { uuidSchema } from '@/shared/api/uuid';
 
-/** One run of the app's answers on one local date. Only that run writes it, so counts never conflict. */
+/** The answers that one app process recorded on one local date. No other process writes it. */
 export const studyDaySchema = z.object({
   id: uuidSchema,
   date: z.iso.date(),

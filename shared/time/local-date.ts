@@ -20,9 +20,12 @@ export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
+export function toUtcDate(time: number): LocalDate {
+  return new Date(time).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  const timestamp = new Date((toDayNumber(date) + dayCount) * MILLISECONDS_PER_DAY).toISOString();
-  return timestamp.slice(0, date.length);
+  return toUtcDate((toDayNumber(date) + dayCount) * MILLISECONDS_PER_DAY);
 }
 
 /** Negative if `endDate` is before `startDate`. */

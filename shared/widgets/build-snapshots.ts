@@ -5,7 +5,7 @@ import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { shuffleItems, type RandomGenerator } from '@/shared/random/shuffle';
 import { DEFAULT_SETTINGS } from '@/shared/settings/settings';
-import { MILLISECONDS_PER_DAY, type LocalDate } from '@/shared/time/local-date';
+import { MILLISECONDS_PER_DAY, toUtcDate, type LocalDate } from '@/shared/time/local-date';
 import { listByImportance } from '@/shared/words/word-query';
 
 import {
@@ -32,7 +32,7 @@ function toWidgetWord({ id, headword, definitions }: Word): WidgetWord {
 }
 
 function formatDayNumber(dayNumber: number): LocalDate {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return toUtcDate(dayNumber * MILLISECONDS_PER_DAY);
 }
 
 /** Lists one full cycle of `getWordOfTheDay`, so the snapshot agrees with Home on every date. */

@@ -49,7 +49,7 @@ it.each([
   expect(matchWordList(bundledCatalog, text)).toEqual(EXPECTED_MATCH);
 });
 
-it('reports an unknown first word, and does not take it for a title', () => {
+it('reports an unknown first word, and does not classify it as a title', () => {
   expect(matchWordList(bundledCatalog, 'Blorft\nabate').unmatchedTerms).toEqual(['blorft']);
 });
 

@@ -13,7 +13,7 @@ export interface WordListMatch {
 
 /** In a list of lines such as `abate to lessen`, nothing marks where the term ends. */
 function removeTrailingDefinitions(catalog: Catalog, terms: string[]): string[] {
-  const firstWords = terms.map((term) => term.split(/[\s-]/, 1).join());
+  const firstWords = terms.map((term) => term.split(/[\s-]/)[0] ?? '');
   return countCatalogWords(catalog, firstWords) > 2 * countCatalogWords(catalog, terms)
     ? firstWords
     : terms;

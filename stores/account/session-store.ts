@@ -7,7 +7,7 @@ import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import type { SignInProvider } from '@/shared/api/auth-protocol';
 import { PROGRESS_COLLECTION } from '@/shared/sync/collections';
-import type { InstallationStore } from '@/stores/installation-store';
+import { INSTALLATION_PATH, type InstallationStore } from '@/stores/installation-store';
 import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from '@/stores/learner-stores';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 import { pullChanges } from '@/stores/sync/pull-changes';
@@ -54,14 +54,35 @@ export async function loadSessionStore(
 
   async function loadInitialState(): Promise<SessionState> {
     // The iOS keychain outlives an uninstall.
-    if (!installation.getState().hasCompletedOnboarding) await removeSession(secureStorage);
+    const isNewInstallation =
+      !installation.getState().hasCompletedOnboarding &&
+      database.listUnreadableKeys(INSTALLATION_PATH).length === 0;
+    if (isNewInstallation) await removeSession(secureStorage);
     const [session, guest] = await Promise.all([readSession(secureStorage), loadGuestStores()]);
     const account = session ? await openAccount(services, database, session, handleExpiry) : null;
-    // The guest still has data only if the app was killed during sign-in.
+    // The guest still has data if sign-in was interrupted, or the session was unreadable at a launch.
     if (account) await moveGuestData(guest, account);
+    if (account && !installation.getState().hasCompletedOnboarding) {
+      installation.updateValue({ hasCompletedOnboarding: true });
+    }
     const learner = account?.learner ?? guest;
     await removeSignedOutHistory(database, services.audioCache, learner.ownerId);
     return { account, learner, hasExpired: false };
+  }
+
+  /** Pulls the account's data and then stores its session. */
+  async function prepareAccount(account: Account): Promise<void> {
+    // Sign-out deleted the history that the stored cursor covers.
+    account.learner.syncState.updateValue({ cursor: null });
+    await pullChanges(account);
+    installation.updateValue({ hasCompletedOnboarding: true });
+    await database.flushWrites();
+    await writeSession(secureStorage, account.session);
+  }
+
+  /** If the request fails, the token expires unused, because the device no longer has it. */
+  function revokeSession({ session }: Account): void {
+    postSignOut(anonymousClient, session.refreshToken).catch(() => undefined);
   }
 
   async function switchToGuest(account: Account, { hasExpired }: SessionEnd): Promise<void> {
@@ -99,13 +120,12 @@ export async function loadSessionStore(
 
       await database.flushWrites();
       const account = await openAccount(services, database, session, handleExpiry);
-      // Sign-out deleted the history that the stored cursor covers.
-      account.learner.syncState.updateValue({ cursor: null });
-      await pullChanges(account);
-      installation.updateValue({ hasCompletedOnboarding: true });
-      await database.flushWrites();
+      await prepareAccount(account).catch(async (error: unknown) => {
+        revokeSession(account);
+        await account.closeAccount();
+        throw error;
+      });
 
-      await writeSession(secureStorage, session);
       const guest = store.getState().learner;
       store.setState({ account, learner: account.learner, hasExpired: false });
       await moveGuestData(guest, account);
@@ -116,8 +136,7 @@ export async function loadSessionStore(
       if (!account) return;
       await account.removeStoredSession();
       await switchToGuest(account, { hasExpired: false });
-      // Sign-out also works offline. The device no longer has the token, which expires unused.
-      postSignOut(anonymousClient, account.session.refreshToken).catch(() => undefined);
+      revokeSession(account);
     },
     async deleteAccount() {
       const { account } = store.getState();

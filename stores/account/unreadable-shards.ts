@@ -7,13 +7,13 @@ import { getHistoryPath } from './stored-history';
 
 /** Makes the next pull start from the beginning if a shard of the account has become unreadable. */
 function resetCursorAfterDataLoss({ database, learner }: AccountContext): void {
-  const { cursor, restoredKeys } = learner.syncState.getState();
+  const { cursor, handledUnreadableKeys } = learner.syncState.getState();
   const unreadableKeys = database.listUnreadableKeys(learner.ownerId);
-  if (dequal(unreadableKeys, restoredKeys)) return;
-  const hasNewLoss = unreadableKeys.some((key) => !restoredKeys.includes(key));
+  if (dequal(unreadableKeys, handledUnreadableKeys)) return;
+  const hasNewLoss = unreadableKeys.some((key) => !handledUnreadableKeys.includes(key));
   learner.syncState.updateValue({
     cursor: hasNewLoss ? null : cursor,
-    restoredKeys: unreadableKeys,
+    handledUnreadableKeys: unreadableKeys,
   });
 }
 

@@ -45,7 +45,7 @@ export async function loadRecordStore<Item>(
     getId: (entry) => getId(entry.record),
     mergeDuplicates: (first, second) => ({
       record: mergeRecords(first.record, second.record),
-      isUnsent: true,
+      isUnsent: first.isUnsent || second.isUnsent,
     }),
   });
   const unsentRecords = new Map<string, Item>();

@@ -14,7 +14,7 @@ const syncStateSchema = z.object({
   /** When a pull and a push last both succeeded. */
   lastSyncedAt: timestampSchema.nullable(),
   /** The unreadable storage keys after whose loss the cursor has been reset. */
-  restoredKeys: z.array(z.string()),
+  handledUnreadableKeys: z.array(z.string()),
 });
 
 export type SyncStateStore = ValueStore<z.infer<typeof syncStateSchema>>;
@@ -28,6 +28,6 @@ export function loadSyncStateStore(
     serverOffsetMs: 0,
     lastServerTime: null,
     lastSyncedAt: null,
-    restoredKeys: [],
+    handledUnreadableKeys: [],
   });
 }

@@ -136,7 +136,7 @@ const createSteps = (actions: fc.Arbitrary<Action>): fc.Arbitrary<Step[]> =>
 
 beforeEach(() => jest.useFakeTimers());
 
-it('three devices with wrong but steady clocks end with the latest change to every field', () =>
+it('three devices with constant clock offsets end with the latest change to every field', () =>
   fc.assert(
     fc.asyncProperty(threeClockErrors, createSteps(steadyClockActions), async (errors, steps) => {
       const expectedMarks = listExpectedMarks(steps);

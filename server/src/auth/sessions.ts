@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { addMinutes } from 'date-fns/addMinutes';
 import { subDays } from 'date-fns/subDays';
@@ -8,6 +8,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '@/shared/api/api-error';
 import { uuidSchema } from '@/shared/api/uuid';
 
+import { computeSha256 } from './sha256';
 import { sessions, users } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 
@@ -15,10 +16,6 @@ const SESSION_TOKEN_LIFETIME_MINUTES = 15;
 export const SESSION_IDLE_LIMIT_DAYS = 180;
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'getCurrentTime' | 'sessionSecret'>;
-
-export function computeSha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
 
 function signSessionToken(
   { getCurrentTime, sessionSecret }: Dependencies,
@@ -40,7 +37,7 @@ export async function createSession(
   // The prefix lets `createRefreshError` tell a device that its account has been deleted.
   const refreshToken = `${userId}.${randomBytes(32).toString('base64url')}`;
   const session = {
-    id: crypto.randomUUID(),
+    id: randomUUID(),
     userId,
     refreshTokenHash: computeSha256(refreshToken),
     lastUsedAt: new Date(dependencies.getCurrentTime()),

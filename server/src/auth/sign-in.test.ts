@@ -14,7 +14,7 @@ import { expectErrorResponse, type TestClient } from '@/e2e/support/test-client'
 import { setUpTestServer } from '@/e2e/support/test-server';
 
 import { createGoogleCodeExchanger } from './google-code-exchanger';
-import { computeSha256 } from './sessions';
+import { computeSha256 } from './sha256';
 
 const CLIENT_ID = 'wordlark-client';
 const server = setUpTestServer();

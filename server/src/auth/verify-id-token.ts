@@ -3,7 +3,7 @@ import { errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { ApiError } from '@/shared/api/api-error';
 import type { SignInRequest } from '@/shared/api/auth-protocol';
 
-import { computeSha256 } from './sessions';
+import { computeSha256 } from './sha256';
 
 const CLOCK_TOLERANCE_SECONDS = 60;
 const KEY_SET_OUTAGE_CODES = ['ERR_JWKS_TIMEOUT', 'ERR_JWKS_INVALID', 'ERR_JOSE_GENERIC'];

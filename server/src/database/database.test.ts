@@ -9,7 +9,7 @@ import { withUserLock } from './database';
 
 const server = setUpTestServer();
 
-it('discards a connection that stops answering during a transaction', async () => {
+it('discards a connection that times out during a transaction', async () => {
   const { user } = await signInTestUser(await server.startInstance());
   const pool = new Pool({ connectionString: server.databaseUrl, query_timeout: 200 });
 

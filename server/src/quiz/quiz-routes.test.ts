@@ -29,7 +29,7 @@ describe('a quiz of 30 words', () => {
     expect(await fetchAiCallCount(client)).toBe(1);
   });
 
-  it('has a right and uniformly distributed correctIndex if the model always puts the answer first', async () => {
+  it('has a valid and uniformly distributed correctIndex if the model always puts the answer first', async () => {
     const { client, stub } = await startAiServer({ random: createSeededRandom(1) });
     stub.handleRequest = replyWithAnswerFirst;
 

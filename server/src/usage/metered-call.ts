@@ -22,7 +22,7 @@ interface MeteredCall<Item> {
  * A call that fails is not counted, and one that repeats `recordId` returns the stored record.
  */
 export async function runMeteredCall<Item>(
-  { database, getCurrentTime }: ServerDependencies,
+  { database, getCurrentTime, logger }: ServerDependencies,
   userId: string,
   { collection, recordId, isGenerated, generateRecord, finalizeRecord }: MeteredCall<Item>,
 ): Promise<Item> {
@@ -55,7 +55,11 @@ export async function runMeteredCall<Item>(
     return await storeRecord(await generateRecord(reservation), reservation.isDuplicate);
   } catch (error) {
     // A duplicate shares the first request's reservation.
-    if (!reservation.isDuplicate) await releaseCall(database, call);
+    if (!reservation.isDuplicate) {
+      await releaseCall(database, call).catch((releaseError: unknown) =>
+        logger.warn({ error: releaseError }, 'A reservation was not released and will expire'),
+      );
+    }
     throw error;
   }
 }

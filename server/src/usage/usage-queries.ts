@@ -2,7 +2,7 @@ import { and, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 
 import { ApiError } from '@/shared/api/api-error';
 import { DAILY_AI_LIMITS, type Usage } from '@/shared/assistant/ai-protocol';
-import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
+import { MILLISECONDS_PER_DAY, toUtcDate } from '@/shared/time/local-date';
 import { toTimestamp } from '@/shared/time/timestamp';
 
 import type { QueryExecutor } from '../database/database';
@@ -10,16 +10,12 @@ import { aiCalls } from '../database/schema';
 import { selectEntitlements } from '../entitlements/entitlement-queries';
 
 /** Longer than any call takes on a running server. */
-export const RESERVATION_DURATION_MS = 60_000;
+const RESERVATION_DURATION_MS = 60_000;
 
 export interface AiCall {
   userId: string;
   callId: string;
   startTime: number;
-}
-
-function toUtcDate(time: number): string {
-  return toTimestamp(time).slice(0, 'YYYY-MM-DD'.length);
 }
 
 function matchCall({ userId, callId }: AiCall): SQL | undefined {
