@@ -53,7 +53,15 @@ export const RULE_WIDTH = 3;
 export const MIN_TOUCH_TARGET = 44;
 export const DISABLED_OPACITY = 0.45;
 
-/** The largest font scale for text that is already large or that sits in a bar of fixed width. */
+export const MAX_CONTENT_WIDTH = 600;
+/** Fills a phone's width, and makes a centred column on a tablet. */
+export const CONTENT_WIDTH_STYLE = {
+  alignSelf: 'center',
+  maxWidth: MAX_CONTENT_WIDTH,
+  width: '100%',
+} as const;
+
+/** The largest font scale for text that is already large or that sits in a part that cannot scroll. */
 export const LIMITED_FONT_SCALE = 1.3;
 
 export const FONT_FAMILIES = {

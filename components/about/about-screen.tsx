@@ -21,7 +21,7 @@ export function AboutScreen(): ReactElement {
       <Header title="About" left={<BackButton />} />
       <ScrollContent>
         <Column alignItems="center" gap="$xxs">
-          <MascotBadge size={110} />
+          <MascotBadge maxSize={110} />
           <Text variant="title">Wordlark</Text>
           <Text variant="caption">Version {appVersion}</Text>
         </Column>

@@ -4,6 +4,7 @@ import { LegalLinks } from '@/components/about/legal-links';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/hooks/use-runtime';
 import { SIGN_IN_PROVIDERS, type SignInProvider } from '@/shared/api/auth-protocol';
@@ -11,11 +12,17 @@ import { SIGN_IN_PROVIDERS, type SignInProvider } from '@/shared/api/auth-protoc
 const PROVIDER_NAMES: Record<SignInProvider, string> = { google: 'Google', apple: 'Apple' };
 
 interface SignInButtonsProps {
+  /** Makes "Continue as guest" the main button. By default it is a link. */
+  isGuestPrimary?: boolean;
   onSignedIn: () => void;
   onContinueAsGuest: () => void;
 }
 
-export function SignInButtons({ onSignedIn, onContinueAsGuest }: SignInButtonsProps): ReactElement {
+export function SignInButtons({
+  isGuestPrimary = false,
+  onSignedIn,
+  onContinueAsGuest,
+}: SignInButtonsProps): ReactElement {
   const { session } = useRuntime();
   const { runAction: signIn, pending } = useAsyncAction(
     "Couldn't sign in.",
@@ -23,6 +30,7 @@ export function SignInButtons({ onSignedIn, onContinueAsGuest }: SignInButtonsPr
       if ((await session.signIn(provider)) === 'signed_in') onSignedIn();
     },
   );
+  const GuestButton = isGuestPrimary ? Button : TextButton;
 
   return (
     <Column gap="$sm">
@@ -38,7 +46,7 @@ export function SignInButtons({ onSignedIn, onContinueAsGuest }: SignInButtonsPr
           onPress={() => signIn(provider)}
         />
       ))}
-      <Button
+      <GuestButton
         label="Continue as guest"
         size="large"
         isDisabled={pending !== null}

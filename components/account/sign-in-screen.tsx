@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { BackButton } from '@/components/ui/back-button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/hooks/navigation';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -33,9 +32,7 @@ export function SignInScreen(): ReactElement {
     <Screen>
       <Header title="Sign in" left={<BackButton />} />
       <EmptyState {...(hasExpired ? EXPIRY_NOTICE : INVITATION)}>
-        <Column alignSelf="stretch" marginTop="$md">
-          <SignInButtons onSignedIn={closeScreen} onContinueAsGuest={closeScreen} />
-        </Column>
+        <SignInButtons onSignedIn={closeScreen} onContinueAsGuest={closeScreen} />
       </EmptyState>
     </Screen>
   );

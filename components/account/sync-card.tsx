@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card, Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -19,7 +20,9 @@ export function SyncCard({ account }: { account: Account }): ReactElement {
   return (
     <Card backgroundColor="$tint">
       <Column>
-        <Text variant="label">{account.session.user.email ?? 'Signed in'}</Text>
+        <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {account.session.user.email ?? 'Signed in'}
+        </Text>
         <Text variant="caption">
           {lastSyncedAt ? `Last synced ${formatDateTime(lastSyncedAt)}` : 'Not synced yet'}
         </Text>

@@ -59,7 +59,7 @@ export function Conversation({ account }: { account: Account }): ReactElement {
         )}
         {thread.length === 0 && !pendingQuestion && (
           <Column flexGrow={1} gap="$md" justifyContent="center">
-            <MascotBadge size={120} />
+            <MascotBadge maxSize={120} />
             <Text color="$mutedText" textAlign="center">
               Ask about a word or your exam. Wren is short and direct. Sage adds roots and examples.
             </Text>

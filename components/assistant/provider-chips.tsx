@@ -6,6 +6,7 @@ import { ASSISTANT_NAMES, PROVIDERS, type Provider } from '@/shared/assistant/pr
 interface ProviderChipsProps {
   value: Provider;
   onChange: (provider: Provider) => void;
+  maxFontScale?: number;
 }
 
 export function ProviderChips(props: ProviderChipsProps): ReactElement {

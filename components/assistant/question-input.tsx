@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { OfflineNotice } from '@/components/ui/offline-notice';
 import { TextField } from '@/components/ui/text-field';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { MAX_PROMPT_LENGTH } from '@/shared/assistant/ai-protocol';
 
@@ -34,6 +35,7 @@ export function QuestionInput({
             value={text}
             editable={isOnline}
             maxLength={MAX_PROMPT_LENGTH}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             multiline
             onChangeText={onChangeText}
           />

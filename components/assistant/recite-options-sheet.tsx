@@ -28,6 +28,7 @@ export function ReciteOptionsSheet({
         options={VOICES}
         value={options.voice}
         getOptionLabel={(voice) => `Voice ${voice}`}
+        maxColumnCount={VOICES.length}
         onChange={(voice) => onChange({ voice })}
       />
       <Section title="Accent practice">

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
 
 import type { SwipeLabels } from './swipe';
@@ -25,6 +26,7 @@ export function AnswerButtons({ labels, onSwipe }: AnswerButtonsProps): ReactEle
         tone="neutral"
         icon={hasButtonIcons ? 'close' : undefined}
         iconColor="dangerText"
+        maxFontScale={LIMITED_FONT_SCALE}
         isFlexible
         onPress={() => onSwipe('left')}
       />
@@ -33,6 +35,7 @@ export function AnswerButtons({ labels, onSwipe }: AnswerButtonsProps): ReactEle
         tone="neutral"
         icon={hasButtonIcons ? 'checkmark' : undefined}
         iconColor="successText"
+        maxFontScale={LIMITED_FONT_SCALE}
         isFlexible
         onPress={() => onSwipe('right')}
       />

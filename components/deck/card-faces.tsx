@@ -7,16 +7,16 @@ import { Text } from '@/components/ui/text';
 import { DefinitionList } from '@/components/word/definition-list';
 import { Headword } from '@/components/word/headword';
 import { PhoneticLine } from '@/components/word/phonetic-line';
-import { SPACING } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useWordProgress } from '@/hooks/use-progress';
 import type { Word } from '@/shared/catalog/word-schema';
 
 export function CardFront({ word }: { word: Word }): ReactElement {
   return (
-    <Column flex={1} gap="$xxs" justifyContent="center" paddingHorizontal="$lg" paddingTop="$xxl">
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.frontContent}>
       <Headword word={word} textAlign="center" />
       <PhoneticLine word={word} textAlign="center" />
-    </Column>
+    </ScrollView>
   );
 }
 
@@ -26,7 +26,7 @@ export function CardBack({ word }: { word: Word }): ReactElement {
   return (
     <ScrollView testID="card-back" contentContainerStyle={styles.backContent}>
       <Column>
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {word.headword}
         </Text>
         <PhoneticLine word={word} />
@@ -49,5 +49,12 @@ export function CardBack({ word }: { word: Word }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  backContent: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'center', padding: SPACING.xl },
+  frontContent: {
+    flexGrow: 1,
+    gap: SPACING.xxs,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xxl,
+  },
+  backContent: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'center', padding: SPACING.lg },
 });

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Card, Column } from '@/components/ui/layout';
-import { RULE_WIDTH, SPACING } from '@/constants/theme';
+import { Card, Column, ContentColumn } from '@/components/ui/layout';
+import { LIMITED_FONT_SCALE, RULE_WIDTH, SPACING } from '@/constants/theme';
 import { useTopCard } from '@/hooks/flashcards/use-top-card';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -14,6 +14,7 @@ import { SwipeCard } from './swipe-card';
 
 /** With less height, as above an open keyboard, the card needs the buttons' space. */
 const MIN_HEIGHT_FOR_BUTTONS = 340;
+const MAX_DECK_HEIGHT = 860;
 
 interface CardStackProps {
   word: Word;
@@ -44,39 +45,45 @@ export function CardStack({
     <Column
       backgroundColor="$deckBackground"
       flex={1}
-      gap="$lg"
+      justifyContent="center"
       overflow="hidden"
-      padding="$lg"
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
-      <DeckCounter cardIndex={cardIndex} cardCount={cardCount} caption={caption} />
-      <Column flex={1} marginBottom="$md" marginHorizontal="$sm">
-        {cardIndex + 1 < cardCount && (
-          <Card
-            borderRadius="$lg"
-            borderWidth={RULE_WIDTH}
-            inset={0}
-            position="absolute"
-            scaleX={NEXT_CARD_SCALE}
-            y={SPACING.md}
-          />
-        )}
-        <SwipeCard
-          key={topCard.key}
-          labels={labels}
-          exitDirection={topCard.exitDirection}
-          isEnabled={canAnswer && !topCard.exitDirection}
-          onSwipe={topCard.swipeCard}
-        >
-          <FlipCard word={topCard.word} isFlipped={topCard.isFlipped} onFlip={topCard.flipCard} />
-        </SwipeCard>
-      </Column>
-      {height >= MIN_HEIGHT_FOR_BUTTONS &&
-        (canAnswer ? (
-          <AnswerButtons labels={labels} onSwipe={topCard.swipeCard} />
-        ) : (
-          <Button label="Show meaning" tone="neutral" onPress={topCard.flipCard} />
-        ))}
+      <ContentColumn flex={1} gap="$lg" maxHeight={MAX_DECK_HEIGHT} padding="$lg">
+        <DeckCounter cardIndex={cardIndex} cardCount={cardCount} caption={caption} />
+        <Column flex={1} marginBottom="$md" marginHorizontal="$sm">
+          {cardIndex + 1 < cardCount && (
+            <Card
+              borderRadius="$lg"
+              borderWidth={RULE_WIDTH}
+              inset={0}
+              position="absolute"
+              scaleX={NEXT_CARD_SCALE}
+              y={SPACING.md}
+            />
+          )}
+          <SwipeCard
+            key={topCard.key}
+            labels={labels}
+            exitDirection={topCard.exitDirection}
+            isEnabled={canAnswer && !topCard.exitDirection}
+            onSwipe={topCard.swipeCard}
+          >
+            <FlipCard word={topCard.word} isFlipped={topCard.isFlipped} onFlip={topCard.flipCard} />
+          </SwipeCard>
+        </Column>
+        {height >= MIN_HEIGHT_FOR_BUTTONS &&
+          (canAnswer ? (
+            <AnswerButtons labels={labels} onSwipe={topCard.swipeCard} />
+          ) : (
+            <Button
+              label="Show meaning"
+              tone="neutral"
+              maxFontScale={LIMITED_FONT_SCALE}
+              onPress={topCard.flipCard}
+            />
+          ))}
+      </ContentColumn>
     </Column>
   );
 }

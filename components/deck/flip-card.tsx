@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { DURATIONS_MS, MIN_TOUCH_TARGET, RULE_WIDTH } from '@/constants/theme';
+import { DURATIONS_MS, LIMITED_FONT_SCALE, MIN_TOUCH_TARGET, RULE_WIDTH } from '@/constants/theme';
 import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -70,7 +70,11 @@ export function FlipCard({ word, isFlipped, onFlip }: FlipCardProps): ReactEleme
         <Row gap={0} padding="$xs">
           <Touchable aria-label="Flip card" style={styles.flipButton} onPress={flipCard}>
             {(isPressed) => (
-              <Text variant="caption" color={isPressed ? '$linkText' : '$mutedText'}>
+              <Text
+                variant="caption"
+                color={isPressed ? '$linkText' : '$mutedText'}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              >
                 Tap to flip
               </Text>
             )}

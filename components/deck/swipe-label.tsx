@@ -4,7 +4,7 @@ import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react
 
 import { Card } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
 
 import { COMMIT_DISTANCE } from './swipe';
@@ -29,7 +29,7 @@ export function SwipeLabel({ direction, text, offsetX }: SwipeLabelProps): React
         paddingHorizontal="$md"
         paddingVertical="$sm"
       >
-        <Text variant="overline" color="$textOnFill">
+        <Text variant="overline" color="$textOnFill" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {text}
         </Text>
       </Card>

@@ -5,7 +5,12 @@ import { useSetting } from '@/hooks/use-setting';
 
 import { EXAM_SELECTIONS, getExamLabel } from './exam-labels';
 
-export function ExamChips({ isScrollable }: { isScrollable?: boolean }): ReactElement {
+interface ExamChipsProps {
+  isScrollable?: boolean;
+  maxColumnCount?: number;
+}
+
+export function ExamChips(props: ExamChipsProps): ReactElement {
   const [selectedExam, setSelectedExam] = useSetting('selectedExam');
   return (
     <ChipGroup
@@ -13,8 +18,8 @@ export function ExamChips({ isScrollable }: { isScrollable?: boolean }): ReactEl
       options={EXAM_SELECTIONS}
       value={selectedExam}
       getOptionLabel={getExamLabel}
-      isScrollable={isScrollable}
       onChange={setSelectedExam}
+      {...props}
     />
   );
 }

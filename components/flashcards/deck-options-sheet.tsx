@@ -11,6 +11,8 @@ import { FilterChips } from '@/components/word-query/filter-chips';
 import { DECK_ORDERS, type DeckOrder } from '@/shared/deck/deck';
 import type { FlashcardStore } from '@/stores/flashcard-store';
 
+const MAX_COLUMN_COUNT = 4;
+
 const ORDER_LABELS: Record<DeckOrder, string> = {
   importance: 'Most important first',
   alphabetical: 'A–Z',
@@ -33,7 +35,11 @@ export function DeckOptionsSheet({ deck, onClose }: DeckOptionsSheetProps): Reac
   return (
     <Sheet title="Deck options" onClose={onClose}>
       <Section title="Words">
-        <FilterChips value={query.filter} onChange={(filter) => deck.startDeck({ filter })} />
+        <FilterChips
+          value={query.filter}
+          maxColumnCount={MAX_COLUMN_COUNT}
+          onChange={(filter) => deck.startDeck({ filter })}
+        />
       </Section>
       <Section title="Order">
         <ChipGroup
@@ -41,6 +47,7 @@ export function DeckOptionsSheet({ deck, onClose }: DeckOptionsSheetProps): Reac
           options={DECK_ORDERS}
           value={query.order}
           getOptionLabel={(order) => ORDER_LABELS[order]}
+          maxColumnCount={MAX_COLUMN_COUNT}
           onChange={(order) => deck.startDeck({ order })}
         />
       </Section>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Column } from '@/components/ui/layout';
 import { StatisticGrid } from '@/components/ui/statistic-grid';
 import { formatCount, formatNumber } from '@/shared/text/format-count';
 
@@ -28,12 +27,11 @@ export function DeckSummary({
           { label: 'Still learning', value: formatNumber(unmasteredCount) },
         ]}
       />
-      <Column alignSelf="stretch" gap="$sm">
-        {unmasteredCount > 0 && (
-          <Button label="Repeat the ones I'm learning" onPress={onRepeatUnmastered} />
-        )}
-        <Button label="Start over" tone="neutral" onPress={onRestart} />
-      </Column>
+
+      {unmasteredCount > 0 && (
+        <Button label="Repeat the ones I'm learning" onPress={onRepeatUnmastered} />
+      )}
+      <Button label="Start over" tone="neutral" onPress={onRestart} />
     </EmptyState>
   );
 }

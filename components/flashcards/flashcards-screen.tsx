@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Column } from '@/components/ui/layout';
+import { ContentColumn } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/word-query/search-field';
 import { useActiveDeck } from '@/hooks/flashcards/use-active-deck';
@@ -50,9 +50,9 @@ export function FlashcardsScreen(): ReactElement {
         }
       />
       {isSearchOpen && (
-        <Column paddingHorizontal="$lg" paddingVertical="$sm">
+        <ContentColumn paddingHorizontal="$lg" paddingVertical="$sm">
           <SearchField input={searchInput} placeholder="Search cards" autoFocus />
-        </Column>
+        </ContentColumn>
       )}
       <FlashcardDeck deck={deck} onClearFilters={clearFilters} />
       {areOptionsOpen && <DeckOptionsSheet deck={deck} onClose={() => setAreOptionsOpen(false)} />}

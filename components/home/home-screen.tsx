@@ -32,8 +32,8 @@ export function HomeScreen(): ReactElement {
       <ScrollContent>
         <ExamChips isScrollable />
         <WordOfTheDayCard />
-        <ProgressCounts />
         <PlanCard />
+        <ProgressCounts />
         <PracticeRow />
         <PromptBrowser />
       </ScrollContent>

@@ -24,9 +24,9 @@ export function PlanCard(): ReactElement {
   const dailyCardCount = getDailyCardCount(context);
 
   return (
-    <Card paddingTop="$xxs">
+    <Card paddingTop="$md">
       <Row flexWrap="wrap" justifyContent="space-between" marginBottom={-SPACING.xs} rowGap={0}>
-        <Text variant="label" role="heading" flexShrink={1} paddingVertical="$sm">
+        <Text variant="label" role="heading" flexShrink={1}>
           {isDone
             ? "Today's plan is done"
             : `Today: ${newWords.length} new, ${reviewWords.length} to review`}
@@ -38,7 +38,6 @@ export function PlanCard(): ReactElement {
         value={isDone ? dailyCardCount : usedCardCount}
         max={dailyCardCount}
       />
-      <Text variant="caption">{describePace(context, startedWordCount)}</Text>
       {isDone ? (
         <Button
           label={`Study ${EXTRA_MINUTES} more minutes`}
@@ -51,6 +50,7 @@ export function PlanCard(): ReactElement {
           onPress={() => router.push('/study')}
         />
       )}
+      <Text variant="caption">{describePace(context, startedWordCount)}</Text>
     </Card>
   );
 }

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { PlanForm } from '@/components/plan/plan-form';
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { TextButton } from '@/components/ui/text-button';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -26,9 +26,9 @@ export function SetupScreen(): ReactElement {
         right={<TextButton label="Skip" onPress={completeOnboarding} />}
       />
       <PlanForm />
-      <Column padding="$lg" paddingTop="$sm">
+      <Footer>
         <Button label="Start learning" size="large" onPress={completeOnboarding} />
-      </Column>
+      </Footer>
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen>
       <ScrollContent>
         <Column alignItems="center" flexGrow={1} gap="$sm" justifyContent="center">
-          <MascotBadge size={180} />
+          <MascotBadge maxSize={180} />
           <Text variant="display" role="heading">
             Wordlark
           </Text>
@@ -23,6 +23,7 @@ export function WelcomeScreen(): ReactElement {
           </Text>
         </Column>
         <SignInButtons
+          isGuestPrimary
           onSignedIn={() => router.replace('/')}
           onContinueAsGuest={() => router.push('/setup')}
         />

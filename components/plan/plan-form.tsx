@@ -31,7 +31,7 @@ export function PlanForm(): ReactElement {
   return (
     <ScrollContent>
       <Section title="Which exam?">
-        <ExamChips />
+        <ExamChips maxColumnCount={4} />
       </Section>
       <Section title="When is it?">
         <ChipGroup
@@ -41,6 +41,7 @@ export function PlanForm(): ReactElement {
           getOptionLabel={(date) =>
             date ? `${countDaysBetween(today, date) / 7} weeks` : 'No date'
           }
+          maxColumnCount={2}
           onChange={setExamDate}
         />
         <DateTimeRow
@@ -60,6 +61,7 @@ export function PlanForm(): ReactElement {
           options={MINUTE_OPTIONS}
           value={dailyMinutes}
           getOptionLabel={(minutes) => `${minutes} min`}
+          maxColumnCount={4}
           onChange={setDailyMinutes}
         />
         <Text variant="caption">{describePace(context, listStartedWords(context).length)}</Text>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
@@ -71,15 +72,17 @@ export function QuizResultsScreen({ session }: { session: QuizSession }): ReactE
           </Section>
         )}
       </ScrollContent>
-      <Row padding="$lg" paddingTop="$sm">
-        <Button
-          label="Retry"
-          tone="neutral"
-          isFlexible
-          onPress={() => router.replace(getQuizHref(quizzes.createRetry(session).id))}
-        />
-        <Button label="Done" isFlexible onPress={navigateBack} />
-      </Row>
+      <Footer>
+        <Row>
+          <Button
+            label="Retry"
+            tone="neutral"
+            isFlexible
+            onPress={() => router.replace(getQuizHref(quizzes.createRetry(session).id))}
+          />
+          <Button label="Done" isFlexible onPress={navigateBack} />
+        </Row>
+      </Footer>
     </Screen>
   );
 }

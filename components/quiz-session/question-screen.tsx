@@ -2,9 +2,10 @@ import { useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Card, Column } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -80,13 +81,13 @@ export function QuestionScreen({
         )}
       </ScrollContent>
       {isAnswered && (
-        <Column padding="$lg" paddingTop="$sm">
+        <Footer>
           <Button
             label={questionNumber < questionCount ? 'Next question' : 'See results'}
             size="large"
             onPress={onContinue}
           />
-        </Column>
+        </Footer>
       )}
     </Screen>
   );

@@ -50,6 +50,7 @@ export function QuizSetupScreen(): ReactElement {
             options={QUIZ_SOURCES}
             value={setup.source}
             getOptionLabel={(source) => FILTER_LABELS[source]}
+            maxColumnCount={2}
             onChange={setSource}
           />
           {hasEnoughWords ? (

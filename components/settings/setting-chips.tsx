@@ -32,6 +32,7 @@ export function SettingChips<Field extends keyof SettingsFields>({
         options={options}
         value={value}
         getOptionLabel={getOptionLabel}
+        maxColumnCount={options.length}
         onChange={setValue}
       />
     </Card>

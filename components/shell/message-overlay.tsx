@@ -2,12 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/button';
 import { HEADER_HEIGHT } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
+import { Column, ContentColumn } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useStorageStatus } from '@/hooks/use-storage-status';
+
+import { StorageWarnings } from './storage-warnings';
 
 const MIN_TOAST_DURATION_MS = 3000;
 const TOAST_DURATION_PER_CHARACTER_MS = 70;
@@ -16,7 +16,6 @@ const TOAST_DURATION_PER_CHARACTER_MS = 70;
 export function MessageOverlay(): ReactElement {
   const { overlay } = useRuntime();
   const toast = useStore(overlay, (state) => state.toast);
-  const storageStatus = useStorageStatus();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -28,31 +27,20 @@ export function MessageOverlay(): ReactElement {
 
   return (
     <Column
-      gap="$sm"
       left={0}
-      padding="$md"
-      pointerEvents={storageStatus.hasReadFailure ? 'box-none' : 'none'}
+      pointerEvents="box-none"
       position="absolute"
       right={0}
       top={insets.top + HEADER_HEIGHT}
     >
-      {storageStatus.hasReadFailure && (
-        <Notice
-          isFloating
-          icon="warning"
-          message="Some data saved on this phone couldn't be read. Everything else is safe."
-        >
-          <Button label="OK" size="small" onPress={storageStatus.dismissReadFailure} />
-        </Notice>
-      )}
-      {storageStatus.hasWriteFailure && (
-        <Notice
-          isFloating
-          icon="warning"
-          message="Your latest changes aren't saved yet. Free up some space on this phone, and Wordlark will save them."
-        />
-      )}
-      {toast && <Notice isFloating message={toast.message} />}
+      <ContentColumn gap="$sm" padding="$md" pointerEvents="box-none">
+        <StorageWarnings />
+        {toast && (
+          <Column pointerEvents="none">
+            <Notice isFloating message={toast.message} />
+          </Column>
+        )}
+      </ContentColumn>
     </Column>
   );
 }

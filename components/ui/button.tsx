@@ -30,6 +30,7 @@ interface ButtonProps {
   isLoading?: boolean;
   /** Shares the width of a `Row` with its siblings. */
   isFlexible?: boolean;
+  maxFontScale?: number;
 }
 
 export function Button({
@@ -43,6 +44,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   isFlexible = false,
+  maxFontScale,
 }: ButtonProps): ReactElement {
   const colors = useThemeColors();
   const { surfaceColor, textColor } = TONES[tone];
@@ -56,7 +58,12 @@ export function Button({
       onPress={onPress}
     >
       {(isPressed) => (
-        <RaisedSurface color={surfaceColor} minHeight={HEIGHTS[size]} isPressed={isPressed}>
+        <RaisedSurface
+          color={surfaceColor}
+          minHeight={HEIGHTS[size]}
+          paddingHorizontal={isFlexible ? '$xs' : '$md'}
+          isPressed={isPressed}
+        >
           {isLoading && <ActivityIndicator color={colors[textColor]} aria-hidden />}
           {icon && !isLoading && <Icon name={icon} color={iconColor ?? textColor} />}
           {!isIconOnly && (
@@ -64,6 +71,7 @@ export function Button({
               color={`$${textColor}`}
               flexShrink={1}
               fontFamily="$heavy"
+              maxFontSizeMultiplier={maxFontScale}
               paddingHorizontal={icon || isFlexible ? 0 : '$sm'}
               textAlign="center"
             >

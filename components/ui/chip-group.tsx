@@ -5,12 +5,17 @@ import {
   useWindowDimensions,
   View,
   type LayoutChangeEvent,
+  type ViewStyle,
 } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 
 import { Chip } from './chip';
 import { Row } from './layout';
+
+const CELL_PADDING = SPACING.xxs;
+/** Just under 100, so that rounding never wraps the last cell of a row. */
+const ROW_WIDTH_PERCENTAGE = 99.9;
 
 interface ChipGroupProps<Option> {
   /** The accessible name of the group. */
@@ -21,6 +26,9 @@ interface ChipGroupProps<Option> {
   onChange: (option: Option) => void;
   /** Puts the chips on one scrolling line. By default they wrap. */
   isScrollable?: boolean;
+  /** Stretches the chips into a grid. A row holds fewer columns when its labels need more width. */
+  maxColumnCount?: number;
+  maxFontScale?: number;
 }
 
 /** A single choice among `options`. */
@@ -31,12 +39,17 @@ export function ChipGroup<Option>({
   getOptionLabel,
   onChange,
   isScrollable = false,
+  maxColumnCount,
+  maxFontScale,
 }: ChipGroupProps<Option>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const { width: windowWidth } = useWindowDimensions();
+  const visibleWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const gridCellStyle: ViewStyle | undefined = maxColumnCount
+    ? { flexGrow: 1, minWidth: `${ROW_WIDTH_PERCENTAGE / maxColumnCount}%` }
+    : undefined;
 
   function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const x = Math.max(0, layout.x + (layout.width - windowWidth) / 2);
+    const x = Math.max(0, layout.x + (layout.width - visibleWidth) / 2);
     scrollViewRef.current?.scrollTo({ x });
   }
 
@@ -45,17 +58,20 @@ export function ChipGroup<Option>({
       role="radiogroup"
       aria-label={label}
       flexWrap={isScrollable ? 'nowrap' : 'wrap'}
-      rowGap={0}
+      gap={0}
+      marginHorizontal={-CELL_PADDING}
     >
       {options.map((option) => (
         <View
           key={getOptionLabel(option)}
-          style={styles.chip}
+          style={[styles.cell, gridCellStyle]}
           onLayout={option === value ? centerChip : undefined}
         >
           <Chip
             label={getOptionLabel(option)}
             isSelected={option === value}
+            isStretched={gridCellStyle !== undefined}
+            maxFontScale={maxFontScale}
             onPress={() => {
               if (option !== value) onChange(option);
             }}
@@ -89,7 +105,7 @@ export function ChipScroller({ ref, children }: ChipScrollerProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1 },
+  cell: { flexShrink: 1, paddingHorizontal: CELL_PADDING },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   content: { paddingHorizontal: SPACING.lg },
 });

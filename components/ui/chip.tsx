@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, type ColorName } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Card } from './layout';
@@ -19,6 +19,8 @@ interface ChipProps {
   /** Makes the chip a radio button with this state. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Reduces the padding, for a chip that its parent stretches. */
+  isStretched?: boolean;
   maxFontScale?: number;
 }
 
@@ -30,8 +32,10 @@ export function Chip({
   iconColor,
   isSelected,
   isDisabled,
+  isStretched = false,
   maxFontScale,
 }: ChipProps): ReactElement {
+  const paddingHorizontal = isStretched ? '$xs' : '$md';
   const content = (
     <>
       <Text
@@ -53,12 +57,17 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={isSelected}
       disabled={isDisabled}
-      style={{ flexShrink: 1 }}
+      style={{ flexShrink: 1, paddingVertical: (MIN_TOUCH_TARGET - CHIP_HEIGHT) / 2 }}
       onPress={onPress}
     >
       {(isPressed) =>
         isSelected ? (
-          <RaisedSurface color="primary" minHeight={CHIP_HEIGHT} isPressed={isPressed}>
+          <RaisedSurface
+            color="primary"
+            minHeight={CHIP_HEIGHT}
+            paddingHorizontal={paddingHorizontal}
+            isPressed={isPressed}
+          >
             {content}
           </RaisedSurface>
         ) : (
@@ -69,7 +78,7 @@ export function Chip({
             gap="$xs"
             justifyContent="center"
             minHeight={CHIP_HEIGHT}
-            paddingHorizontal="$md"
+            paddingHorizontal={paddingHorizontal}
             paddingVertical="$xs"
             y={isPressed ? 2 : 0}
           >

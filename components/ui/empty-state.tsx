@@ -5,6 +5,8 @@ import { MascotBadge } from './mascot-badge';
 import { ScrollContent } from './scroll-content';
 import { Text } from './text';
 
+const MAX_ACTIONS_WIDTH = 320;
+
 interface EmptyStateProps {
   title: string;
   hint: string;
@@ -24,7 +26,9 @@ export function EmptyState({ title, hint, children }: EmptyStateProps): ReactEle
         <Text color="$mutedText" textAlign="center">
           {hint}
         </Text>
-        {children}
+        <Column gap="$md" marginTop="$xxs" maxWidth={MAX_ACTIONS_WIDTH} width="100%">
+          {children}
+        </Column>
       </Column>
     </ScrollContent>
   );

@@ -1,12 +1,16 @@
-import { styled, View } from '@tamagui/core';
+import type { ReactElement, ReactNode } from 'react';
 
 import { RULE_WIDTH } from '@/constants/theme';
 
+import { Column, ContentColumn } from './layout';
+
 /** A bar that stays below a screen's scrolling content. */
-export const Footer = styled(View, {
-  borderTopColor: '$outline',
-  borderTopWidth: RULE_WIDTH,
-  gap: '$xxs',
-  paddingHorizontal: '$lg',
-  paddingVertical: '$sm',
-});
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Column borderTopColor="$outline" borderTopWidth={RULE_WIDTH}>
+      <ContentColumn gap="$xxs" paddingHorizontal="$lg" paddingVertical="$sm">
+        {children}
+      </ContentColumn>
+    </Column>
+  );
+}

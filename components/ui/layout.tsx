@@ -1,8 +1,10 @@
 import { styled, View } from '@tamagui/core';
 
-import { OUTLINE_WIDTH } from '@/constants/theme';
+import { CONTENT_WIDTH_STYLE, OUTLINE_WIDTH } from '@/constants/theme';
 
 export const Column = View;
+
+export const ContentColumn = styled(View, CONTENT_WIDTH_STYLE);
 
 export const Row = styled(View, { flexDirection: 'row', alignItems: 'center', gap: '$sm' });
 

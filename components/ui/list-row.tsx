@@ -17,6 +17,8 @@ export interface ListRowProps extends AccessibilityProps {
   icon?: IconName;
   /** Replaces the chevron. */
   accessory?: ReactNode;
+  /** Moves the accessory to its own line before the title has to wrap. */
+  canWrapAccessory?: boolean;
   isDestructive?: boolean;
 }
 
@@ -27,6 +29,7 @@ export function ListRow({
   maxLineCount,
   icon,
   accessory,
+  canWrapAccessory = false,
   isDestructive = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
@@ -39,16 +42,19 @@ export function ListRow({
     >
       {(isPressed) => (
         <Card
+          alignContent="center"
           alignItems="center"
           backgroundColor={isPressed ? '$tint' : '$surface'}
           flexDirection="row"
+          flexWrap={canWrapAccessory ? 'wrap' : 'nowrap'}
           gap="$md"
+          rowGap="$xxs"
           minHeight={MIN_ROW_HEIGHT}
           paddingVertical="$sm"
           y={isPressed ? 2 : 0}
         >
           {icon && <Icon name={icon} color={color} />}
-          <Column flex={1}>
+          <Column flexGrow={1} flexShrink={1}>
             <Text variant="label" color={`$${color}`} numberOfLines={maxLineCount}>
               {title}
             </Text>

@@ -1,39 +1,64 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { LIMITED_FONT_SCALE, type ColorName } from '@/constants/theme';
+
 import { Icon, type IconName } from './icon';
 import { Card, Row } from './layout';
 import { Text } from './text';
 
+interface NoticeLineProps {
+  message: string;
+  icon: IconName;
+  color: ColorName;
+  maxFontScale?: number;
+}
+
+/** A message that a screen reader announces when it appears. */
+export function NoticeLine({ message, icon, color, maxFontScale }: NoticeLineProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Row>
+      <Icon name={icon} color={color} />
+      <Text
+        variant="label"
+        role="alert"
+        color={`$${color}`}
+        flex={1}
+        maxFontSizeMultiplier={maxFontScale}
+      >
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
 interface NoticeProps {
   message: string;
   icon?: IconName;
-  /** Inverts the colours, for a notice that floats above other content. */
+  /** Inverts the colours and limits the font scale, for a notice that covers other content. */
   isFloating?: boolean;
   /** An action, shown below the message. */
   children?: ReactNode;
 }
 
-/** A message that a screen reader announces when it appears. */
 export function Notice({
   message,
   icon = 'information-circle',
   isFloating = false,
   children,
 }: NoticeProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  const color = isFloating ? 'background' : 'text';
   return (
     <Card backgroundColor={isFloating ? '$text' : '$tint'} padding="$md">
-      <Row>
-        <Icon name={icon} color={color} />
-        <Text variant="label" role="alert" color={`$${color}`} flex={1}>
-          {message}
-        </Text>
-      </Row>
+      <NoticeLine
+        message={message}
+        icon={icon}
+        color={isFloating ? 'background' : 'text'}
+        maxFontScale={isFloating ? LIMITED_FONT_SCALE : undefined}
+      />
       {children}
     </Card>
   );

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { OFFLINE_MESSAGE } from '@/hooks/failure-messages';
 import { useIsOnline } from '@/hooks/use-is-online';
 
-import { Notice } from './notice';
+import { NoticeLine } from './notice';
 
 export function OfflineNotice(): ReactElement | null {
-  return useIsOnline() ? null : <Notice icon="cloud-offline" message={OFFLINE_MESSAGE} />;
+  if (useIsOnline()) return null;
+  return <NoticeLine icon="cloud-offline" color="mutedText" message={OFFLINE_MESSAGE} />;
 }

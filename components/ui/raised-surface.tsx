@@ -10,6 +10,7 @@ const PRESS_OFFSET = 3;
 interface RaisedSurfaceProps {
   color: ColorName;
   minHeight: number;
+  paddingHorizontal: '$xs' | '$md';
   isPressed: boolean;
   children: ReactNode;
 }
@@ -18,6 +19,7 @@ interface RaisedSurfaceProps {
 export function RaisedSurface({
   color,
   minHeight,
+  paddingHorizontal,
   isPressed,
   children,
 }: RaisedSurfaceProps): ReactElement {
@@ -35,7 +37,7 @@ export function RaisedSurface({
         gap="$xs"
         justifyContent="center"
         minHeight={minHeight - EDGE_HEIGHT - 2 * OUTLINE_WIDTH}
-        paddingHorizontal="$md"
+        paddingHorizontal={paddingHorizontal}
         paddingVertical="$xxs"
       >
         {children}

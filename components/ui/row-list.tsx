@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-import { Column } from './layout';
+import { Column, ContentColumn } from './layout';
 
 interface RowListProps<Item> {
   items: readonly Item[];
@@ -19,14 +19,16 @@ export function RowList<Item extends { id: string }>({
   header,
 }: RowListProps<Item>): ReactElement {
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <Column paddingBottom="$sm">{renderRow(item)}</Column>}
-      ListHeaderComponent={header}
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <ContentColumn flex={1}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <Column paddingBottom="$sm">{renderRow(item)}</Column>}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </ContentColumn>
   );
 }
 

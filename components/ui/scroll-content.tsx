@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { CONTENT_WIDTH_STYLE, SPACING } from '@/constants/theme';
 
 type ScrollContentProps = ComponentProps<typeof ScrollView> & { ref?: Ref<ScrollView> };
 
@@ -17,5 +17,11 @@ export function ScrollContent(props: ScrollContentProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+  content: {
+    ...CONTENT_WIDTH_STYLE,
+    flexGrow: 1,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
 });

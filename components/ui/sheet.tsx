@@ -6,16 +6,15 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OUTLINE_WIDTH, RADII, SPACING } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import { IconButton } from './icon-button';
-import { Column, Row } from './layout';
+import { Card, Column, Row } from './layout';
 import { Text } from './text';
 
 interface SheetProps {
@@ -41,9 +40,38 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+// The library's own background and handle tell a screen reader that they are adjustable, but have no action.
+function Background(): ReactElement {
+  return (
+    <Card
+      backgroundColor="$background"
+      borderBottomWidth={0}
+      borderRadius={0}
+      borderTopLeftRadius="$lg"
+      borderTopRightRadius="$lg"
+      inset={0}
+      pointerEvents="none"
+      position="absolute"
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <Column
+      alignSelf="center"
+      backgroundColor="$outline"
+      borderRadius="$round"
+      height={4}
+      marginVertical="$sm"
+      width={36}
+    />
+  );
+}
+
 function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const { overlay } = useRuntime();
-  const colors = useThemeColors();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   const insets = useSafeAreaInsets();
 
   useBackButton(onClose);
@@ -59,13 +87,9 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
       enablePanDownToClose
       topInset={insets.top}
       backdropComponent={Backdrop}
-      backgroundStyle={{
-        backgroundColor: colors.background,
-        borderColor: colors.outline,
-        borderRadius: RADII.lg,
-        borderWidth: OUTLINE_WIDTH,
-      }}
-      handleIndicatorStyle={{ backgroundColor: colors.outline }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal: sideMargin }}
       onClose={onClose}
     >
       <BottomSheetScrollView>

@@ -24,7 +24,9 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }): Reac
           paddingHorizontal="$xxs"
           paddingVertical="$sm"
         >
-          <Text variant="title">{value}</Text>
+          <Text variant="title" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {value}
+          </Text>
           <Text variant="caption" maxFontSizeMultiplier={LIMITED_FONT_SCALE} textAlign="center">
             {label}
           </Text>

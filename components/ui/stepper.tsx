@@ -21,13 +21,14 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
       alignItems="center"
       flexDirection="row"
       flexWrap="wrap"
-      justifyContent="space-between"
       paddingVertical="$sm"
+      paddingRight="$sm"
+      gap={0}
     >
       <Text variant="label" flexShrink={1}>
         {label}
       </Text>
-      <Row gap="$xxs">
+      <Row gap="$xxs" marginLeft="auto">
         <IconButton
           label={`Decrease ${label.toLowerCase()}`}
           icon="remove"

@@ -1,8 +1,9 @@
-import { styled, Text as TamaguiText } from '@tamagui/core';
+import { styled, Text as TamaguiText, type GetProps } from '@tamagui/core';
+import type { ReactElement } from 'react';
 
 import { LIMITED_FONT_SCALE } from '@/constants/theme';
 
-export const Text = styled(TamaguiText, {
+const StyledText = styled(TamaguiText, {
   color: '$text',
   fontFamily: '$body',
   fontSize: 16,
@@ -15,13 +16,11 @@ export const Text = styled(TamaguiText, {
         fontFamily: '$heavy',
         fontSize: 34,
         lineHeight: 44,
-        maxFontSizeMultiplier: LIMITED_FONT_SCALE,
       },
       title: {
         fontFamily: '$heavy',
         fontSize: 22,
         lineHeight: 29,
-        maxFontSizeMultiplier: LIMITED_FONT_SCALE,
       },
       heading: { fontFamily: '$bold', fontSize: 18, lineHeight: 25 },
       label: { fontFamily: '$bold', fontSize: 15, lineHeight: 21 },
@@ -37,3 +36,20 @@ export const Text = styled(TamaguiText, {
     },
   } as const,
 });
+
+type TextProps = GetProps<typeof StyledText>;
+
+/** Large type grows less than body text, but is still the larger of the two at a font scale of 2. */
+const MAX_FONT_SCALES: Partial<Record<NonNullable<TextProps['variant']>, number>> = {
+  display: LIMITED_FONT_SCALE,
+  title: 1.6,
+};
+
+export function Text(props: TextProps): ReactElement {
+  return (
+    <StyledText
+      maxFontSizeMultiplier={props.variant && MAX_FONT_SCALES[props.variant]}
+      {...props}
+    />
+  );
+}

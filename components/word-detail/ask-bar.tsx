@@ -6,8 +6,8 @@ import { QuestionInput } from '@/components/assistant/question-input';
 import { Chip } from '@/components/ui/chip';
 import { ChipScroller } from '@/components/ui/chip-group';
 import { Footer } from '@/components/ui/footer';
-import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { Column, Row } from '@/components/ui/layout';
+import { LIMITED_FONT_SCALE, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { useAiCall } from '@/hooks/assistant/use-ai-call';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -38,29 +38,38 @@ export function AskBar({ word }: { word: Word }): ReactElement {
 
   return (
     <Footer>
-      <Row flexWrap="wrap" justifyContent="space-between">
-        <Text variant="overline" role="heading">
-          Ask AI
-        </Text>
-        <ProviderChips value={provider} onChange={setProvider} />
-      </Row>
-      {draft === '' && (
+      {isOnline && (
         <ChipScroller>
           <Row>
-            {presets.map(({ label, prompt }) => (
-              <Chip
-                key={label}
-                label={label}
-                isDisabled={!isOnline}
-                onPress={() => askQuestion(prompt)}
-              />
-            ))}
+            <ProviderChips
+              value={provider}
+              maxFontScale={LIMITED_FONT_SCALE}
+              onChange={setProvider}
+            />
+            {draft === '' && (
+              <>
+                <Column
+                  backgroundColor="$disabledText"
+                  height={SPACING.xxl}
+                  marginHorizontal={-OUTLINE_WIDTH}
+                  width={OUTLINE_WIDTH}
+                />
+                {presets.map(({ label, prompt }) => (
+                  <Chip
+                    key={label}
+                    label={label}
+                    maxFontScale={LIMITED_FONT_SCALE}
+                    onPress={() => askQuestion(prompt)}
+                  />
+                ))}
+              </>
+            )}
           </Row>
         </ChipScroller>
       )}
       <QuestionInput
         text={draft}
-        placeholder={`Ask about “${word.headword}”`}
+        placeholder="Ask AI about it"
         onChangeText={setDraft}
         onSend={() => askQuestion(draft)}
       />

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { signInFromSettings, waitForSync } from '@/e2e/support/account-interactions';
 import { enterText, pressControl } from '@/e2e/support/interactions';
@@ -39,6 +40,27 @@ it("takes a guest's note only where the account has none", async () => {
 
   expect(await readStoredProgress(guest, WORD)).toMatchObject({ note: 'Equal voices 🐦' });
   expect(await readStoredProgress(guest, getGreWord(1))).toMatchObject({ note: 'Guest note' });
+});
+
+it('says that the note is saved', () => {
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+it('says that the note is not saved while the disk is full', async () => {
+  device.storage.remainingWriteCount = 0;
+
+  await enterText('My note', 'Two voices');
+
+  expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard on Done', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent(screen.getByLabelText('My note'), 'focus');
+
+  await pressControl('Done');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('drops the characters that the server would reject', async () => {

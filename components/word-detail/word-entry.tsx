@@ -69,7 +69,7 @@ export function WordEntry({ word }: { word: Word }): ReactElement {
           isChecked={mastered}
           onChange={(isChecked) => changeProgress(word.id, { mastered: isChecked })}
         />
-        <NoteField word={word} onFocusChange={setIsEditingNote} />
+        <NoteField word={word} isFocused={isEditingNote} onFocusChange={setIsEditingNote} />
       </ScrollContent>
       {!isEditingNote && <AskBar word={word} />}
     </Screen>

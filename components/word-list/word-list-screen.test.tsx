@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { playSelectionHaptic } from '@/services/haptics/haptics';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { THEME_COLORS } from '@/constants/theme';
@@ -8,6 +7,7 @@ import { listRenderedWordIds } from '@/e2e/support/list-queries';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
 import { accessStoredData, createGuestDevice, seedProgress } from '@/e2e/support/test-device';
 import { createTestCatalog, getTestWord } from '@/e2e/support/test-words';
+import { playSelectionHaptic } from '@/services/haptics/haptics';
 
 jest.mock('@/services/haptics/haptics');
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ExamMenu } from '@/components/exam/exam-menu';
 import { Header } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
+import { ContentColumn } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { FilterChips } from '@/components/word-query/filter-chips';
 import { NoMatchesState } from '@/components/word-query/no-matches-state';
@@ -18,13 +18,13 @@ export function WordListScreen(): ReactElement {
   return (
     <Screen>
       <Header title="Words" right={<ExamMenu />} />
-      <Column gap="$xs" paddingBottom="$xxs" paddingHorizontal="$lg" paddingTop="$md">
+      <ContentColumn gap="$xs" paddingBottom="$xxs" paddingHorizontal="$lg" paddingTop="$md">
         <SearchField
           input={searchInput}
           placeholder={`Search ${formatCount(examWordCount, 'word')}`}
         />
         <FilterChips value={query.filter} isScrollable onChange={setFilter} />
-      </Column>
+      </ContentColumn>
       {words.length > 0 ? (
         <WordList query={query} words={words} />
       ) : (

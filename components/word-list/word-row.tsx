@@ -29,6 +29,7 @@ export function WordRow({ word }: { word: Word }): ReactElement {
         aria-label={[word.headword, subtitle, ...markers.map(({ label }) => label)].join(', ')}
         title={word.headword}
         subtitle={subtitle}
+        canWrapAccessory
         accessory={
           <Row gap="$xs">
             {markers.map(({ field, icon, color }) => (

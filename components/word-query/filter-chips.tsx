@@ -17,6 +17,7 @@ interface FilterChipsProps {
   value: WordFilter;
   onChange: (filter: WordFilter) => void;
   isScrollable?: boolean;
+  maxColumnCount?: number;
 }
 
 export function FilterChips(props: FilterChipsProps): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import type { SearchInput } from '@/hooks/words/use-search-input';
 
 const MAX_SEARCH_LENGTH = 64;
@@ -20,6 +21,7 @@ export function SearchField({ input, placeholder, autoFocus }: SearchFieldProps)
       icon="search"
       value={input.text}
       placeholder={placeholder}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       autoFocus={autoFocus}

@@ -5,7 +5,9 @@ import { Text } from '@/components/ui/text';
 import type { ColorName } from '@/constants/theme';
 import type { Word } from '@/shared/catalog/word-schema';
 
+const MIN_FONT_SIZE = 17;
 const MAX_FONT_SIZE = 34;
+const LINE_HEIGHT_RATIO = 1.3;
 /** The width of a typical Nunito Black letter, with a margin, as a fraction of the font size. */
 const GLYPH_WIDTH_RATIO = 0.6;
 
@@ -15,14 +17,15 @@ interface HeadwordProps {
   textAlign?: 'left' | 'center';
 }
 
-/** The headword in display type, reduced until it fits on one line. */
+/** The headword in display type, reduced until it fits on one line. At `MIN_FONT_SIZE` it wraps. */
 export function Headword({
   word,
   color = 'text',
   textAlign = 'left',
 }: HeadwordProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
-  const fontSize = Math.min(MAX_FONT_SIZE, width / (word.headword.length * GLYPH_WIDTH_RATIO));
+  const singleLineFontSize = width / (word.headword.length * GLYPH_WIDTH_RATIO);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, singleLineFontSize));
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width || Infinity)}>
@@ -32,6 +35,7 @@ export function Headword({
         allowFontScaling={false}
         color={`$${color}`}
         fontSize={fontSize}
+        lineHeight={fontSize * LINE_HEIGHT_RATIO}
         textAlign={textAlign}
       >
         {word.headword}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as SystemText } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -15,6 +16,7 @@ export function PhoneticLine({ word, textAlign = 'left' }: PhoneticLineProps): R
   return (
     <SystemText
       aria-label={word.partOfSpeech}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       style={{ color: colors.mutedText, fontSize: 16, textAlign }}
     >
       {word.phonetic ? `/${word.phonetic}/ · ${word.partOfSpeech}` : word.partOfSpeech}
