@@ -1,0 +1,28 @@
+import type { Page } from 'playwright-core';
+
+import { clickControl } from '../preview';
+import { captureOffline, type CaptureScreen } from './capture';
+
+export async function visitAssistant(page: Page, captureScreen: CaptureScreen): Promise<void> {
+  await captureScreen('ai-consent');
+  await clickControl(page, 'Agree and continue');
+  await page.getByLabel('Copy answer').waitFor();
+  await captureScreen('ask-answer');
+  await clickControl(page, /recite options/);
+  await captureScreen('recite-options');
+  await clickControl(page, 'Done');
+  await clickControl(page, 'History');
+  await captureScreen('history');
+  await clickControl(page, 'Clear history');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Clear/ })
+    .click();
+  await page.getByText('No questions yet').waitFor();
+  await captureScreen('history-empty');
+  await page.goto('/');
+  await clickControl(page, /^Inside the shorter GRE/);
+  await captureScreen('ask-prompt');
+  await captureOffline(page, () => captureScreen('ask-offline'));
+  await clickControl(page, 'Back');
+}

@@ -1,0 +1,45 @@
+import type { Page } from 'playwright-core';
+
+import { clickControl } from '../preview';
+import { captureOffline, type CaptureScreen } from './capture';
+
+export async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promise<void> {
+  async function answerAllQuestions(): Promise<void> {
+    for (let questionIndex = 0; questionIndex < 10; questionIndex += 1) {
+      await page.getByTestId('answer-option').first().click();
+      if (questionIndex === 3) await captureScreen('quiz-question');
+      await clickControl(page, /Next question|See results/);
+    }
+  }
+
+  await clickControl(page, 'Quiz');
+  await captureScreen('quiz-setup');
+  await page.getByLabel('Generate').scrollIntoViewIfNeeded();
+  await captureOffline(page, () => captureScreen('quiz-offline'));
+  await clickControl(page, 'Past quizzes');
+  await captureScreen('past-quizzes-empty');
+  await clickControl(page, 'Back');
+  await clickControl(page, 'Generate');
+  await answerAllQuestions();
+  await clickControl(page, 'Retry');
+  await answerAllQuestions();
+  await captureScreen('quiz-results');
+  await clickControl(page, 'Done');
+
+  await page.route('**/ai/quiz', (route) =>
+    captureScreen('quiz-generating').then(() => route.abort('internetdisconnected')),
+  );
+  await clickControl(page, 'Generate');
+  await page.getByLabel('Retry').waitFor();
+  await captureScreen('quiz-failed');
+  await clickControl(page, 'Back');
+  await clickControl(page, 'Past quizzes');
+  await captureScreen('past-quizzes');
+  await clickControl(page, 'Back');
+}
+
+export async function visitPractice(page: Page, captureScreen: CaptureScreen): Promise<void> {
+  await clickControl(page, 'Start practice');
+  await page.getByTestId('answer-option').first().waitFor();
+  await captureScreen('practice-question');
+}
