@@ -1,4 +1,4 @@
-import { computeSha256 } from '@/server/src/auth/sessions';
+import { computeSha256 } from '@/server/src/auth/sha256';
 import type { ReceiptVerifier } from '@/server/src/entitlements/store-types';
 import { ApiError } from '@/shared/api/api-error';
 

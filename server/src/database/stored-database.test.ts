@@ -22,7 +22,7 @@ import type { Session } from '@/shared/api/auth-protocol';
 import { migrateDatabase } from './migrate';
 import { feedback } from './schema';
 import { createAppleTokenClient } from '../auth/apple-token-client';
-import { computeSha256 } from '../auth/sessions';
+import { computeSha256 } from '../auth/sha256';
 import type { ServerDependencies } from '../dependencies';
 
 const FIXTURE_SQL = readFileSync('e2e/stored-data/v1/database.sql', 'utf8');

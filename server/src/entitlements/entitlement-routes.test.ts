@@ -6,7 +6,7 @@ import { expectErrorResponse, signInTestUser, type TestClient } from '@/e2e/supp
 import { setUpTestServer } from '@/e2e/support/test-server';
 import type { ProductId, ReceiptRequest } from '@/shared/entitlements/entitlement';
 
-import { computeSha256 } from '../auth/sessions';
+import { computeSha256 } from '../auth/sha256';
 import { purchases } from '../database/schema';
 
 const server = setUpTestServer();

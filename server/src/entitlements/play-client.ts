@@ -9,7 +9,7 @@ import {
   type PlayResponse,
 } from './play-api';
 import type { PlayClient, RefundEvent } from './store-types';
-import { computeSha256 } from '../auth/sessions';
+import { computeSha256 } from '../auth/sha256';
 import type { PlayConfig } from '../config/server-config';
 
 /** The Play Developer API's values. The billing library on the phone numbers them differently. */
