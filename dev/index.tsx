@@ -2,9 +2,12 @@ import '@expo/metro-runtime';
 
 import { RootApp } from '@/root-app';
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
+import { installBrowserStyles } from './browser-styles';
 import { createDevServices } from './dev-services';
 
+if (Platform.OS === 'web') installBrowserStyles();
 const services = createDevServices();
 
 registerRootComponent(() => <RootApp services={services} />);

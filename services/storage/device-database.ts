@@ -51,8 +51,12 @@ export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
     status.setState({ hasWriteFailure }),
   );
 
-  async function listKeys(path: string): Promise<string[]> {
-    return filterKeysByPath(await storage.getAllKeys(), path);
+  let keyListing: Promise<readonly string[]> | undefined;
+
+  /** The collections load together, and share one listing. */
+  function listAllKeys(): Promise<readonly string[]> {
+    keyListing ??= storage.getAllKeys().finally(() => (keyListing = undefined));
+    return keyListing;
   }
 
   function removeKeys(keys: string[]): void {
@@ -75,7 +79,7 @@ export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
   return {
     status,
     async readShards(path, schema) {
-      const indexes = (await listKeys(path))
+      const indexes = filterKeysByPath(await listAllKeys(), path)
         .map((key) => Number(key.slice(path.length + 1)))
         .sort((left, right) => left - right);
       const shards = await Promise.all(
@@ -91,12 +95,12 @@ export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
         JSON.stringify({ version: FORMAT_VERSION, data: getData() }),
       );
     },
-    listAllKeys: () => storage.getAllKeys(),
+    listAllKeys,
     listUnreadableKeys: (path) => filterKeysByPath(status.getState().unreadableKeys, path).sort(),
     removeKeys,
     async removePath(path) {
       const pendingKeys = filterKeysByPath(writeQueue.listPendingKeys(), path);
-      removeKeys([...pendingKeys, ...(await listKeys(path))]);
+      removeKeys([...pendingKeys, ...filterKeysByPath(await storage.getAllKeys(), path)]);
     },
     flushWrites: writeQueue.flushWrites,
     tryFlushWrites: () =>
