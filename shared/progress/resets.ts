@@ -21,7 +21,8 @@ export function mergeResets(left: Resets, right: Resets): Resets {
 /** Clears each value set at or before its field's reset. Returns `progress` itself if there is none. */
 export function applyResets(progress: WordProgress, resets: Resets): WordProgress {
   let result = progress;
-  for (const field of RESET_FIELDS) {
+  let field: ResetField;
+  for (field in resets) {
     const resetAt = resets[field];
     if (resetAt && progress[field] && (progress.fieldUpdatedAt[field] ?? '') <= resetAt) {
       result = { ...result, [field]: EMPTY_PROGRESS_FIELDS[field] };

@@ -80,7 +80,10 @@ export const syncedRecords = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.collection, table.recordId] }),
-    index().on(table.userId, table.revision),
+    // Always true. It stops the planner from choosing this index for a lookup by ID.
+    index()
+      .on(table.userId, table.revision)
+      .where(sql`${table.revision} > 0`),
     index()
       .on(table.deletedAt)
       .where(sql`${table.deletedAt} is not null`),

@@ -16,12 +16,14 @@ export async function selectRecords<Item>(
   collection: CollectionDefinition<Item>,
   recordIds: string[],
 ): Promise<Item[]> {
-  const hasRequestedId = sql`${syncedRecords.recordId} = any(${sql.param(recordIds)})`;
-  const rows = await executor
-    .select({ record: syncedRecords.record })
-    .from(syncedRecords)
-    .where(and(matchCollection(userId, collection.name), hasRequestedId));
-  return rows.map((row) => row.record as Item);
+  // One primary key probe for each ID. For `= any(...)`, PostgreSQL scans all of a user's rows if its
+  // statistics predate them.
+  const { rows } = await executor.execute<{ record: Item | null }>(sql`
+    select (
+      select record from ${syncedRecords}
+      where ${matchCollection(userId, collection.name)} and record_id = requested_id
+    ) from unnest(${sql.param(recordIds)}::text[]) as requested_id`);
+  return rows.flatMap(({ record }) => record ?? []);
 }
 
 /** Stores `records` with new revisions. `transaction` must hold the user's lock. */

@@ -1,0 +1,2 @@
+DROP INDEX "synced_records_user_id_revision_index";--> statement-breakpoint
+CREATE INDEX "synced_records_user_id_revision_index" ON "synced_records" USING btree ("user_id","revision") WHERE "synced_records"."revision" > 0;
