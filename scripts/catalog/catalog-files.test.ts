@@ -33,7 +33,8 @@ function refreshDrafts(drafts: Partial<Word>[]): string {
 }
 
 function refreshDraft(overrides: Partial<Word>): Word {
-  return JSON.parse(refreshDrafts([{ ...CANDOR, ...overrides }]))[0];
+  const [entry] = JSON.parse(refreshDrafts([{ ...CANDOR, ...overrides }])) as [Word];
+  return entry;
 }
 
 beforeEach(() => {
