@@ -4,7 +4,7 @@ import { createMemoryStorage } from '@/dev/fakes/memory-storage';
 import { signInFromSettings } from '@/e2e/support/account-interactions';
 import { advanceTime, changeAppState, pressControl, setOnline } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
-import { interceptRoute } from '@/e2e/support/server-faults';
+import { interceptRoute, respondWithError } from '@/e2e/support/server-faults';
 import {
   createGuestDevice,
   createSignedInDevice,
@@ -58,6 +58,22 @@ describe('sign-in', () => {
 
     expect(screen.getByLabelText('Continue as guest')).toBeOnTheScreen();
     expect(await readSession(device.secureStorage)).toBeUndefined();
+  });
+});
+
+describe('a 401 that a refresh cannot resolve', () => {
+  it('leads to sign-in, after which the unsent change is still there', async () => {
+    const device = await createSignedInDevice();
+    await seedProgress(device, [getTestWord('abate')], { mastered: true });
+    const { server } = device;
+    device.server = respondWithError('unauthorized');
+    await renderApp(device);
+    expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
+    device.server = server;
+
+    await pressControl('Continue with Google');
+
+    expect(screen.getByLabelText('Mastered: 1')).toBeOnTheScreen();
   });
 });
 

@@ -11,7 +11,10 @@ import type { Account } from '@/stores/account/account';
 export function LeaveAccountSection({ account }: { account: Account }): ReactElement {
   const { session, overlay } = useRuntime();
   const { unsentCount } = useStoreWhileFocused(account.sync);
-  const signOutAction = useAsyncAction("Couldn't sign out.", session.signOut);
+  const signOutAction = useAsyncAction("Couldn't sign out.", async () => {
+    await session.signOut();
+    overlay.showToast("You're signed out.");
+  });
   const deleteAction = useAsyncAction("Couldn't delete your account.", async () => {
     await session.deleteAccount();
     overlay.showToast('Your account has been deleted.');

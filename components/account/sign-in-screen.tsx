@@ -15,13 +15,19 @@ const INVITATION = {
   title: 'Sign in to continue',
   hint: 'Ask the AI assistants, take AI quizzes and keep your progress on every device. What you have studied so far comes with you.',
 };
-const EXPIRY_NOTICE = {
-  title: 'Please sign in again',
-  hint: "You've been signed out on this phone. Any changes that hadn't synced will upload when you sign back in.",
+const EXPIRY_NOTICES = {
+  account_deleted: {
+    title: 'This account was deleted',
+    hint: 'Its data has been removed from this phone. Sign in to start a new account.',
+  },
+  token_rejected: {
+    title: 'Please sign in again',
+    hint: "You've been signed out on this phone. Any changes that hadn't synced will upload when you sign back in.",
+  },
 };
 
 export function SignInScreen(): ReactElement {
-  const hasExpired = useStore(useRuntime().session, (state) => state.hasExpired);
+  const expiryReason = useStore(useRuntime().session, (state) => state.expiryReason);
   const navigation = useNavigation();
 
   function closeScreen(): void {
@@ -31,7 +37,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen>
       <Header title="Sign in" left={<BackButton />} />
-      <EmptyState {...(hasExpired ? EXPIRY_NOTICE : INVITATION)}>
+      <EmptyState {...(expiryReason ? EXPIRY_NOTICES[expiryReason] : INVITATION)}>
         <SignInButtons onSignedIn={closeScreen} onContinueAsGuest={closeScreen} />
       </EmptyState>
     </Screen>

@@ -36,6 +36,7 @@ describe('launch', () => {
 
   it('offers a retry if the storage cannot be listed', async () => {
     const device = await createGuestDevice();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
     await renderApp(device);
 

@@ -6,6 +6,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useCopyText } from '@/hooks/use-copy-text';
+import { useProgressView } from '@/hooks/use-progress';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import { formatCount, formatNumber } from '@/shared/text/format-count';
 import type { WordListMatch } from '@/shared/word-lists/match-word-list';
@@ -28,8 +29,10 @@ export function ImportResult({ match, onRestart }: ImportResultProps): ReactElem
   const { progress } = useLearnerStores();
   const copyText = useCopyText();
   const { matchedWordIds, unmatchedTerms } = match;
-  const headwords = matchedWordIds.flatMap(
-    (wordId) => services.catalog.getWord(wordId)?.headword ?? [],
+  const view = useProgressView();
+  const words = matchedWordIds.flatMap((wordId) => services.catalog.getWord(wordId) ?? []);
+  const headwords = words.map((word) =>
+    view.isLocked(word) ? `${word.headword} (locked bonus word)` : word.headword,
   );
   const matchedWordCount = formatCount(headwords.length, 'word');
 

@@ -34,6 +34,12 @@ describe('import', () => {
     expect(listRenderedWordIds()).toEqual(['abate', 'candor']);
   });
 
+  it('says which matches are locked', async () => {
+    await pickFile(Buffer.from('abate\npetrichor'));
+
+    expect(screen.getByText('abate, petrichor (locked bonus word)')).toBeOnTheScreen();
+  });
+
   it('copies the terms of a pasted list that did not match', async () => {
     await enterText('Word list', 'abate\nblorft\nzzyzx');
     await pressControl('Find these words');

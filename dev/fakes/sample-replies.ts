@@ -6,15 +6,14 @@ import { createBlankSentence } from '@/shared/quiz/blank-sentence';
 import { selectDistractors } from '@/shared/quiz/distractors';
 import type { QuestionContent } from '@/shared/quiz/quiz-session';
 
-/** Returns the first words of an exam that `prompt` names, or else its last catalog word. */
+/** Returns the first words of an exam that `prompt` names, or else its longest catalog word. */
 function findTopicWords(prompt: string): readonly Word[] {
-  const exam = EXAM_CODES.find((code) => prompt.includes(code)) ?? null;
+  const exam = EXAM_CODES.find((code) => prompt.includes(code));
+  if (exam) return bundledCatalog.listStudyOrder(exam).slice(0, 3);
   const namedWords = prompt
     .split(/[^\p{L}-]+/u)
     .flatMap((term) => bundledCatalog.findWord(term) ?? []);
-  return exam || namedWords.length === 0
-    ? bundledCatalog.listStudyOrder(exam).slice(0, 3)
-    : namedWords.slice(-1);
+  return namedWords.sort((left, right) => right.id.length - left.id.length).slice(0, 1);
 }
 
 function describeWord(word: Word, provider: Provider): string {
@@ -26,10 +25,13 @@ function describeWord(word: Word, provider: Provider): string {
   return `${summary}\n\n${examples}${synonyms}`;
 }
 
-export function createSampleAnswer(provider: Provider, prompt: string, word?: Word): string {
-  const descriptions = (word ? [word] : findTopicWords(prompt)).map((topic) =>
-    describeWord(topic, provider),
-  );
+/** Describes `word`, or else the topic of the latest of `prompts` that has one. */
+export function createSampleAnswer(provider: Provider, prompts: string[], word?: Word): string {
+  const promptTopic = prompts.map(findTopicWords).findLast((words) => words.length > 0);
+  const topicWords = word
+    ? [word]
+    : (promptTopic ?? bundledCatalog.listStudyOrder(null).slice(0, 3));
+  const descriptions = topicWords.map((topicWord) => describeWord(topicWord, provider));
   return [...descriptions, 'This is a sample answer from the word list.'].join('\n\n');
 }
 

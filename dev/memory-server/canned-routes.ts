@@ -33,7 +33,7 @@ export const CANNED_ROUTES: Record<string, (context: RouteContext) => unknown> =
       wordId,
       provider,
       prompt,
-      response: createSampleAnswer(provider, prompt, bundledCatalog.getWord(wordId ?? '')),
+      response: createSampleAnswer(provider, [prompt], bundledCatalog.getWord(wordId ?? '')),
       createdAt: serverTime,
       deleted: false,
       previousQueryId,

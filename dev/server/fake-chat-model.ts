@@ -23,7 +23,7 @@ export function createSampleReply(provider: Provider, messages: ChatMessage[]): 
   }
   return createSampleAnswer(
     provider,
-    messages.at(-1)?.content ?? '',
+    messages.filter(({ role }) => role === 'user').map(({ content }) => content),
     findCatalogEntries(instructions)[0],
   );
 }

@@ -214,7 +214,7 @@ describe('Delete account', () => {
 
   it('returns the other device to sign-in, from which it cannot bring the data back', async () => {
     await renderApp(tablet);
-    expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
+    expect(screen.getByText('This account was deleted')).toBeOnTheScreen();
 
     await pressControl('Continue with Google');
 

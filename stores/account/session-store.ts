@@ -20,11 +20,11 @@ interface SessionState {
   /** `null` for a guest. */
   account: Account | null;
   learner: LearnerStores;
-  /** True if the server ended the last session. */
-  hasExpired: boolean;
+  /** Why the server ended the last session. `null` if it did not. */
+  expiryReason: 'token_rejected' | 'account_deleted' | null;
 }
 
-type SessionEnd = Pick<SessionState, 'hasExpired'>;
+type SessionEnd = Pick<SessionState, 'expiryReason'>;
 
 export interface SessionStore extends ReadonlyStore<SessionState> {
   /** Rejects if sign-in fails. The guest's data is then unchanged. */
@@ -67,7 +67,7 @@ export async function loadSessionStore(
     }
     const learner = account?.learner ?? guest;
     await removeSignedOutHistory(database, services.audioCache, learner.ownerId);
-    return { account, learner, hasExpired: false };
+    return { account, learner, expiryReason: null };
   }
 
   /** Pulls the account's data and then stores its session. */
@@ -85,9 +85,9 @@ export async function loadSessionStore(
     postSignOut(anonymousClient, session.refreshToken).catch(() => undefined);
   }
 
-  async function switchToGuest(account: Account, { hasExpired }: SessionEnd): Promise<void> {
+  async function switchToGuest(account: Account, { expiryReason }: SessionEnd): Promise<void> {
     await account.closeAccount();
-    store.setState({ account: null, learner: await loadGuestStores(), hasExpired });
+    store.setState({ account: null, learner: await loadGuestStores(), expiryReason });
   }
 
   async function removeDeletedAccount(account: Account, sessionEnd: SessionEnd): Promise<void> {
@@ -103,8 +103,11 @@ export async function loadSessionStore(
     // If a step fails, the next launch gets the same 401 and repeats it.
     void Promise.allSettled(
       isAccountDeleted
-        ? [removeDeletedAccount(account, { hasExpired: true })]
-        : [account.removeStoredSession(), switchToGuest(account, { hasExpired: true })],
+        ? [removeDeletedAccount(account, { expiryReason: 'account_deleted' })]
+        : [
+            account.removeStoredSession(),
+            switchToGuest(account, { expiryReason: 'token_rejected' }),
+          ],
     );
   }
 
@@ -127,7 +130,7 @@ export async function loadSessionStore(
       });
 
       const guest = store.getState().learner;
-      store.setState({ account, learner: account.learner, hasExpired: false });
+      store.setState({ account, learner: account.learner, expiryReason: null });
       await moveGuestData(guest, account);
       return 'signed_in';
     },
@@ -135,14 +138,14 @@ export async function loadSessionStore(
       const { account } = store.getState();
       if (!account) return;
       await account.removeStoredSession();
-      await switchToGuest(account, { hasExpired: false });
+      await switchToGuest(account, { expiryReason: null });
       revokeSession(account);
     },
     async deleteAccount() {
       const { account } = store.getState();
       if (!account) return;
       await requestAccountDeletion(account.client);
-      await removeDeletedAccount(account, { hasExpired: false });
+      await removeDeletedAccount(account, { expiryReason: null });
     },
   };
 }
