@@ -79,7 +79,7 @@ describe('a token that expires during a flush', () => {
   it('leaves the remaining changes for the next sign-in if the refresh is rejected', async () => {
     expireTokenAfterFirstPush(respondWithError('unauthorized'));
     await runPhoneSync();
-    expect(runtime.session.getState().hasExpired).toBe(true);
+    expect(runtime.session.getState().expiryReason).toBe('token_rejected');
 
     await signInAgain();
 
