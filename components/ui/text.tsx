@@ -8,6 +8,7 @@ const StyledText = styled(TamaguiText, {
   fontFamily: '$body',
   fontSize: 16,
   lineHeight: 23,
+  minWidth: 0,
   textAlign: 'left',
 
   variants: {

@@ -4,10 +4,10 @@ import { clickControl } from '../preview';
 import { captureOffline, type CaptureScreen } from './capture';
 
 export async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promise<void> {
-  async function answerAllQuestions(): Promise<void> {
+  async function answerAllQuestions(screenName?: string): Promise<void> {
     for (let questionIndex = 0; questionIndex < 10; questionIndex += 1) {
       await page.getByTestId('answer-option').first().click();
-      if (questionIndex === 3) await captureScreen('quiz-question');
+      if (screenName) await captureScreen(screenName);
       await clickControl(page, /Next question|See results/);
     }
   }
@@ -20,7 +20,8 @@ export async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promi
   await captureScreen('past-quizzes-empty');
   await clickControl(page, 'Back');
   await clickControl(page, 'Generate');
-  await answerAllQuestions();
+  // The order is random, so only capturing every question always includes the longest headword.
+  await answerAllQuestions('quiz-question');
   await clickControl(page, 'Retry');
   await answerAllQuestions();
   await captureScreen('quiz-results');
