@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { AxiosAdapter } from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 import { Client } from 'pg';
 
 import { dropDatabase } from '@/dev/server/dev-database';
@@ -19,7 +19,7 @@ export interface RestartableServer {
   databaseClient: Client;
   killServer: () => Promise<unknown>;
   restartServer: () => Promise<void>;
-  /** Terminates the server's connections. It affects no other database. */
+  /** Terminates the server's connections and waits until it has reconnected. It affects no other database. */
   dropConnections: () => Promise<void>;
   /** Calls `injectFault` when the request of `sendPush` has written its records and not committed. */
   interruptPush: <Result>(
@@ -45,6 +45,11 @@ export async function startRestartableServer(
     }
   }
 
+  async function waitUntilHealthy(): Promise<void> {
+    const request = { adapter: createHttpAdapter(server.url), validateStatus: null };
+    while ((await axios.get('/health', request)).status !== 200) await sleep(POLL_INTERVAL_MS);
+  }
+
   return {
     adapter: (config) => createHttpAdapter(server.url)(config),
     databaseClient: client,
@@ -60,6 +65,8 @@ export async function startRestartableServer(
         'select where not exists (select from pg_stat_activity where pid = any($1))',
         [rows.map((row) => row.pid)],
       );
+      // The server's pool keeps a terminated connection until its event loop has read the socket.
+      await waitUntilHealthy();
     },
     async interruptPush(sendPush, injectFault) {
       // This lock blocks only the last statement of a push, which updates the user's row.
