@@ -39,6 +39,8 @@ export async function postQuestion(
   data: AskRequest,
   onPartialAnswer: (text: string) => void,
 ): Promise<AiQuery> {
+  let partialAnswer = '';
+  let parsedLength = 0;
   const request: ApiRequest = {
     method: 'POST',
     url: '/ai/ask',
@@ -47,8 +49,12 @@ export async function postQuestion(
     responseType: 'text',
     onDownloadProgress(progress) {
       const { target } = progress.event as { target: XMLHttpRequest };
-      const events = parseAnswerEvents(target.responseText);
-      onPartialAnswer(events.map((event) => ('text' in event ? event.text : '')).join(''));
+      for (const event of parseAnswerEvents(target.responseText.slice(parsedLength))) {
+        if ('text' in event) partialAnswer += event.text;
+      }
+      // A blank line ends an event, so the text after the last one is an incomplete event.
+      parsedLength = Math.max(0, target.responseText.lastIndexOf('\n\n'));
+      onPartialAnswer(partialAnswer);
     },
   };
 
