@@ -78,6 +78,10 @@ export function createQuizStore(
     return session;
   }
 
+  function saveReadySession(identity: SessionIdentity, questions: QuestionContent[]): QuizSession {
+    return saveSession(createReadySession(identity, shuffleItems(questions, random), random));
+  }
+
   return {
     ...store,
     createAiQuiz(setup, provider) {
@@ -98,22 +102,10 @@ export function createQuizStore(
         if (question) questions.push(question);
         if (questions.length === setup.questionCount) break;
       }
-      return saveSession(
-        createReadySession(
-          createIdentity(null, setup.source),
-          shuffleItems(questions, random),
-          random,
-        ),
-      );
+      return saveReadySession(createIdentity(null, setup.source), questions);
     },
     createRetry({ provider, source, questions }) {
-      return saveSession(
-        createReadySession(
-          createIdentity(provider, source),
-          shuffleItems(questions, random),
-          random,
-        ),
-      );
+      return saveReadySession(createIdentity(provider, source), questions);
     },
     answerQuestion(sessionId, questionIndex, chosenIndex) {
       const session = store.getState().getSession(sessionId);

@@ -4,7 +4,7 @@ import { useProgressView } from '@/hooks/use-progress';
 import { useServices } from '@/hooks/use-runtime';
 import { useSetting, useSettingOverride } from '@/hooks/use-setting';
 import type { QuizSource } from '@/shared/quiz/quiz-session';
-import { listByImportance } from '@/shared/words/word-query';
+import { listSourceWords } from '@/shared/quiz/quiz-words';
 import type { QuizSetup } from '@/stores/quiz-store';
 
 interface QuizSetupForm {
@@ -20,11 +20,7 @@ export function useQuizSetup(): QuizSetupForm {
   const [exam] = useSetting('selectedExam');
   const [source, setSource] = useState<QuizSource>('all');
   const [questionCount, setQuestionCount] = useSettingOverride('defaultQuizCount');
-  const sourceWordCount = listByImportance(
-    catalog,
-    { exam, filter: source, searchText: '' },
-    view,
-  ).length;
+  const sourceWordCount = listSourceWords(catalog, view, { exam, source }).length;
 
   return { setup: { exam, source, questionCount }, sourceWordCount, setSource, setQuestionCount };
 }

@@ -14,6 +14,15 @@ interface QuizWordQuery {
   today: LocalDate;
 }
 
+/** Returns the unlocked words of a quiz source, in study order. */
+export function listSourceWords(
+  catalog: Catalog,
+  view: ProgressView,
+  { exam, source }: Pick<QuizWordQuery, 'exam' | 'source'>,
+): readonly Word[] {
+  return listByImportance(catalog, { exam, filter: source, searchText: '' }, view);
+}
+
 /** Returns the unlocked words of a quiz source, those most worth asking first. */
 export function rankQuizWords(
   catalog: Catalog,
@@ -28,7 +37,7 @@ export function rankQuizWords(
     recent: [],
   };
 
-  for (const word of listByImportance(catalog, { exam, filter: source, searchText: '' }, view)) {
+  for (const word of listSourceWords(catalog, view, { exam, source })) {
     const progress = view.getProgress(word.id);
     if (recentWordIds.has(word.id)) groups.recent.push(word);
     // A missed word is due at once.
