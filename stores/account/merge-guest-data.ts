@@ -20,15 +20,12 @@ function selectGuestFields(
 }
 
 function mergeGuestProgress(guest: LearnerStores, account: LearnerStores): void {
-  const changesByWordId = guest.collections.progress
+  const changesByWordId = guest.progress
     .getState()
-    .listRecords()
-    .map(({ wordId }): [string, Partial<ProgressFields>] => [
-      wordId,
-      selectGuestFields(
-        guest.progress.getState().getProgress(wordId),
-        account.progress.getState().getProgress(wordId),
-      ),
+    .listProgress()
+    .map((progress): [string, Partial<ProgressFields>] => [
+      progress.wordId,
+      selectGuestFields(progress, account.progress.getState().getProgress(progress.wordId)),
     ]);
   account.progress.changeManyWords(
     changesByWordId.filter(([, changes]) => Object.keys(changes).length > 0),
