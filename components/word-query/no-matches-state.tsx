@@ -31,14 +31,14 @@ export function NoMatchesState({ query, onClearFilters }: NoMatchesStateProps): 
   const hint = searchText
     ? `No word here starts with “${searchText}”.`
     : FILTER_HINTS[query.filter];
-  const hasMatchInOtherExam = queryWords(catalog, { ...query, exam: null }, view).some(
-    (word) => !word.isBonus,
-  );
+  const hasMatchInOtherExam =
+    query.exam !== null &&
+    queryWords(catalog, { ...query, exam: null }, view).some((word) => !word.isBonus);
 
   return (
     <EmptyState title="No words match these filters" hint={hint}>
       <Button label="Clear filters" onPress={onClearFilters} />
-      {query.exam !== null && hasMatchInOtherExam && (
+      {hasMatchInOtherExam && (
         <Button label="Look in All exams" tone="neutral" onPress={() => setSelectedExam(null)} />
       )}
     </EmptyState>
