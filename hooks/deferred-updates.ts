@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import type { Logger } from '@/services/logging/logger';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 
 /** Longer than a pause between two swipes. Widgets and reminders show only outside the app. */
@@ -10,6 +11,7 @@ export const UPDATE_DEBOUNCE_MS = 10_000;
  * sooner if the app leaves the foreground. Returns a function that stops the updates.
  */
 export function startDeferredUpdates(
+  logger: Logger,
   runUpdate: () => Promise<void>,
   sources: ReadonlyStore<unknown>[] = [],
 ): () => void {
@@ -21,7 +23,7 @@ export function startDeferredUpdates(
     isStale = false;
     runUpdate().catch((error: unknown) => {
       isStale = true;
-      console.warn('A deferred update failed, and the next flush retries it', error);
+      logger.logError('A deferred update failed, and the next flush retries it', error);
     });
   }
 

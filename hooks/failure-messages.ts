@@ -1,10 +1,13 @@
 import { getRequestFailure, type RequestFailure } from '@/services/api/request-error';
+import { ACCOUNT_QUOTA_MEGABYTES } from '@/shared/sync/account-quota';
 
 export const OFFLINE_MESSAGE = "You're offline";
 const GENERIC_MESSAGE = 'Something went wrong. Try again.';
 
 const FAILURE_MESSAGES: Record<RequestFailure, string> = {
   unreachable: "Can't reach Wordlark. Check your connection and try again.",
+  invalid_response: "This version of Wordlark can't read the reply. Update the app and try again.",
+  quota_exceeded: `Your account has reached its ${ACCOUNT_QUOTA_MEGABYTES} MB storage limit, so new changes stay on this phone. Clearing chat history frees some space.`,
   timeout: 'Wordlark is taking too long to answer. Try again.',
   aborted: 'That was interrupted. Try again.',
   unauthorized: 'Please sign in again.',

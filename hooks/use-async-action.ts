@@ -15,7 +15,7 @@ export function useAsyncAction<Input = void>(
   failureMessage: string,
   action: (input: Input) => Promise<void>,
 ): AsyncAction<Input> {
-  const { overlay } = useRuntime();
+  const { overlay, services } = useRuntime();
   const [pending, setPending] = useState<{ input: Input } | null>(null);
   // Unlike `pending`, the ref also blocks a second tap that arrives before the next render.
   const isRunningRef = useRef(false);
@@ -25,7 +25,10 @@ export function useAsyncAction<Input = void>(
     isRunningRef.current = true;
     setPending({ input });
     action(input)
-      .catch((error: unknown) => overlay.showToast(`${failureMessage} ${describeFailure(error)}`))
+      .catch((error: unknown) => {
+        services.logger.logError(failureMessage, error);
+        overlay.showToast(`${failureMessage} ${describeFailure(error)}`);
+      })
       .finally(() => {
         isRunningRef.current = false;
         setPending(null);

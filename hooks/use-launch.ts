@@ -24,7 +24,7 @@ export function useLaunch(services: Services): LaunchState {
     Promise.all([loadAppRuntime(services), loadAsync(FONT_SOURCES)]).then(
       ([runtime]) => setState({ status: 'ready', runtime }),
       (error: unknown) => {
-        console.warn('Launch failed', error);
+        services.logger.logError('Launch failed', error);
         setState({ status: 'failed', retryLaunch: () => setState({ status: 'loading' }) });
       },
     );

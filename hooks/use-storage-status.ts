@@ -10,9 +10,8 @@ interface StorageStatusState {
 }
 
 export function useStorageStatus(): StorageStatusState {
-  const { database, installation } = useRuntime();
+  const { database, installation, unreadableShardKeys: unreadableKeys } = useRuntime();
   const hasWriteFailure = useStore(database.status, (state) => state.hasWriteFailure);
-  const unreadableKeys = useStore(database.status, (state) => state.unreadableKeys);
   const reportedKeys = useStore(installation, (state) => state.reportedUnreadableKeys);
 
   return {

@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { toLocalDate, type LocalDate } from '@/shared/time/local-date';
+import type { LocalDate } from '@/shared/time/local-date';
 
-import { useServices } from './use-runtime';
+import { useLearnerStores } from './use-runtime';
 
 const CLOCK_POLL_INTERVAL_MS = 60_000;
 
@@ -18,6 +18,8 @@ function subscribeToClock(onTick: () => void): () => void {
 
 /** Returns the local date. It updates after midnight and when the app returns to the foreground. */
 export function useToday(): LocalDate {
-  const { getCurrentTime } = useServices();
-  return useSyncExternalStore(subscribeToClock, () => toLocalDate(getCurrentTime()));
+  const { clock, syncState } = useLearnerStores();
+  // A pull can correct the clock, and with it the date.
+  useSyncExternalStore(syncState.subscribe, clock.getToday);
+  return useSyncExternalStore(subscribeToClock, clock.getToday);
 }

@@ -8,10 +8,12 @@ import { expoAudioPlayer } from './audio/expo-audio-player';
 import { fileAudioCache } from './audio/file-audio-cache';
 import { NativeDateTimePicker } from './date-time-picker/native-date-time-picker';
 import { expoFileExchange } from './files/expo-file-exchange';
+import { consoleLogger } from './logging/logger';
 import { expoMailComposer } from './mail/expo-mail-composer';
 import { createExpoNetworkMonitor } from './network/expo-network-monitor';
 import type { Services } from './services';
 import { expoSpeechSynthesizer } from './speech/expo-speech-synthesizer';
+import { createExpoSqlite } from './storage/expo-sqlite';
 
 /** The services that need no account and no custom native code, so they also run in Expo Go. */
 export const deviceServices = {
@@ -19,6 +21,8 @@ export const deviceServices = {
   getCurrentTime: () => Date.now(),
   random: () => Math.random(),
   createUuid: () => randomUUID(),
+  logger: consoleLogger,
+  sqlite: createExpoSqlite(),
   storage: AsyncStorage,
   secureStorage: SecureStore,
   network: createExpoNetworkMonitor(),

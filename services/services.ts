@@ -12,11 +12,13 @@ import type { SecureStorage } from './auth/session-storage';
 import type { Billing } from './billing/billing';
 import type { DateTimePickerProps } from './date-time-picker/date-time-picker';
 import type { FileExchange } from './files/file-exchange';
+import type { Logger } from './logging/logger';
 import type { MailComposer } from './mail/mail-composer';
 import type { NetworkMonitor } from './network/network-monitor';
 import type { ReminderScheduler } from './reminders/reminder-scheduler';
 import type { SpeechSynthesizer } from './speech/speech-synthesizer';
 import type { KeyValueStorage } from './storage/key-value-storage';
+import type { Sqlite } from './storage/sqlite';
 import type { WidgetHost } from './widgets/widget-host';
 
 export interface AppConfig {
@@ -33,6 +35,9 @@ export interface Services {
   getCurrentTime: () => number;
   random: RandomGenerator;
   createUuid: () => string;
+  logger: Logger;
+  sqlite: Sqlite;
+  /** Holds caches that can be rebuilt, and the data of version 1.0 until it has been imported. */
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   network: NetworkMonitor;

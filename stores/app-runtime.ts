@@ -1,15 +1,18 @@
 import { createSoundChannel, type SoundChannel } from '@/services/audio/sound-channel';
 import type { Services } from '@/services/services';
-import { createDeviceDatabase, type DeviceDatabase } from '@/services/storage/device-database';
+import { openDeviceDatabase, type DeviceDatabase } from '@/services/storage/device-database';
 
 import { loadSessionStore, type SessionStore } from './account/session-store';
 import { loadInstallationStore, type InstallationStore } from './installation-store';
 import { createOverlayStore, type OverlayStore } from './overlay-store';
+import { importV1Shards } from './persistence/import-v1-shards';
 
 /** The services and stores of one running app. Nothing is global, so a test can run several. */
 export interface AppRuntime {
   services: Services;
   database: DeviceDatabase;
+  /** The shards of version 1.0 that could not be imported. */
+  unreadableShardKeys: string[];
   soundChannel: SoundChannel;
   overlay: OverlayStore;
   installation: InstallationStore;
@@ -17,14 +20,23 @@ export interface AppRuntime {
 }
 
 export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
-  const database = createDeviceDatabase(services.storage);
+  const database = await openDeviceDatabase(services.sqlite, services.logger);
+  const unreadableShardKeys = await importV1Shards(services, database);
   const installation = await loadInstallationStore(database);
+  // Even an unreadable shard shows that the app has been used.
+  if (unreadableShardKeys.length > 0) installation.updateValue({ hasCompletedOnboarding: true });
+
+  const overlay = createOverlayStore();
+  const session = await loadSessionStore({ services, database, installation });
+  session.subscribe(overlay.closeGlobalSheet);
+
   return {
     services,
     database,
+    unreadableShardKeys,
     soundChannel: createSoundChannel(),
-    overlay: createOverlayStore(),
+    overlay,
     installation,
-    session: await loadSessionStore(services, database, installation),
+    session,
   };
 }

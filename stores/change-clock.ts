@@ -1,3 +1,4 @@
+import { toLocalDate, type LocalDate } from '@/shared/time/local-date';
 import {
   EPOCH_TIMESTAMP,
   getLaterTimestamp,
@@ -7,8 +8,12 @@ import {
 
 import type { SyncStateStore } from './persistence/sync-state-store';
 
-/** Issues strictly increasing timestamps on the server's clock, even if the device clock is wrong. */
+/** The device clock, corrected by what the server last reported. A guest's has no correction. */
 export interface ChangeClock {
+  /** Returns milliseconds since the epoch. */
+  getTime: () => number;
+  getToday: () => LocalDate;
+  /** Returns a timestamp that is later than every earlier one, even if the clock was set back. */
   issueTimestamp: () => Timestamp;
   /** Makes every timestamp issued from now on later than `timestamp`. */
   advanceTo: (timestamp: Timestamp) => void;
@@ -20,11 +25,21 @@ export function createChangeClock(
   getCurrentTime: () => number,
   syncState: SyncStateStore,
 ): ChangeClock {
-  let latestTimestamp = syncState.getState().lastServerTime ?? EPOCH_TIMESTAMP;
+  let latestTimestamp = EPOCH_TIMESTAMP;
+
+  function getTime(): number {
+    const { serverOffsetMs, lastServerTime } = syncState.getState();
+    return Math.max(
+      getCurrentTime() + serverOffsetMs,
+      Date.parse(lastServerTime ?? EPOCH_TIMESTAMP),
+    );
+  }
+
   return {
+    getTime,
+    getToday: () => toLocalDate(getTime()),
     issueTimestamp() {
-      const serverTime = getCurrentTime() + syncState.getState().serverOffsetMs;
-      latestTimestamp = toTimestamp(Math.max(serverTime, Date.parse(latestTimestamp) + 1));
+      latestTimestamp = toTimestamp(Math.max(getTime(), Date.parse(latestTimestamp) + 1));
       return latestTimestamp;
     },
     advanceTo(timestamp) {

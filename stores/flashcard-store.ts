@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Services } from '@/services/services';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import { listDeckWordIds, type DeckQuery } from '@/shared/deck/deck';
 
+import type { LearnerContext } from './learner-context';
 import type { DeckState, DeckStore } from './persistence/deck-store';
 import type { ProgressStore } from './progress-store';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
@@ -16,6 +16,8 @@ export interface FlashcardStore extends ReadonlyStore<FlashcardState> {
   /** Starts a new deck, with `changes` applied to the current query. */
   startDeck: (changes: Partial<DeckQuery>) => void;
   restartDeck: () => void;
+  /** Continues another owner's deck at its position. */
+  copyDeck: (source: DeckState) => void;
   /** Starts a new deck from the current deck's words that are not mastered. */
   repeatUnmastered: () => void;
   /**
@@ -35,7 +37,7 @@ interface Swipe {
 }
 
 export function createFlashcardStore(
-  { catalog, random, createUuid }: Services,
+  { services: { catalog, random, createUuid }, database }: LearnerContext,
   deck: DeckStore,
   progress: ProgressStore,
   recordReview: ReviewRecorder,
@@ -90,6 +92,10 @@ export function createFlashcardStore(
     startDeck,
     restartDeck: () => startDeck({}),
     clearUndoStack,
+    copyDeck({ query, wordIds, isRepeat, cardIndex, masteredCount }) {
+      replaceDeck(query, wordIds, isRepeat);
+      deck.setPosition({ cardIndex, masteredCount });
+    },
     repeatUnmastered() {
       const { query, wordIds } = deck.getState();
       replaceDeck(query, wordIds.filter(isUnmastered), true);
@@ -104,18 +110,22 @@ export function createFlashcardStore(
       const { wordIds, cardIndex } = deck.getState();
       const wordId = wordIds[cardIndex];
       if (!wordId) return;
-      const undoReview = recordReview(wordId, isMastered, 'flashcards');
-      undoStack.setState(({ lastSwipe: previousSwipe }) => ({
-        lastSwipe: { isMastered, undoReview, previousSwipe },
-      }));
-      movePosition(1, isMastered);
+      database.runTransaction(() => {
+        const undoReview = recordReview(wordId, isMastered, 'flashcards');
+        undoStack.setState(({ lastSwipe: previousSwipe }) => ({
+          lastSwipe: { isMastered, undoReview, previousSwipe },
+        }));
+        movePosition(1, isMastered);
+      });
     },
     undoSwipe() {
       const swipe = undoStack.getState().lastSwipe;
       if (!swipe) return;
       undoStack.setState({ lastSwipe: swipe.previousSwipe });
-      swipe.undoReview();
-      movePosition(-1, swipe.isMastered);
+      database.runTransaction(() => {
+        swipe.undoReview();
+        movePosition(-1, swipe.isMastered);
+      });
     },
   };
 }

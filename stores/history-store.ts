@@ -1,11 +1,15 @@
-import type { AudioCache } from '@/services/audio/audio-cache';
+import { buildDeletionUpTo } from '@/services/storage/record-statements';
 import type { AiQuery } from '@/shared/assistant/ai-query';
-import { compareNewestFirst } from '@/shared/time/timestamp';
+import { AI_QUERY_COLLECTION } from '@/shared/sync/collections';
+import { compareNewestFirst, getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
-import type { ChangeClock } from './change-clock';
-import { getSingleton, type SyncedCollections } from './persistence/synced-collections';
+import { removeUnreadableHistory } from './account/remove-account-data';
+import type { LearnerContext } from './learner-context';
+import { listRecords } from './persistence/record-store';
+import { getSingleton } from './persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 
+/** Covers the entries that `loadHistory` has read, and those added or pulled since launch. */
 interface HistoryView {
   /** Returns the entries, newest first. */
   listQueries: () => AiQuery[];
@@ -14,49 +18,75 @@ interface HistoryView {
 }
 
 export interface HistoryStore extends ReadonlyStore<HistoryView> {
+  loadHistory: () => Promise<void>;
+  /** Stores an entry that the server has just created, unless a clear covers it. */
   addQuery: (query: AiQuery) => void;
-  /** Deletes every entry from the device now, and from the server at the next sync. */
-  clearHistory: () => void;
+  /** Deletes the entries up to `clearedAt`, by default all: here now, and on the server at the next sync. */
+  clearHistory: (clearedAt?: Timestamp) => void;
+  /** Applies the `historyClearedAt` of a pull. */
+  applyServerClear: (clearedAt: Timestamp) => void;
+  /** True for a tombstone, and for an entry that a clear covers. Neither is ever stored. */
+  isCleared: (query: AiQuery) => boolean;
 }
 
-export function createHistoryStore(
-  { aiQueries, historyClearedAt }: SyncedCollections,
-  clock: ChangeClock,
-  audioCache: AudioCache,
-): HistoryStore {
-  /** Runs before any queued write starts, so the text of a cleared entry is never stored. */
+export function createHistoryStore({
+  services,
+  database,
+  ownerId,
+  collections: { aiQueries, historyClearedAt },
+  syncState,
+  clock,
+}: LearnerContext): HistoryStore {
+  const getClearedAt = (): Timestamp => getSingleton(historyClearedAt) ?? '';
+  const isCleared = (query: AiQuery): boolean => query.deleted || query.createdAt <= getClearedAt();
+
   function deleteClearedQueries(): void {
-    const clearedAt = getSingleton(historyClearedAt);
-    if (!clearedAt) return;
-    const clearedQueries = aiQueries
-      .getState()
-      .listRecords()
-      .filter((query) => query.createdAt <= clearedAt);
-    if (clearedQueries.length > 0) audioCache.deleteAllAudio();
-    aiQueries.deleteRecords(clearedQueries);
+    services.audioCache.deleteAllAudio();
+    void removeUnreadableHistory(services, ownerId);
+    aiQueries.deleteRecords(listRecords(aiQueries).filter(isCleared));
+    // This covers the entries that have not been loaded.
+    const scope = { ownerId, collection: AI_QUERY_COLLECTION.name };
+    database.writeStatement(buildDeletionUpTo(scope, getClearedAt()));
   }
-  historyClearedAt.subscribe(deleteClearedQueries);
-  aiQueries.subscribe(deleteClearedQueries);
-  deleteClearedQueries();
 
   const store = createDerivedStore([aiQueries], (): HistoryView => {
-    const { getRecord, listRecords } = aiQueries.getState();
+    const { records } = aiQueries.getState();
     function listThread(lastQueryId: string | null): AiQuery[] {
-      const query = getRecord(lastQueryId ?? '');
+      const query = records.get(lastQueryId ?? '');
       return query ? [...listThread(query.previousQueryId), query] : [];
     }
-    return { listQueries: () => listRecords().sort(compareNewestFirst), listThread };
+    return { listQueries: () => records.listValues().sort(compareNewestFirst), listThread };
   });
 
   return {
     ...store,
-    addQuery: (query) => aiQueries.applyServerRecords(query.deleted ? [] : [query]),
-    clearHistory() {
-      aiQueries
-        .getState()
-        .listRecords()
-        .forEach((query) => clock.advanceTo(query.createdAt));
-      historyClearedAt.saveRecords([clock.issueTimestamp()]);
+    isCleared,
+    loadHistory: () => aiQueries.loadRecords({ type: 'all' }),
+    addQuery(query) {
+      if (isCleared(query)) return;
+      // A later clear must be dated after the entry, also after a restart.
+      const lastServerTime = getLaterTimestamp(
+        syncState.getState().lastServerTime ?? '',
+        query.createdAt,
+      );
+      clock.advanceTo(lastServerTime);
+      database.runTransaction(() => {
+        syncState.updateValue({ lastServerTime });
+        aiQueries.applyServerRecords([query]);
+      });
+    },
+    clearHistory(clearedAt = clock.issueTimestamp()) {
+      database.runTransaction(() => {
+        historyClearedAt.saveRecords([clearedAt]);
+        deleteClearedQueries();
+      });
+    },
+    applyServerClear(clearedAt) {
+      if (clearedAt <= getClearedAt()) return;
+      database.runTransaction(() => {
+        historyClearedAt.applyServerRecords([clearedAt]);
+        deleteClearedQueries();
+      });
     },
   };
 }

@@ -1,28 +1,36 @@
-import { z } from 'zod';
-
 import type { DeviceDatabase } from '@/services/storage/device-database';
+import type { Session } from '@/shared/api/auth-protocol';
 
-import { loadValueStore, type ValueStore } from './persistence/value-store';
+import { createValueStore, type ValueStore } from './persistence/value-store';
 
-export const INSTALLATION_PATH = 'installation';
+export const INSTALLATION_OWNER_ID = 'installation';
 
-const installationSchema = z.object({
-  hasCompletedOnboarding: z.boolean(),
-  isReminderEnabled: z.boolean(),
+interface Installation {
+  hasCompletedOnboarding: boolean;
+  isReminderEnabled: boolean;
   /** The local time of the daily reminder, as `HH:mm`. */
-  reminderTime: z.iso.time({ precision: -1 }),
-  /** The unreadable storage keys that the learner has been told about. */
-  reportedUnreadableKeys: z.array(z.string()),
-});
+  reminderTime: string;
+  /** The unreadable shards of version 1.0 that the learner has been told about. */
+  reportedUnreadableKeys: string[];
+  /** Who signed in last and has not signed out. Without a stored session, theirs has expired. */
+  lastUser: Session['user'] | null;
+}
 
 /** State that belongs to this installation of the app, whoever is signed in. */
-export type InstallationStore = ValueStore<z.infer<typeof installationSchema>>;
+export type InstallationStore = ValueStore<Installation>;
 
-export function loadInstallationStore(database: DeviceDatabase): Promise<InstallationStore> {
-  return loadValueStore(database, INSTALLATION_PATH, installationSchema, {
-    hasCompletedOnboarding: false,
-    isReminderEnabled: false,
-    reminderTime: '19:00',
-    reportedUnreadableKeys: [],
-  });
+export async function loadInstallationStore(database: DeviceDatabase): Promise<InstallationStore> {
+  const store = createValueStore<Installation>(
+    database,
+    { ownerId: INSTALLATION_OWNER_ID, collection: 'installation' },
+    {
+      hasCompletedOnboarding: false,
+      isReminderEnabled: false,
+      reminderTime: '19:00',
+      reportedUnreadableKeys: [],
+      lastUser: null,
+    },
+  );
+  await store.loadValue();
+  return store;
 }

@@ -2,35 +2,44 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
+import type { PlanSettings } from '@/shared/plan/plan-settings';
 
-import { createChangeClock, type ChangeClock } from './change-clock';
+import { createChangeClock } from './change-clock';
 import { createFlashcardStore, type FlashcardStore } from './flashcard-store';
 import { createHistoryStore, type HistoryStore } from './history-store';
+import type { LearnerContext } from './learner-context';
 import { createOwnershipStore, type OwnershipStore } from './ownership-store';
-import { loadDeckStore } from './persistence/deck-store';
+import { createDeckStore } from './persistence/deck-store';
 import { loadQueryCache, type QueryCache } from './persistence/query-cache';
-import { loadSyncStateStore, type SyncStateStore } from './persistence/sync-state-store';
+import { listRecords } from './persistence/record-store';
+import { createSyncStateStore } from './persistence/sync-state-store';
 import {
-  listChangeTimestamps,
-  loadSyncedCollections,
-  type SyncedCollections,
+  createSyncedCollections,
+  DEVICE_COLLECTIONS,
+  getRecordStore,
+  getSingleton,
 } from './persistence/synced-collections';
+import { createValueStore, type ValueStore } from './persistence/value-store';
 import { createProgressStore, type ProgressStore } from './progress-store';
 import { createQuizStore, type QuizStore } from './quiz-store';
 import { createReviewRecorder, type ReviewRecorder } from './review-recorder';
+import { createReviewStore, type ReviewStore } from './review-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createStudyDayStore, type StudyDayStore } from './study-day-store';
 
 export const GUEST_OWNER_ID = 'guest';
 
+interface PlanConflict {
+  /** The guest's plan, while it differs from the account's and the learner has not chosen. */
+  guestPlan: PlanSettings | null;
+}
+
 /** The data of one owner: the guest or an account. */
-export interface LearnerStores {
-  ownerId: string;
-  collections: SyncedCollections;
-  syncState: SyncStateStore;
-  clock: ChangeClock;
+export interface LearnerStores extends LearnerContext {
   progress: ProgressStore;
+  reviews: ReviewStore;
   settings: SettingsStore;
+  planConflict: ValueStore<PlanConflict>;
   studyDays: StudyDayStore;
   recordReview: ReviewRecorder;
   flashcards: FlashcardStore;
@@ -44,43 +53,74 @@ export interface LearnerStores {
   drafts: StoreApi<Record<string, string>>;
 }
 
+/** Makes the next change later than every stored one, even if the device clock has been set back. */
+function advanceClock(
+  { collections, syncState, clock }: LearnerContext,
+  reviews: ReviewStore,
+): void {
+  for (const { name } of DEVICE_COLLECTIONS) {
+    for (const record of listRecords<{ updatedAt?: string }>(getRecordStore(collections, name)))
+      clock.advanceTo(record.updatedAt ?? '');
+  }
+  for (const state of reviews.getState().states.listValues())
+    clock.advanceTo(state.lastReviewedAt ?? '');
+  Object.values(getSingleton(collections.resets) ?? {}).forEach(clock.advanceTo);
+  clock.advanceTo(syncState.getState().lastServerTime ?? '');
+}
+
 export async function loadLearnerStores(
   services: Services,
   database: DeviceDatabase,
   ownerId: string,
 ): Promise<LearnerStores> {
-  const [collections, syncState, queryCache, deck, searchDeck] = await Promise.all([
-    loadSyncedCollections(database, ownerId),
-    loadSyncStateStore(database, ownerId),
-    loadQueryCache(services.storage, ownerId),
-    loadDeckStore(database, `${ownerId}/deck`),
-    loadDeckStore(database, `${ownerId}/searchDeck`),
-  ]);
+  const collections = createSyncedCollections(database, ownerId);
+  const syncState = createSyncStateStore(database, ownerId);
   const clock = createChangeClock(services.getCurrentTime, syncState);
-  listChangeTimestamps(collections).forEach(clock.advanceTo);
+  const context: LearnerContext = { services, database, ownerId, collections, syncState, clock };
+  const reviews = createReviewStore(context);
+  const deck = createDeckStore(database, ownerId, 'deck');
+  const searchDeck = createDeckStore(database, ownerId, 'searchDeck');
+  const planConflict = createValueStore<PlanConflict>(
+    database,
+    { ownerId, collection: 'planConflict' },
+    { guestPlan: null },
+  );
+
+  const [queryCache] = await Promise.all([
+    loadQueryCache(services, ownerId),
+    syncState.loadValue(),
+    planConflict.loadValue(),
+    reviews.loadStates(),
+    deck.loadDeck(),
+    searchDeck.loadDeck(),
+    ...DEVICE_COLLECTIONS.filter(({ isLazy }) => !isLazy).map(({ name }) =>
+      collections[name].loadRecords({ type: 'all' }),
+    ),
+  ]);
+  advanceClock(context, reviews);
+
   const ownership = createOwnershipStore(queryCache.queryClient);
-  const progress = createProgressStore(collections, clock, ownership);
-  const studyDays = createStudyDayStore(services, collections.studyDays);
-  const recordReview = createReviewRecorder(services, clock, progress, studyDays);
-  const flashcards = createFlashcardStore(services, deck, progress, recordReview);
-  const searchFlashcards = createFlashcardStore(services, searchDeck, progress, recordReview);
+  const progress = createProgressStore(context, reviews, ownership);
+  const studyDays = createStudyDayStore(context);
+  const recordReview = createReviewRecorder(context, reviews, progress, studyDays);
+  const flashcards = createFlashcardStore(context, deck, progress, recordReview);
+  const searchFlashcards = createFlashcardStore(context, searchDeck, progress, recordReview);
   // Undo must not restore a mark that a reset has cleared since the swipe.
   collections.resets.subscribe(flashcards.clearUndoStack);
   collections.resets.subscribe(searchFlashcards.clearUndoStack);
 
   return {
-    ownerId,
-    collections,
-    syncState,
-    clock,
+    ...context,
     progress,
-    settings: createSettingsStore(collections, clock),
+    reviews,
+    settings: createSettingsStore(context),
+    planConflict,
     studyDays,
     recordReview,
     flashcards,
     searchFlashcards,
-    history: createHistoryStore(collections, clock, services.audioCache),
-    quizzes: createQuizStore(services, collections, clock, progress, recordReview),
+    history: createHistoryStore(context),
+    quizzes: createQuizStore(context, progress, recordReview),
     queryCache,
     ownership,
     drafts: createStore(() => ({})),

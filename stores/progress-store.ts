@@ -1,21 +1,26 @@
-import type { ProgressView } from '@/shared/progress/progress-view';
+import type { ProgressView, WordReviewState } from '@/shared/progress/progress-view';
 import { applyResets, type ResetField, type Resets } from '@/shared/progress/resets';
 import {
   createEmptyProgress,
   EMPTY_PROGRESS_FIELDS,
   type ProgressFields,
+  type WordProgress,
 } from '@/shared/progress/word-progress';
 import { changeFields } from '@/shared/sync/field-merge';
+import type { Timestamp } from '@/shared/time/timestamp';
 
-import type { ChangeClock } from './change-clock';
+import type { LearnerContext } from './learner-context';
 import type { OwnershipStore } from './ownership-store';
-import { getSingleton, type SyncedCollections } from './persistence/synced-collections';
+import { getSingleton } from './persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
+import type { ReviewStore } from './review-store';
+
+export type ProgressChanges = Partial<ProgressFields>;
 
 export interface ProgressStore extends ReadonlyStore<ProgressView> {
-  changeProgress: (wordId: string, changes: Partial<ProgressFields>) => void;
+  changeProgress: (wordId: string, changes: ProgressChanges) => void;
   /** Applies the changes for each word ID at one timestamp. */
-  changeManyWords: (changesByWordId: [string, Partial<ProgressFields>][]) => void;
+  changeManyWords: (changesByWordId: [string, ProgressChanges][]) => void;
   /** Sets `seenAt` if it is empty. */
   markSeen: (wordId: string) => void;
   /** Clears `field` on every word, in one write. */
@@ -23,40 +28,77 @@ export interface ProgressStore extends ReadonlyStore<ProgressView> {
 }
 
 export function createProgressStore(
-  collections: SyncedCollections,
-  clock: ChangeClock,
+  { services, database, collections, clock }: LearnerContext,
+  reviews: ReviewStore,
   ownership: OwnershipStore,
 ): ProgressStore {
   const getResets = (): Resets => getSingleton(collections.resets) ?? {};
 
+  function createView(): ProgressView {
+    const { records } = collections.progress.getState();
+    const { states } = reviews.getState();
+    const resets = getResets();
+    const ownsAllBonus = ownership.getState().all_bonus;
+
+    function getProgress(wordId: string): ProgressFields {
+      const record = records.get(wordId);
+      return record ? applyResets(record, resets) : EMPTY_PROGRESS_FIELDS;
+    }
+
+    /** A word that has not been reviewed since version 1.0 has only its initial state. */
+    function listReviewStates(): WordReviewState[] {
+      const reviewStates = states.listValues();
+      for (const record of records.listValues()) {
+        const review = record.review && applyResets(record, resets).review;
+        if (review && !states.get(record.wordId))
+          reviewStates.push({ ...review, wordId: record.wordId });
+      }
+      return reviewStates;
+    }
+
+    return {
+      getProgress,
+      listProgress: () => records.listValues().map((record) => applyResets(record, resets)),
+      getReviewState: (wordId) => states.get(wordId) ?? getProgress(wordId).review,
+      listReviewStates,
+      isLocked: (word) => word.isBonus && !ownsAllBonus && !records.get(word.id)?.unlocked,
+    };
+  }
   const store = createDerivedStore(
-    [collections.progress, collections.resets, ownership],
-    (): ProgressView => {
-      const { getRecord, listRecords } = collections.progress.getState();
-      const resets = getResets();
-      const ownsAllBonus = ownership.getState().all_bonus;
-      return {
-        getProgress(wordId) {
-          const record = getRecord(wordId);
-          return record ? applyResets(record, resets) : EMPTY_PROGRESS_FIELDS;
-        },
-        listProgress: () => listRecords().map((record) => applyResets(record, resets)),
-        isLocked: (word) => word.isBonus && !ownsAllBonus && !getRecord(word.id)?.unlocked,
-      };
-    },
+    [collections.progress, collections.resets, reviews, ownership],
+    createView,
   );
 
-  function changeManyWords(changesByWordId: [string, Partial<ProgressFields>][]): void {
-    const { getRecord } = collections.progress.getState();
-    const timestamp = clock.issueTimestamp();
-    collections.progress.saveRecords(
-      changesByWordId.map(([wordId, changes]) =>
-        changeFields(getRecord(wordId) ?? createEmptyProgress(wordId), changes, timestamp),
-      ),
+  function getEditableRecord(wordId: string): WordProgress {
+    const { records, unsentRecords } = collections.progress.getState();
+    // An acknowledged record can still have the `replacedNote` that it was uploaded with.
+    const { replacedNote, ...syncedRecord } = records.get(wordId) ?? createEmptyProgress(wordId);
+    return unsentRecords.get(wordId) ?? syncedRecord;
+  }
+
+  function applyChanges(
+    wordId: string,
+    changes: ProgressChanges,
+    timestamp: Timestamp,
+  ): WordProgress {
+    const record = getEditableRecord(wordId);
+    const startsNoteEdit = changes.note !== undefined && record.replacedNote === undefined;
+    if (!startsNoteEdit) return changeFields(record, changes, timestamp);
+    return changeFields<WordProgress>(
+      { ...record, replacedNote: record.note },
+      { ...changes, noteEditId: services.createUuid() },
+      timestamp,
     );
   }
 
-  function changeProgress(wordId: string, changes: Partial<ProgressFields>): void {
+  function changeManyWords(changesByWordId: [string, ProgressChanges][]): void {
+    const timestamp = clock.issueTimestamp();
+    collections.progress.saveRecords(
+      changesByWordId.map(([wordId, changes]) => applyChanges(wordId, changes, timestamp)),
+    );
+  }
+
+  function changeProgress(wordId: string, changes: ProgressChanges): void {
     changeManyWords([[wordId, changes]]);
   }
 
@@ -69,7 +111,10 @@ export function createProgressStore(
       changeProgress(wordId, { seenAt: clock.issueTimestamp() });
     },
     resetField(field) {
-      collections.resets.saveRecords([{ ...getResets(), [field]: clock.issueTimestamp() }]);
+      database.runTransaction(() => {
+        collections.resets.saveRecords([{ ...getResets(), [field]: clock.issueTimestamp() }]);
+        if (field === 'review') reviews.deleteAllStates();
+      });
     },
   };
 }

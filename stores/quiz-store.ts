@@ -1,4 +1,4 @@
-import type { Services } from '@/services/services';
+import type { RecordFilter } from '@/services/storage/record-queries';
 import type { Provider } from '@/shared/assistant/providers';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
@@ -12,11 +12,9 @@ import {
 } from '@/shared/quiz/quiz-transitions';
 import { rankQuizWords } from '@/shared/quiz/quiz-words';
 import { shuffleItems } from '@/shared/random/shuffle';
-import { toLocalDate } from '@/shared/time/local-date';
 import { compareNewestFirst } from '@/shared/time/timestamp';
 
-import type { ChangeClock } from './change-clock';
-import type { SyncedCollections } from './persistence/synced-collections';
+import type { LearnerContext } from './learner-context';
 import type { ProgressStore } from './progress-store';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 import type { ReviewRecorder } from './review-recorder';
@@ -27,6 +25,10 @@ export interface QuizSetup {
   questionCount: number;
 }
 
+/** The next quiz avoids this session's words, and Quiz setup offers to resume it. */
+export const LATEST_SESSION_FILTER: RecordFilter = { type: 'latest', field: 'createdAt', count: 1 };
+
+/** Covers the sessions that `loadSessions` has read, and those created or pulled since launch. */
 interface QuizView {
   getSession: (sessionId: string) => QuizSession | undefined;
   /** Returns the sessions, newest first. */
@@ -34,6 +36,7 @@ interface QuizView {
 }
 
 export interface QuizStore extends ReadonlyStore<QuizView> {
+  loadSessions: (filter: RecordFilter) => Promise<void>;
   /** Stores a session that has words and awaits its questions. */
   createAiQuiz: (setup: QuizSetup, provider: Provider) => QuizSession;
   /** Stores a session whose questions come from the catalog. */
@@ -45,15 +48,17 @@ export interface QuizStore extends ReadonlyStore<QuizView> {
 }
 
 export function createQuizStore(
-  { catalog, createUuid, getCurrentTime, random }: Services,
-  { quizSessions }: SyncedCollections,
-  clock: ChangeClock,
+  { services, database, collections: { quizSessions }, clock }: LearnerContext,
   progress: ProgressStore,
   recordReview: ReviewRecorder,
 ): QuizStore {
+  const { catalog, createUuid, random } = services;
   const store = createDerivedStore([quizSessions], (): QuizView => {
-    const { getRecord, listRecords } = quizSessions.getState();
-    return { getSession: getRecord, listSessions: () => listRecords().sort(compareNewestFirst) };
+    const { records } = quizSessions.getState();
+    return {
+      getSession: (sessionId) => records.get(sessionId),
+      listSessions: () => records.listValues().sort(compareNewestFirst),
+    };
   });
 
   function createIdentity(provider: Provider | null, source: QuizSource): SessionIdentity {
@@ -69,7 +74,7 @@ export function createQuizStore(
       exam,
       source,
       lastQuizWordIds: lastQuiz?.wordIds ?? [],
-      today: toLocalDate(getCurrentTime()),
+      today: clock.getToday(),
     });
   }
 
@@ -84,6 +89,7 @@ export function createQuizStore(
 
   return {
     ...store,
+    loadSessions: quizSessions.loadRecords,
     createAiQuiz(setup, provider) {
       const wordIds = rankWords(setup)
         .slice(0, setup.questionCount)
@@ -111,8 +117,10 @@ export function createQuizStore(
       const session = store.getState().getSession(sessionId);
       const question = session?.questions[questionIndex];
       if (!session || question?.chosenIndex !== null) return;
-      saveSession(recordAnswer(session, questionIndex, chosenIndex, clock.issueTimestamp()));
-      recordReview(question.wordId, chosenIndex === question.correctIndex, 'quiz');
+      database.runTransaction(() => {
+        saveSession(recordAnswer(session, questionIndex, chosenIndex, clock.issueTimestamp()));
+        recordReview(question.wordId, chosenIndex === question.correctIndex, 'quiz');
+      });
     },
   };
 }

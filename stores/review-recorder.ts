@@ -1,16 +1,17 @@
-import type { Services } from '@/services/services';
-import type { ProgressFields } from '@/shared/progress/word-progress';
-import { hasMasteryInterval, scheduleReview } from '@/shared/review/scheduler';
-import { toLocalDate } from '@/shared/time/local-date';
+import { pick } from 'es-toolkit/object/pick';
 
-import type { ChangeClock } from './change-clock';
-import type { ProgressStore } from './progress-store';
+import type { ProgressFields } from '@/shared/progress/word-progress';
+import { hasMasteryInterval } from '@/shared/review/scheduler';
+
+import type { LearnerContext } from './learner-context';
+import type { ProgressChanges, ProgressStore } from './progress-store';
+import type { ReviewStore } from './review-store';
 import type { StudyDayStore } from './study-day-store';
 
 /** In `flashcards` the answer sets `mastered`, in `plan` the interval does, and `quiz` leaves it. */
 type ReviewSource = 'flashcards' | 'plan' | 'quiz';
 
-/** Records an answer, and returns a function that undoes it with a new change. */
+/** Records an answer in one transaction, and returns a function that undoes it in another. */
 export type ReviewRecorder = (
   wordId: string,
   isCorrect: boolean,
@@ -20,31 +21,31 @@ export type ReviewRecorder = (
 ) => () => void;
 
 export function createReviewRecorder(
-  { getCurrentTime }: Services,
-  clock: ChangeClock,
+  { database, clock }: LearnerContext,
+  reviews: ReviewStore,
   progress: ProgressStore,
   studyDays: StudyDayStore,
 ): ReviewRecorder {
-  return (wordId, isCorrect, source, planCardCount = 0) => {
-    const previous = progress.getState().getProgress(wordId);
-    const review = scheduleReview(previous.review, isCorrect, toLocalDate(getCurrentTime()));
+  return (wordId, isCorrect, source, planCardCount = 0) =>
+    database.runTransaction(() => {
+      const previous = progress.getState().getProgress(wordId);
+      const { state, undoReview } = reviews.addReview(wordId, isCorrect ? 'recall' : 'miss');
+      const removeAnswer = studyDays.addAnswer(planCardCount);
 
-    const changes: Partial<ProgressFields> = { review };
-    if (!previous.seenAt) changes.seenAt = clock.issueTimestamp();
-    if (source === 'flashcards') changes.mastered = isCorrect;
-    if (source === 'plan' && (!isCorrect || hasMasteryInterval(review)))
-      changes.mastered = isCorrect;
-
-    progress.changeProgress(wordId, changes);
-    const removeAnswer = studyDays.addAnswer(planCardCount);
-
-    return () => {
+      const changes: ProgressChanges = {};
+      if (!previous.seenAt) changes.seenAt = clock.issueTimestamp();
+      if (source === 'flashcards') changes.mastered = isCorrect;
+      if (source === 'plan' && (!isCorrect || hasMasteryInterval(state)))
+        changes.mastered = isCorrect;
       const changedFields = Object.keys(changes) as (keyof ProgressFields)[];
-      progress.changeProgress(
-        wordId,
-        Object.fromEntries(changedFields.map((field) => [field, previous[field]])),
-      );
-      removeAnswer();
-    };
-  };
+      if (changedFields.length > 0) progress.changeProgress(wordId, changes);
+
+      return () =>
+        database.runTransaction(() => {
+          undoReview();
+          removeAnswer();
+          if (changedFields.length > 0)
+            progress.changeProgress(wordId, pick(previous, changedFields));
+        });
+    });
 }

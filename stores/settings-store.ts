@@ -1,22 +1,19 @@
 import { DEFAULT_SETTINGS, type Settings, type SettingsFields } from '@/shared/settings/settings';
 import { changeFields } from '@/shared/sync/field-merge';
 
-import type { ChangeClock } from './change-clock';
-import { getSingleton, type SyncedCollections } from './persistence/synced-collections';
+import type { LearnerContext } from './learner-context';
+import { getSingleton } from './persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 
 export interface SettingsStore extends ReadonlyStore<Settings> {
   changeSettings: (changes: Partial<SettingsFields>) => void;
 }
 
-export function createSettingsStore(
-  collections: SyncedCollections,
-  clock: ChangeClock,
-): SettingsStore {
-  const store = createDerivedStore(
-    [collections.settings],
-    () => getSingleton(collections.settings) ?? DEFAULT_SETTINGS,
-  );
+export function createSettingsStore({ collections, clock }: LearnerContext): SettingsStore {
+  const store = createDerivedStore([collections.settings], () => ({
+    ...DEFAULT_SETTINGS,
+    ...getSingleton(collections.settings),
+  }));
 
   return {
     ...store,

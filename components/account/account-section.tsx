@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { useExpiredAccountName } from '@/hooks/account/use-expired-account-name';
 import { useOpenUpgrades } from '@/hooks/upgrades/use-open-upgrades';
 import { useAccount } from '@/hooks/use-runtime';
 
@@ -10,6 +11,7 @@ import { SyncCard } from './sync-card';
 
 export function AccountSection(): ReactElement {
   const account = useAccount();
+  const expiredAccountName = useExpiredAccountName();
   const openUpgrades = useOpenUpgrades();
   return (
     <Section title="Account">
@@ -17,8 +19,12 @@ export function AccountSection(): ReactElement {
         <SyncCard account={account} />
       ) : (
         <ListRow
-          title="Sign in"
-          subtitle="Sync your progress and use the AI assistants"
+          title={expiredAccountName ? 'Sign in again' : 'Sign in'}
+          subtitle={
+            expiredAccountName
+              ? `You've been signed out of ${expiredAccountName}`
+              : 'Sync your progress and use the AI assistants'
+          }
           icon="person-circle-outline"
           onPress={() => router.push('/sign-in')}
         />

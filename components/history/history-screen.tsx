@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowList } from '@/components/ui/row-list';
 import { useClearHistory } from '@/hooks/assistant/use-clear-history';
 import { useStoreWhileFocused } from '@/hooks/use-store-while-focused';
+import { useStoredData } from '@/hooks/use-stored-data';
 import { ASSISTANT_NAMES } from '@/shared/assistant/providers';
 import { formatDateTime } from '@/shared/time/format-date';
 import type { Account } from '@/stores/account/account';
@@ -25,7 +26,8 @@ export function HistoryScreen(): ReactElement {
   );
 }
 
-function HistoryList({ account }: { account: Account }): ReactElement {
+function HistoryList({ account }: { account: Account }): ReactElement | null {
+  const isLoaded = useStoredData(account.learner.history.loadHistory);
   const queries = useStoreWhileFocused(account.learner.history).listQueries();
   const clearHistory = useClearHistory();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -36,6 +38,7 @@ function HistoryList({ account }: { account: Account }): ReactElement {
     router.dismissTo('/ask');
   }
 
+  if (!isLoaded) return null;
   if (queries.length === 0) {
     return (
       <EmptyState title="No questions yet" hint="What you ask is kept here, for your eyes only.">

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { ExpiredSessionCard } from '@/components/account/expired-session-card';
+import { RestoreCard } from '@/components/account/restore-card';
 import { ExamChips } from '@/components/exam/exam-chips';
+import { PlanConflictCard } from '@/components/plan/plan-conflict-card';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useIsRestoring } from '@/hooks/account/use-is-restoring';
 import { useOpenConversation } from '@/hooks/assistant/use-open-conversation';
+import { useAccount } from '@/hooks/use-runtime';
 
 import { PlanCard } from './plan-card';
 import { PracticeRow } from './practice-row';
@@ -16,6 +21,8 @@ import { WordOfTheDayCard } from './word-of-the-day-card';
 
 export function HomeScreen(): ReactElement {
   const openConversation = useOpenConversation();
+  const account = useAccount();
+  const isRestoring = useIsRestoring();
   return (
     <Screen>
       <Header
@@ -30,9 +37,11 @@ export function HomeScreen(): ReactElement {
         }
       />
       <ScrollContent>
+        <ExpiredSessionCard />
+        <PlanConflictCard />
         <ExamChips isScrollable />
         <WordOfTheDayCard />
-        <PlanCard />
+        {account && isRestoring ? <RestoreCard account={account} /> : <PlanCard />}
         <ProgressCounts />
         <PracticeRow />
         <PromptBrowser />

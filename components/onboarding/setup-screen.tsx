@@ -8,14 +8,22 @@ import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { TextButton } from '@/components/ui/text-button';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
+import { getPlanSettings } from '@/shared/plan/plan-settings';
 
 export function SetupScreen(): ReactElement {
   const { installation } = useRuntime();
+  const { settings } = useLearnerStores();
 
   function completeOnboarding(): void {
     installation.updateValue({ hasCompletedOnboarding: true });
     router.replace('/');
+  }
+
+  /** Saving the defaults makes them the learner's choice, which another device's plan cannot replace. */
+  function acceptPlan(): void {
+    settings.changeSettings(getPlanSettings(settings.getState()));
+    completeOnboarding();
   }
 
   return (
@@ -27,7 +35,7 @@ export function SetupScreen(): ReactElement {
       />
       <PlanForm />
       <Footer>
-        <Button label="Start learning" size="large" onPress={completeOnboarding} />
+        <Button label="Start learning" size="large" onPress={acceptPlan} />
       </Footer>
     </Screen>
   );

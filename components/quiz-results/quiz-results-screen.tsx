@@ -31,7 +31,9 @@ function describeScore(percentage: number, otherPercentages: number[]): string {
 export function QuizResultsScreen({ session }: { session: QuizSession }): ReactElement {
   const { catalog } = useServices();
   const { quizzes } = useLearnerStores();
-  const completedSessions = useQuizSessions().filter(({ status }) => status === 'completed');
+  const completedSessions = useQuizSessions().sessions.filter(
+    ({ status }) => status === 'completed',
+  );
 
   const percentage = getScorePercentage(session);
   const otherPercentages = completedSessions

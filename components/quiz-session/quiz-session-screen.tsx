@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { SignedInScreen } from '@/components/account/signed-in-screen';
 import { QuizResultsScreen } from '@/components/quiz-results/quiz-results-screen';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { Screen } from '@/components/ui/screen';
+import { useAnswerBatching } from '@/hooks/account/use-answer-batching';
+import { useQuizSession } from '@/hooks/quiz/use-quiz-sessions';
 import { useLearnerStores } from '@/hooks/use-runtime';
 
 import { GenerationStatus } from './generation-status';
@@ -14,11 +16,12 @@ import { QuestionScreen } from './question-screen';
 export function QuizSessionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { quizzes } = useLearnerStores();
-  const session = useStore(quizzes, (state) => state.getSession(id));
+  const { session, isLoaded } = useQuizSession(id);
   /** The question just answered, which stays on screen with its explanation. */
   const [feedbackIndex, setFeedbackIndex] = useState<number>();
+  useAnswerBatching(session?.status !== 'completed');
 
-  if (!session) return <NotFoundScreen subject="quiz" />;
+  if (!session) return isLoaded ? <NotFoundScreen subject="quiz" /> : <Screen>{null}</Screen>;
   if (session.status === 'generating' || session.status === 'failed') {
     return (
       <SignedInScreen title="AI quiz">

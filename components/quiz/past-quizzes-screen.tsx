@@ -12,11 +12,11 @@ import { useQuizSessions } from '@/hooks/quiz/use-quiz-sessions';
 import { QuizSessionRow } from './quiz-session-row';
 
 export function PastQuizzesScreen(): ReactElement {
-  const sessions = useQuizSessions();
+  const { sessions, isLoaded } = useQuizSessions();
   return (
     <Screen>
       <Header title="Past quizzes" left={<BackButton />} />
-      {sessions.length > 0 ? (
+      {sessions.length > 0 || !isLoaded ? (
         <RowList items={sessions} renderRow={(session) => <QuizSessionRow session={session} />} />
       ) : (
         <EmptyState title="No quizzes yet" hint="Your scores will be kept here.">

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AccountSection } from '@/components/account/account-section';
-import { LeaveAccountSection } from '@/components/account/leave-account-section';
+import { AccountActionsSection } from '@/components/account/account-actions-section';
 import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactElement {
           <ResetRows />
           {account && <ClearHistoryRow />}
         </Section>
-        {account && <LeaveAccountSection account={account} />}
+        {account && <AccountActionsSection account={account} />}
       </ScrollContent>
     </Screen>
   );

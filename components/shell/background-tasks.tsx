@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useAutomaticSync } from '@/hooks/account/use-automatic-sync';
 import { useExpiryRedirect } from '@/hooks/account/use-expiry-redirect';
 import { useQueryRefresh } from '@/hooks/account/use-query-refresh';
+import { useSessionRevocation } from '@/hooks/account/use-session-revocation';
 import { useReminderUpdates } from '@/hooks/plan/use-reminder-updates';
 import { useEntitlementUpdates } from '@/hooks/upgrades/use-entitlement-updates';
 import { useAccount } from '@/hooks/use-runtime';
@@ -13,6 +14,7 @@ import type { Account } from '@/stores/account/account';
 export function BackgroundTasks(): ReactElement | null {
   const account = useAccount();
   useExpiryRedirect();
+  useSessionRevocation();
   useWidgetUpdates();
   useReminderUpdates();
   return account && <AccountTasks account={account} />;

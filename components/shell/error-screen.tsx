@@ -11,7 +11,10 @@ export function ErrorScreen({ retry }: { retry: () => void }): ReactElement {
 
   return (
     <Column backgroundColor="$background" flex={1}>
-      <EmptyState title="Something went wrong" hint="Your saved progress is still on this phone.">
+      <EmptyState
+        title="Something went wrong"
+        hint="Your saved progress is still on this phone. If the phone is out of space, free some up first."
+      >
         <Button label="Try again" onPress={retry} />
       </EmptyState>
     </Column>

@@ -6,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { THEME_COLORS } from '@/constants/theme';
 import { useThemeName } from '@/hooks/use-theme-colors';
 
+import { renderInSessionBoundary } from './session-boundary';
+
 /** React Navigation paints `background` behind a screen during a transition. */
 const NAVIGATION_THEMES = {
   light: {
@@ -20,7 +22,10 @@ export function StackLayout(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <ThemeProvider value={NAVIGATION_THEMES[themeName]}>
-      <Stack screenOptions={{ headerShown: false, animation }} />
+      <Stack
+        screenLayout={renderInSessionBoundary}
+        screenOptions={{ headerShown: false, animation }}
+      />
     </ThemeProvider>
   );
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, pressControl } from '@/e2e/support/interactions';
 import { renderGuestApp } from '@/e2e/support/render-app';
 import type { TestDevice } from '@/e2e/support/test-device';
-import { WRITE_RETRY_DELAY_MS } from '@/services/storage/write-queue';
+import { WRITE_RETRY_DELAY_MS } from '@/services/storage/device-database';
 
 const WARNING = /changes aren't saved yet/;
 
@@ -12,7 +12,7 @@ describe('a dismissed write failure warning', () => {
 
   beforeEach(async () => {
     device = await renderGuestApp('/word/abate');
-    device.storage.remainingWriteCount = 0;
+    device.sqlite.remainingCommitCount = 0;
     await pressControl('Favorite');
     await pressControl('OK');
   });
@@ -25,9 +25,9 @@ describe('a dismissed write failure warning', () => {
   });
 
   it('returns when the disk fills up a second time', async () => {
-    device.storage.remainingWriteCount = Infinity;
+    device.sqlite.remainingCommitCount = Infinity;
     await advanceTime(WRITE_RETRY_DELAY_MS);
-    device.storage.remainingWriteCount = 0;
+    device.sqlite.remainingCommitCount = 0;
 
     await pressControl('Bookmark');
 

@@ -10,6 +10,8 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { playSelectionHaptic } from '@/services/haptics/haptics';
 
+import { renderInSessionBoundary } from './session-boundary';
+
 const TAB_BAR_HEIGHT = 60;
 
 const TABS = [
@@ -31,6 +33,7 @@ export function TabLayout(): ReactElement {
 
   return (
     <Tabs
+      screenLayout={renderInSessionBoundary}
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={{
         headerShown: false,

@@ -47,7 +47,7 @@ it('says that the note is saved', () => {
 });
 
 it('says that the note is not saved while the disk is full', async () => {
-  device.storage.remainingWriteCount = 0;
+  device.sqlite.remainingCommitCount = 0;
 
   await enterText('My note', 'Two voices');
 

@@ -12,7 +12,7 @@ import { useWordProgress } from '@/hooks/use-progress';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import { useStorageStatus } from '@/hooks/use-storage-status';
 import type { Word } from '@/shared/catalog/word-schema';
-import { MAX_NOTE_LENGTH } from '@/shared/progress/word-progress';
+import { MAX_STORED_NOTE_LENGTH, MAX_TYPED_NOTE_LENGTH } from '@/shared/progress/word-progress';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 
 const SAVED_STATUS = { label: 'Saved', icon: 'checkmark-circle', color: 'successText' } as const;
@@ -28,6 +28,9 @@ interface NoteFieldProps {
 export function NoteField({ word, isFocused, onFocusChange }: NoteFieldProps): ReactElement {
   const { changeProgress } = useLearnerStores().progress;
   const { note } = useWordProgress(word);
+  // Notes that a sync has joined can exceed the limit for typing, and an edit must not cut them.
+  const maxLength =
+    note.length > MAX_TYPED_NOTE_LENGTH ? MAX_STORED_NOTE_LENGTH : MAX_TYPED_NOTE_LENGTH;
 
   return (
     <Section title="My note">
@@ -35,17 +38,17 @@ export function NoteField({ word, isFocused, onFocusChange }: NoteFieldProps): R
         label="My note"
         placeholder="Add a memory hook"
         value={note}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={maxLength}
         multiline
         onChangeText={(text) =>
           changeProgress(word.id, {
-            note: removeUnstorableCharacters(text.slice(0, MAX_NOTE_LENGTH)),
+            note: removeUnstorableCharacters(text.slice(0, maxLength)),
           })
         }
         onFocusChange={onFocusChange}
       />
-      {note.length >= MAX_NOTE_LENGTH && (
-        <Text variant="caption">A note holds up to {MAX_NOTE_LENGTH} characters.</Text>
+      {note.length >= maxLength && (
+        <Text variant="caption">A note holds up to {maxLength} characters.</Text>
       )}
       {(isFocused || note !== '') && (
         <Row justifyContent="flex-end">

@@ -5,9 +5,7 @@ import { mergeSettings } from '@/shared/settings/settings';
 import { clampChanges } from '@/shared/sync/clamp-changes';
 import {
   AI_QUERY_COLLECTION,
-  PROGRESS_COLLECTION,
-  QUIZ_SESSION_COLLECTION,
-  STUDY_DAY_COLLECTION,
+  PUSHED_COLLECTIONS,
   type CollectionDefinition,
 } from '@/shared/sync/collections';
 import { mergeIncomingRecords } from '@/shared/sync/merge-incoming';
@@ -38,7 +36,8 @@ export function createMemoryAccount(userId: string): MemoryAccount {
 
   function mergeRecords<Item>(collection: CollectionDefinition<Item>, records: Item[]): void {
     const { name, getId } = collection;
-    for (const record of mergeIncomingRecords(collection, listRecords(collection), records)) {
+    const stored = records.flatMap((record) => rows.get(`${name}/${getId(record)}`)?.record ?? []);
+    for (const record of mergeIncomingRecords(collection, stored as Item[], records)) {
       revision += 1;
       rows.set(`${name}/${getId(record)}`, { collection: name, record, revision });
     }
@@ -55,10 +54,10 @@ export function createMemoryAccount(userId: string): MemoryAccount {
       return buildPullResponse(state, changedRows, cursor, serverTime);
     },
     pushChanges(changes, serverTime) {
-      const { progress, settings, resets } = clampChanges(changes, serverTime);
-      mergeRecords(PROGRESS_COLLECTION, progress);
-      mergeRecords(QUIZ_SESSION_COLLECTION, changes.quizSessions);
-      mergeRecords(STUDY_DAY_COLLECTION, changes.studyDays);
+      const { settings, resets, ...records } = clampChanges(changes, serverTime);
+      PUSHED_COLLECTIONS.forEach((collection) =>
+        mergeRecords(collection, records[collection.name]),
+      );
       if (resets) state.resets = mergeResets(state.resets, resets);
       if (settings) state.settings = mergeSettings(state.settings ?? settings, settings);
     },

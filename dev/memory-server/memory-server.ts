@@ -6,35 +6,43 @@ import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 import { toTimestamp } from '@/shared/time/timestamp';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-import { CANNED_ROUTES } from './canned-routes';
+import { SAMPLE_ROUTES } from './sample-routes';
 import { createMemoryAccount, type MemoryAccount } from './memory-account';
 import { SYNC_ROUTES } from './sync-routes';
 
 /** Each request takes this long on the server's clock, so order is defined under Jest's frozen time. */
 const REQUEST_DURATION_MS = 10;
 
-/** Creates an in-memory API for screen tests. An account's subject is also each of its tokens. */
+/** Creates an in-memory API for screen tests. An ID token is its subject; a session has one token. */
 export function createMemoryServer(getCurrentTime = () => Date.now()): AxiosAdapter {
   const accountsBySubject = new Map<string, MemoryAccount>();
+  const sessionsByToken = new Map<string, { subject: string; account: MemoryAccount }>();
   let serverTimeMs = 0;
 
-  function getAccount(subject = '', errorCode: ErrorCode = 'unauthorized'): MemoryAccount {
-    const account = accountsBySubject.get(subject);
-    if (!account) throw new ApiError(errorCode, `No account has subject "${subject}"`);
-    return account;
+  function getSession(
+    token = '',
+    deletedAccountCode: ErrorCode = 'unauthorized',
+  ): { subject: string; account: MemoryAccount } {
+    const session = sessionsByToken.get(token);
+    if (!session) throw new ApiError('unauthorized', `No session has the token "${token}"`);
+    if (accountsBySubject.get(session.subject) !== session.account)
+      throw new ApiError(deletedAccountCode, `The account of "${session.subject}" is deleted`);
+    return session;
   }
 
   function signIn(subject = ''): Session {
     const account = accountsBySubject.get(subject) ?? createMemoryAccount(randomUUID());
     accountsBySubject.set(subject, account);
     const user = { id: account.userId, email: `${subject}@example.com` };
-    return { sessionToken: subject, refreshToken: subject, user };
+    const token = randomUUID();
+    sessionsByToken.set(token, { subject, account });
+    return { sessionToken: token, refreshToken: token, user };
   }
 
   async function handleRequest(request: InternalAxiosRequestConfig<string>): Promise<unknown> {
     const route = `${request.method?.toUpperCase()} ${request.url}`;
     const body = parseJsonOrUndefined(request.data ?? '{}') as Record<string, string>;
-    const subject = String(request.headers.Authorization).replace('Bearer ', '');
+    const token = String(request.headers.Authorization).replace('Bearer ', '');
     serverTimeMs = Math.max(getCurrentTime(), serverTimeMs + REQUEST_DURATION_MS);
 
     switch (route) {
@@ -44,20 +52,21 @@ export function createMemoryServer(getCurrentTime = () => Date.now()): AxiosAdap
       case 'POST /auth/apple':
         return signIn(body.idToken);
       case 'POST /auth/refresh':
-        getAccount(body.refreshToken, 'account_deleted');
+        getSession(body.refreshToken, 'account_deleted');
         return { sessionToken: body.refreshToken };
       case 'POST /auth/sign-out':
+        sessionsByToken.delete(body.refreshToken ?? '');
+        return undefined;
       case 'POST /feedback':
         return undefined;
       case 'DELETE /account':
-        getAccount(subject);
-        accountsBySubject.delete(subject);
+        accountsBySubject.delete(getSession(token).subject);
         return undefined;
     }
-    const handleRoute = SYNC_ROUTES[route] ?? CANNED_ROUTES[route];
+    const handleRoute = SYNC_ROUTES[route] ?? SAMPLE_ROUTES[route];
     if (!handleRoute) throw new ApiError('not_found', `The memory server has no route ${route}`);
     return handleRoute({
-      account: getAccount(subject),
+      account: getSession(token).account,
       request,
       body,
       serverTime: toTimestamp(serverTimeMs),

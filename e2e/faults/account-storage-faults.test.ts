@@ -39,7 +39,7 @@ async function corruptShard(collectionName: string): Promise<void> {
 describe("a signed-in learner's full disk", () => {
   beforeEach(async () => {
     const { learner, sync } = await loadAccount(device);
-    device.storage.remainingWriteCount = 0;
+    device.sqlite.remainingCommitCount = 0;
     learner.progress.changeProgress('candor', { favorite: true });
     await sync.runSync();
     // This pull returns the mark, and must not move the stored cursor past it.
@@ -53,7 +53,7 @@ describe("a signed-in learner's full disk", () => {
   });
 
   it('gets the unsaved mark from the server after a restart', async () => {
-    device.storage.remainingWriteCount = Infinity;
+    device.sqlite.remainingCommitCount = Infinity;
     expect(await listStoredMarks(device)).toEqual(['abate.mastered']);
 
     await syncDevice(device);
@@ -118,7 +118,7 @@ describe('a corrupt history shard', () => {
   it('is deleted by Clear history, without a sync', async () => {
     await accessStoredData(device, ({ history }) => history.clearHistory());
 
-    expect(dumpStorage(device)).not.toContain(PROMPT);
+    expect(await dumpStorage(device)).not.toContain(PROMPT);
   });
 
   it('is deleted by Clear history on another device', async () => {
@@ -128,19 +128,19 @@ describe('a corrupt history shard', () => {
 
     await syncDevice(device);
 
-    expect(dumpStorage(device)).not.toContain(PROMPT);
+    expect(await dumpStorage(device)).not.toContain(PROMPT);
   });
 
   it('is deleted at the next launch if the app is killed during Clear history', async () => {
     await syncDevice(device);
     const { learner, database } = await loadAccount(device);
-    device.storage.remainingWriteCount = 1;
+    device.sqlite.remainingCommitCount = 1;
     learner.history.clearHistory();
     await database.tryFlushWrites();
-    device.storage.remainingWriteCount = Infinity;
+    device.sqlite.remainingCommitCount = Infinity;
 
     await (await loadAccount(device)).database.flushWrites();
 
-    expect(dumpStorage(device)).not.toContain(PROMPT);
+    expect(await dumpStorage(device)).not.toContain(PROMPT);
   });
 });

@@ -225,7 +225,7 @@ describe('the app killed between any two writes', () => {
       },
       readOutcome: async (device) => ({
         prompts: await readSyncedData(device, listStoredPrompts),
-        hasHistoryText: dumpStorage(device).includes(PROMPT),
+        hasHistoryText: (await dumpStorage(device)).includes(PROMPT),
       }),
     });
 
@@ -241,7 +241,7 @@ describe('the app killed between any two writes', () => {
       runActions: ({ session }) => session.signOut(),
       readOutcome: async (device) => ({
         isGuest: await accessStoredData(device, ({ ownerId }) => ownerId === 'guest'),
-        hasHistoryText: dumpStorage(device).includes(PROMPT),
+        hasHistoryText: (await dumpStorage(device)).includes(PROMPT),
         audioCount: device.audioCache.urisByKey.size,
       }),
     });

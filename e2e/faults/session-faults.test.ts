@@ -111,7 +111,7 @@ describe.each([
   });
 
   it('shows the guest no mark and stores no history', async () => {
-    expect(dumpStorage(phone)).not.toContain(PROMPT);
+    expect(await dumpStorage(phone)).not.toContain(PROMPT);
     expect(await listStoredMarks(phone)).toEqual([]);
   });
 

@@ -11,14 +11,14 @@ import {
   type TestDevice,
 } from '@/e2e/support/test-device';
 import { getGreWord, getTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
-import { WRITE_RETRY_DELAY_MS } from '@/services/storage/write-queue';
+import { WRITE_RETRY_DELAY_MS } from '@/services/storage/device-database';
 
 let device: TestDevice;
 
 describe('a full disk', () => {
   beforeEach(async () => {
     device = await renderGuestApp('/word/abate');
-    device.storage.remainingWriteCount = 0;
+    device.sqlite.remainingCommitCount = 0;
     await pressControl('Favorite');
   });
 
@@ -28,7 +28,7 @@ describe('a full disk', () => {
   });
 
   it('saves the change and removes the message once there is space', async () => {
-    device.storage.remainingWriteCount = Infinity;
+    device.sqlite.remainingCommitCount = Infinity;
 
     await advanceTime(WRITE_RETRY_DELAY_MS);
 

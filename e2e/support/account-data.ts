@@ -51,7 +51,8 @@ export function listStoredPrompts(device: TestDevice): Promise<string[]> {
   );
 }
 
-/** Returns every stored value, readable or not, as one text. */
-export function dumpStorage({ storage }: TestDevice): string {
-  return [...storage.values.values()].join('\n');
+/** Returns the bytes of the database file, free pages included, and every AsyncStorage value, as one text. */
+export async function dumpStorage({ sqlite, storage }: TestDevice): Promise<string> {
+  const databaseText = Buffer.from(await sqlite.exportFile()).toString();
+  return [databaseText, ...storage.values.values()].join('\n');
 }

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { notifyManager } from '@tanstack/react-query';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/lib/module/mock'),
@@ -37,6 +38,9 @@ jest.mock('react-native-reanimated/mock', () => {
 jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
+
+// Compiling WebAssembly takes real time, which a test with fake timers does not wait for.
+beforeAll(() => initSqlJs());
 
 // By default react-query renders after a timer, which the frozen clock can leave pending.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));

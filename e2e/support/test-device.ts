@@ -48,13 +48,14 @@ export async function createGuestDevice(overrides: Partial<TestDevice> = {}): Pr
   return device;
 }
 
-/** Creates a device that is signed in to the Google test account. */
+/** Creates a device that is signed in to the Google test account and has restored it. */
 export async function createSignedInDevice(
   overrides: Partial<TestDevice> = {},
 ): Promise<TestDevice> {
   const device = createTestDevice(overrides);
   const { session, database } = await loadAppRuntime(device);
   await session.signIn('google');
+  await session.getState().account?.sync.runSync();
   await database.flushWrites();
   return device;
 }
@@ -66,13 +67,15 @@ export async function syncDevice(device: TestDevice): Promise<void> {
   await database.flushWrites();
 }
 
-/** Runs `access` on the data stored on `device`, without a screen, and stores its changes. */
+/** Runs `access` on all the data stored on `device`, without a screen, and stores its changes. */
 export async function accessStoredData<Result>(
   device: TestDevice,
-  access: (learner: LearnerStores) => Result,
+  access: (learner: LearnerStores) => Result | Promise<Result>,
 ): Promise<Result> {
   const { session, database } = await loadAppRuntime(device);
-  const result = access(session.getState().learner);
+  const { learner } = session.getState();
+  for (const store of Object.values(learner.collections)) await store.loadRecords({ type: 'all' });
+  const result = await access(learner);
   await database.flushWrites();
   return result;
 }
@@ -83,7 +86,7 @@ export function seedProgress(
   fields: Partial<ProgressFields>,
 ): Promise<void> {
   return accessStoredData(device, ({ progress }) =>
-    words.forEach((word) => progress.changeProgress(word.id, fields)),
+    progress.changeManyWords(words.map((word) => [word.id, fields])),
   );
 }
 

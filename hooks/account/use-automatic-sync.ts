@@ -1,21 +1,28 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useStoredData } from '@/hooks/use-stored-data';
 import type { SyncStatus, SyncStore } from '@/stores/sync/sync-store';
 
 export const SYNC_DELAY_MS = 2000;
+export const ANSWER_SYNC_DELAY_MS = 60_000;
 const MAX_SYNC_DELAY_MS = 300_000;
 
 /** Returns the delay before the next sync, which doubles after each failure, or `null` if none is due. */
-function getSyncDelayMs({ isSyncing, unsentCount, failureCount }: SyncStatus): number | null {
-  if (isSyncing || (unsentCount === 0 && failureCount === 0)) return null;
-  return Math.min(SYNC_DELAY_MS * 2 ** failureCount, MAX_SYNC_DELAY_MS);
+function getSyncDelayMs(status: SyncStatus): number | null {
+  const { isSyncing, isRestoring, isBatchingAnswers, failureCount } = status;
+  const hasPushableChanges = status.unsentCount > status.heldCount;
+  if (isSyncing || (!hasPushableChanges && failureCount === 0)) return null;
+  const minDelayMs = isBatchingAnswers && !isRestoring ? ANSWER_SYNC_DELAY_MS : SYNC_DELAY_MS;
+  return clamp(SYNC_DELAY_MS * 2 ** failureCount, minDelayMs, MAX_SYNC_DELAY_MS);
 }
 
 /** Syncs at launch, on reconnect, on foreground and background, and shortly after a change. */
 export function useAutomaticSync(sync: SyncStore): void {
   const isOnline = useIsOnline();
+  useStoredData(sync.loadUnsentRecords);
 
   useEffect(() => {
     if (!isOnline) return;

@@ -9,11 +9,12 @@ type AiCall = (account: Account) => Promise<void>;
 
 /** Returns a function that runs an AI call after sign-in and consent, and handles the daily limit. */
 export function useAiCall(): (call: AiCall) => void {
-  const { overlay } = useRuntime();
+  const { overlay, services } = useRuntime();
   const requireAccount = useRequireAccount();
 
   async function runCall(call: AiCall, account: Account): Promise<void> {
     await call(account).catch((error: unknown) => {
+      services.logger.logError('An AI call failed', error);
       if (getRequestFailure(error) === 'ai_limit_reached')
         overlay.openGlobalSheet({ type: 'ai_limit' });
     });

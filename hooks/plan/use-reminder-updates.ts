@@ -19,14 +19,14 @@ export function useReminderUpdates(): void {
     function updateReminders(): Promise<void> {
       const { isReminderEnabled, reminderTime } = installation.getState();
       if (!isReminderEnabled) return reminders.replaceReminders([]);
-      const { context, remainingCardCount } = readPlanState(services, learner);
+      const { context, remainingCardCount } = readPlanState(learner);
       const isTodayDone = listPlanWords(planCards(context, remainingCardCount)).length === 0;
       return reminders.replaceReminders(
         listReminderTimes(getCurrentTime(), reminderTime, isTodayDone),
       );
     }
 
-    return startDeferredUpdates(updateReminders, [
+    return startDeferredUpdates(services.logger, updateReminders, [
       installation,
       learner.settings,
       learner.studyDays,

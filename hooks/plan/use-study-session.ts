@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { useLearnerStores, useServices } from '@/hooks/use-runtime';
+import { useAnswerBatching } from '@/hooks/account/use-answer-batching';
+import { useLearnerStores } from '@/hooks/use-runtime';
 import { CARDS_PER_MINUTE, listPlanWords, planCards } from '@/shared/plan/daily-plan';
 import { listStartedWords } from '@/shared/plan/plan-context';
 import { listMostMissedWords } from '@/shared/plan/statistics';
@@ -20,11 +21,10 @@ interface StudySession {
 }
 
 export function useStudySession(mode: StudyMode): StudySession {
-  const services = useServices();
   const learner = useLearnerStores();
 
   function createQueue(): StudyQueue {
-    const { context, remainingCardCount } = readPlanState(services, learner);
+    const { context, remainingCardCount } = readPlanState(learner);
     if (mode === 'missed')
       return createStudyQueue(listMostMissedWords(listStartedWords(context)), Infinity);
 
@@ -36,6 +36,8 @@ export function useStudySession(mode: StudyMode): StudySession {
     queue: createQueue(),
     undoAnswer: undefined,
   }));
+
+  useAnswerBatching(state.queue.cardIndex < state.queue.cards.length);
 
   function answerCard(isCorrect: boolean): void {
     const card = state.queue.cards[state.queue.cardIndex];

@@ -22,7 +22,9 @@ export function useEntitlementUpdates(account: Account): void {
     if (!isOnline) return;
     // A purchase that fails stays unfinished, and the next trigger sends it again.
     const submitInBackground = (): void =>
-      void submitUnfinishedPurchases(account).catch(() => undefined);
+      void submitUnfinishedPurchases(account).catch((error: unknown) =>
+        account.services.logger.logError('An unfinished purchase was not submitted', error),
+      );
     const retryTimer = setInterval(submitInBackground, PURCHASE_RETRY_INTERVAL_MS);
     const stopListening = account.services.billing.addPurchaseListener(() => {
       submitInBackground();

@@ -12,12 +12,13 @@ export function useWidgetUpdates(): void {
   const [exam] = useSetting('selectedExam');
 
   useEffect(
-    () => startDeferredUpdates(() => updateWordOfTheDayWidget(services, exam)),
+    () => startDeferredUpdates(services.logger, () => updateWordOfTheDayWidget(services, exam)),
     [services, exam],
   );
   useEffect(
     () =>
       startDeferredUpdates(
+        services.logger,
         () => updateStudyWidget(services, exam, progress.getState()),
         [progress],
       ),

@@ -21,16 +21,13 @@ import { RequestError, toRequestError } from './request-error';
 
 const audioResponseSchema = z.object({ data: z.instanceof(ArrayBuffer), contentType: z.string() });
 
-/** Returns the complete events in `streamText`. */
-function parseAnswerEvents(streamText: string): AnswerEvent[] {
-  const events: AnswerEvent[] = [];
+/** Validates each complete event in `streamText`. */
+function parseAnswerEvents(streamText: string): z.ZodSafeParseResult<AnswerEvent>[] {
+  const results: z.ZodSafeParseResult<AnswerEvent>[] = [];
   createParser({
-    onEvent({ data }) {
-      const result = answerEventSchema.safeParse(parseJsonOrUndefined(data));
-      if (result.success) events.push(result.data);
-    },
+    onEvent: ({ data }) => results.push(answerEventSchema.safeParse(parseJsonOrUndefined(data))),
   }).feed(streamText);
-  return events;
+  return results;
 }
 
 /** Calls `onPartialAnswer` with all the text received so far, as the answer is written. */
@@ -49,8 +46,8 @@ export async function postQuestion(
     responseType: 'text',
     onDownloadProgress(progress) {
       const { target } = progress.event as { target: XMLHttpRequest };
-      for (const event of parseAnswerEvents(target.responseText.slice(parsedLength))) {
-        if ('text' in event) partialAnswer += event.text;
+      for (const { data: event } of parseAnswerEvents(target.responseText.slice(parsedLength))) {
+        if (event && 'text' in event) partialAnswer += event.text;
       }
       // A blank line ends an event, so the text after the last one is an incomplete event.
       parsedLength = Math.max(0, target.responseText.lastIndexOf('\n\n'));
@@ -58,7 +55,10 @@ export async function postQuestion(
     },
   };
 
-  const lastEvent = parseAnswerEvents(await client.sendRequest(request, z.string())).at(-1);
+  const streamText = await client.sendRequest(request, z.string());
+  const { data: lastEvent, error: cause } = parseAnswerEvents(streamText).at(-1) ?? {};
+  if (cause)
+    throw new RequestError('invalid_response', 'The last /ai/ask event is invalid', { cause });
   if (lastEvent && 'query' in lastEvent) return lastEvent.query;
   if (lastEvent && 'error' in lastEvent) throw toRequestError(lastEvent);
   throw new RequestError('unreachable', 'The /ai/ask stream ended without a query or error event');

@@ -1,10 +1,11 @@
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { z } from 'zod';
 
 import { errorResponseSchema } from '@/shared/api/api-error';
 import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 
-import { RequestError, toRequestError } from './request-error';
+import { RequestError, toRequestError, type RequestFailure } from './request-error';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -33,16 +34,16 @@ async function fetchResponse(
   signals.forEach((signal) => signal.addEventListener('abort', abortRequest));
   if (isAbortedByCaller()) abortRequest();
 
-  const response = await httpClient
-    .request<unknown>({ ...config, signal: controller.signal, validateStatus: null })
-    .catch(() => null);
-
-  clearTimeout(timer);
-  signals.forEach((signal) => signal.removeEventListener('abort', abortRequest));
-  if (isAbortedByCaller()) throw new RequestError('aborted', `${config.url} was aborted`);
-  if (response) return response;
-  const failure = controller.signal.aborted ? 'timeout' : 'unreachable';
-  throw new RequestError(failure, `${config.url} returned no response`);
+  try {
+    return await httpClient.request({ ...config, signal: controller.signal, validateStatus: null });
+  } catch (cause) {
+    if (isAbortedByCaller()) throw new RequestError('aborted', `${config.url} was aborted`);
+    const failure = controller.signal.aborted ? 'timeout' : 'unreachable';
+    throw new RequestError(failure, `${config.url} returned no response`, { cause });
+  } finally {
+    clearTimeout(timer);
+    signals.forEach((signal) => signal.removeEventListener('abort', abortRequest));
+  }
 }
 
 /** Binary data comes with its content type. */
@@ -57,19 +58,31 @@ function decodeErrorBody(data: unknown): unknown {
   return typeof body === 'string' ? parseJsonOrUndefined(body) : body;
 }
 
+/** A body that is not JSON comes from the operator's proxy (500 to 504) or from a captive portal. */
+function classifyUnexpectedResponse({ status, data }: AxiosResponse<unknown>): RequestFailure {
+  if (status >= 500 && status <= 504) return 'server_failed';
+  return isPlainObject(data) || Array.isArray(data) ? 'invalid_response' : 'unreachable';
+}
+
+function parseBody<Body>(
+  response: AxiosResponse<unknown>,
+  body: unknown,
+  schema: z.ZodType<Body>,
+): Body {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  const message = `${response.config.url} returned an unexpected ${response.status} body`;
+  throw new RequestError(classifyUnexpectedResponse(response), message, { cause: result.error });
+}
+
 export function createApiClient(httpClient: AxiosInstance): ApiClient {
   return {
     async sendRequest(request, schema) {
       const response = await fetchResponse(httpClient, request);
-      const { status, data } = response;
-      if (status < 300) {
-        const result = schema.safeParse(getSuccessBody(response));
-        if (result.success) return result.data;
-      } else {
-        const result = errorResponseSchema.safeParse(decodeErrorBody(data));
-        if (result.success) throw toRequestError(result.data);
-      }
-      throw new RequestError('unreachable', `${request.url} returned an unexpected ${status} body`);
+      if (response.status < 300) return parseBody(response, getSuccessBody(response), schema);
+      throw toRequestError(
+        parseBody(response, decodeErrorBody(response.data), errorResponseSchema),
+      );
     },
   };
 }

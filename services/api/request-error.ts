@@ -3,12 +3,15 @@ import type { ErrorCode, ErrorResponse } from '@/shared/api/api-error';
 export type RequestFailure =
   /** No response, or a response that is not from the API, such as a captive portal's page. */
   | 'unreachable'
+  /** A JSON response that fails its schema. */
+  | 'invalid_response'
   | 'timeout'
   | 'aborted'
   | 'unauthorized'
   | 'account_deleted'
   | 'ai_limit_reached'
   | 'rate_limited'
+  | 'quota_exceeded'
   /** Any other 4xx response. */
   | 'rejected'
   | 'server_failed';
@@ -17,8 +20,8 @@ export type RequestFailure =
 export class RequestError extends Error {
   readonly failure: RequestFailure;
 
-  constructor(failure: RequestFailure, message: string) {
-    super(message);
+  constructor(failure: RequestFailure, message: string, options?: ErrorOptions) {
+    super(message, options);
     this.failure = failure;
   }
 }
@@ -31,6 +34,7 @@ const FAILURES_BY_ERROR_CODE: Record<string, RequestFailure> = {
   account_deleted: 'account_deleted',
   ai_limit_reached: 'ai_limit_reached',
   rate_limited: 'rate_limited',
+  quota_exceeded: 'quota_exceeded',
   upstream_timeout: 'timeout',
 } satisfies Partial<Record<ErrorCode, RequestFailure>>;
 

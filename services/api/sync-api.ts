@@ -1,17 +1,13 @@
-import {
-  pullResponseSchema,
-  pushResponseSchema,
-  type ChangeSet,
-  type PullResponse,
-} from '@/shared/sync/sync-protocol';
+import { pulledPageSchema, type PulledPage } from '@/shared/sync/pulled-page';
+import { pushResponseSchema, type ChangeSet } from '@/shared/sync/sync-protocol';
 import type { Timestamp } from '@/shared/time/timestamp';
 
 import { NO_CONTENT, type ApiClient } from './api-client';
 
-export function fetchChanges(client: ApiClient, cursor: string | null): Promise<PullResponse> {
+export function fetchChanges(client: ApiClient, cursor: string | null): Promise<PulledPage> {
   return client.sendRequest(
     { url: '/sync', params: { cursor: cursor ?? undefined } },
-    pullResponseSchema,
+    pulledPageSchema,
   );
 }
 

@@ -1,7 +1,10 @@
+import { z } from 'zod';
+
 import { sessionSchema, type Session } from '@/shared/api/auth-protocol';
 import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 
 const SESSION_KEY = 'session.v1';
+const PENDING_REVOCATIONS_KEY = 'pendingRevocations.v1';
 
 /** The subset of expo-secure-store that the app uses. */
 export interface SecureStorage {
@@ -10,10 +13,18 @@ export interface SecureStorage {
   deleteItemAsync: (key: string) => Promise<void>;
 }
 
-/** An unreadable session counts as none. The learner signs in again and loses nothing. */
-export async function readSession(storage: SecureStorage): Promise<Session | undefined> {
-  const text = await storage.getItemAsync(SESSION_KEY).catch(() => null);
-  return sessionSchema.safeParse(parseJsonOrUndefined(text ?? '')).data;
+/** Rejects if the keychain cannot be read. An invalid value counts as none. */
+async function readValue<Value>(
+  storage: SecureStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> {
+  const text = await storage.getItemAsync(key);
+  return schema.safeParse(parseJsonOrUndefined(text ?? '')).data;
+}
+
+export function readSession(storage: SecureStorage): Promise<Session | undefined> {
+  return readValue(storage, SESSION_KEY, sessionSchema);
 }
 
 export function writeSession(storage: SecureStorage, session: Session): Promise<void> {
@@ -22,4 +33,16 @@ export function writeSession(storage: SecureStorage, session: Session): Promise<
 
 export function removeSession(storage: SecureStorage): Promise<void> {
   return storage.deleteItemAsync(SESSION_KEY);
+}
+
+/** Returns the refresh tokens of the sessions that have ended here and are still valid on the server. */
+export async function readPendingRevocations(storage: SecureStorage): Promise<string[]> {
+  return (await readValue(storage, PENDING_REVOCATIONS_KEY, z.array(z.string()))) ?? [];
+}
+
+export function writePendingRevocations(
+  storage: SecureStorage,
+  refreshTokens: string[],
+): Promise<void> {
+  return storage.setItemAsync(PENDING_REVOCATIONS_KEY, JSON.stringify(refreshTokens));
 }

@@ -29,7 +29,7 @@ export interface Recitation {
 }
 
 export function createRecitation(
-  { audio, audioCache, speech }: Services,
+  { audio, audioCache, logger, speech }: Services,
   client: ApiClient,
   query: AiQuery,
   { voice, accent, rate, isSentenceMode }: RecitationOptions,
@@ -61,8 +61,9 @@ export function createRecitation(
       });
       position.audioSeconds = pausedAtSeconds ?? 0;
       return pausedAtSeconds === null;
-    } catch {
+    } catch (error) {
       if (signal.aborted) return false;
+      logger.logError('Server speech failed, so the device speaks', error);
       audioCache.deleteAudio(key);
       hasAudioFailed = true;
       return speakWithDevice(sentences, signal);

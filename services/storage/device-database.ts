@@ -1,112 +1,77 @@
-import { z } from 'zod';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from './key-value-storage';
-import { createWriteQueue } from './write-queue';
+import type { Logger } from '@/services/logging/logger';
 
-const FORMAT_VERSION = 1;
+import { migrateDatabase } from './migrations';
+import { createSqlExecutor, type SqlExecutor } from './sql-executor';
+import type { Sqlite, SqlStatement } from './sqlite';
 
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
+export const WRITE_RETRY_DELAY_MS = 5000;
 
-export interface StorageStatus {
-  /** Keys whose value could not be read or validated. They are never overwritten. */
-  unreadableKeys: string[];
-  hasWriteFailure: boolean;
-}
-
-export interface ShardListing<Data> {
-  /** The readable shards, by ascending index. */
-  shards: { index: number; data: Data }[];
-  /** An index above that of every stored shard, readable or not. */
-  unusedIndex: number;
-}
-
-/** Stores each collection as versioned, validated shards under the keys `<path>/<index>`. */
-export interface DeviceDatabase {
-  status: StoreApi<StorageStatus>;
-  /** Omits and reports an unreadable shard. Rejects only if the keys cannot be listed. */
-  readShards: <Data>(path: string, schema: z.ZodType<Data>) => Promise<ShardListing<Data>>;
-  /** Enqueues a write. `getData` runs when the write starts. */
-  writeShard: (path: string, index: number, getData: () => unknown) => void;
-  listAllKeys: () => Promise<readonly string[]>;
-  /** Returns the unreadable keys below `path`, sorted. */
-  listUnreadableKeys: (path: string) => string[];
-  /** Enqueues the removal of `keys`. */
-  removeKeys: (keys: string[]) => void;
-  /** Enqueues the removal of every shard below `path`. */
-  removePath: (path: string) => Promise<void>;
-  /** Resolves when every enqueued write is stored. */
+/** The app's SQLite database. Stores change in memory at once, and their writes follow in order. */
+export interface DeviceDatabase extends SqlExecutor {
+  status: StoreApi<{ hasWriteFailure: boolean }>;
+  /** Runs the synchronous `action`, and stores its writes in one commit. Calls can be nested. */
+  runTransaction: <Result>(action: () => Result) => Result;
+  /** Adds `statement` to the enclosing transaction, or makes it a transaction of its own. */
+  writeStatement: (statement: SqlStatement) => void;
+  /** Resolves when every write so far is stored. Rejects if that fails; the writes are then retried. */
   flushWrites: () => Promise<void>;
-  /** Like `flushWrites`, but resolves to false if a write fails. */
-  tryFlushWrites: () => Promise<boolean>;
 }
 
-function filterKeysByPath(keys: readonly string[], path: string): string[] {
-  return keys.filter((key) => key.startsWith(`${path}/`));
-}
+export async function openDeviceDatabase(sqlite: Sqlite, logger: Logger): Promise<DeviceDatabase> {
+  const connection = await sqlite.openDatabase();
+  // Overwrites deleted text. A write-ahead log would keep it until a checkpoint, so there is none.
+  await connection.execAsync('PRAGMA secure_delete = ON');
+  const executor = createSqlExecutor(connection);
+  await migrateDatabase(executor);
 
-export function createDeviceDatabase(storage: KeyValueStorage): DeviceDatabase {
-  const status = createStore<StorageStatus>(() => ({ unreadableKeys: [], hasWriteFailure: false }));
-  const writeQueue = createWriteQueue(storage, (hasWriteFailure) =>
-    status.setState({ hasWriteFailure }),
-  );
+  const status = createStore(() => ({ hasWriteFailure: false }));
+  const flushMutex = new Mutex();
+  let pendingStatements: SqlStatement[] = [];
+  let transactionDepth = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  let keyListing: Promise<readonly string[]> | undefined;
-
-  /** The collections load together, and share one listing. */
-  function listAllKeys(): Promise<readonly string[]> {
-    keyListing ??= storage.getAllKeys().finally(() => (keyListing = undefined));
-    return keyListing;
-  }
-
-  function removeKeys(keys: string[]): void {
-    keys.forEach((key) => writeQueue.enqueueWrite(key, () => null));
-    status.setState(({ unreadableKeys }) => ({
-      unreadableKeys: unreadableKeys.filter((key) => !keys.includes(key)),
-    }));
-  }
-
-  async function readValue<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined> {
+  async function flushWrites(): Promise<void> {
+    await flushMutex.acquire();
+    clearTimeout(retryTimer);
+    // Every pending transaction is complete, because actions are synchronous. They share one commit.
+    const statements = pendingStatements;
+    pendingStatements = [];
     try {
-      const envelope = envelopeSchema.parse(JSON.parse((await storage.getItem(key)) ?? ''));
-      return schema.parse(envelope.data);
-    } catch {
-      status.setState(({ unreadableKeys }) => ({ unreadableKeys: [...unreadableKeys, key] }));
-      return undefined;
+      if (statements.length > 0) await executor.commitStatements(statements);
+      status.setState({ hasWriteFailure: false });
+    } catch (error) {
+      pendingStatements = [...statements, ...pendingStatements];
+      status.setState({ hasWriteFailure: true });
+      retryTimer = setTimeout(flushInBackground, WRITE_RETRY_DELAY_MS);
+      throw error;
+    } finally {
+      flushMutex.release();
+    }
+  }
+
+  function flushInBackground(): void {
+    flushWrites().catch((error: unknown) => logger.logError('A transaction failed', error));
+  }
+
+  function runTransaction<Result>(action: () => Result): Result {
+    transactionDepth += 1;
+    try {
+      return action();
+    } finally {
+      transactionDepth -= 1;
+      // After a failure the retry timer flushes, so that typing on a full disk stays quick.
+      if (transactionDepth === 0 && !status.getState().hasWriteFailure) flushInBackground();
     }
   }
 
   return {
+    ...executor,
     status,
-    async readShards(path, schema) {
-      const indexes = filterKeysByPath(await listAllKeys(), path)
-        .map((key) => Number(key.slice(path.length + 1)))
-        .sort((left, right) => left - right);
-      const shards = await Promise.all(
-        indexes.map(async (index) => {
-          const data = await readValue(`${path}/${index}`, schema);
-          return data === undefined ? [] : [{ index, data }];
-        }),
-      );
-      return { shards: shards.flat(), unusedIndex: (indexes.at(-1) ?? -1) + 1 };
-    },
-    writeShard(path, index, getData) {
-      writeQueue.enqueueWrite(`${path}/${index}`, () =>
-        JSON.stringify({ version: FORMAT_VERSION, data: getData() }),
-      );
-    },
-    listAllKeys,
-    listUnreadableKeys: (path) => filterKeysByPath(status.getState().unreadableKeys, path).sort(),
-    removeKeys,
-    async removePath(path) {
-      const pendingKeys = filterKeysByPath(writeQueue.listPendingKeys(), path);
-      removeKeys([...pendingKeys, ...filterKeysByPath(await storage.getAllKeys(), path)]);
-    },
-    flushWrites: writeQueue.flushWrites,
-    tryFlushWrites: () =>
-      writeQueue.flushWrites().then(
-        () => true,
-        () => false,
-      ),
+    runTransaction,
+    writeStatement: (statement) => void runTransaction(() => pendingStatements.push(statement)),
+    flushWrites,
   };
 }

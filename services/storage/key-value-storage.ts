@@ -1,4 +1,4 @@
-/** The subset of AsyncStorage that the app uses. Only a single-key write is atomic. */
+/** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getAllKeys: () => Promise<readonly string[]>;
   getItem: (key: string) => Promise<string | null>;

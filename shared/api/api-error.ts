@@ -6,6 +6,7 @@ const ERROR_STATUSES = {
   account_deleted: 401,
   not_found: 404,
   payload_too_large: 413,
+  quota_exceeded: 413,
   ai_limit_reached: 429,
   rate_limited: 429,
   internal_error: 500,

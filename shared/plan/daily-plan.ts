@@ -1,5 +1,5 @@
 import type { Word } from '@/shared/catalog/word-schema';
-import { getDecayRatio } from '@/shared/review/scheduler';
+import { getDecayRatio, isReviewDue } from '@/shared/review/scheduler';
 import { countDaysBetween, type LocalDate } from '@/shared/time/local-date';
 
 import { selectNewWords } from './new-words';
@@ -53,7 +53,7 @@ function listFinalReviews(context: PlanContext, startedWords: StartedWord[]): Wo
 /** Fills `cardCount` card views, with reviews before new words. */
 export function planCards(context: PlanContext, cardCount: number): DailyPlan {
   const startedWords = listStartedWords(context);
-  const dueWords = startedWords.filter(({ review }) => review.dueDate <= context.today);
+  const dueWords = startedWords.filter(({ review }) => isReviewDue(review, context.today));
   // In a backlog, the words that are still remembered go first, because one view saves each of them.
   const reviewWords = sortByRecall(dueWords, context.today)
     .concat(listFinalReviews(context, startedWords))

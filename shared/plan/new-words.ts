@@ -19,11 +19,12 @@ function* iterateCandidates({ catalog, view, settings }: PlanContext): Generator
 
 /** Returns up to `count` unstarted words: bookmarked ones, then the study order, likely known ones last. */
 export function selectNewWords(context: PlanContext, count: number): Word[] {
+  const { view } = context;
   const newWords = new Set<Word>();
   if (count <= 0) return [];
   for (const word of iterateCandidates(context)) {
-    const { review, mastered } = context.view.getProgress(word.id);
-    if (!review && !mastered && !context.view.isLocked(word)) newWords.add(word);
+    const isStarted = view.getReviewState(word.id) !== null || view.getProgress(word.id).mastered;
+    if (!isStarted && !view.isLocked(word)) newWords.add(word);
     if (newWords.size === count) break;
   }
   return [...newWords];

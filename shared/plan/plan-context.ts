@@ -21,10 +21,11 @@ export interface StartedWord {
 export function listStartedWords({ catalog, view, settings }: PlanContext): StartedWord[] {
   const exam = settings.selectedExam;
   const startedWords: StartedWord[] = [];
-  for (const { wordId, review, bookmarked } of view.listProgress()) {
-    const word = review && catalog.getWord(wordId);
+  for (const review of view.listReviewStates()) {
+    const word = catalog.getWord(review.wordId);
     if (!word || view.isLocked(word)) continue;
-    if (bookmarked || !exam || word.exams.includes(exam)) startedWords.push({ word, review });
+    const isInPlan = !exam || word.exams.includes(exam) || view.getProgress(word.id).bookmarked;
+    if (isInPlan) startedWords.push({ word, review });
   }
   return startedWords;
 }

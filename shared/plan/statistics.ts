@@ -1,5 +1,5 @@
 import type { Word } from '@/shared/catalog/word-schema';
-import { predictRecall } from '@/shared/review/scheduler';
+import { isReviewDue, predictRecall } from '@/shared/review/scheduler';
 import { addDays, type LocalDate } from '@/shared/time/local-date';
 
 import type { StartedWord } from './plan-context';
@@ -18,7 +18,7 @@ export function forecastReviews(
   today: LocalDate,
 ): { date: LocalDate; dueCount: number }[] {
   const dueDates = startedWords.map(({ review }) =>
-    review.dueDate < today ? today : review.dueDate,
+    isReviewDue(review, today) ? today : review.dueDate,
   );
   return Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex) => {
     const date = addDays(today, dayIndex);

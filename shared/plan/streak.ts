@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@/shared/time/local-date';
+import { countDaysBetween, isFutureDate } from '@/shared/time/local-date';
 
 import type { StudyDay } from './study-day';
 
@@ -16,10 +16,12 @@ function areConsecutive(earlier: ZonedDate, later: ZonedDate): boolean {
 
 /** Counts the consecutive dates with study, up to today or yesterday. */
 export function countStreakDays(studyDays: ZonedDate[], today: ZonedDate): number {
-  const newestFirst = [...studyDays].sort(
-    (left, right) =>
-      countDaysBetween(left.date, right.date) || left.utcOffsetMinutes - right.utcOffsetMinutes,
-  );
+  const newestFirst = studyDays
+    .filter((day) => !isFutureDate(day.date, today.date))
+    .sort(
+      (left, right) =>
+        countDaysBetween(left.date, right.date) || left.utcOffsetMinutes - right.utcOffsetMinutes,
+    );
   const streakDates = new Set<string>();
   let laterDay = today;
   for (const day of newestFirst) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { uuidSchema } from '@/shared/api/uuid';
+import { compareValues } from '@/shared/sync/compare-values';
 
 /** The answers that one app process recorded on one local date. No other process writes it. */
 export const studyDaySchema = z.object({
@@ -16,6 +17,6 @@ export const studyDaySchema = z.object({
 export type StudyDay = z.infer<typeof studyDaySchema>;
 
 export function mergeStudyDays(left: StudyDay, right: StudyDay): StudyDay {
-  if (left.version !== right.version) return left.version > right.version ? left : right;
-  return JSON.stringify(left) >= JSON.stringify(right) ? left : right;
+  const comparison = left.version - right.version || compareValues(left, right);
+  return comparison >= 0 ? left : right;
 }

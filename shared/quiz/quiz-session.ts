@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { uuidSchema } from '@/shared/api/uuid';
 import { providerSchema } from '@/shared/assistant/providers';
 import { wordIdSchema } from '@/shared/catalog/word-id';
+import { compareValues } from '@/shared/sync/compare-values';
 import { createTextSchema } from '@/shared/text/text-schema';
 import { EPOCH_TIMESTAMP, getLaterTimestamp, timestampSchema } from '@/shared/time/timestamp';
 
@@ -75,6 +76,6 @@ export function mergeQuizSessions(left: QuizSession, right: QuizSession): QuizSe
     countAnswers(left) - countAnswers(right) ||
     QUIZ_STATUSES.indexOf(left.status) - QUIZ_STATUSES.indexOf(right.status) ||
     getLastAnswerTime(right) - getLastAnswerTime(left) ||
-    (JSON.stringify(left) >= JSON.stringify(right) ? 1 : -1);
-  return comparison > 0 ? left : right;
+    compareValues(left, right);
+  return comparison >= 0 ? left : right;
 }

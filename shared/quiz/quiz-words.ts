@@ -2,6 +2,7 @@ import type { Catalog } from '@/shared/catalog/catalog';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
+import { isReviewDue } from '@/shared/review/scheduler';
 import type { LocalDate } from '@/shared/time/local-date';
 import { listByImportance } from '@/shared/words/word-query';
 
@@ -38,11 +39,11 @@ export function rankQuizWords(
   };
 
   for (const word of listSourceWords(catalog, view, { exam, source })) {
-    const progress = view.getProgress(word.id);
+    const reviewState = view.getReviewState(word.id);
     if (recentWordIds.has(word.id)) groups.recent.push(word);
     // A missed word is due at once.
-    else if (progress.review && progress.review.dueDate <= today) groups.due.push(word);
-    else if (progress.seenAt) groups.seen.push(word);
+    else if (reviewState && isReviewDue(reviewState, today)) groups.due.push(word);
+    else if (view.getProgress(word.id).seenAt) groups.seen.push(word);
     else groups.unseen.push(word);
   }
   return [...groups.due, ...groups.seen, ...groups.unseen, ...groups.recent];

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-/** The scheduling state of one word. Its dates are in the learner's time zone. */
-export const reviewStateSchema = z.object({
+import type { Timestamp } from '@/shared/time/timestamp';
+
+/** The `review` field that version 1.0 wrote into progress. A replay of the review log starts from it. */
+export const initialReviewStateSchema = z.object({
   /** The FSRS memory state. `stability` is the number of days in which recall falls to 90%. */
   stability: z.number().min(0.001).max(36_500),
   difficulty: z.number().min(1).max(10),
@@ -10,4 +12,12 @@ export const reviewStateSchema = z.object({
   dueDate: z.iso.date(),
   missCount: z.int().nonnegative(),
 });
-export type ReviewState = z.infer<typeof reviewStateSchema>;
+export type InitialReviewState = z.infer<typeof initialReviewStateSchema>;
+
+/** The scheduling state of one word. Its dates are in the learner's time zone. */
+export interface ReviewState extends InitialReviewState {
+  /** The `reviewedAt` of the last review. */
+  lastReviewedAt?: Timestamp;
+  /** The stability before the reviews of `lastReviewDate`, if the word was started earlier. */
+  priorStability?: number;
+}

@@ -1,34 +1,90 @@
 import { fsrs, Rating } from 'ts-fsrs';
 
-import { addDays, countDaysBetween, type LocalDate } from '@/shared/time/local-date';
+import { compareStrings } from '@/shared/sync/compare-values';
+import {
+  addDays,
+  countDaysBetween,
+  isFutureDate,
+  toUtcDate,
+  type LocalDate,
+} from '@/shared/time/local-date';
 
+import { REVIEW_RATINGS, type Review } from './review';
 import type { ReviewState } from './review-state';
 
 const MASTERY_INTERVAL_DAYS = 21;
 
+const FSRS_GRADES = { known: Rating.Easy, miss: Rating.Again, recall: Rating.Good } as const;
+
 const scheduler = fsrs({ maximum_interval: 365 });
 
+export type RatedReview = Pick<Review, 'rating' | 'localDate' | 'reviewedAt'>;
+
 /** Never negative, although a flight west can move `date` before the last review. */
-function countElapsedDays(review: ReviewState, date: LocalDate): number {
-  return Math.max(0, countDaysBetween(review.lastReviewDate, date));
+function countElapsedDays(state: ReviewState, date: LocalDate): number {
+  return Math.max(0, countDaysBetween(state.lastReviewDate, date));
 }
 
-/** Returns the state after an answer on `today`. `previous` is `null` for a new word. */
-export function scheduleReview(
+/**
+ * Like `countElapsedDays`, but allows for a last review that was made with the clock set back.
+ * Its timestamp, which never goes back, is then later than its date, and `date` has caught up with it.
+ */
+function countTrustedDays(state: ReviewState, date: LocalDate): number {
+  if (!state.lastReviewedAt) return countElapsedDays(state, date);
+  const timestampDate = toUtcDate(Date.parse(state.lastReviewedAt));
+  const wasClockSetBack =
+    isFutureDate(timestampDate, state.lastReviewDate) && !isFutureDate(timestampDate, date);
+  if (!wasClockSetBack) return countElapsedDays(state, date);
+  // The local date of a timestamp is at most one day after its UTC date.
+  return Math.max(0, countDaysBetween(timestampDate, date) - 1);
+}
+
+/** A recall that is dated after `date` proves no interval, so its gain in stability is discarded. */
+function getTrustedStability(state: ReviewState, date: LocalDate): number {
+  const { stability, priorStability = stability } = state;
+  return isFutureDate(state.lastReviewDate, date) ? Math.min(stability, priorStability) : stability;
+}
+
+/** Returns the state after one more review. `previous` is `null` for a new word. */
+export function applyReview(
   previous: ReviewState | null,
-  isCorrect: boolean,
-  today: LocalDate,
+  { rating, localDate, reviewedAt }: RatedReview,
 ): ReviewState {
-  const elapsedDays = previous ? countElapsedDays(previous, today) : 0;
-  const rating = isCorrect ? Rating.Good : Rating.Again;
-  const { stability, difficulty } = scheduler.next_state(previous, elapsedDays, rating);
+  const memory = previous && { ...previous, stability: getTrustedStability(previous, localDate) };
+  const elapsedDays = previous ? countTrustedDays(previous, localDate) : 0;
+  const { stability, difficulty } = scheduler.next_state(memory, elapsedDays, FSRS_GRADES[rating]);
+  const intervalDays = rating === 'miss' ? 0 : scheduler.next_interval(stability, elapsedDays);
   return {
     stability,
     difficulty,
-    lastReviewDate: today,
-    dueDate: isCorrect ? addDays(today, scheduler.next_interval(stability, elapsedDays)) : today,
-    missCount: (previous?.missCount ?? 0) + Number(!isCorrect),
+    lastReviewDate: localDate,
+    dueDate: addDays(localDate, intervalDays),
+    missCount: (previous?.missCount ?? 0) + Number(rating === 'miss'),
+    lastReviewedAt: reviewedAt,
+    priorStability: elapsedDays > 0 ? memory?.stability : previous?.priorStability,
   };
+}
+
+/** Clamped timestamps can be equal. A miss then precedes the recall of the same day. */
+function compareReviews(left: RatedReview, right: RatedReview): number {
+  return (
+    compareStrings(left.reviewedAt, right.reviewedAt) ||
+    compareStrings(left.localDate, right.localDate) ||
+    REVIEW_RATINGS.indexOf(left.rating) - REVIEW_RATINGS.indexOf(right.rating)
+  );
+}
+
+/** Returns the state after `reviews`, which can be in any order. */
+export function replayReviews(
+  initialState: ReviewState | null,
+  reviews: readonly RatedReview[],
+): ReviewState | null {
+  return [...reviews].sort(compareReviews).reduce(applyReview, initialState);
+}
+
+/** A word whose last review is dated in the future is due, because its due date is wrong too. */
+export function isReviewDue(state: ReviewState, today: LocalDate): boolean {
+  return state.dueDate <= today || isFutureDate(state.lastReviewDate, today);
 }
 
 export function hasMasteryInterval({ lastReviewDate, dueDate }: ReviewState): boolean {
@@ -36,11 +92,11 @@ export function hasMasteryInterval({ lastReviewDate, dueDate }: ReviewState): bo
 }
 
 /** Returns the probability of recalling the word on `date` with no further review. */
-export function predictRecall(review: ReviewState, date: LocalDate): number {
-  return scheduler.forgetting_curve(countElapsedDays(review, date), review.stability);
+export function predictRecall(state: ReviewState, date: LocalDate): number {
+  return scheduler.forgetting_curve(countElapsedDays(state, date), state.stability);
 }
 
 /** Grows as `predictRecall` falls, and is much cheaper to compute for sorting. */
-export function getDecayRatio(review: ReviewState, date: LocalDate): number {
-  return countElapsedDays(review, date) / review.stability;
+export function getDecayRatio(state: ReviewState, date: LocalDate): number {
+  return countElapsedDays(state, date) / state.stability;
 }

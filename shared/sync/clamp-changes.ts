@@ -1,50 +1,43 @@
-import { RESET_FIELDS } from '@/shared/progress/resets';
-import { toTimestamp, type Timestamp } from '@/shared/time/timestamp';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
-import type { FieldTimestamps, VersionedRecord } from './field-merge';
+import { applyResets, type Resets } from '@/shared/progress/resets';
+import { isReviewActive } from '@/shared/review/review';
+import { getEarlierTimestamp, getNextTimestamp, type Timestamp } from '@/shared/time/timestamp';
+
+import { mapCollections, type RecordLists } from './collections';
+import { mapFieldTimestamps, mapVersionTimestamps, type TimestampMapper } from './field-merge';
 import type { ChangeSet } from './sync-protocol';
 
-type TimestampedChanges = Pick<ChangeSet, 'progress' | 'settings' | 'resets'>;
-
-/**
- * Moves every timestamp in `changes` that is later than `limit` back to `limit`.
- * It adds 1 ms for each moved reset that came earlier, so a mark made after a reset stays after it.
- */
-export function clampChanges(changes: TimestampedChanges, limit: Timestamp): TimestampedChanges {
-  const futureResets = Object.values(changes.resets ?? {}).filter((resetAt) => resetAt > limit);
-
-  function clampTimestamp(timestamp: Timestamp): Timestamp {
-    if (timestamp <= limit) return timestamp;
-    const earlierResetCount = futureResets.filter((resetAt) => resetAt < timestamp).length;
-    return toTimestamp(Date.parse(limit) + earlierResetCount);
-  }
-
-  function clampFields(timestamps: FieldTimestamps<string>): FieldTimestamps<string> {
-    const clamped: FieldTimestamps<string> = {};
-    for (const [field, timestamp] of Object.entries(timestamps)) {
-      if (timestamp) clamped[field] = clampTimestamp(timestamp);
-    }
-    return clamped;
-  }
-
-  function clampRecord<Versioned extends VersionedRecord<never>>(record: Versioned): Versioned {
-    return {
-      ...record,
-      updatedAt: clampTimestamp(record.updatedAt),
-      fieldUpdatedAt: clampFields(record.fieldUpdatedAt),
-    };
-  }
-
+/** Writes the effect of `resets` into the records, so that it no longer depends on their timestamps. */
+function materializeResets(changes: ChangeSet, resets: Resets): ChangeSet {
   return {
-    progress: changes.progress.map((record) =>
-      clampRecord({ ...record, seenAt: record.seenAt && clampTimestamp(record.seenAt) }),
-    ),
-    settings: changes.settings && clampRecord(changes.settings),
-    resets: changes.resets && clampFields(changes.resets),
+    ...changes,
+    progress: changes.progress.map((record) => applyResets(record, resets)),
+    reviews: changes.reviews.map((review) => ({
+      ...review,
+      isUndone: !isReviewActive(review, resets.review),
+    })),
   };
 }
 
-/** Returns the latest timestamp that `clampChanges` can produce for `limit`. */
-export function getLatestClampedTimestamp(limit: Timestamp): Timestamp {
-  return toTimestamp(Date.parse(limit) + RESET_FIELDS.length);
+/**
+ * Moves the timestamps in `changes` that are later than `now` back to it. A future reset is applied
+ * first. The values that remain are newer than the reset, so they get the timestamp after `now`.
+ */
+export function clampChanges(changes: ChangeSet, now: Timestamp): ChangeSet {
+  const { settings, resets } = changes;
+  const futureResets = pickBy(resets ?? {}, (resetAt = '') => resetAt > now);
+  const records = materializeResets(changes, futureResets);
+
+  const valueLimit = Object.keys(futureResets).length > 0 ? getNextTimestamp(now) : now;
+  const clampValue: TimestampMapper = (timestamp) => getEarlierTimestamp(timestamp, valueLimit);
+  const clampReset: TimestampMapper = (timestamp) => getEarlierTimestamp(timestamp, now);
+
+  return {
+    ...mapCollections<RecordLists>(({ name, mapTimestamps }) =>
+      records[name].map((record) => mapTimestamps?.(record, clampValue) ?? record),
+    ),
+    settings: settings && mapVersionTimestamps(settings, clampValue),
+    resets: resets && mapFieldTimestamps(resets, clampReset),
+  };
 }

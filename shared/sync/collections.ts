@@ -2,47 +2,113 @@ import { z } from 'zod';
 
 import { aiQuerySchema, type AiQuery } from '@/shared/assistant/ai-query';
 import { mergeStudyDays, studyDaySchema, type StudyDay } from '@/shared/plan/study-day';
+import { mergeProgressChange, rebaseProgressChange } from '@/shared/progress/note-merge';
 import {
-  mergeProgress,
+  mapProgressTimestamps,
   wordProgressSchema,
   type WordProgress,
 } from '@/shared/progress/word-progress';
 import { mergeQuizSessions, quizSessionSchema, type QuizSession } from '@/shared/quiz/quiz-session';
+import {
+  mapReviewTimestamps,
+  mergeReviews,
+  reviewSchema,
+  type Review,
+} from '@/shared/review/review';
+
+import type { TimestampMapper } from './field-merge';
 
 /** How the app and the server validate, identify and merge one kind of record. */
-export interface CollectionDefinition<Item> {
-  name: string;
+export interface CollectionDefinition<Item, Name extends string = string> {
+  /** The field in a pull or push, and the collection's name in both databases. */
+  name: Name;
   schema: z.ZodType<Item>;
   getId: (record: Item) => string;
-  mergeRecords: (left: Item, right: Item) => Item;
+  /** Merges a device's `change` into the server's copy. */
+  mergeRecords: (stored: Item, change: Item) => Item;
+  /** Merges a pulled record into the device's unsent `change`. The default is `mergeRecords`. */
+  rebaseChange?: (pulled: Item, change: Item) => Item;
+  /** Maps the timestamps that order changes, so that future ones can be clamped. */
+  mapTimestamps?: (record: Item, mapTimestamp: TimestampMapper) => Item;
+  /** True if only the server writes the records. */
+  isPullOnly?: boolean;
+  /** True if the device reads the records on demand, and not at launch. */
+  isLazy?: boolean;
 }
 
-export const PROGRESS_COLLECTION: CollectionDefinition<WordProgress> = {
+// A pull validates thousands of records, and a compiled schema is several times as fast on Hermes.
+
+export const PROGRESS_COLLECTION: CollectionDefinition<WordProgress, 'progress'> = {
   name: 'progress',
-  // Launch validates thousands of records, and a compiled schema is several times as fast on Hermes.
   schema: z.compile(wordProgressSchema),
   getId: (record) => record.wordId,
-  mergeRecords: mergeProgress,
+  mergeRecords: mergeProgressChange,
+  rebaseChange: rebaseProgressChange,
+  mapTimestamps: mapProgressTimestamps,
 };
 
-export const QUIZ_SESSION_COLLECTION: CollectionDefinition<QuizSession> = {
+export const REVIEW_COLLECTION: CollectionDefinition<Review, 'reviews'> = {
+  name: 'reviews',
+  schema: z.compile(reviewSchema),
+  getId: (review) => review.id,
+  mergeRecords: mergeReviews,
+  mapTimestamps: mapReviewTimestamps,
+  isLazy: true,
+};
+
+export const QUIZ_SESSION_COLLECTION: CollectionDefinition<QuizSession, 'quizSessions'> = {
   name: 'quizSessions',
   schema: z.compile(quizSessionSchema),
   getId: (session) => session.id,
   mergeRecords: mergeQuizSessions,
+  isLazy: true,
 };
 
-export const STUDY_DAY_COLLECTION: CollectionDefinition<StudyDay> = {
+export const STUDY_DAY_COLLECTION: CollectionDefinition<StudyDay, 'studyDays'> = {
   name: 'studyDays',
   schema: studyDaySchema,
   getId: (day) => day.id,
   mergeRecords: mergeStudyDays,
 };
 
-/** Only the server writes these records. */
-export const AI_QUERY_COLLECTION: CollectionDefinition<AiQuery> = {
+export const AI_QUERY_COLLECTION: CollectionDefinition<AiQuery, 'aiQueries'> = {
   name: 'aiQueries',
   schema: aiQuerySchema,
   getId: (query) => query.id,
-  mergeRecords: (left, right) => (right.deleted ? right : left),
+  mergeRecords: (stored, change) => (change.deleted ? change : stored),
+  isPullOnly: true,
+  isLazy: true,
 };
+
+/** The protocol, both servers and the device iterate over this list. Pushes follow its order. */
+const REGISTRY = [
+  PROGRESS_COLLECTION,
+  REVIEW_COLLECTION,
+  STUDY_DAY_COLLECTION,
+  QUIZ_SESSION_COLLECTION,
+  AI_QUERY_COLLECTION,
+] as const;
+
+/** The record type of each collection, by its name. */
+export type RecordTypes = {
+  [Definition in (typeof REGISTRY)[number] as Definition['name']]: z.infer<Definition['schema']>;
+};
+export type CollectionName = keyof RecordTypes;
+export type RecordLists = { [Name in CollectionName]: RecordTypes[Name][] };
+
+/** A definition whose record type is erased, for code that treats every collection alike. */
+export type AnyCollection = CollectionDefinition<object, CollectionName>;
+
+export const SYNCED_COLLECTIONS = REGISTRY as readonly unknown[] as readonly AnyCollection[];
+export const PUSHED_COLLECTIONS = SYNCED_COLLECTIONS.filter(({ isPullOnly }) => !isPullOnly);
+
+/** Builds an object with one value for each collection. The caller states the values' types. */
+export function mapCollections<Result extends Record<CollectionName, unknown>>(
+  createValue: (collection: AnyCollection) => unknown,
+): Result {
+  const entries = SYNCED_COLLECTIONS.map((collection) => [
+    collection.name,
+    createValue(collection),
+  ]);
+  return Object.fromEntries(entries) as Result;
+}

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { getLaterTimestamp, timestampSchema, type Timestamp } from '@/shared/time/timestamp';
 
+import { compareValues } from './compare-values';
+
 export type FieldTimestamps<Field extends string> = Partial<Record<Field, Timestamp>>;
 
 /** A record whose fields merge independently. A field absent from `fieldUpdatedAt` was never changed. */
@@ -46,6 +48,32 @@ export function changeFields<Versioned extends VersionedRecord<never>>(
   };
 }
 
+export type TimestampMapper = (timestamp: Timestamp) => Timestamp;
+
+export function mapFieldTimestamps<Field extends string>(
+  timestamps: FieldTimestamps<Field>,
+  mapTimestamp: TimestampMapper,
+): FieldTimestamps<Field> {
+  const mapped: FieldTimestamps<Field> = {};
+  for (const field in timestamps) {
+    const timestamp = timestamps[field];
+    if (timestamp) mapped[field] = mapTimestamp(timestamp);
+  }
+  return mapped;
+}
+
+/** Returns `record` with `mapTimestamp` applied to `updatedAt` and to each field's timestamp. */
+export function mapVersionTimestamps<Versioned extends VersionedRecord<never>>(
+  record: Versioned,
+  mapTimestamp: TimestampMapper,
+): Versioned {
+  return {
+    ...record,
+    updatedAt: mapTimestamp(record.updatedAt),
+    fieldUpdatedAt: mapFieldTimestamps(record.fieldUpdatedAt, mapTimestamp),
+  };
+}
+
 /** A tie is decided by value, so the result does not depend on the argument order. */
 function hasLaterValue<Field extends string>(
   field: Field,
@@ -55,7 +83,7 @@ function hasLaterValue<Field extends string>(
   const candidateTimestamp = candidate.fieldUpdatedAt[field] ?? '';
   const currentTimestamp = current.fieldUpdatedAt[field] ?? '';
   if (candidateTimestamp !== currentTimestamp) return candidateTimestamp > currentTimestamp;
-  return JSON.stringify(candidate[field]) > JSON.stringify(current[field]);
+  return compareValues(candidate[field], current[field]) > 0;
 }
 
 /** Applies last-writer-wins to each of `fields`. Commutative, associative and idempotent. */

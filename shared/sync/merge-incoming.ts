@@ -13,7 +13,8 @@ export function mergeIncomingRecords<Item>(
   for (const record of incoming) {
     const id = getId(record);
     const current = changed.get(id) ?? storedById.get(id);
-    const merged = current ? mergeRecords(current, record) : record;
+    // Merging a new record with itself removes the fields that only a change carries.
+    const merged = mergeRecords(current ?? record, record);
     if (!dequal(merged, current)) changed.set(id, merged);
   }
   return [...changed.values()];

@@ -1,14 +1,9 @@
 import { applyResets } from '@/shared/progress/resets';
 import type { Timestamp } from '@/shared/time/timestamp';
 
-import {
-  AI_QUERY_COLLECTION,
-  PROGRESS_COLLECTION,
-  QUIZ_SESSION_COLLECTION,
-  STUDY_DAY_COLLECTION,
-  type CollectionDefinition,
-} from './collections';
-import { MAX_RECORDS_PER_REQUEST, type PullResponse } from './sync-protocol';
+import { mapCollections, type RecordLists } from './collections';
+import { iterateRequestBatches } from './request-batches';
+import type { PullResponse } from './sync-protocol';
 
 export interface SyncedRow {
   collection: string;
@@ -28,17 +23,16 @@ export function buildPullResponse(
   cursor: number,
   serverTime: Timestamp,
 ): PullResponse {
-  const pageRows = changedRows.slice(0, MAX_RECORDS_PER_REQUEST);
-  const listRecords = <Item>({ name }: CollectionDefinition<Item>): Item[] =>
-    pageRows
-      .filter((row) => row.collection === name)
-      .map((row) => ({ userId, ...(row.record as Item) }));
+  const [pageRows = []] = iterateRequestBatches(
+    changedRows.map((row) => ({ ...row, record: { userId, ...(row.record as object) } })),
+  );
+  const recordLists = mapCollections<RecordLists>(({ name }) =>
+    pageRows.filter((row) => row.collection === name).map((row) => row.record),
+  );
 
   return {
-    progress: listRecords(PROGRESS_COLLECTION).map((record) => applyResets(record, resets)),
-    quizSessions: listRecords(QUIZ_SESSION_COLLECTION),
-    studyDays: listRecords(STUDY_DAY_COLLECTION),
-    aiQueries: listRecords(AI_QUERY_COLLECTION),
+    ...recordLists,
+    progress: recordLists.progress.map((record) => applyResets(record, resets)),
     settings,
     resets,
     historyClearedAt,

@@ -1,36 +1,46 @@
 import { z } from 'zod';
 
-import { aiQuerySchema } from '@/shared/assistant/ai-query';
-import { studyDaySchema } from '@/shared/plan/study-day';
-import { resetsSchema } from '@/shared/progress/resets';
-import { wordProgressSchema } from '@/shared/progress/word-progress';
-import { quizSessionSchema } from '@/shared/quiz/quiz-session';
-import { settingsSchema } from '@/shared/settings/settings';
-import { timestampSchema } from '@/shared/time/timestamp';
+import { resetsSchema, type Resets } from '@/shared/progress/resets';
+import { settingsSchema, type Settings } from '@/shared/settings/settings';
+import { timestampSchema, type Timestamp } from '@/shared/time/timestamp';
+
+import { mapCollections, PUSHED_COLLECTIONS, type RecordLists } from './collections';
 
 /** The most records in one push, and in one page of a pull. */
 export const MAX_RECORDS_PER_REQUEST = 1000;
+/** The most bytes of JSON in one page of a pull, and in one push that the app sends. */
+export const MAX_BYTES_PER_REQUEST = 512_000;
 
-const changeSetSchema = z.object({
-  progress: z.array(wordProgressSchema).default([]),
-  quizSessions: z.array(quizSessionSchema).default([]),
-  studyDays: z.array(studyDaySchema).default([]),
-  settings: settingsSchema.nullish(),
-  resets: resetsSchema.nullish(),
-});
-export type ChangeSet = z.infer<typeof changeSetSchema>;
+export interface ChangeSet extends RecordLists {
+  settings?: Settings | null;
+  resets?: Resets | null;
+}
+
+export function createEmptyChangeSet(): ChangeSet {
+  return mapCollections<RecordLists>(() => []);
+}
+
+const changeSetSchema = z
+  .object({
+    ...Object.fromEntries(
+      PUSHED_COLLECTIONS.map(({ name, schema }) => [name, z.array(schema).default([])]),
+    ),
+    settings: settingsSchema.nullish(),
+    resets: resetsSchema.nullish(),
+  })
+  .transform((changes): ChangeSet => ({ ...createEmptyChangeSet(), ...changes }));
 
 /** Counts the records before it validates them, so that an oversized request is refused quickly. */
 export const pushRequestSchema = z
   .looseObject({})
   .superRefine((body, context) => {
     let recordCount = 0;
-    for (const field of Object.keys(changeSetSchema.shape)) {
-      const value = body[field];
-      recordCount += Array.isArray(value) ? value.length : 0;
+    for (const { name } of PUSHED_COLLECTIONS) {
+      const records = body[name];
+      recordCount += Array.isArray(records) ? records.length : 0;
       if (recordCount > MAX_RECORDS_PER_REQUEST) {
         const message = `A request holds at most ${MAX_RECORDS_PER_REQUEST} records, got ${recordCount}`;
-        return context.addIssue({ code: 'custom', path: [field], message });
+        return context.addIssue({ code: 'custom', path: [name], message });
       }
     }
   })
@@ -46,19 +56,14 @@ export const pullQuerySchema = z.object({
     .transform(Number),
 });
 
-export const pullResponseSchema = z.object({
-  progress: z.array(wordProgressSchema),
-  quizSessions: z.array(quizSessionSchema),
-  studyDays: z.array(studyDaySchema),
-  aiQueries: z.array(aiQuerySchema),
-  settings: settingsSchema.nullable(),
-  resets: resetsSchema,
-  historyClearedAt: timestampSchema.nullable(),
-  cursor: z.string(),
-  hasMore: z.boolean(),
-  serverTime: timestampSchema,
-});
-export type PullResponse = z.infer<typeof pullResponseSchema>;
+export interface PullResponse extends RecordLists {
+  settings: Settings | null;
+  resets: Resets;
+  historyClearedAt: Timestamp | null;
+  cursor: string;
+  hasMore: boolean;
+  serverTime: Timestamp;
+}
 
 export const clearHistoryQuerySchema = z.object({
   createdBefore: z.preprocess((value) => value || undefined, timestampSchema.optional()),

@@ -32,3 +32,8 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
+
+/** True if only a wrong clock can have recorded `date`. A flight west explains a lead of one day. */
+export function isFutureDate(date: LocalDate, today: LocalDate): boolean {
+  return date > today && countDaysBetween(today, date) > 1;
+}

@@ -13,6 +13,11 @@ export function getLaterTimestamp(left: Timestamp, right: Timestamp): Timestamp 
   return left > right ? left : right;
 }
 
+/** Returns the earliest timestamp that is later than `timestamp`. */
+export function getNextTimestamp(timestamp: Timestamp): Timestamp {
+  return toTimestamp(Date.parse(timestamp) + 1);
+}
+
 /** True if the valid ISO 8601 `value` is already a `Timestamp`, as nearly every input is. */
 function isNormalized(value: string): boolean {
   return value.length === EPOCH_TIMESTAMP.length && value.endsWith('Z');

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/services/api/api-client';
+import { RequestError } from '@/services/api/request-error';
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import type { LearnerStores } from '@/stores/learner-stores';
@@ -10,4 +11,11 @@ export interface AccountContext {
   learner: LearnerStores;
   /** Sends requests as the account. */
   client: ApiClient;
+  /** Aborts when the session ends on this device. */
+  signal: AbortSignal;
+}
+
+/** Call it after an `await` and before a write, so that nothing is stored for an ended session. */
+export function throwIfSessionEnded({ signal }: AccountContext): void {
+  if (signal.aborted) throw new RequestError('aborted', 'The session has ended');
 }

@@ -3,7 +3,7 @@ import {
   createAuthorizedClient,
   type SessionExpiryHandler,
 } from '@/services/api/authorized-client';
-import { removeSession, writeSession } from '@/services/auth/session-storage';
+import { writeSession } from '@/services/auth/session-storage';
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import type { Session } from '@/shared/api/auth-protocol';
@@ -13,18 +13,14 @@ import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
 import type { AccountContext } from './account-context';
 import { createConversationStore, type ConversationStore } from './conversation-store';
 import { createQuizGenerator, type QuizGenerator } from './quiz-generator';
-import { removeHistory } from './stored-history';
-import { recoverFromUnreadableShards } from './unreadable-shards';
 
 export interface Account extends AccountContext {
   session: Session;
   sync: SyncStore;
   conversation: ConversationStore;
   quizGenerator: QuizGenerator;
-  /** Removes the session from the keychain. A token refresh in progress does not store it again. */
-  removeStoredSession: () => Promise<void>;
-  /** Cancels the account's requests and deletes its AI history from the device. Unsent changes stay. */
-  closeAccount: () => Promise<void>;
+  /** Cancels the account's requests, so that no response is stored any more. */
+  closeAccount: () => void;
 }
 
 export async function openAccount(
@@ -33,21 +29,22 @@ export async function openAccount(
   session: Session,
   onSessionExpired: SessionExpiryHandler,
 ): Promise<Account> {
-  const ownerId = session.user.id;
-  const learner = await loadLearnerStores(services, database, ownerId);
+  const learner = await loadLearnerStores(services, database, session.user.id);
   const requestController = new AbortController();
-  let isSessionStored = true;
+  const { signal } = requestController;
   const client = createAuthorizedClient(createApiClient(services.httpClient), {
     session,
-    signal: requestController.signal,
+    signal,
     onSessionExpired,
     onSessionRefreshed(newSession) {
+      if (signal.aborted) return;
       // If the write fails, the next launch refreshes the token again.
-      if (isSessionStored) writeSession(services.secureStorage, newSession).catch(() => undefined);
+      writeSession(services.secureStorage, newSession).catch((error: unknown) =>
+        services.logger.logError('The refreshed session was not stored', error),
+      );
     },
   });
-  const context = { services, database, learner, client };
-  recoverFromUnreadableShards(context);
+  const context = { services, database, learner, client, signal };
   const sync = createSyncStore(context);
 
   return {
@@ -56,14 +53,9 @@ export async function openAccount(
     sync,
     conversation: createConversationStore(context, sync),
     quizGenerator: createQuizGenerator(context),
-    removeStoredSession() {
-      isSessionStored = false;
-      return removeSession(services.secureStorage);
-    },
-    async closeAccount() {
+    closeAccount() {
       requestController.abort();
       learner.queryCache.stopPersisting();
-      await removeHistory(database, services.audioCache, ownerId);
     },
   };
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { postQuestion } from '@/services/api/ai-api';
 import type { Provider } from '@/shared/assistant/providers';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
-import { getSingleton } from '@/stores/persistence/synced-collections';
+import { getSingleton, getUnsentSingleton } from '@/stores/persistence/synced-collections';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 import type { SyncStore } from '@/stores/sync/sync-store';
 
@@ -65,7 +65,7 @@ export function createConversationStore(
     store.setState({ pendingQuestion: question });
     try {
       // A Clear history that reached the server after this question could delete it.
-      if (historyClearedAt.getState().unsentCount > 0) await sync.runSync();
+      if (getUnsentSingleton(historyClearedAt)) await sync.runSync();
       const clearedAt = getSingleton(historyClearedAt);
       const previousQueryId = learner.history.getState().listThread(lastQueryId).at(-1)?.id;
       const query = await postQuestion(
@@ -76,7 +76,7 @@ export function createConversationStore(
       // A clear made since the question was sent covers it, even if the question reached the server later.
       const latestClearedAt = getSingleton(historyClearedAt) ?? '';
       if (latestClearedAt > (clearedAt ?? '') && latestClearedAt < query.createdAt)
-        historyClearedAt.saveRecords([query.createdAt]);
+        learner.history.clearHistory(query.createdAt);
       learner.history.addQuery(query);
       updateWhilePending({ pendingQuestion: null, lastQueryId: id });
     } catch (error) {

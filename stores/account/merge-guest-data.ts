@@ -1,62 +1,122 @@
+import { dequal } from 'dequal/lite';
+import { difference } from 'es-toolkit/array/difference';
+import { pick } from 'es-toolkit/object/pick';
+
+import { hasRecords } from '@/services/storage/record-queries';
+import { buildOwnerDeletion } from '@/services/storage/record-statements';
+import { getPlanSettings, hasChosenPlan, PLAN_FIELDS } from '@/shared/plan/plan-settings';
+import { joinNotes } from '@/shared/progress/note-merge';
 import type { ProgressFields } from '@/shared/progress/word-progress';
+import { isReviewActive } from '@/shared/review/review';
 import type { SettingsFields } from '@/shared/settings/settings';
-import type { LearnerStores } from '@/stores/learner-stores';
-import type { RecordStore } from '@/stores/persistence/record-store';
+import { PUSHED_COLLECTIONS, type AnyCollection } from '@/shared/sync/collections';
+import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from '@/stores/learner-stores';
+import { listRecords } from '@/stores/persistence/record-store';
+import { getRecordStore, getSingleton } from '@/stores/persistence/synced-collections';
+import type { ProgressChanges } from '@/stores/progress-store';
+
+import { throwIfSessionEnded, type AccountContext } from './account-context';
+
+type Merger = (guest: LearnerStores, account: LearnerStores, collection: AnyCollection) => void;
 
 /** Returns the guest's values to apply. An unset mark is omitted, because it would erase the account's. */
-function selectGuestFields(
-  guest: ProgressFields,
-  account: ProgressFields,
-): Partial<ProgressFields> {
-  const changes: Partial<ProgressFields> = {};
+function selectGuestFields(guest: ProgressFields, account: ProgressFields): ProgressChanges {
+  const changes: ProgressChanges = {};
   if (guest.favorite) changes.favorite = true;
   if (guest.bookmarked) changes.bookmarked = true;
   if (guest.mastered) changes.mastered = true;
   if (guest.unlocked) changes.unlocked = true;
   if (guest.seenAt && !account.seenAt) changes.seenAt = guest.seenAt;
-  if (guest.note && !account.note) changes.note = guest.note;
-  if (guest.review && !account.review) changes.review = guest.review;
+  if (guest.note) changes.note = joinNotes(account.note, guest.note);
+  if ((guest.review?.lastReviewDate ?? '') > (account.review?.lastReviewDate ?? ''))
+    changes.review = guest.review;
   return changes;
 }
 
-function mergeGuestProgress(guest: LearnerStores, account: LearnerStores): void {
+const mergeProgress: Merger = (guest, account) => {
   const changesByWordId = guest.progress
     .getState()
     .listProgress()
-    .map((progress): [string, Partial<ProgressFields>] => [
+    .map((progress): [string, ProgressChanges] => [
       progress.wordId,
       selectGuestFields(progress, account.progress.getState().getProgress(progress.wordId)),
     ]);
   account.progress.changeManyWords(
     changesByWordId.filter(([, changes]) => Object.keys(changes).length > 0),
   );
-}
+};
 
-function mergeGuestSettings(guest: LearnerStores, account: LearnerStores): void {
-  const guestSettings = guest.settings.getState();
-  for (const field of Object.keys(guestSettings.fieldUpdatedAt) as (keyof SettingsFields)[]) {
-    if (account.settings.getState().fieldUpdatedAt[field]) continue;
-    account.settings.changeSettings({ [field]: guestSettings[field] });
-  }
-}
-
-function copyMissingRecords<Item extends { id: string }>(
-  source: RecordStore<Item>,
-  target: RecordStore<Item>,
-): void {
-  const { getRecord } = target.getState();
-  target.saveRecords(
-    source
-      .getState()
-      .listRecords()
-      .filter((record) => !getRecord(record.id)),
+const mergeReviews: Merger = (guest, account) => {
+  const guestResetAt = getSingleton(guest.collections.resets)?.review;
+  const mergedAt = account.clock.issueTimestamp();
+  account.collections.reviews.saveRecords(
+    listRecords(guest.collections.reviews)
+      .filter((review) => isReviewActive(review, guestResetAt))
+      .map((review) => ({ ...review, mergedAt })),
   );
+};
+
+/** Suits a collection with random IDs, where the account cannot have the same record. */
+const copyRecords: Merger = (guest, account, { name }) => {
+  getRecordStore(account.collections, name).saveRecords(
+    listRecords(getRecordStore(guest.collections, name)),
+  );
+};
+
+const CUSTOM_MERGERS: Partial<Record<AnyCollection['name'], Merger>> = {
+  progress: mergeProgress,
+  reviews: mergeReviews,
+};
+
+/** Studying on the default plan accepts it. */
+function hasPlan({ settings, studyDays }: LearnerStores): boolean {
+  return hasChosenPlan(settings.getState()) || studyDays.getState().listStudyDays().length > 0;
 }
 
-/** Applies the guest's data to `account` as new changes. `account` must have just pulled. */
-export function mergeGuestData(guest: LearnerStores, account: LearnerStores): void {
-  mergeGuestProgress(guest, account);
-  mergeGuestSettings(guest, account);
-  copyMissingRecords(guest.collections.studyDays, account.collections.studyDays);
-  copyMissingRecords(guest.collections.quizSessions, account.collections.quizSessions);
+function mergePlan(guest: LearnerStores, account: LearnerStores): void {
+  if (!hasPlan(guest)) return;
+  const guestPlan = getPlanSettings(guest.settings.getState());
+  if (!hasPlan(account)) account.settings.changeSettings(guestPlan);
+  else if (!dequal(guestPlan, getPlanSettings(account.settings.getState())))
+    account.planConflict.updateValue({ guestPlan });
+}
+
+/** The guest's other settings fill the fields that the account has never set. */
+function mergeSettings(guest: LearnerStores, account: LearnerStores): void {
+  const listSetFields = ({ settings }: LearnerStores): (keyof SettingsFields)[] =>
+    Object.keys(settings.getState().fieldUpdatedAt) as (keyof SettingsFields)[];
+  const fields = difference(listSetFields(guest), [...listSetFields(account), ...PLAN_FIELDS]);
+  if (fields.length > 0) account.settings.changeSettings(pick(guest.settings.getState(), fields));
+}
+
+/**
+ * Moves the guest's data into the account, which must have just pulled. One transaction adds it as new
+ * changes and deletes the guest's. Rejects until that is stored, so that no repeatable merge is pushed.
+ */
+export async function mergeGuestData(context: AccountContext): Promise<void> {
+  const { services, database, learner: account } = context;
+  if (!(await hasRecords(database, GUEST_OWNER_ID))) return;
+  // This stores an earlier merge that a full disk has delayed, after which the guest is empty.
+  await database.flushWrites();
+
+  const guest = await loadLearnerStores(services, database, GUEST_OWNER_ID);
+  guest.queryCache.stopPersisting();
+  for (const { name } of PUSHED_COLLECTIONS)
+    await guest.collections[name].loadRecords({ type: 'all' });
+  const reviewStates = guest.progress.getState().listReviewStates();
+  const reviewedWordIds = reviewStates.map((state) => state.wordId);
+  await account.reviews.loadLogs(reviewedWordIds);
+
+  throwIfSessionEnded(context);
+  database.runTransaction(() => {
+    mergePlan(guest, account);
+    mergeSettings(guest, account);
+    for (const collection of PUSHED_COLLECTIONS)
+      (CUSTOM_MERGERS[collection.name] ?? copyRecords)(guest, account, collection);
+    account.reviews.replayLogs(reviewedWordIds);
+    const guestDeck = guest.flashcards.getState();
+    if (guestDeck.cardIndex > 0) account.flashcards.copyDeck(guestDeck);
+    database.writeStatement(buildOwnerDeletion(GUEST_OWNER_ID));
+  });
+  await database.flushWrites();
 }

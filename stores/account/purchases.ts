@@ -35,12 +35,17 @@ export async function purchaseProduct(
   context: AccountContext,
   productId: ProductId,
 ): Promise<PurchaseOutcome> {
-  const result = await context.services.billing.purchase(productId).catch(() => null);
+  const { billing, logger } = context.services;
+  const result = await billing
+    .purchase(productId)
+    .catch((error: unknown) => logger.logError(`The purchase of ${productId} failed`, error));
   if (!result) return 'failed';
   if (!('purchase' in result)) return result.status;
 
   // After a failure, `submitUnfinishedPurchases` sends the purchase again.
-  await submitPurchase(context, result.purchase).catch(() => undefined);
+  await submitPurchase(context, result.purchase).catch((error: unknown) =>
+    logger.logError(`The receipt of ${productId} was not confirmed`, error),
+  );
   return context.learner.ownership.getState()[productId] ? result.status : 'unconfirmed';
 }
 

@@ -20,7 +20,7 @@ export function createQuizGenerator({ client, learner }: AccountContext): QuizGe
 
   /** A sync can deliver the generated questions before the response does. */
   function saveSession(session: QuizSession): void {
-    const storedSession = quizSessions.getState().getRecord(session.id) ?? session;
+    const storedSession = quizSessions.getState().records.get(session.id) ?? session;
     learner.clock.advanceTo(session.createdAt);
     quizSessions.saveRecords([mergeQuizSessions(storedSession, session)]);
   }

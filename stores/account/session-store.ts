@@ -1,151 +1,170 @@
 import { createStore } from 'zustand/vanilla';
 
-import { postSignIn, postSignOut, requestAccountDeletion } from '@/services/api/account-api';
+import { fetchSessionToken, postSignIn, requestAccountDeletion } from '@/services/api/account-api';
 import { createApiClient } from '@/services/api/api-client';
-import { readSession, removeSession, writeSession } from '@/services/auth/session-storage';
-import type { Services } from '@/services/services';
-import type { DeviceDatabase } from '@/services/storage/device-database';
-import type { SignInProvider } from '@/shared/api/auth-protocol';
-import { PROGRESS_COLLECTION } from '@/shared/sync/collections';
-import { INSTALLATION_PATH, type InstallationStore } from '@/stores/installation-store';
+import { getRequestFailure } from '@/services/api/request-error';
+import { removeSession, writeSession } from '@/services/auth/session-storage';
+import type { Session, SignInProvider } from '@/shared/api/auth-protocol';
 import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from '@/stores/learner-stores';
 import type { ReadonlyStore } from '@/stores/readonly-store';
-import { pullChanges } from '@/stores/sync/pull-changes';
 
 import { openAccount, type Account } from './account';
-import { mergeGuestData } from './merge-guest-data';
-import { removeSignedOutHistory } from './stored-history';
+import { loadLaunchSession, type SessionContext } from './launch-session';
+import { removeAllData, removeHistory, removeSyncedData } from './remove-account-data';
+import { queueRevocation, revokePendingSessions } from './session-revocation';
+
+type ExpiryReason = 'token_rejected' | 'account_deleted';
 
 interface SessionState {
   /** `null` for a guest. */
   account: Account | null;
   learner: LearnerStores;
-  /** Why the server ended the last session. `null` if it did not. */
-  expiryReason: 'token_rejected' | 'account_deleted' | null;
+  /** Why the server ended the last session of this launch. `null` if it did not. */
+  expiryReason: ExpiryReason | null;
+  /** The number of sessions that have ended since launch. Screens start afresh when it changes. */
+  endedSessionCount: number;
 }
-
-type SessionEnd = Pick<SessionState, 'expiryReason'>;
 
 export interface SessionStore extends ReadonlyStore<SessionState> {
-  /** Rejects if sign-in fails. The guest's data is then unchanged. */
+  /** Resolves once the session is stored. The account's first sync restores it and merges the guest. */
   signIn: (provider: SignInProvider) => Promise<'signed_in' | 'cancelled'>;
   signOut: () => Promise<void>;
-  deleteAccount: () => Promise<void>;
+  /** Treats the account whose session has expired as signed out. */
+  forgetExpiredUser: () => Promise<void>;
+  /** `unconfirmed`: the server has not answered, and the next sync finds out whether it deleted. */
+  deleteAccount: () => Promise<'deleted' | 'unconfirmed'>;
+  /** Revokes the sessions that ended while the server could not be reached. */
+  revokeInBackground: () => void;
 }
 
-export async function loadSessionStore(
-  services: Services,
-  database: DeviceDatabase,
-  installation: InstallationStore,
-): Promise<SessionStore> {
-  const { secureStorage, identity } = services;
+export async function loadSessionStore(context: SessionContext): Promise<SessionStore> {
+  const { services, database, installation } = context;
+  const { secureStorage, identity, logger, network } = services;
   const anonymousClient = createApiClient(services.httpClient);
 
   const loadGuestStores = (): Promise<LearnerStores> =>
     loadLearnerStores(services, database, GUEST_OWNER_ID);
 
-  async function moveGuestData(guest: LearnerStores, account: Account): Promise<void> {
-    mergeGuestData(guest, account.learner);
-    if (!(await database.tryFlushWrites())) return;
-    // Progress goes first: merged again after a crash without its resets, it would restore cleared marks.
-    await database.removePath(`${GUEST_OWNER_ID}/${PROGRESS_COLLECTION.name}`);
-    await database.removePath(GUEST_OWNER_ID);
+  /** A full disk must not keep the learner signed in. The writes are retried. */
+  const tryFlushWrites = (): Promise<boolean> =>
+    database.flushWrites().then(
+      () => true,
+      () => false,
+    );
+
+  function revokeInBackground(): void {
+    revokePendingSessions(services).catch((error: unknown) =>
+      logger.logError('A session was not revoked yet', error),
+    );
   }
 
-  async function loadInitialState(): Promise<SessionState> {
-    // The iOS keychain outlives an uninstall.
-    const isNewInstallation =
-      !installation.getState().hasCompletedOnboarding &&
-      database.listUnreadableKeys(INSTALLATION_PATH).length === 0;
-    if (isNewInstallation) await removeSession(secureStorage);
-    const [session, guest] = await Promise.all([readSession(secureStorage), loadGuestStores()]);
-    const account = session ? await openAccount(services, database, session, handleExpiry) : null;
-    // The guest still has data if sign-in was interrupted, or the session was unreadable at a launch.
-    if (account) await moveGuestData(guest, account);
-    if (account && !installation.getState().hasCompletedOnboarding) {
-      installation.updateValue({ hasCompletedOnboarding: true });
-    }
-    const learner = account?.learner ?? guest;
-    await removeSignedOutHistory(database, services.audioCache, learner.ownerId);
-    return { account, learner, expiryReason: null };
+  async function switchToGuest(expiryReason: ExpiryReason | null): Promise<void> {
+    const learner = await loadGuestStores();
+    const endedSessionCount = store.getState().endedSessionCount + 1;
+    store.setState({ account: null, learner, expiryReason, endedSessionCount });
   }
 
-  /** Pulls the account's data and then stores its session. */
-  async function prepareAccount(account: Account): Promise<void> {
-    // Sign-out deleted the history that the stored cursor covers.
-    account.learner.syncState.updateValue({ cursor: null });
-    await pullChanges(account);
-    installation.updateValue({ hasCompletedOnboarding: true });
-    await database.flushWrites();
-    await writeSession(secureStorage, account.session);
-  }
-
-  /** If the request fails, the token expires unused, because the device no longer has it. */
-  function revokeSession({ session }: Account): void {
-    postSignOut(anonymousClient, session.refreshToken).catch(() => undefined);
-  }
-
-  async function switchToGuest(account: Account, { expiryReason }: SessionEnd): Promise<void> {
-    await account.closeAccount();
-    store.setState({ account: null, learner: await loadGuestStores(), expiryReason });
-  }
-
-  async function removeDeletedAccount(account: Account, sessionEnd: SessionEnd): Promise<void> {
-    await switchToGuest(account, sessionEnd);
-    await database.removePath(account.learner.ownerId);
+  async function removeDeletedAccount(
+    account: Account,
+    reason: ExpiryReason | null,
+  ): Promise<void> {
+    account.closeAccount();
+    installation.updateValue({ lastUser: null });
+    await removeAllData(context, account.learner.ownerId);
+    await switchToGuest(reason);
     // The session goes last: while it is stored, the next launch gets a 401 and repeats the removal.
-    if (await database.tryFlushWrites()) await account.removeStoredSession();
+    if (await tryFlushWrites()) await removeSession(secureStorage);
+  }
+
+  async function removeExpiredSession(account: Account): Promise<void> {
+    account.closeAccount();
+    await removeHistory(context, account.learner.ownerId);
+    await switchToGuest('token_rejected');
+    await removeSession(secureStorage);
   }
 
   function handleExpiry({ isAccountDeleted }: { isAccountDeleted: boolean }): void {
     const { account } = store.getState();
-    if (!account) return;
-    // If a step fails, the next launch gets the same 401 and repeats it.
-    void Promise.allSettled(
-      isAccountDeleted
-        ? [removeDeletedAccount(account, { expiryReason: 'account_deleted' })]
-        : [
-            account.removeStoredSession(),
-            switchToGuest(account, { expiryReason: 'token_rejected' }),
-          ],
+    if (!account || account.signal.aborted) return;
+    const removal = isAccountDeleted
+      ? removeDeletedAccount(account, 'account_deleted')
+      : removeExpiredSession(account);
+    // After a failure, the next launch gets the same 401 and repeats the removal.
+    removal.catch((error: unknown) => logger.logError('An ended session was not removed', error));
+  }
+
+  async function forgetExpiredUser(): Promise<void> {
+    const { lastUser } = installation.getState();
+    if (lastUser) await removeSyncedData(context, lastUser.id);
+    installation.updateValue({ lastUser: null });
+  }
+
+  async function startSession(session: Session): Promise<void> {
+    if (installation.getState().lastUser?.id !== session.user.id) await forgetExpiredUser();
+    installation.updateValue({ hasCompletedOnboarding: true });
+    await database.flushWrites();
+    const account = await openAccount(services, database, session, handleExpiry);
+    await writeSession(secureStorage, session);
+    installation.updateValue({ lastUser: session.user });
+    store.setState({ account, learner: account.learner, expiryReason: null });
+  }
+
+  /** Asks whether a deletion whose response was lost has happened. Returns the failure of a refresh. */
+  function probeSession({ refreshToken }: Session): Promise<string | undefined> {
+    return fetchSessionToken(anonymousClient, refreshToken).then(
+      () => undefined,
+      getRequestFailure,
     );
   }
 
-  const initialState = await loadInitialState();
-  const store = createStore(() => initialState);
+  const launchSession = await loadLaunchSession(context);
+  const launchAccount = launchSession
+    ? await openAccount(services, database, launchSession, handleExpiry)
+    : null;
+  const launchLearner = launchAccount?.learner ?? (await loadGuestStores());
+  const store = createStore<SessionState>(() => ({
+    account: launchAccount,
+    learner: launchLearner,
+    expiryReason: null,
+    endedSessionCount: 0,
+  }));
 
   return {
     ...store,
+    forgetExpiredUser,
+    revokeInBackground,
     async signIn(provider) {
       const credentials = await identity.requestCredentials(provider);
       if (!credentials) return 'cancelled';
-      const session = await postSignIn(anonymousClient, provider, credentials);
-
-      await database.flushWrites();
-      const account = await openAccount(services, database, session, handleExpiry);
-      await prepareAccount(account).catch(async (error: unknown) => {
-        revokeSession(account);
-        await account.closeAccount();
-        throw error;
-      });
-
-      const guest = store.getState().learner;
-      store.setState({ account, learner: account.learner, expiryReason: null });
-      await moveGuestData(guest, account);
+      await startSession(await postSignIn(anonymousClient, provider, credentials));
       return 'signed_in';
     },
     async signOut() {
       const { account } = store.getState();
       if (!account) return;
-      await account.removeStoredSession();
-      await switchToGuest(account, { expiryReason: null });
-      revokeSession(account);
+      // Stored first, so that the launch after a kill does not take the sign-out for an expiry.
+      installation.updateValue({ lastUser: null });
+      await tryFlushWrites();
+      await queueRevocation(secureStorage, account.session);
+      account.closeAccount();
+      await removeSyncedData(context, account.learner.ownerId);
+      await switchToGuest(null);
+      await removeSession(secureStorage);
+      revokeInBackground();
     },
     async deleteAccount() {
       const { account } = store.getState();
-      if (!account) return;
-      await requestAccountDeletion(account.client);
-      await removeDeletedAccount(account, { expiryReason: null });
+      if (!account) return 'deleted';
+      const wasOnline = network.getState().isOnline;
+      try {
+        await requestAccountDeletion(account.client);
+      } catch (error) {
+        const failure = wasOnline ? await probeSession(account.session) : undefined;
+        if (failure === 'unreachable' || failure === 'timeout') return 'unconfirmed';
+        if (failure !== 'account_deleted') throw error;
+      }
+      if (!account.signal.aborted) await removeDeletedAccount(account, null);
+      return 'deleted';
     },
   };
 }

@@ -5,7 +5,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import type { KeyValueStorage } from '@/services/storage/key-value-storage';
+import type { Services } from '@/services/services';
 
 /** A change discards every stored cache. */
 const CACHE_FORMAT_VERSION = '1';
@@ -21,9 +21,13 @@ export interface QueryCache {
   stopPersisting: () => void;
 }
 
+export function getQueryCacheKey(ownerId: string): string {
+  return `${ownerId}/queryCache`;
+}
+
 /** Loads the owner's cache of small values that the server can send again. They never expire. */
 export async function loadQueryCache(
-  storage: KeyValueStorage,
+  { storage, logger }: Services,
   ownerId: string,
 ): Promise<QueryCache> {
   const queryClient = new QueryClient({
@@ -33,14 +37,16 @@ export async function loadQueryCache(
     queryClient,
     persister: createAsyncStoragePersister({
       storage,
-      key: `${ownerId}/queryCache`,
+      key: getQueryCacheKey(ownerId),
       throttleTime: 0,
     }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
   };
   // The library removes a cache that it cannot read, and the queries then fetch again.
-  await persistQueryClientRestore(options).catch(() => undefined);
+  await persistQueryClientRestore(options).catch((error: unknown) =>
+    logger.logError('The query cache is unreadable', error),
+  );
   const stopPersisting = persistQueryClientSubscribe({
     ...options,
     // By default, a refetch that fails offline would drop the query's last value from storage.

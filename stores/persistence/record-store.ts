@@ -1,100 +1,120 @@
 import { dequal } from 'dequal/lite';
-import { z } from 'zod';
+import { partition } from 'es-toolkit/array/partition';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceDatabase } from '@/services/storage/device-database';
+import { selectRecords, type RecordFilter } from '@/services/storage/record-queries';
+import { buildRecordDeletion, buildUpsert } from '@/services/storage/record-statements';
 import type { CollectionDefinition } from '@/shared/sync/collections';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 
-import { loadShardedMap } from './sharded-map';
+import { ImmutableMap } from './immutable-map';
 
-/** The store's state. Its functions get a new identity at each change, so results can be memoized. */
-export interface RecordView<Item> {
-  getRecord: (id: string) => Item | undefined;
-  listRecords: () => Item[];
-  unsentCount: number;
+export interface RecordState<Item> {
+  /** The records that have been loaded or saved since launch. */
+  records: ImmutableMap<Item>;
+  /** Those of `records` that the server has not acknowledged. */
+  unsentRecords: ImmutableMap<Item>;
 }
 
-/** A persisted collection that tracks which records the server has not yet acknowledged. */
-export interface RecordStore<Item> extends ReadonlyStore<RecordView<Item>> {
+/** A persisted collection. A record in memory is never older than its row. */
+export interface RecordStore<Item> extends ReadonlyStore<RecordState<Item>> {
+  /** Adds the stored records that match `filter` to the state. */
+  loadRecords: (filter: RecordFilter) => Promise<void>;
   /** Stores local changes as unsent. Throws if the server's schema would reject one. */
   saveRecords: (records: Item[]) => void;
-  /** Stores the server's copies. Each is merged with an unsent record and replaces any other. */
+  /** Stores the server's copies. Each is merged with a loaded unsent record and replaces any other. */
   applyServerRecords: (records: Item[]) => void;
-  deleteRecords: (records: Item[]) => void;
-  listUnsentRecords: () => Item[];
   /** Marks `records` as sent, except those that have changed since they were listed. */
   acknowledgeRecords: (records: Item[]) => void;
+  /** Deletes `records` from this device only. */
+  deleteRecords: (records: Item[]) => void;
 }
 
-/** A record and its unsent flag are one stored value, so no crash can separate them. */
-interface Entry<Item> {
-  record: Item;
-  isUnsent: boolean;
-}
-
-export async function loadRecordStore<Item>(
+export function createRecordStore<Item>(
   database: DeviceDatabase,
   ownerId: string,
-  { name, schema, getId, mergeRecords }: CollectionDefinition<Item>,
-  shardCapacity: number,
-): Promise<RecordStore<Item>> {
-  const entries = await loadShardedMap<Entry<Item>>(database, `${ownerId}/${name}`, {
-    schema: z.object({ record: schema, isUnsent: z.boolean() }),
-    shardCapacity,
-    getId: (entry) => getId(entry.record),
-    mergeDuplicates: (first, second) => ({
-      record: mergeRecords(first.record, second.record),
-      isUnsent: first.isUnsent || second.isUnsent,
-    }),
-  });
-  const unsentRecords = new Map<string, Item>();
-  entries.values.forEach(({ record, isUnsent }, id) => {
-    if (isUnsent) unsentRecords.set(id, record);
-  });
+  { name, schema, getId, mergeRecords, rebaseChange = mergeRecords }: CollectionDefinition<Item>,
+): RecordStore<Item> {
+  const scope = { ownerId, collection: name };
+  const store = createStore<RecordState<Item>>(() => ({
+    records: new ImmutableMap(),
+    unsentRecords: new ImmutableMap(),
+  }));
 
-  const createView = (): RecordView<Item> => ({
-    getRecord: (id) => entries.values.get(id)?.record,
-    listRecords: () => Array.from(entries.values.values(), (entry) => entry.record),
-    unsentCount: unsentRecords.size,
-  });
-  const store = createStore(createView);
+  const toEntries = (records: Item[]): [string, Item][] =>
+    records.map((record) => [getId(record), record]);
+  const getLoadedCopy = (record: Item): Item | undefined =>
+    store.getState().records.get(getId(record));
+  const getUnsentCopy = (record: Item): Item | undefined =>
+    store.getState().unsentRecords.get(getId(record));
 
-  function saveEntries(newEntries: Entry<Item>[]): void {
-    const changedEntries = newEntries.filter(
-      (entry) => !dequal(entry, entries.values.get(getId(entry.record))),
-    );
-    for (const entry of changedEntries) {
-      entries.saveValue(entry);
-      if (entry.isUnsent) unsentRecords.set(getId(entry.record), entry.record);
-      else unsentRecords.delete(getId(entry.record));
-    }
-    if (changedEntries.length > 0) store.setState(createView());
-  }
-
-  function mergeServerRecord(record: Item): Entry<Item> {
-    const unsentRecord = unsentRecords.get(getId(record));
-    return unsentRecord
-      ? { record: mergeRecords(unsentRecord, record), isUnsent: true }
-      : { record, isUnsent: false };
+  function writeRecords(changedRecords: Item[], isUnsent: boolean): void {
+    if (changedRecords.length === 0) return;
+    const entries = toEntries(changedRecords);
+    database.writeStatement(buildUpsert(scope, entries, isUnsent));
+    store.setState(({ records, unsentRecords }) => ({
+      records: records.withEntries(entries),
+      unsentRecords: isUnsent
+        ? unsentRecords.withEntries(entries)
+        : unsentRecords.withoutKeys(changedRecords.map(getId)),
+    }));
   }
 
   return {
     ...store,
-    saveRecords: (records) =>
-      saveEntries(records.map((record) => ({ record: schema.parse(record), isUnsent: true }))),
-    applyServerRecords: (records) => saveEntries(records.map(mergeServerRecord)),
-    deleteRecords(records) {
-      for (const id of records.map(getId)) {
-        entries.deleteValue(id);
-        unsentRecords.delete(id);
-      }
-      if (records.length > 0) store.setState(createView());
+    async loadRecords(filter) {
+      const { sent, unsent } = await selectRecords<Item>(database, scope, filter);
+      const { records, unsentRecords } = store.getState();
+      const listNewEntries = (storedRecords: Item[]): [string, Item][] =>
+        toEntries(storedRecords).filter(([id]) => !records.get(id));
+      const unsentEntries = listNewEntries(unsent);
+      const entries = listNewEntries(sent).concat(unsentEntries);
+      if (entries.length === 0) return;
+      store.setState({
+        records: records.withEntries(entries),
+        unsentRecords: unsentRecords.withEntries(unsentEntries),
+      });
     },
-    listUnsentRecords: () => [...unsentRecords.values()],
+    saveRecords(records) {
+      const changedRecords = records
+        .filter((record) => !dequal(record, getLoadedCopy(record)))
+        .map((record) => schema.parse(record));
+      writeRecords(changedRecords, true);
+    },
+    applyServerRecords(records) {
+      const [changedHere, unchangedHere] = partition(records, getUnsentCopy);
+      const rebased = changedHere.map((pulled) =>
+        rebaseChange(pulled, getUnsentCopy(pulled) ?? pulled),
+      );
+      database.runTransaction(() => {
+        writeRecords(rebased, true);
+        writeRecords(
+          unchangedHere.filter((pulled) => !dequal(pulled, getLoadedCopy(pulled))),
+          false,
+        );
+      });
+    },
     acknowledgeRecords(records) {
-      const unchanged = records.filter((record) => unsentRecords.get(getId(record)) === record);
-      saveEntries(unchanged.map((record) => ({ record, isUnsent: false })));
+      const unchangedRecords = records.filter((record) => getUnsentCopy(record) === record);
+      writeRecords(unchangedRecords, false);
+    },
+    deleteRecords(deletedRecords) {
+      if (deletedRecords.length === 0) return;
+      const ids = deletedRecords.map(getId);
+      database.writeStatement(buildRecordDeletion(scope, ids));
+      store.setState(({ records, unsentRecords }) => ({
+        records: records.withoutKeys(ids),
+        unsentRecords: unsentRecords.withoutKeys(ids),
+      }));
     },
   };
+}
+
+export function listRecords<Item>(store: RecordStore<Item>): Item[] {
+  return store.getState().records.listValues();
+}
+
+export function listUnsentRecords<Item>(store: RecordStore<Item>): Item[] {
+  return store.getState().unsentRecords.listValues();
 }

@@ -1,33 +1,40 @@
-import { z } from 'zod';
-
 import type { DeviceDatabase } from '@/services/storage/device-database';
-import { timestampSchema } from '@/shared/time/timestamp';
+import type { Timestamp } from '@/shared/time/timestamp';
 
-import { loadValueStore, type ValueStore } from './value-store';
+import { createValueStore, type ValueStore } from './value-store';
 
-const syncStateSchema = z.object({
-  cursor: z.string().nullable(),
+export const SYNC_STATE_COLLECTION = 'syncState';
+
+interface SyncState {
+  cursor: string | null;
+  /** The version of the app that stored `cursor`. Another version can read more, so it starts over. */
+  appVersion: string | null;
+  /** What the pulls up to `cursor` could not read. See `PulledPage.unreadableKeys`. */
+  unreadableKeys: string[];
+  /** True once the first pull after sign-in has finished and the guest's data has been merged. */
+  isRestored: boolean;
   /** The server's clock minus the device's, at the last pull. */
-  serverOffsetMs: z.number(),
-  /** The `serverTime` of the last pull. */
-  lastServerTime: timestampSchema.nullable(),
+  serverOffsetMs: number;
+  /** The latest time that the server has reported. */
+  lastServerTime: Timestamp | null;
   /** When a pull and a push last both succeeded. */
-  lastSyncedAt: timestampSchema.nullable(),
-  /** The unreadable storage keys after whose loss the cursor has been reset. */
-  handledUnreadableKeys: z.array(z.string()),
-});
+  lastSyncedAt: Timestamp | null;
+}
 
-export type SyncStateStore = ValueStore<z.infer<typeof syncStateSchema>>;
+export type SyncStateStore = ValueStore<SyncState>;
 
-export function loadSyncStateStore(
-  database: DeviceDatabase,
-  ownerId: string,
-): Promise<SyncStateStore> {
-  return loadValueStore(database, `${ownerId}/syncState`, syncStateSchema, {
-    cursor: null,
-    serverOffsetMs: 0,
-    lastServerTime: null,
-    lastSyncedAt: null,
-    handledUnreadableKeys: [],
-  });
+export function createSyncStateStore(database: DeviceDatabase, ownerId: string): SyncStateStore {
+  return createValueStore<SyncState>(
+    database,
+    { ownerId, collection: SYNC_STATE_COLLECTION },
+    {
+      cursor: null,
+      appVersion: null,
+      unreadableKeys: [],
+      isRestored: false,
+      serverOffsetMs: 0,
+      lastServerTime: null,
+      lastSyncedAt: null,
+    },
+  );
 }

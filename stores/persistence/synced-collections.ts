@@ -1,74 +1,67 @@
 import type { DeviceDatabase } from '@/services/storage/device-database';
-import type { AiQuery } from '@/shared/assistant/ai-query';
-import type { StudyDay } from '@/shared/plan/study-day';
 import { mergeResets, resetsSchema, type Resets } from '@/shared/progress/resets';
-import type { WordProgress } from '@/shared/progress/word-progress';
-import type { QuizSession } from '@/shared/quiz/quiz-session';
 import { mergeSettings, settingsSchema, type Settings } from '@/shared/settings/settings';
 import {
-  AI_QUERY_COLLECTION,
-  PROGRESS_COLLECTION,
-  QUIZ_SESSION_COLLECTION,
-  STUDY_DAY_COLLECTION,
+  SYNCED_COLLECTIONS,
   type CollectionDefinition,
+  type RecordTypes,
 } from '@/shared/sync/collections';
 import { getLaterTimestamp, timestampSchema, type Timestamp } from '@/shared/time/timestamp';
 
-import { loadRecordStore, type RecordStore } from './record-store';
+import { createRecordStore, type RecordStore } from './record-store';
+import { SINGLETON_ID } from './value-store';
 
-const SINGLETON_ID = 'singleton';
+/** The account's own fields, which the device stores as collections of one record. */
+interface SingletonTypes {
+  resets: Resets;
+  settings: Settings;
+  historyClearedAt: Timestamp;
+}
+type StoredTypes = RecordTypes & SingletonTypes;
 
-export type SyncedCollections = {
-  progress: RecordStore<WordProgress>;
-  quizSessions: RecordStore<QuizSession>;
-  studyDays: RecordStore<StudyDay>;
-  aiQueries: RecordStore<AiQuery>;
-  // Each of the following holds at most one record. Read it with `getSingleton`.
-  resets: RecordStore<Resets>;
-  settings: RecordStore<Settings>;
-  historyClearedAt: RecordStore<Timestamp>;
-};
+export type SyncedCollections = { [Name in keyof StoredTypes]: RecordStore<StoredTypes[Name]> };
 
-export function getSingleton<Item>(collection: RecordStore<Item>): Item | undefined {
-  return collection.getState().getRecord(SINGLETON_ID);
+function defineSingleton<Item>(
+  definition: Omit<CollectionDefinition<Item, keyof SingletonTypes>, 'getId'>,
+): unknown {
+  return { ...definition, getId: () => SINGLETON_ID };
 }
 
-export async function loadSyncedCollections(
+/** Everything that the device syncs, with the record types erased. */
+export const DEVICE_COLLECTIONS = [
+  defineSingleton({ name: 'resets', schema: resetsSchema, mergeRecords: mergeResets }),
+  defineSingleton({ name: 'settings', schema: settingsSchema, mergeRecords: mergeSettings }),
+  defineSingleton({
+    name: 'historyClearedAt',
+    schema: timestampSchema,
+    mergeRecords: getLaterTimestamp,
+  }),
+  ...SYNCED_COLLECTIONS,
+] as CollectionDefinition<object, keyof StoredTypes>[];
+
+export function createSyncedCollections(
   database: DeviceDatabase,
   ownerId: string,
-): Promise<SyncedCollections> {
-  const loadSingleton = <Item>(
-    definition: Omit<CollectionDefinition<Item>, 'getId'>,
-  ): Promise<RecordStore<Item>> =>
-    loadRecordStore(database, ownerId, { ...definition, getId: () => SINGLETON_ID }, 1);
-
-  // The shard capacities keep a typical shard under 30 kB.
-  const [progress, quizSessions, studyDays, aiQueries, resets, settings, historyClearedAt] =
-    await Promise.all([
-      loadRecordStore(database, ownerId, PROGRESS_COLLECTION, 50),
-      loadRecordStore(database, ownerId, QUIZ_SESSION_COLLECTION, 4),
-      loadRecordStore(database, ownerId, STUDY_DAY_COLLECTION, 20),
-      loadRecordStore(database, ownerId, AI_QUERY_COLLECTION, 10),
-      loadSingleton({ name: 'resets', schema: resetsSchema, mergeRecords: mergeResets }),
-      loadSingleton({ name: 'settings', schema: settingsSchema, mergeRecords: mergeSettings }),
-      loadSingleton({
-        name: 'historyClearedAt',
-        schema: timestampSchema,
-        mergeRecords: getLaterTimestamp,
-      }),
-    ]);
-  return { progress, quizSessions, studyDays, aiQueries, resets, settings, historyClearedAt };
+): SyncedCollections {
+  const entries = DEVICE_COLLECTIONS.map((definition) => [
+    definition.name,
+    createRecordStore(database, ownerId, definition),
+  ]);
+  return Object.fromEntries(entries) as SyncedCollections;
 }
 
-/** Returns the time of the last change to each record and reset. */
-export function listChangeTimestamps({
-  progress,
-  resets,
-  settings,
-}: SyncedCollections): Timestamp[] {
-  const records = [...progress.getState().listRecords(), ...settings.getState().listRecords()];
-  return [
-    ...records.map((record) => record.updatedAt),
-    ...Object.values(getSingleton(resets) ?? {}),
-  ];
+/** Returns a store with its record type erased, for code that treats every collection alike. */
+export function getRecordStore(
+  collections: SyncedCollections,
+  name: keyof SyncedCollections,
+): RecordStore<object> {
+  return collections[name] as unknown as RecordStore<object>;
+}
+
+export function getSingleton<Item>(store: RecordStore<Item>): Item | undefined {
+  return store.getState().records.get(SINGLETON_ID);
+}
+
+export function getUnsentSingleton<Item>(store: RecordStore<Item>): Item | undefined {
+  return store.getState().unsentRecords.get(SINGLETON_ID);
 }

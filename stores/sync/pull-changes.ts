@@ -1,34 +1,74 @@
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { uniq } from 'es-toolkit/array/uniq';
+
 import { fetchChanges } from '@/services/api/sync-api';
-import type { PullResponse } from '@/shared/sync/sync-protocol';
-import type { AccountContext } from '@/stores/account/account-context';
-import type { SyncedCollections } from '@/stores/persistence/synced-collections';
+import { SYNCED_COLLECTIONS } from '@/shared/sync/collections';
+import { getRecordKey, type PulledPage } from '@/shared/sync/pulled-page';
+import { throwIfSessionEnded, type AccountContext } from '@/stores/account/account-context';
+import type { LearnerStores } from '@/stores/learner-stores';
+import { listUnsentRecords } from '@/stores/persistence/record-store';
+import { getRecordStore, getSingleton } from '@/stores/persistence/synced-collections';
 
-import { adoptServerTime, storeResetEffects } from './adopt-server-time';
+import { correctClock } from './correct-clock';
 
-function applyPage(collections: SyncedCollections, page: PullResponse): void {
-  collections.resets.applyServerRecords([page.resets]);
-  collections.progress.applyServerRecords(page.progress);
-  collections.quizSessions.applyServerRecords(page.quizSessions);
-  collections.studyDays.applyServerRecords(page.studyDays);
-  if (page.settings) collections.settings.applyServerRecords([page.settings]);
-  // `historyClearedAt` covers every tombstone, so the device does not store them.
-  if (page.historyClearedAt)
-    collections.historyClearedAt.applyServerRecords([page.historyClearedAt]);
-  collections.aiQueries.applyServerRecords(page.aiQueries.filter((query) => !query.deleted));
+/** Returns the words whose review state can change when `page` is stored and the clock is corrected. */
+function listWordIdsToReplay({ collections, reviews }: LearnerStores, page: PulledPage): string[] {
+  const hasNewReset = (page.resets.review ?? '') > (getSingleton(collections.resets)?.review ?? '');
+  const records = [
+    ...page.reviews,
+    ...page.progress.filter((record) => record.fieldUpdatedAt.review),
+    ...listUnsentRecords(collections.reviews),
+    ...(hasNewReset ? reviews.getState().states.listValues() : []),
+  ];
+  return uniq(records.map((record) => record.wordId));
 }
 
-/** Fetches and stores every page after the stored cursor. A full disk does not make it fail. */
-export async function pullChanges(context: AccountContext): Promise<void> {
-  const { client, database, learner } = context;
-  await storeResetEffects(context);
+/** A key stops being unreadable when a page holds a readable value for it. */
+function updateUnreadableKeys(previousKeys: string[], page: PulledPage): string[] {
+  const keysInPage = SYNCED_COLLECTIONS.flatMap((collection) => [
+    collection.name,
+    ...page[collection.name].map((record) => getRecordKey(collection, record)),
+  ]);
+  return union(difference(previousKeys, [...keysInPage, 'settings']), page.unreadableKeys);
+}
 
-  let page: PullResponse | undefined;
-  do {
-    const requestSentAt = context.services.getCurrentTime();
-    page = await fetchChanges(client, page?.cursor ?? learner.syncState.getState().cursor);
-    adoptServerTime(context, page.serverTime, requestSentAt);
-    applyPage(learner.collections, page);
-    // The cursor must never be stored ahead of the records that it covers.
-    if (await database.tryFlushWrites()) learner.syncState.updateValue({ cursor: page.cursor });
-  } while (page.hasMore);
+function storePage({ collections, history, syncState }: LearnerStores, page: PulledPage): void {
+  collections.resets.applyServerRecords([page.resets]);
+  if (page.settings) collections.settings.applyServerRecords([page.settings]);
+  if (page.historyClearedAt) history.applyServerClear(page.historyClearedAt);
+
+  const records = {
+    ...page,
+    aiQueries: page.aiQueries.filter((query) => !history.isCleared(query)),
+  };
+  for (const { name } of SYNCED_COLLECTIONS)
+    getRecordStore(collections, name).applyServerRecords(records[name]);
+
+  const unreadableKeys = updateUnreadableKeys(syncState.getState().unreadableKeys, page);
+  syncState.updateValue({ cursor: page.cursor, unreadableKeys });
+}
+
+/** Fetches the page after the stored cursor, and stores both in one transaction. */
+export async function pullNextPage(context: AccountContext): Promise<{ hasMore: boolean }> {
+  const { client, database, learner, services } = context;
+  const { appVersion } = services.config;
+  if (learner.syncState.getState().appVersion !== appVersion)
+    learner.syncState.updateValue({ appVersion, cursor: null });
+
+  const requestSentAt = services.getCurrentTime();
+  const page = await fetchChanges(client, learner.syncState.getState().cursor);
+  const responseReceivedAt = services.getCurrentTime();
+  if (page.unreadableKeys.length > 0)
+    services.logger.logError('A pull skipped unreadable records', page.unreadableKeys);
+
+  const wordIds = listWordIdsToReplay(learner, page);
+  await learner.reviews.loadLogs(wordIds);
+  throwIfSessionEnded(context);
+  database.runTransaction(() => {
+    correctClock(learner, { requestSentAt, serverTime: page.serverTime, responseReceivedAt });
+    storePage(learner, page);
+    learner.reviews.replayLogs(wordIds);
+  });
+  return page;
 }

@@ -1,39 +1,78 @@
 import { deleteHistory, putChanges } from '@/services/api/sync-api';
-import { splitIntoChunks } from '@/shared/arrays/chunk';
-import { MAX_RECORDS_PER_REQUEST, type ChangeSet } from '@/shared/sync/sync-protocol';
+import {
+  mapCollections,
+  PUSHED_COLLECTIONS,
+  type CollectionName,
+  type RecordLists,
+} from '@/shared/sync/collections';
+import { getRecordKey } from '@/shared/sync/pulled-page';
+import { iterateRequestBatches } from '@/shared/sync/request-batches';
 import type { AccountContext } from '@/stores/account/account-context';
-import type { RecordStore } from '@/stores/persistence/record-store';
+import type { LearnerContext } from '@/stores/learner-context';
+import { listUnsentRecords, type RecordStore } from '@/stores/persistence/record-store';
+import { getRecordStore, getUnsentSingleton } from '@/stores/persistence/synced-collections';
 
-/** Keeps a request of the largest valid sessions under the server's body limit. */
-const MAX_QUIZ_SESSIONS_PER_REQUEST = 5;
+async function pushSingleton<Item>(
+  store: RecordStore<Item>,
+  sendValue: (value: Item) => Promise<void>,
+): Promise<void> {
+  const value = getUnsentSingleton(store);
+  if (!value) return;
+  await sendValue(value);
+  store.acknowledgeRecords([value]);
+}
 
-/** Sends every unsent change. */
-export async function pushChanges({ client, learner }: AccountContext): Promise<void> {
-  const { collections } = learner;
+interface UnsentEntry {
+  name: CollectionName;
+  record: object;
+  /** True if this version cannot read the server's copy, so the change waits for an app update. */
+  isHeld: boolean;
+}
 
-  async function pushCollection<Item>(
-    collection: RecordStore<Item>,
-    toChangeSet: (records: Item[]) => Partial<ChangeSet>,
-    batchSize = MAX_RECORDS_PER_REQUEST,
-  ): Promise<void> {
-    for (const records of splitIntoChunks(collection.listUnsentRecords(), batchSize)) {
-      await putChanges(client, toChangeSet(records));
-      collection.acknowledgeRecords(records);
-    }
-  }
+function listUnsentEntries({ collections, syncState }: LearnerContext): UnsentEntry[] {
+  const unreadableKeys = new Set(syncState.getState().unreadableKeys);
+  return PUSHED_COLLECTIONS.flatMap((collection) => {
+    const { name } = collection;
+    return listUnsentRecords(getRecordStore(collections, name)).map((record) => ({
+      name,
+      record,
+      isHeld: unreadableKeys.has(name) || unreadableKeys.has(getRecordKey(collection, record)),
+    }));
+  });
+}
 
-  for (const clearedAt of collections.historyClearedAt.listUnsentRecords()) {
-    await deleteHistory(client, clearedAt);
-    collections.historyClearedAt.acknowledgeRecords([clearedAt]);
-  }
-  // Resets go first: if the server clamps both, a later mark must get the later time.
-  await pushCollection(collections.resets, ([resets]) => ({ resets }));
-  await pushCollection(collections.settings, ([settings]) => ({ settings }));
-  await pushCollection(collections.progress, (progress) => ({ progress }));
-  await pushCollection(collections.studyDays, (studyDays) => ({ studyDays }));
-  await pushCollection(
-    collections.quizSessions,
-    (quizSessions) => ({ quizSessions }),
-    MAX_QUIZ_SESSIONS_PER_REQUEST,
+/** Counts the unsent changes that `pushChanges` holds back. */
+export function countHeldChanges(learner: LearnerContext): number {
+  const { unreadableKeys } = learner.syncState.getState();
+  if (unreadableKeys.length === 0) return 0;
+  const areSettingsHeld =
+    unreadableKeys.includes('settings') && getUnsentSingleton(learner.collections.settings);
+  return (
+    listUnsentEntries(learner).filter(({ isHeld }) => isHeld).length + (areSettingsHeld ? 1 : 0)
   );
+}
+
+/** Sends the unsent changes. */
+export async function pushChanges({ client, database, learner }: AccountContext): Promise<void> {
+  const { collections, syncState } = learner;
+
+  await pushSingleton(collections.historyClearedAt, (clearedAt) =>
+    deleteHistory(client, clearedAt),
+  );
+  // Resets go first: if the server clamps both, a later mark must get the later time.
+  await pushSingleton(collections.resets, (resets) => putChanges(client, { resets }));
+  if (!syncState.getState().unreadableKeys.includes('settings'))
+    await pushSingleton(collections.settings, (settings) => putChanges(client, { settings }));
+
+  const entries = listUnsentEntries(learner).filter(({ isHeld }) => !isHeld);
+  for (const batch of iterateRequestBatches(entries)) {
+    const changes = mapCollections<RecordLists>(({ name }) =>
+      batch.filter((entry) => entry.name === name).map((entry) => entry.record),
+    );
+    await putChanges(client, changes);
+    database.runTransaction(() => {
+      for (const { name } of PUSHED_COLLECTIONS)
+        getRecordStore(collections, name).acknowledgeRecords(changes[name]);
+    });
+  }
 }

@@ -4,12 +4,7 @@ import { ApiError } from '@/shared/api/api-error';
 import { mergeResets } from '@/shared/progress/resets';
 import { mergeSettings } from '@/shared/settings/settings';
 import { clampChanges } from '@/shared/sync/clamp-changes';
-import {
-  PROGRESS_COLLECTION,
-  QUIZ_SESSION_COLLECTION,
-  STUDY_DAY_COLLECTION,
-  type CollectionDefinition,
-} from '@/shared/sync/collections';
+import { PUSHED_COLLECTIONS, type CollectionDefinition } from '@/shared/sync/collections';
 import { mergeIncomingRecords } from '@/shared/sync/merge-incoming';
 import type { ChangeSet } from '@/shared/sync/sync-protocol';
 import type { Timestamp } from '@/shared/time/timestamp';
@@ -50,15 +45,14 @@ export function pushChanges(
   changes: ChangeSet,
   serverTime: Timestamp,
 ): Promise<void> {
-  const { progress, settings, resets } = clampChanges(changes, serverTime);
+  const { settings, resets, ...records } = clampChanges(changes, serverTime);
 
   return withUserLock(database, userId, async (transaction, user) => {
-    const recordCounts = {
-      ...user.recordCounts,
-      ...(await mergeCollection(transaction, user, PROGRESS_COLLECTION, progress)),
-      ...(await mergeCollection(transaction, user, QUIZ_SESSION_COLLECTION, changes.quizSessions)),
-      ...(await mergeCollection(transaction, user, STUDY_DAY_COLLECTION, changes.studyDays)),
-    };
+    const recordCounts = { ...user.recordCounts };
+    for (const collection of PUSHED_COLLECTIONS) {
+      const counts = await mergeCollection(transaction, user, collection, records[collection.name]);
+      Object.assign(recordCounts, counts);
+    }
     await transaction
       .update(users)
       .set({

@@ -7,8 +7,20 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useStoreWhileFocused } from '@/hooks/use-store-while-focused';
 import { formatCount } from '@/shared/text/format-count';
 import type { Account } from '@/stores/account/account';
+import { getUnsentSingleton } from '@/stores/persistence/synced-collections';
 
-export function LeaveAccountSection({ account }: { account: Account }): ReactElement {
+function describeSignOut({ learner }: Account, unsentCount: number): string {
+  const hasUnsentClear = getUnsentSingleton(learner.collections.historyClearedAt) !== undefined;
+  const changeCount = unsentCount - Number(hasUnsentClear);
+  const progressMessage =
+    changeCount > 0
+      ? `${formatCount(changeCount, 'change')} will wait on this phone until you sign in here again.`
+      : 'Your progress stays in your account.';
+  if (!hasUnsentClear) return progressMessage;
+  return `The chat history that you cleared is still on our server and your other devices. To delete it there, connect and sync before you sign out. ${progressMessage}`;
+}
+
+export function AccountActionsSection({ account }: { account: Account }): ReactElement {
   const { session, overlay } = useRuntime();
   const { unsentCount } = useStoreWhileFocused(account.sync);
   const signOutAction = useAsyncAction("Couldn't sign out.", async () => {
@@ -16,8 +28,12 @@ export function LeaveAccountSection({ account }: { account: Account }): ReactEle
     overlay.showToast("You're signed out.");
   });
   const deleteAction = useAsyncAction("Couldn't delete your account.", async () => {
-    await session.deleteAccount();
-    overlay.showToast('Your account has been deleted.');
+    if ((await session.deleteAccount()) === 'deleted')
+      return overlay.showToast('Your account has been deleted.');
+    overlay.showToast(
+      "The connection dropped, so we can't tell yet whether your account was deleted. If it was, you'll see that here when Wordlark reconnects.",
+    );
+    account.sync.syncInBackground();
   });
 
   return (
@@ -27,10 +43,7 @@ export function LeaveAccountSection({ account }: { account: Account }): ReactEle
         icon="log-out-outline"
         confirmation={{
           title: 'Sign out?',
-          message:
-            unsentCount > 0
-              ? `${formatCount(unsentCount, 'change')} will wait on this phone until you sign in here again.`
-              : 'Your progress stays in your account.',
+          message: describeSignOut(account, unsentCount),
           confirmLabel: 'Sign out',
           onConfirm: signOutAction.runAction,
         }}

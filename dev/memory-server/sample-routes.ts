@@ -19,7 +19,7 @@ import { createSampleAnswer, createSampleQuestion } from '@/dev/fakes/sample-rep
 
 import type { RouteContext } from './sync-routes';
 
-export const CANNED_ROUTES: Record<string, (context: RouteContext) => unknown> = {
+export const SAMPLE_ROUTES: Record<string, (context: RouteContext) => unknown> = {
   'POST /ai/ask': ({ account, body, serverTime }) => {
     const {
       id,

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { uuidSchema } from '@/shared/api/uuid';
+import { wordIdSchema } from '@/shared/catalog/word-id';
+import { compareStrings, compareValues } from '@/shared/sync/compare-values';
+import type { TimestampMapper } from '@/shared/sync/field-merge';
+import { timestampSchema, type Timestamp } from '@/shared/time/timestamp';
+
+/** `known`: the learner knew the word before studying it. */
+export const REVIEW_RATINGS = ['known', 'miss', 'recall'] as const;
+export type ReviewRating = (typeof REVIEW_RATINGS)[number];
+
+/** One entry of the review log. */
+export const reviewSchema = z.object({
+  id: uuidSchema,
+  wordId: wordIdSchema,
+  /** Increases with each change on a device, even if its clock is set back. */
+  reviewedAt: timestampSchema,
+  /** The date on the corrected clock, in the learner's time zone. */
+  localDate: z.iso.date(),
+  rating: z.enum(REVIEW_RATINGS),
+  isUndone: z.boolean().default(false),
+  /** When a guest's review was added to the account. */
+  mergedAt: timestampSchema.optional(),
+});
+export type Review = z.infer<typeof reviewSchema>;
+
+/** Two copies differ only if one was undone, or had a future timestamp clamped. */
+export function mergeReviews(left: Review, right: Review): Review {
+  const isUndone = left.isUndone || right.isUndone;
+  const comparison =
+    compareStrings(left.reviewedAt, right.reviewedAt) ||
+    compareValues({ ...left, isUndone }, { ...right, isUndone });
+  return { ...(comparison <= 0 ? left : right), isUndone };
+}
+
+export function mapReviewTimestamps(review: Review, mapTimestamp: TimestampMapper): Review {
+  const mapped = { ...review, reviewedAt: mapTimestamp(review.reviewedAt) };
+  return review.mergedAt ? { ...mapped, mergedAt: mapTimestamp(review.mergedAt) } : mapped;
+}
+
+/** False if `review` is undone, or was in the log when the schedule was reset at `resetAt`. */
+export function isReviewActive(review: Review, resetAt: Timestamp = ''): boolean {
+  return !review.isUndone && (review.mergedAt ?? review.reviewedAt) > resetAt;
+}
