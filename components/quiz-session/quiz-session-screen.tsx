@@ -19,7 +19,7 @@ export function QuizSessionScreen(): ReactElement {
   const { session, isLoaded } = useQuizSession(id);
   /** The question just answered, which stays on screen with its explanation. */
   const [feedbackIndex, setFeedbackIndex] = useState<number>();
-  useAnswerBatching(session?.status !== 'completed');
+  useAnswerBatching(session?.status === 'ready' || session?.status === 'in_progress');
 
   if (!session) return isLoaded ? <NotFoundScreen subject="quiz" /> : <Screen>{null}</Screen>;
   if (session.status === 'generating' || session.status === 'failed') {

@@ -13,7 +13,6 @@ import {
   type TestDevice,
 } from '@/e2e/support/test-device';
 import { getTestWord } from '@/e2e/support/test-words';
-import { scheduleReview } from '@/shared/review/scheduler';
 
 jest.mock('expo-web-browser');
 
@@ -55,7 +54,13 @@ describe('resets', () => {
     bookmarked: true,
     mastered: true,
     note: 'A hook',
-    review: scheduleReview(null, true, '2026-01-01'),
+    review: {
+      stability: 2,
+      difficulty: 5,
+      lastReviewDate: '2026-01-01',
+      dueDate: '2026-01-03',
+      missCount: 0,
+    },
     seenAt: '2026-01-01T00:00:00.000Z',
   };
   let device: TestDevice;

@@ -31,14 +31,25 @@ it('shows the note on the back of the card on another device', async () => {
   expect(screen.getByText('Equal voices 🐦')).toBeOnTheScreen();
 });
 
-it("takes a guest's note only where the account has none", async () => {
+it('does not cut a joined note that exceeds the limit for typing', async () => {
+  await seedProgress(device, [WORD], { note: 'a'.repeat(900) });
+  await renderApp(device, `/word/${WORD.id}`);
+
+  await enterText('My note', 'a'.repeat(901));
+
+  expect(await readStoredProgress(device, WORD)).toMatchObject({ note: 'a'.repeat(901) });
+});
+
+it("joins a guest's note to the account's", async () => {
   const guest = await createGuestDevice({ server: device.server });
   await seedProgress(guest, [WORD, getGreWord(1)], { note: 'Guest note' });
   await renderApp(guest);
 
   await signInFromSettings();
 
-  expect(await readStoredProgress(guest, WORD)).toMatchObject({ note: 'Equal voices 🐦' });
+  expect(await readStoredProgress(guest, WORD)).toMatchObject({
+    note: 'Equal voices 🐦\n\nGuest note',
+  });
   expect(await readStoredProgress(guest, getGreWord(1))).toMatchObject({ note: 'Guest note' });
 });
 

@@ -6,5 +6,5 @@ export interface FakeLogger extends Logger {
 
 export function createFakeLogger(): FakeLogger {
   const entries: FakeLogger['entries'] = [];
-  return { entries, logError: (message, cause) => entries.push({ message, cause }) };
+  return { entries, logError: (message, cause) => void entries.push({ message, cause }) };
 }

@@ -51,8 +51,8 @@ export function listStoredPrompts(device: TestDevice): Promise<string[]> {
   );
 }
 
-/** Returns the bytes of the database file, free pages included, and every AsyncStorage value, as one text. */
+/** Returns the bytes of the database file, free pages included, and every AsyncStorage entry, as one text. */
 export async function dumpStorage({ sqlite, storage }: TestDevice): Promise<string> {
   const databaseText = Buffer.from(await sqlite.exportFile()).toString();
-  return [databaseText, ...storage.values.values()].join('\n');
+  return [databaseText, ...storage.values.entries()].join('\n');
 }

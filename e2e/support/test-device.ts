@@ -90,6 +90,10 @@ export function seedProgress(
   );
 }
 
+/** Returns the word's stored fields, with its current review state as `review`. */
 export function readStoredProgress(device: TestDevice, word: Word): Promise<ProgressFields> {
-  return accessStoredData(device, ({ progress }) => progress.getState().getProgress(word.id));
+  return accessStoredData(device, ({ progress }) => ({
+    ...progress.getState().getProgress(word.id),
+    review: progress.getState().getReviewState(word.id),
+  }));
 }

@@ -6,6 +6,7 @@ import {
   type WordProgress,
 } from '@/shared/progress/word-progress';
 import type { QuizSession } from '@/shared/quiz/quiz-session';
+import type { Review, ReviewRating } from '@/shared/review/review';
 import { changeFields } from '@/shared/sync/field-merge';
 import { toTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
@@ -20,6 +21,24 @@ export function createProgress(
   changedAt = createTimestamp(1),
 ): WordProgress {
   return changeFields(createEmptyProgress(wordId), changes, changedAt);
+}
+
+/** Creates a review of "abate" at noon UTC on `localDate`. */
+export function createReview(
+  rating: ReviewRating,
+  localDate: string,
+  overrides: Partial<Review> = {},
+): Review {
+  const reviewedAt = `${localDate}T12:00:00.000Z`;
+  return {
+    id: randomUUID(),
+    wordId: 'abate',
+    reviewedAt,
+    localDate,
+    rating,
+    isUndone: false,
+    ...overrides,
+  };
 }
 
 export function createManyProgressRecords(count: number, firstIndex = 0): WordProgress[] {

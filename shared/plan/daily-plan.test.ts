@@ -1,7 +1,6 @@
-import { createProgress } from '@/e2e/support/test-records';
+import { createProgressView } from '@/e2e/support/test-progress-view';
 import { getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
-import { EMPTY_PROGRESS_FIELDS } from '@/shared/progress/word-progress';
 import { DEFAULT_SETTINGS } from '@/shared/settings/settings';
 
 import { estimateCoverage } from './coverage';
@@ -16,19 +15,13 @@ function createContext(
   dueDate: string,
   examDate: string | null,
 ): PlanContext {
-  const records = stabilities.map((stability, index) =>
-    createProgress(getGreWord(index).id, {
-      review: { stability, difficulty: 5, lastReviewDate: '2027-01-01', dueDate, missCount: 0 },
-    }),
-  );
+  const entries = stabilities.map((stability, index): [string, object] => [
+    getGreWord(index).id,
+    { review: { stability, difficulty: 5, lastReviewDate: '2027-01-01', dueDate, missCount: 0 } },
+  ]);
   return {
     catalog: bundledCatalog,
-    view: {
-      getProgress: (wordId) =>
-        records.find((record) => record.wordId === wordId) ?? EMPTY_PROGRESS_FIELDS,
-      listProgress: () => records,
-      isLocked: (word) => word.isBonus,
-    },
+    view: createProgressView(Object.fromEntries(entries)),
     settings: { ...DEFAULT_SETTINGS, examDate },
     today: TODAY,
   };

@@ -15,6 +15,7 @@ it.each([
   ['that flight, before studying again', ['07-5', '08-5'], '10+7', 2],
   ['a flight 12 zones west that repeats a date', ['09+7', '10+7', '10-5'], '10-5', 2],
   ['a flight west to the previous date', ['09+7', '10+7'], '09-5', 2],
+  ['a day studied with the clock ahead', ['08+0', '09+0', '30+0'], '10+0', 2],
   ['a daylight saving change', ['13-5', '14-4', '15-4'], '15-4', 3],
   ['a day missed at a daylight saving change', ['13-5', '15-4'], '15-4', 1],
 ])('counts the streak for %s', (_description, studyDays, today, expectedCount) => {

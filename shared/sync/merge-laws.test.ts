@@ -1,11 +1,17 @@
 import fc from 'fast-check';
 
-import { createProgress, createQuizSession, createTimestamp } from '@/e2e/support/test-records';
+import {
+  createProgress,
+  createQuizSession,
+  createReview,
+  createTimestamp,
+} from '@/e2e/support/test-records';
 import { mergeStudyDays } from '@/shared/plan/study-day';
 import { applyResets, mergeResets } from '@/shared/progress/resets';
 import { createEmptyProgress, mergeProgress } from '@/shared/progress/word-progress';
 import { mergeQuizSessions } from '@/shared/quiz/quiz-session';
-import { scheduleReview } from '@/shared/review/scheduler';
+import { mergeReviews } from '@/shared/review/review';
+import { applyReview } from '@/shared/review/scheduler';
 import { DEFAULT_SETTINGS, mergeSettings } from '@/shared/settings/settings';
 
 import { changeFields, type VersionedRecord } from './field-merge';
@@ -34,8 +40,11 @@ const progressRecords = createEditedRecords(
       unlocked: fc.boolean(),
       seenAt: fc.option(timestamps),
       note: fc.constantFrom('', 'a', 'b'),
+      noteEditId: fc.constantFrom(null, 'edit-1', 'edit-2'),
       review: fc.option(
-        fc.boolean().map((isCorrect) => scheduleReview(null, isCorrect, '2025-01-01')),
+        fc
+          .constantFrom('miss', 'recall')
+          .map((rating) => applyReview(null, createReview(rating, '2025-01-01'))),
       ),
     },
     OPTIONAL_KEYS,
@@ -62,6 +71,12 @@ const studyDays = fc.record({ answerCount: fc.nat(2), version: fc.nat(2) }).map(
   planCardCount: 0,
   ...counts,
 }));
+const reviews = fc
+  .record(
+    { reviewedAt: timestamps, isUndone: fc.boolean(), mergedAt: timestamps },
+    { requiredKeys: ['reviewedAt', 'isUndone'] },
+  )
+  .map((fields) => createReview('recall', '2025-01-01', { id: 'id', ...fields }));
 
 function describeMergeLaws<Item>(
   merge: (left: Item, right: Item) => Item,
@@ -95,6 +110,7 @@ function describeMergeLaws<Item>(
 }
 
 describeMergeLaws(mergeProgress, progressRecords);
+describeMergeLaws(mergeReviews, reviews);
 describeMergeLaws(mergeSettings, settingsRecords);
 describeMergeLaws(mergeResets, resetRecords);
 describeMergeLaws(mergeStudyDays, studyDays);
@@ -106,6 +122,14 @@ it('gives the same progress whether resets are applied before or after a merge',
       expect(applyResets(mergeProgress(applyResets(left, resets), right), resets)).toEqual(
         applyResets(mergeProgress(left, right), resets),
       );
+    }),
+  );
+});
+
+it('never changes isUndone back to false', () => {
+  fc.assert(
+    fc.property(reviews, reviews, (left, right) => {
+      expect(mergeReviews(left, right).isUndone).toBe(left.isUndone || right.isUndone);
     }),
   );
 });

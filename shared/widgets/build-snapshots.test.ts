@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createSeededRandom } from '@/dev/fakes/seeded-random';
+import { createProgressView } from '@/e2e/support/test-progress-view';
 import { findTestWord } from '@/e2e/support/test-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { EXAM_CODES } from '@/shared/catalog/exams';
@@ -23,9 +24,8 @@ const DEFAULT_STUDY_SNAPSHOT = buildDefaultSnapshot(bundledCatalog, 'Study');
 
 function createView(isMastered: (wordId: string) => boolean): ProgressView {
   return {
+    ...createProgressView(),
     getProgress: (wordId) => ({ ...EMPTY_PROGRESS_FIELDS, mastered: isMastered(wordId) }),
-    listProgress: () => [],
-    isLocked: (word) => word.isBonus,
   };
 }
 
