@@ -21,7 +21,10 @@ export interface AppRuntime {
 
 export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
   const database = await openDeviceDatabase(services.sqlite, services.logger);
-  const unreadableShardKeys = await importV1Shards(services, database);
+  const { importedKeys, unreadableKeys: unreadableShardKeys } = await importV1Shards(
+    services,
+    database,
+  );
   const installation = await loadInstallationStore(database);
   // Even an unreadable shard shows that the app has been used.
   if (unreadableShardKeys.length > 0) installation.updateValue({ hasCompletedOnboarding: true });
@@ -29,6 +32,13 @@ export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
   const overlay = createOverlayStore();
   const session = await loadSessionStore({ services, database, installation });
   session.subscribe(overlay.closeGlobalSheet);
+
+  // A shard that was unreadable at first can hold the starting state of words that have been answered since.
+  if (importedKeys.length > 0) {
+    const { reviews } = session.getState().learner;
+    await reviews.loadLogs(reviews.listWordIds());
+    reviews.replayLogs(reviews.listWordIds());
+  }
 
   return {
     services,

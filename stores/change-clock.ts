@@ -29,10 +29,14 @@ export function createChangeClock(
 
   function getTime(): number {
     const { serverOffsetMs, lastServerTime } = syncState.getState();
-    return Math.max(
-      getCurrentTime() + serverOffsetMs,
-      Date.parse(lastServerTime ?? EPOCH_TIMESTAMP),
-    );
+    const minTime = Date.parse(lastServerTime ?? EPOCH_TIMESTAMP);
+    const deviceTime = getCurrentTime();
+    const correctedTime = deviceTime + serverOffsetMs;
+    if (correctedTime >= minTime) return correctedTime;
+
+    // The clock has been set back since the last pull. If that has fixed it, the offset no longer applies.
+    const isOffsetOutdated = Math.abs(deviceTime - minTime) < minTime - correctedTime;
+    return isOffsetOutdated ? Math.max(deviceTime, minTime) : minTime;
   }
 
   return {

@@ -3,7 +3,6 @@ import type { AiQuery } from '@/shared/assistant/ai-query';
 import { AI_QUERY_COLLECTION } from '@/shared/sync/collections';
 import { compareNewestFirst, getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
-import { removeUnreadableHistory } from './account/remove-account-data';
 import type { LearnerContext } from './learner-context';
 import { listRecords } from './persistence/record-store';
 import { getSingleton } from './persistence/synced-collections';
@@ -42,7 +41,6 @@ export function createHistoryStore({
 
   function deleteClearedQueries(): void {
     services.audioCache.deleteAllAudio();
-    void removeUnreadableHistory(services, ownerId);
     aiQueries.deleteRecords(listRecords(aiQueries).filter(isCleared));
     // This covers the entries that have not been loaded.
     const scope = { ownerId, collection: AI_QUERY_COLLECTION.name };
@@ -55,7 +53,13 @@ export function createHistoryStore({
       const query = records.get(lastQueryId ?? '');
       return query ? [...listThread(query.previousQueryId), query] : [];
     }
-    return { listQueries: () => records.listValues().sort(compareNewestFirst), listThread };
+    // A load returns cleared entries if their deletion has not been committed yet.
+    const listQueries = (): AiQuery[] =>
+      records
+        .listValues()
+        .filter((query) => !isCleared(query))
+        .sort(compareNewestFirst);
+    return { listQueries, listThread };
   });
 
   return {

@@ -19,8 +19,8 @@ export type ProgressChanges = Partial<ProgressFields>;
 
 export interface ProgressStore extends ReadonlyStore<ProgressView> {
   changeProgress: (wordId: string, changes: ProgressChanges) => void;
-  /** Applies the changes for each word ID at one timestamp. */
-  changeManyWords: (changesByWordId: [string, ProgressChanges][]) => void;
+  /** Applies the changes for each word ID at one `timestamp`, by default a new one. */
+  changeManyWords: (changesByWordId: [string, ProgressChanges][], timestamp?: Timestamp) => void;
   /** Sets `seenAt` if it is empty. */
   markSeen: (wordId: string) => void;
   /** Clears `field` on every word, in one write. */
@@ -91,8 +91,10 @@ export function createProgressStore(
     );
   }
 
-  function changeManyWords(changesByWordId: [string, ProgressChanges][]): void {
-    const timestamp = clock.issueTimestamp();
+  function changeManyWords(
+    changesByWordId: [string, ProgressChanges][],
+    timestamp = clock.issueTimestamp(),
+  ): void {
     collections.progress.saveRecords(
       changesByWordId.map(([wordId, changes]) => applyChanges(wordId, changes, timestamp)),
     );

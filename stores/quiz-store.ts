@@ -26,7 +26,7 @@ export interface QuizSetup {
 }
 
 /** The next quiz avoids this session's words, and Quiz setup offers to resume it. */
-export const LATEST_SESSION_FILTER: RecordFilter = { type: 'latest', field: 'createdAt', count: 1 };
+export const LATEST_SESSION_FILTER: RecordFilter = { type: 'latest', count: 1 };
 
 /** Covers the sessions that `loadSessions` has read, and those created or pulled since launch. */
 interface QuizView {

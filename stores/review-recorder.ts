@@ -29,16 +29,21 @@ export function createReviewRecorder(
   return (wordId, isCorrect, source, planCardCount = 0) =>
     database.runTransaction(() => {
       const previous = progress.getState().getProgress(wordId);
-      const { state, undoReview } = reviews.addReview(wordId, isCorrect ? 'recall' : 'miss');
+      const { reviewedAt, state, undoReview } = reviews.addReview(
+        wordId,
+        isCorrect ? 'recall' : 'miss',
+      );
       const removeAnswer = studyDays.addAnswer(planCardCount);
 
       const changes: ProgressChanges = {};
-      if (!previous.seenAt) changes.seenAt = clock.issueTimestamp();
+      if (!previous.seenAt) changes.seenAt = reviewedAt;
       if (source === 'flashcards') changes.mastered = isCorrect;
       if (source === 'plan' && (!isCorrect || hasMasteryInterval(state)))
         changes.mastered = isCorrect;
       const changedFields = Object.keys(changes) as (keyof ProgressFields)[];
-      if (changedFields.length > 0) progress.changeProgress(wordId, changes);
+      // A mark with the review's own timestamp follows from its interval. See `clearDisprovedMastery`.
+      const changedAt = source === 'plan' ? reviewedAt : clock.issueTimestamp();
+      if (changedFields.length > 0) progress.changeManyWords([[wordId, changes]], changedAt);
 
       return () =>
         database.runTransaction(() => {

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
 
 import { selectRecords } from '@/services/storage/record-queries';
@@ -8,6 +7,7 @@ import { applyResets } from '@/shared/progress/resets';
 import { isReviewActive, type Review, type ReviewRating } from '@/shared/review/review';
 import type { ReviewState } from '@/shared/review/review-state';
 import { applyReview, replayReviews } from '@/shared/review/scheduler';
+import type { Timestamp } from '@/shared/time/timestamp';
 
 import type { LearnerContext } from './learner-context';
 import { ImmutableMap } from './persistence/immutable-map';
@@ -16,8 +16,15 @@ import { getSingleton } from './persistence/synced-collections';
 import type { ReadonlyStore } from './readonly-store';
 
 interface AddedReview {
+  reviewedAt: Timestamp;
   state: ReviewState;
   undoReview: () => void;
+}
+
+/** Some or all of a word's active reviews, and its state before them. */
+interface WordLog {
+  initialState: ReviewState | null;
+  reviews: Set<Review>;
 }
 
 /** The result of replaying each word's reviews. It is stored, so that launch reads no log. */
@@ -28,6 +35,8 @@ export interface ReviewStore extends ReadonlyStore<{ states: ImmutableMap<WordRe
   loadLogs: (wordIds: readonly string[]) => Promise<void>;
   /** Recomputes the states of `wordIds`, whose logs must have been loaded. */
   replayLogs: (wordIds: readonly string[]) => void;
+  /** Returns the words that have a state. */
+  listWordIds: () => string[];
   deleteAllStates: () => void;
 }
 
@@ -40,8 +49,16 @@ export function createReviewStore({
 }: LearnerContext): ReviewStore {
   const scope = { ownerId, collection: 'reviewStates' };
   const store = createStore(() => ({ states: new ImmutableMap<WordReviewState>() }));
+  /** The reviews added since launch or since their word's last replay, so that an undo needs no read. */
+  const recentLogs = new Map<string, WordLog>();
+
   const toEntries = (states: WordReviewState[]): [string, WordReviewState][] =>
     states.map((state) => [state.wordId, state]);
+
+  function listWordIds(): string[] {
+    const states = store.getState().states.listValues();
+    return states.map((state) => state.wordId);
+  }
 
   function saveStates(newStates: WordReviewState[]): void {
     if (newStates.length === 0) return;
@@ -55,28 +72,11 @@ export function createReviewStore({
     store.setState(({ states }) => ({ states: states.withoutKeys(wordIds) }));
   }
 
-  function getInitialState(wordId: string): ReviewState | null {
-    const progress = collections.progress.getState().records.get(wordId);
-    return progress ? applyResets(progress, getSingleton(collections.resets) ?? {}).review : null;
-  }
-
-  async function loadLogs(wordIds: readonly string[]): Promise<void> {
-    if (wordIds.length > 0)
-      await collections.reviews.loadRecords({ type: 'reviews_of_words', wordIds });
-  }
-
-  function replayLogs(wordIds: readonly string[]): void {
-    if (wordIds.length === 0) return;
-    const resetAt = getSingleton(collections.resets)?.review;
-    const logs = new Map(wordIds.map((wordId): [string, Review[]] => [wordId, []]));
-    for (const review of listRecords(collections.reviews)) {
-      if (isReviewActive(review, resetAt)) logs.get(review.wordId)?.push(review);
-    }
-
+  function saveReplayedStates(logsByWordId: Map<string, WordLog>): void {
     const newStates: WordReviewState[] = [];
     const unstartedWordIds: string[] = [];
-    logs.forEach((log, wordId) => {
-      const state = replayReviews(getInitialState(wordId), log);
+    logsByWordId.forEach(({ initialState, reviews }, wordId) => {
+      const state = replayReviews(initialState, [...reviews]);
       if (state) newStates.push({ ...state, wordId });
       else unstartedWordIds.push(wordId);
     });
@@ -86,12 +86,37 @@ export function createReviewStore({
     });
   }
 
-  /** Needed if the word has other reviews after this one, for example from a pull. */
-  async function undoByReplay(review: Review): Promise<void> {
-    await loadLogs([review.wordId]);
+  function getV1State(wordId: string): ReviewState | null {
+    const progress = collections.progress.getState().records.get(wordId);
+    return progress ? applyResets(progress, getSingleton(collections.resets) ?? {}).review : null;
+  }
+
+  function replayLogs(wordIds: readonly string[]): void {
+    if (wordIds.length === 0) return;
+    const logs = new Map<string, WordLog>();
+    for (const wordId of wordIds) {
+      logs.set(wordId, { initialState: getV1State(wordId), reviews: new Set() });
+      recentLogs.delete(wordId);
+    }
+    const resetAt = getSingleton(collections.resets)?.review;
+    for (const review of listRecords(collections.reviews)) {
+      if (isReviewActive(review, resetAt)) logs.get(review.wordId)?.reviews.add(review);
+    }
+    saveReplayedStates(logs);
+  }
+
+  function undoReview(review: Review): void {
+    const { wordId } = review;
+    const recentLog = recentLogs.get(wordId);
     database.runTransaction(() => {
       collections.reviews.saveRecords([{ ...review, isUndone: true }]);
-      replayLogs([review.wordId]);
+      if (recentLog?.reviews.has(review)) {
+        recentLog.reviews.delete(review);
+        saveReplayedStates(new Map([[wordId, recentLog]]));
+      } else {
+        // Since the review, a replay has loaded the word's log, or a reset has dropped the unloaded part.
+        replayLogs([wordId]);
+      }
     });
   }
 
@@ -104,37 +129,35 @@ export function createReviewStore({
       rating,
       isUndone: false,
     };
-    const previousState = store.getState().states.get(wordId);
-    const state = { ...applyReview(previousState ?? getInitialState(wordId), review), wordId };
-    collections.reviews.saveRecords([review]);
-    saveStates([state]);
+    const previousState = store.getState().states.get(wordId) ?? getV1State(wordId);
+    const state = { ...applyReview(previousState, review), wordId };
+    database.runTransaction(() => {
+      collections.reviews.saveRecords([review]);
+      saveStates([state]);
+    });
 
-    function undoReview(): void {
-      if (!dequal(store.getState().states.get(wordId), state)) {
-        undoByReplay(review).catch((error: unknown) =>
-          services.logger.logError('The review log could not be read for an undo', error),
-        );
-        return;
-      }
-      collections.reviews.saveRecords([{ ...review, isUndone: true }]);
-      if (previousState) saveStates([previousState]);
-      else deleteStates([wordId]);
-    }
-    return { state, undoReview };
+    const recentLog = recentLogs.get(wordId) ?? { initialState: previousState, reviews: new Set() };
+    recentLog.reviews.add(review);
+    recentLogs.set(wordId, recentLog);
+    return { reviewedAt: review.reviewedAt, state, undoReview: () => undoReview(review) };
   }
 
   return {
     ...store,
     addReview,
-    loadLogs,
     replayLogs,
+    listWordIds,
     async loadStates() {
       const { sent } = await selectRecords<WordReviewState>(database, scope, { type: 'all' });
       store.setState(({ states }) => ({ states: states.withEntries(toEntries(sent)) }));
     },
+    async loadLogs(wordIds) {
+      if (wordIds.length > 0)
+        await collections.reviews.loadRecords({ type: 'reviews_of_words', wordIds });
+    },
     deleteAllStates() {
-      const states = store.getState().states.listValues();
-      deleteStates(states.map((state) => state.wordId));
+      recentLogs.clear();
+      deleteStates(listWordIds());
     },
   };
 }

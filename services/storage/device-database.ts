@@ -9,10 +9,16 @@ import type { Sqlite, SqlStatement } from './sqlite';
 
 export const WRITE_RETRY_DELAY_MS = 5000;
 
-/** The app's SQLite database. Stores change in memory at once, and their writes follow in order. */
+/**
+ * The app's SQLite database. Stores change in memory at once, and their writes follow in order.
+ * A read sees only what has been committed.
+ */
 export interface DeviceDatabase extends SqlExecutor {
   status: StoreApi<{ hasWriteFailure: boolean }>;
-  /** Runs the synchronous `action`, and stores its writes in one commit. Calls can be nested. */
+  /**
+   * Runs the synchronous `action`, and stores its writes in one commit. Calls can be nested.
+   * If `action` throws, its earlier writes are still stored, because the stores already show them.
+   */
   runTransaction: <Result>(action: () => Result) => Result;
   /** Adds `statement` to the enclosing transaction, or makes it a transaction of its own. */
   writeStatement: (statement: SqlStatement) => void;
@@ -29,21 +35,22 @@ export async function openDeviceDatabase(sqlite: Sqlite, logger: Logger): Promis
 
   const status = createStore(() => ({ hasWriteFailure: false }));
   const flushMutex = new Mutex();
-  let pendingStatements: SqlStatement[] = [];
+  const pendingStatements: SqlStatement[] = [];
   let transactionDepth = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function flushWrites(): Promise<void> {
     await flushMutex.acquire();
     clearTimeout(retryTimer);
-    // Every pending transaction is complete, because actions are synchronous. They share one commit.
-    const statements = pendingStatements;
-    pendingStatements = [];
     try {
-      if (statements.length > 0) await executor.commitStatements(statements);
+      while (pendingStatements.length > 0) {
+        // Every pending transaction is complete, because actions are synchronous. They share one commit.
+        const statements = [...pendingStatements];
+        await executor.commitStatements(statements);
+        pendingStatements.splice(0, statements.length);
+      }
       status.setState({ hasWriteFailure: false });
     } catch (error) {
-      pendingStatements = [...statements, ...pendingStatements];
       status.setState({ hasWriteFailure: true });
       retryTimer = setTimeout(flushInBackground, WRITE_RETRY_DELAY_MS);
       throw error;

@@ -14,6 +14,8 @@ const MIGRATIONS = [
     `CREATE INDEX records_by_unsent_flag ON records (collection, owner_id, is_unsent)`,
     `CREATE INDEX reviews_by_word ON records (owner_id, collection, json ->> 'wordId')
       WHERE collection = 'reviews'`,
+    `CREATE INDEX records_by_creation_time ON records (owner_id, collection, json ->> 'createdAt')
+      WHERE json ->> 'createdAt' IS NOT NULL`,
   ],
 ];
 

@@ -12,13 +12,15 @@ export type RecordFilter =
   | { type: 'unsent' }
   | { type: 'ids'; ids: readonly string[] }
   | { type: 'reviews_of_words'; wordIds: readonly string[] }
-  | { type: 'latest'; field: 'createdAt' | 'completedAt'; count: number };
+  /** The `count` records with the latest `createdAt`. */
+  | { type: 'latest'; count: number };
 
 export interface StoredRecords<Item> {
   sent: Item[];
   unsent: Item[];
 }
 
+/** SQLite uses a partial index only if the query repeats the index's condition. */
 function buildFilterClause(filter: RecordFilter): SqlStatement {
   switch (filter.type) {
     case 'all':
@@ -36,7 +38,10 @@ function buildFilterClause(filter: RecordFilter): SqlStatement {
         parameters: [JSON.stringify(filter.wordIds)],
       };
     case 'latest':
-      return { sql: 'ORDER BY json ->> ? DESC LIMIT ?', parameters: [filter.field, filter.count] };
+      return {
+        sql: `AND json ->> 'createdAt' IS NOT NULL ORDER BY json ->> 'createdAt' DESC LIMIT ?`,
+        parameters: [filter.count],
+      };
   }
 }
 

@@ -20,7 +20,7 @@ export const reviewSchema = z.object({
   localDate: z.iso.date(),
   rating: z.enum(REVIEW_RATINGS),
   isUndone: z.boolean().default(false),
-  /** When a guest's review was added to the account. */
+  /** When a guest's or a backdated review was added to the account. A reset compares with this. */
   mergedAt: timestampSchema.optional(),
 });
 export type Review = z.infer<typeof reviewSchema>;

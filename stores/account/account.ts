@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import type { Session } from '@/shared/api/auth-protocol';
 import { loadLearnerStores } from '@/stores/learner-stores';
+import { resetCursorAfterUpdate } from '@/stores/sync/pull-changes';
 import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
 
 import type { AccountContext } from './account-context';
@@ -30,6 +31,7 @@ export async function openAccount(
   onSessionExpired: SessionExpiryHandler,
 ): Promise<Account> {
   const learner = await loadLearnerStores(services, database, session.user.id);
+  resetCursorAfterUpdate(learner);
   const requestController = new AbortController();
   const { signal } = requestController;
   const client = createAuthorizedClient(createApiClient(services.httpClient), {

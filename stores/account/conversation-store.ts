@@ -7,7 +7,7 @@ import { getSingleton, getUnsentSingleton } from '@/stores/persistence/synced-co
 import type { ReadonlyStore } from '@/stores/readonly-store';
 import type { SyncStore } from '@/stores/sync/sync-store';
 
-import type { AccountContext } from './account-context';
+import { throwIfSessionEnded, type AccountContext } from './account-context';
 
 /** A question that has no stored answer yet. */
 export interface PendingQuestion {
@@ -41,9 +41,10 @@ export interface ConversationStore extends ReadonlyStore<ConversationState> {
 }
 
 export function createConversationStore(
-  { client, learner, services }: AccountContext,
+  context: AccountContext,
   sync: SyncStore,
 ): ConversationStore {
+  const { client, learner, services } = context;
   const { historyClearedAt } = learner.collections;
   const createInitialState = (): ConversationState => ({
     provider: learner.settings.getState().defaultProvider,
@@ -73,6 +74,7 @@ export function createConversationStore(
         { id, provider, prompt, wordId, previousQueryId },
         (partialAnswer) => updateWhilePending({ pendingQuestion: { ...question, partialAnswer } }),
       );
+      throwIfSessionEnded(context);
       // A clear made since the question was sent covers it, even if the question reached the server later.
       const latestClearedAt = getSingleton(historyClearedAt) ?? '';
       if (latestClearedAt > (clearedAt ?? '') && latestClearedAt < query.createdAt)

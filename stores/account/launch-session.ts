@@ -21,7 +21,8 @@ async function removeEndedAccounts(context: SessionContext, session?: Session): 
   for (const ownerId of await selectOwnerIds(context.database, SYNC_STATE_COLLECTION)) {
     if (ownerId === session?.user.id) continue;
     const hasExpired = ownerId === lastUser?.id;
-    await (hasExpired ? removeHistory : removeSyncedData)(context, ownerId);
+    if (hasExpired) removeHistory(context, ownerId);
+    else await removeSyncedData(context, ownerId);
   }
 }
 

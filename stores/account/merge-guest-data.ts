@@ -7,6 +7,7 @@ import { buildOwnerDeletion } from '@/services/storage/record-statements';
 import { getPlanSettings, hasChosenPlan, PLAN_FIELDS } from '@/shared/plan/plan-settings';
 import { joinNotes } from '@/shared/progress/note-merge';
 import type { ProgressFields } from '@/shared/progress/word-progress';
+import { backdateReviews } from '@/shared/review/backdate-reviews';
 import { isReviewActive } from '@/shared/review/review';
 import type { SettingsFields } from '@/shared/settings/settings';
 import { PUSHED_COLLECTIONS, type AnyCollection } from '@/shared/sync/collections';
@@ -49,11 +50,10 @@ const mergeProgress: Merger = (guest, account) => {
 const mergeReviews: Merger = (guest, account) => {
   const guestResetAt = getSingleton(guest.collections.resets)?.review;
   const mergedAt = account.clock.issueTimestamp();
-  account.collections.reviews.saveRecords(
-    listRecords(guest.collections.reviews)
-      .filter((review) => isReviewActive(review, guestResetAt))
-      .map((review) => ({ ...review, mergedAt })),
-  );
+  const reviews = listRecords(guest.collections.reviews)
+    .filter((review) => isReviewActive(review, guestResetAt))
+    .map((review) => ({ ...review, mergedAt }));
+  account.collections.reviews.saveRecords(backdateReviews(reviews, mergedAt));
 };
 
 /** Suits a collection with random IDs, where the account cannot have the same record. */

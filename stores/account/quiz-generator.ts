@@ -4,7 +4,7 @@ import { postQuizRequest } from '@/services/api/ai-api';
 import { mergeQuizSessions, type QuizSession } from '@/shared/quiz/quiz-session';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 
-import type { AccountContext } from './account-context';
+import { throwIfSessionEnded, type AccountContext } from './account-context';
 
 /** By session ID, the generations that this run of the app has started and not completed. */
 type GenerationState = Record<string, 'in_progress' | Error | undefined>;
@@ -14,12 +14,14 @@ export interface QuizGenerator extends ReadonlyStore<GenerationState> {
   generateQuestions: (session: QuizSession) => Promise<void>;
 }
 
-export function createQuizGenerator({ client, learner }: AccountContext): QuizGenerator {
+export function createQuizGenerator(context: AccountContext): QuizGenerator {
+  const { client, learner } = context;
   const store = createStore<GenerationState>(() => ({}));
   const { quizSessions } = learner.collections;
 
   /** A sync can deliver the generated questions before the response does. */
   function saveSession(session: QuizSession): void {
+    throwIfSessionEnded(context);
     const storedSession = quizSessions.getState().records.get(session.id) ?? session;
     learner.clock.advanceTo(session.createdAt);
     quizSessions.saveRecords([mergeQuizSessions(storedSession, session)]);

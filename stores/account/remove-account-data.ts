@@ -24,18 +24,11 @@ async function removeStorageKeys({ storage, logger }: Services, prefix: string):
   }
 }
 
-/** Such a shard can hold text that has been cleared. The server has every entry that has not. */
-export function removeUnreadableHistory(services: Services, ownerId: string): Promise<void> {
-  return removeStorageKeys(services, `${ownerId}/${AI_QUERY_COLLECTION.name}/`);
-}
+// Each function deletes the sync state last. While that is stored, the next launch repeats the removal.
 
 /** After an expired session: removes the AI history, its audio, and the cursor that covers it. */
-export async function removeHistory(
-  { services, database }: Device,
-  ownerId: string,
-): Promise<void> {
+export function removeHistory({ services, database }: Device, ownerId: string): void {
   services.audioCache.deleteAllAudio();
-  await removeUnreadableHistory(services, ownerId);
   database.runTransaction(() => {
     for (const collection of [AI_QUERY_COLLECTION.name, SYNC_STATE_COLLECTION])
       database.writeStatement(buildCollectionDeletion({ ownerId, collection }));
@@ -48,7 +41,6 @@ export async function removeSyncedData(
   ownerId: string,
 ): Promise<void> {
   services.audioCache.deleteAllAudio();
-  await removeUnreadableHistory(services, ownerId);
   await removeStorageKeys(services, getQueryCacheKey(ownerId));
   database.writeStatement(buildSyncedDataDeletion(ownerId));
 }

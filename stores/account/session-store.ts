@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-import { fetchSessionToken, postSignIn, requestAccountDeletion } from '@/services/api/account-api';
+import { postSignIn } from '@/services/api/account-api';
 import { createApiClient } from '@/services/api/api-client';
-import { getRequestFailure } from '@/services/api/request-error';
 import { removeSession, writeSession } from '@/services/auth/session-storage';
 import type { Session, SignInProvider } from '@/shared/api/auth-protocol';
 import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from '@/stores/learner-stores';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 
 import { openAccount, type Account } from './account';
+import { deleteServerAccount, type DeletionOutcome } from './account-deletion';
 import { loadLaunchSession, type SessionContext } from './launch-session';
 import { removeAllData, removeHistory, removeSyncedData } from './remove-account-data';
 import { queueRevocation, revokePendingSessions } from './session-revocation';
@@ -31,15 +31,14 @@ export interface SessionStore extends ReadonlyStore<SessionState> {
   signOut: () => Promise<void>;
   /** Treats the account whose session has expired as signed out. */
   forgetExpiredUser: () => Promise<void>;
-  /** `unconfirmed`: the server has not answered, and the next sync finds out whether it deleted. */
-  deleteAccount: () => Promise<'deleted' | 'unconfirmed'>;
+  deleteAccount: () => Promise<DeletionOutcome>;
   /** Revokes the sessions that ended while the server could not be reached. */
   revokeInBackground: () => void;
 }
 
 export async function loadSessionStore(context: SessionContext): Promise<SessionStore> {
   const { services, database, installation } = context;
-  const { secureStorage, identity, logger, network } = services;
+  const { secureStorage, identity, logger } = services;
   const anonymousClient = createApiClient(services.httpClient);
 
   const loadGuestStores = (): Promise<LearnerStores> =>
@@ -58,7 +57,9 @@ export async function loadSessionStore(context: SessionContext): Promise<Session
     );
   }
 
-  async function switchToGuest(expiryReason: ExpiryReason | null): Promise<void> {
+  /** Call it before removing the account's data, so that no screen or response stores more afterwards. */
+  async function switchToGuest(account: Account, expiryReason: ExpiryReason | null): Promise<void> {
+    account.closeAccount();
     const learner = await loadGuestStores();
     const endedSessionCount = store.getState().endedSessionCount + 1;
     store.setState({ account: null, learner, expiryReason, endedSessionCount });
@@ -68,18 +69,16 @@ export async function loadSessionStore(context: SessionContext): Promise<Session
     account: Account,
     reason: ExpiryReason | null,
   ): Promise<void> {
-    account.closeAccount();
     installation.updateValue({ lastUser: null });
+    await switchToGuest(account, reason);
     await removeAllData(context, account.learner.ownerId);
-    await switchToGuest(reason);
     // The session goes last: while it is stored, the next launch gets a 401 and repeats the removal.
     if (await tryFlushWrites()) await removeSession(secureStorage);
   }
 
   async function removeExpiredSession(account: Account): Promise<void> {
-    account.closeAccount();
-    await removeHistory(context, account.learner.ownerId);
-    await switchToGuest('token_rejected');
+    await switchToGuest(account, 'token_rejected');
+    removeHistory(context, account.learner.ownerId);
     await removeSession(secureStorage);
   }
 
@@ -93,28 +92,20 @@ export async function loadSessionStore(context: SessionContext): Promise<Session
     removal.catch((error: unknown) => logger.logError('An ended session was not removed', error));
   }
 
-  async function forgetExpiredUser(): Promise<void> {
+  async function removeLastUser(): Promise<void> {
     const { lastUser } = installation.getState();
     if (lastUser) await removeSyncedData(context, lastUser.id);
     installation.updateValue({ lastUser: null });
   }
 
   async function startSession(session: Session): Promise<void> {
-    if (installation.getState().lastUser?.id !== session.user.id) await forgetExpiredUser();
+    if (installation.getState().lastUser?.id !== session.user.id) await removeLastUser();
     installation.updateValue({ hasCompletedOnboarding: true });
     await database.flushWrites();
     const account = await openAccount(services, database, session, handleExpiry);
     await writeSession(secureStorage, session);
     installation.updateValue({ lastUser: session.user });
     store.setState({ account, learner: account.learner, expiryReason: null });
-  }
-
-  /** Asks whether a deletion whose response was lost has happened. Returns the failure of a refresh. */
-  function probeSession({ refreshToken }: Session): Promise<string | undefined> {
-    return fetchSessionToken(anonymousClient, refreshToken).then(
-      () => undefined,
-      getRequestFailure,
-    );
   }
 
   const launchSession = await loadLaunchSession(context);
@@ -131,7 +122,6 @@ export async function loadSessionStore(context: SessionContext): Promise<Session
 
   return {
     ...store,
-    forgetExpiredUser,
     revokeInBackground,
     async signIn(provider) {
       const credentials = await identity.requestCredentials(provider);
@@ -146,25 +136,27 @@ export async function loadSessionStore(context: SessionContext): Promise<Session
       installation.updateValue({ lastUser: null });
       await tryFlushWrites();
       await queueRevocation(secureStorage, account.session);
-      account.closeAccount();
+      await switchToGuest(account, null);
       await removeSyncedData(context, account.learner.ownerId);
-      await switchToGuest(null);
+      await tryFlushWrites();
       await removeSession(secureStorage);
       revokeInBackground();
+    },
+    async forgetExpiredUser() {
+      // The session is still stored if it only seemed expired because the keychain was unreadable.
+      await removeSession(secureStorage).catch((error: unknown) =>
+        logger.logError('The session was not removed', error),
+      );
+      await removeLastUser();
     },
     async deleteAccount() {
       const { account } = store.getState();
       if (!account) return 'deleted';
-      const wasOnline = network.getState().isOnline;
-      try {
-        await requestAccountDeletion(account.client);
-      } catch (error) {
-        const failure = wasOnline ? await probeSession(account.session) : undefined;
-        if (failure === 'unreachable' || failure === 'timeout') return 'unconfirmed';
-        if (failure !== 'account_deleted') throw error;
-      }
-      if (!account.signal.aborted) await removeDeletedAccount(account, null);
-      return 'deleted';
+      const outcome = await deleteServerAccount(account);
+      // A concurrent request can have found the account deleted, and removed it already.
+      if (outcome === 'deleted' && !account.signal.aborted)
+        await removeDeletedAccount(account, null);
+      return outcome;
     },
   };
 }

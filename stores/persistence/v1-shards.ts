@@ -1,7 +1,9 @@
+import { partition } from 'es-toolkit/array/partition';
 import { z } from 'zod';
 
 import { deckQuerySchema } from '@/shared/deck/deck';
-import type { CollectionDefinition } from '@/shared/sync/collections';
+import type { WordProgress } from '@/shared/progress/word-progress';
+import { PROGRESS_COLLECTION, type CollectionDefinition } from '@/shared/sync/collections';
 import { timestampSchema } from '@/shared/time/timestamp';
 
 import { DEVICE_COLLECTIONS } from './synced-collections';
@@ -69,10 +71,9 @@ export function parseShardKeys(keys: readonly string[]): ShardKey[] {
     .sort((left, right) => left.index - right.index);
 }
 
-/** Version 1.0 did not record which text an unsent note replaced, so any other text is kept too. */
-function addReplacedNote({ record, isUnsent }: ShardEntry): ShardEntry {
-  const hasUnsentNote = isUnsent && 'note' in record && record.note !== '';
-  return { record: hasUnsentNote ? { ...record, replacedNote: '' } : record, isUnsent };
+/** Returns `undefined` for a collection that is one unsynced value. */
+function findDefinition(collection: string): CollectionDefinition<object> | undefined {
+  return DEVICE_COLLECTIONS.find(({ name }) => name === collection);
 }
 
 /** Throws if `text` is not a valid shard of `collection`. */
@@ -81,21 +82,33 @@ export function parseShard(collection: string, text: string): ShardEntry[] {
   const valueSchema = VALUE_SCHEMAS[collection];
   if (valueSchema) return [{ record: valueSchema.parse(data), isUnsent: false }];
 
-  const schema = DEVICE_COLLECTIONS.find(({ name }) => name === collection)?.schema ?? z.never();
-  return z
-    .array(z.object({ record: schema, isUnsent: z.boolean() }))
-    .parse(data)
-    .map(addReplacedNote);
+  const schema = findDefinition(collection)?.schema ?? z.never();
+  return z.array(z.object({ record: schema, isUnsent: z.boolean() })).parse(data);
 }
 
-/** Returns how to identify and merge the entries of `collection`. Of two values, the later one stays. */
-export function getShardMergeRules(
-  collection: string,
-): Pick<CollectionDefinition<object>, 'getId' | 'mergeRecords'> {
-  return (
-    DEVICE_COLLECTIONS.find(({ name }) => name === collection) ?? {
-      getId: () => SINGLETON_ID,
-      mergeRecords: (_earlier, later) => later,
-    }
-  );
+export function getShardRecordId(collection: string, record: object): string {
+  return findDefinition(collection)?.getId(record) ?? SINGLETON_ID;
+}
+
+/** Version 1.0 did not record which text an unsent note replaced, so any other text is kept too. */
+function addReplacedNote(collection: string, entry: ShardEntry): ShardEntry {
+  if (collection !== PROGRESS_COLLECTION.name || !entry.isUnsent) return entry;
+  const progress = entry.record as WordProgress;
+  return progress.note ? { ...entry, record: { replacedNote: '', ...progress } } : entry;
+}
+
+/** Returns one entry for each record, which is unsent if any copy is. Of two values, the later one stays. */
+export function mergeShardEntries(collection: string, entries: ShardEntry[]): ShardEntry[] {
+  const definition = findDefinition(collection);
+  const entriesById = new Map<string, ShardEntry>();
+  // A merge takes the unsent change as its second argument.
+  const [unsentEntries, sentEntries] = partition(entries, (entry) => entry.isUnsent);
+  for (const entry of [...sentEntries, ...unsentEntries]) {
+    const { record: change, isUnsent } = addReplacedNote(collection, entry);
+    const id = getShardRecordId(collection, change);
+    const earlier = entriesById.get(id);
+    const record = earlier && definition ? definition.mergeRecords(earlier.record, change) : change;
+    entriesById.set(id, addReplacedNote(collection, { record, isUnsent }));
+  }
+  return [...entriesById.values()];
 }

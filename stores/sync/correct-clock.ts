@@ -1,3 +1,4 @@
+import { backdateReviews } from '@/shared/review/backdate-reviews';
 import { clampChanges } from '@/shared/sync/clamp-changes';
 import { mapCollections, PUSHED_COLLECTIONS, type RecordLists } from '@/shared/sync/collections';
 import {
@@ -28,6 +29,7 @@ function clampUnsentChanges(collections: SyncedCollections, limit: Timestamp): v
       ...mapCollections<RecordLists>(({ name }) =>
         listUnsentRecords(getRecordStore(collections, name)),
       ),
+      reviews: backdateReviews(listUnsentRecords(collections.reviews), limit),
       resets: getUnsentSingleton(resets),
       settings: getUnsentSingleton(settings),
     },

@@ -1,6 +1,5 @@
 import { difference } from 'es-toolkit/array/difference';
 import { union } from 'es-toolkit/array/union';
-import { uniq } from 'es-toolkit/array/uniq';
 
 import { fetchChanges } from '@/services/api/sync-api';
 import { SYNCED_COLLECTIONS } from '@/shared/sync/collections';
@@ -11,6 +10,7 @@ import { listUnsentRecords } from '@/stores/persistence/record-store';
 import { getRecordStore, getSingleton } from '@/stores/persistence/synced-collections';
 
 import { correctClock } from './correct-clock';
+import { clearDisprovedMastery } from './disproved-mastery';
 
 /** Returns the words whose review state can change when `page` is stored and the clock is corrected. */
 function listWordIdsToReplay({ collections, reviews }: LearnerStores, page: PulledPage): string[] {
@@ -19,9 +19,9 @@ function listWordIdsToReplay({ collections, reviews }: LearnerStores, page: Pull
     ...page.reviews,
     ...page.progress.filter((record) => record.fieldUpdatedAt.review),
     ...listUnsentRecords(collections.reviews),
-    ...(hasNewReset ? reviews.getState().states.listValues() : []),
   ];
-  return uniq(records.map((record) => record.wordId));
+  const changedWordIds = records.map((record) => record.wordId);
+  return union(changedWordIds, hasNewReset ? reviews.listWordIds() : []);
 }
 
 /** A key stops being unreadable when a page holds a readable value for it. */
@@ -49,13 +49,16 @@ function storePage({ collections, history, syncState }: LearnerStores, page: Pul
   syncState.updateValue({ cursor: page.cursor, unreadableKeys });
 }
 
+/** Makes a new version of the app pull from the start, because it can read what the last one skipped. */
+export function resetCursorAfterUpdate({ services, syncState }: LearnerStores): void {
+  const { appVersion } = services.config;
+  if (syncState.getState().appVersion !== appVersion)
+    syncState.updateValue({ appVersion, cursor: null, unreadableKeys: [] });
+}
+
 /** Fetches the page after the stored cursor, and stores both in one transaction. */
 export async function pullNextPage(context: AccountContext): Promise<{ hasMore: boolean }> {
   const { client, database, learner, services } = context;
-  const { appVersion } = services.config;
-  if (learner.syncState.getState().appVersion !== appVersion)
-    learner.syncState.updateValue({ appVersion, cursor: null });
-
   const requestSentAt = services.getCurrentTime();
   const page = await fetchChanges(client, learner.syncState.getState().cursor);
   const responseReceivedAt = services.getCurrentTime();
@@ -65,10 +68,12 @@ export async function pullNextPage(context: AccountContext): Promise<{ hasMore: 
   const wordIds = listWordIdsToReplay(learner, page);
   await learner.reviews.loadLogs(wordIds);
   throwIfSessionEnded(context);
+  const previousProgress = learner.progress.getState();
   database.runTransaction(() => {
     correctClock(learner, { requestSentAt, serverTime: page.serverTime, responseReceivedAt });
     storePage(learner, page);
     learner.reviews.replayLogs(wordIds);
+    clearDisprovedMastery(learner, previousProgress, wordIds);
   });
   return page;
 }

@@ -7,18 +7,20 @@ import {
 } from '@/shared/sync/collections';
 import { getRecordKey } from '@/shared/sync/pulled-page';
 import { iterateRequestBatches } from '@/shared/sync/request-batches';
-import type { AccountContext } from '@/stores/account/account-context';
+import { throwIfSessionEnded, type AccountContext } from '@/stores/account/account-context';
 import type { LearnerContext } from '@/stores/learner-context';
 import { listUnsentRecords, type RecordStore } from '@/stores/persistence/record-store';
 import { getRecordStore, getUnsentSingleton } from '@/stores/persistence/synced-collections';
 
 async function pushSingleton<Item>(
+  context: AccountContext,
   store: RecordStore<Item>,
   sendValue: (value: Item) => Promise<void>,
 ): Promise<void> {
   const value = getUnsentSingleton(store);
   if (!value) return;
   await sendValue(value);
+  throwIfSessionEnded(context);
   store.acknowledgeRecords([value]);
 }
 
@@ -53,16 +55,19 @@ export function countHeldChanges(learner: LearnerContext): number {
 }
 
 /** Sends the unsent changes. */
-export async function pushChanges({ client, database, learner }: AccountContext): Promise<void> {
+export async function pushChanges(context: AccountContext): Promise<void> {
+  const { client, database, learner } = context;
   const { collections, syncState } = learner;
 
-  await pushSingleton(collections.historyClearedAt, (clearedAt) =>
+  await pushSingleton(context, collections.historyClearedAt, (clearedAt) =>
     deleteHistory(client, clearedAt),
   );
   // Resets go first: if the server clamps both, a later mark must get the later time.
-  await pushSingleton(collections.resets, (resets) => putChanges(client, { resets }));
+  await pushSingleton(context, collections.resets, (resets) => putChanges(client, { resets }));
   if (!syncState.getState().unreadableKeys.includes('settings'))
-    await pushSingleton(collections.settings, (settings) => putChanges(client, { settings }));
+    await pushSingleton(context, collections.settings, (settings) =>
+      putChanges(client, { settings }),
+    );
 
   const entries = listUnsentEntries(learner).filter(({ isHeld }) => !isHeld);
   for (const batch of iterateRequestBatches(entries)) {
@@ -70,6 +75,7 @@ export async function pushChanges({ client, database, learner }: AccountContext)
       batch.filter((entry) => entry.name === name).map((entry) => entry.record),
     );
     await putChanges(client, changes);
+    throwIfSessionEnded(context);
     database.runTransaction(() => {
       for (const { name } of PUSHED_COLLECTIONS)
         getRecordStore(collections, name).acknowledgeRecords(changes[name]);
