@@ -5,7 +5,8 @@ import {
   requireAccount,
   seedHistory,
 } from '@/e2e/support/account-data';
-import { respondWithError } from '@/e2e/support/server-faults';
+import { interceptRoute, respondWithError, withholdResponse } from '@/e2e/support/server-faults';
+import { listLearnerRows } from '@/e2e/support/stored-rows';
 import {
   accessStoredData,
   createSignedInDevice,
@@ -20,14 +21,15 @@ let phone: TestDevice;
 let tablet: TestDevice;
 let runtime: AppRuntime;
 
-// The phone has a history entry to pull, and two requests to push: a mark and a study day.
+// The phone has a history entry to pull, and two requests to push: a setting, then a mark and a study day.
 beforeEach(async () => {
   jest.useFakeTimers();
   phone = await createSignedInDevice();
   tablet = await createSecondDevice(phone);
   await seedHistory(tablet, [PROMPT]);
   runtime = await loadAppRuntime(phone);
-  const { progress, studyDays } = requireAccount(runtime).learner;
+  const { progress, settings, studyDays } = requireAccount(runtime).learner;
+  settings.changeSettings({ theme: 'dark' });
   progress.changeProgress('abate', { mastered: true });
   studyDays.addAnswer(0);
 });
@@ -89,7 +91,7 @@ describe('a token that expires during a flush', () => {
   it('leaves the remaining changes for the next sync if the refresh gets a 503', async () => {
     expireTokenAfterFirstPush(respondWithError('service_unavailable'));
     await runPhoneSync();
-    expect(requireAccount(runtime).sync.getState().unsentCount).toBe(1);
+    expect(requireAccount(runtime).sync.getState().unsentCount).toBe(2);
 
     await runPhoneSync();
 
@@ -119,6 +121,25 @@ describe.each([
     await signInAgain();
 
     await expectChangesUploadedOnce();
+  });
+});
+
+describe('Delete account while a quiz is being generated', () => {
+  it('leaves nothing of the account on the device', async () => {
+    interceptRoute(phone, '/ai/quiz', withholdResponse);
+    const { learner, quizGenerator } = requireAccount(runtime);
+    const quiz = learner.quizzes.createAiQuiz(
+      { exam: 'GRE', source: 'all', questionCount: 5 },
+      'A',
+    );
+
+    await Promise.allSettled([
+      quizGenerator.generateQuestions(quiz),
+      runtime.session.deleteAccount(),
+    ]);
+    await runtime.database.flushWrites();
+
+    expect(await listLearnerRows(phone)).toEqual([]);
   });
 });
 

@@ -1,21 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
-import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
+import { createMemorySqlite } from '@/dev/fakes/memory-sqlite';
+import {
+  createSecondDevice,
+  listStoredMarks,
+  loadAccount,
+  seedHistory,
+} from '@/e2e/support/account-data';
 import { advanceTime, pressControl } from '@/e2e/support/interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
-import {
-  createGuestDevice,
-  createSignedInDevice,
-  readStoredProgress,
-  seedProgress,
-  type TestDevice,
-} from '@/e2e/support/test-device';
-import { getGreWord, getTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
+import { changeWord } from '@/e2e/support/study-data';
+import { createSignedInDevice, syncDevice, type TestDevice } from '@/e2e/support/test-device';
+import { readSession } from '@/services/auth/session-storage';
 import { WRITE_RETRY_DELAY_MS } from '@/services/storage/device-database';
+import type { Account } from '@/stores/account/account';
 
 let device: TestDevice;
 
-describe('a full disk', () => {
+beforeEach(() => jest.useFakeTimers());
+
+describe("a guest's full disk", () => {
   beforeEach(async () => {
     device = await renderGuestApp('/word/abate');
     device.sqlite.remainingCommitCount = 0;
@@ -32,92 +36,78 @@ describe('a full disk', () => {
 
     await advanceTime(WRITE_RETRY_DELAY_MS);
 
-    expect(await readStoredProgress(device, getTestWord('abate'))).toMatchObject({
-      favorite: true,
-    });
+    expect(await listStoredMarks(device)).toEqual(['abate.favorite']);
     expect(screen.queryByText(/changes aren't saved yet/)).toBeNull();
   });
 });
 
-describe('a corrupt installation record', () => {
-  it('does not sign the learner out', async () => {
-    device = await createSignedInDevice();
-    device.storage.values.set('installation/0', '{');
-
-    await renderApp(device, '/settings');
-
-    expect(screen.getByText('ada@example.com')).toBeOnTheScreen();
-  });
-});
-
-describe('a history shard that is unreadable for one launch', () => {
-  it('leaves no change waiting once it is readable again', async () => {
-    device = await createAiDevice();
-    await renderApp(device, '/ask');
-    await askQuestion('Hello');
-    const [key = '', intactValue = ''] =
-      [...device.storage.values].find(([key]) => key.includes('/aiQueries/')) ?? [];
-    device.storage.values.set(key, '{');
-    await renderApp(device);
-    device.storage.values.set(key, intactValue);
-
-    await renderApp(device, '/settings');
-
-    expect(screen.getByText('No changes waiting')).toBeOnTheScreen();
-  });
-});
-
-describe('a corrupt shard', () => {
-  const SHARD_KEY = 'guest/progress/0';
-  const TRUNCATED_JSON = '{"version":1,"data":[{"rec';
+describe("a signed-in learner's full disk", () => {
+  let account: Account;
 
   beforeEach(async () => {
-    device = await createGuestDevice();
-    await seedProgress(device, GRE_STUDY_ORDER.slice(0, 120), { mastered: true });
+    device = await createSignedInDevice();
+    await seedHistory(device, ['A private question']);
+    account = await loadAccount(device);
+    device.sqlite.remainingCommitCount = 0;
+    account.learner.progress.changeProgress('candor', { favorite: true });
   });
 
-  it.each([
-    ['truncated JSON', TRUNCATED_JSON],
-    ['a value that fails validation', '{"version":1,"data":[{"record":7}]}'],
-    ['an unknown format version', '{"version":99,"data":[]}'],
-  ])('reports %s and loads the other shards', async (_description, value) => {
-    device.storage.values.set(SHARD_KEY, value);
+  it('does not prevent the upload of a mark', async () => {
+    await account.sync.runSync();
 
+    expect(await listStoredMarks(await createSecondDevice(device))).toEqual(['candor.favorite']);
+  });
+
+  it('gets the unsaved mark from the server after a restart', async () => {
+    await account.sync.runSync();
+    // This pull returns the mark, and must not move the stored cursor past it.
+    await account.sync.runSync();
+    await jest.advanceTimersByTimeAsync(0);
+    device.sqlite.remainingCommitCount = Infinity;
+    expect(await listStoredMarks(device)).toEqual([]);
+
+    await syncDevice(device);
+
+    expect(await listStoredMarks(device)).toEqual(['candor.favorite']);
+  });
+
+  it('does not show cleared history whose deletion is not stored yet', async () => {
+    const { history } = account.learner;
+    history.clearHistory();
+
+    await history.loadHistory();
+
+    expect(history.getState().listQueries()).toEqual([]);
+  });
+});
+
+describe('a database that cannot be opened', () => {
+  beforeEach(async () => {
+    device = await createSignedInDevice();
+    await changeWord(device, 'abate', { mastered: true });
+  });
+
+  it('has all its data when a retry succeeds', async () => {
+    jest.spyOn(device.sqlite, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
     await renderApp(device);
 
-    expect(screen.getByText(/couldn't be read/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Mastered: 70')).toBeOnTheScreen();
+    await pressControl('Try again');
+
+    expect(screen.getByLabelText('Mastered: 1')).toBeOnTheScreen();
   });
 
-  it('is not overwritten by a new mark on one of its words', async () => {
-    device.storage.values.set(SHARD_KEY, TRUNCATED_JSON);
+  it('is not overwritten, and the session is kept', async () => {
+    const damagedFile = (await device.sqlite.exportFile()).fill(0, 0, 'SQLite format 3'.length);
+    device.sqlite = createMemorySqlite(damagedFile);
 
-    await seedProgress(device, [getGreWord(0)], { favorite: true });
+    await renderApp(device);
+    await pressControl('Try again');
 
-    expect(device.storage.values.get(SHARD_KEY)).toBe(TRUNCATED_JSON);
-    expect(await readStoredProgress(device, getGreWord(0))).toMatchObject({ favorite: true });
-  });
-
-  it('merges with later marks if it becomes readable again', async () => {
-    const intactValue = device.storage.values.get(SHARD_KEY) ?? '';
-    device.storage.values.set(SHARD_KEY, TRUNCATED_JSON);
-    await seedProgress(device, [getGreWord(0)], { favorite: true });
-
-    device.storage.values.set(SHARD_KEY, intactValue);
-
-    expect(await readStoredProgress(device, getGreWord(0))).toMatchObject({
-      favorite: true,
-      mastered: true,
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(device.logger.entries.at(-1)?.cause).toMatchObject({
+      message: 'file is not a database',
     });
-  });
-
-  it('is not reported again after the message is dismissed', async () => {
-    device.storage.values.set(SHARD_KEY, TRUNCATED_JSON);
-    await renderApp(device);
-    await pressControl('OK');
-
-    await renderApp(device);
-
-    expect(screen.queryByText(/couldn't be read/)).toBeNull();
+    expect(device.sqlite.writtenByteCount).toBe(0);
+    expect(await readSession(device.secureStorage)).toBeDefined();
   });
 });

@@ -1,183 +1,176 @@
-import type { AxiosAdapter } from 'axios';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import fc from 'fast-check';
 
-import { createMemoryServer } from '@/dev/memory-server/memory-server';
-import { createSignedInDevice, type TestDevice } from '@/e2e/support/test-device';
+import { createSecondDevice, listStoredMarks, loadAccount } from '@/e2e/support/account-data';
+import { runAfterLaunch } from '@/e2e/support/study-data';
+import {
+  NETWORK_FAULTS,
+  simulateDevices,
+  type Action,
+  type Edit,
+  type ExpectedData,
+} from '@/e2e/support/sync-simulation';
+import { accessStoredData, createSignedInDevice, syncDevice } from '@/e2e/support/test-device';
+import { isReviewActive, type Review } from '@/shared/review/review';
+import { replayReviews } from '@/shared/review/scheduler';
 import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
-import { loadAppRuntime, type AppRuntime } from '@/stores/app-runtime';
+import type { LearnerStores } from '@/stores/learner-stores';
+import { listRecords } from '@/stores/persistence/record-store';
+import { getSingleton } from '@/stores/persistence/synced-collections';
 
 const WORD_IDS = ['abate', 'candor'];
-const FIELDS = ['favorite', 'mastered'] as const;
-const NETWORK_FAULTS = [
-  'none',
-  'request_dropped',
-  'response_dropped',
-  'repeated',
-  'reordered',
-  'slow_response',
-] as const;
-const PROPERTY_OPTIONS = { seed: 20_270_107, numRuns: 60 };
+const MARK_FIELDS = ['favorite', 'bookmarked'] as const;
+const PROPERTY_OPTIONS = { seed: 20_270_107, numRuns: 25 };
 
-const fields = fc.constantFrom(...FIELDS);
-const clockErrors = fc.constantFrom(0, 365 * MILLISECONDS_PER_DAY, -MILLISECONDS_PER_DAY);
-const steadyClockActions = fc.oneof(
+const wordId = fc.constantFrom(...WORD_IDS);
+const field = fc.constantFrom(...MARK_FIELDS);
+const clockErrorMs = fc.constantFrom(0, 365 * MILLISECONDS_PER_DAY, -MILLISECONDS_PER_DAY);
+
+const markEdits: fc.Arbitrary<Edit> = fc.oneof(
   {
     weight: 4,
-    arbitrary: fc.record({
-      type: fc.constant('mark'),
-      wordId: fc.constantFrom(...WORD_IDS),
-      field: fields,
-      value: fc.boolean(),
-    }),
+    arbitrary: fc.record({ type: fc.constant('mark'), wordId, field, value: fc.boolean() }),
   },
+  fc.record({ type: fc.constant('reset'), field }),
+);
+const answerEdits: fc.Arbitrary<Edit> = fc.oneof(
   {
-    weight: 4,
-    arbitrary: fc.record({ type: fc.constant('sync'), fault: fc.constantFrom(...NETWORK_FAULTS) }),
+    weight: 3,
+    arbitrary: fc.record({ type: fc.constant('answer'), wordId, isCorrect: fc.boolean() }),
   },
-  fc.record({ type: fc.constant('reset'), field: fields }),
-  fc.record({ type: fc.constant('restart') }),
+  fc.constant({ type: 'undo' }),
 );
-const allActions = fc.oneof(
-  { weight: 5, arbitrary: steadyClockActions },
-  fc.record({ type: fc.constant('clock_jump'), clockErrorMs: clockErrors }),
+const reviewEdits: fc.Arbitrary<Edit> = fc.oneof(
+  { weight: 10, arbitrary: answerEdits },
+  fc.constant({ type: 'reset', field: 'review' }),
 );
+const noteEdits: fc.Arbitrary<Edit> = fc.record({
+  type: fc.constant('note'),
+  wordId,
+  mode: fc.constantFrom('append', 'replace', 'delete'),
+});
 
-type Action = typeof allActions extends fc.Arbitrary<infer Value> ? Value : never;
-type Step = [deviceIndex: 0 | 1 | 2, action: Action];
-
-interface SimulatedDevice {
-  performAction: (action: Action) => Promise<void>;
-  /** Returns the marks that are set, as `wordId.field`. */
-  listMarks: () => string[];
-}
-
-/** Applies `fault` to requests. A reordered push fails now and reaches the server later. */
-function injectFault(
-  server: AxiosAdapter,
-  fault: (typeof NETWORK_FAULTS)[number],
-  delayedPushes: (() => unknown)[],
-): AxiosAdapter {
-  return async (request) => {
-    if (fault === 'slow_response')
-      return server(request).finally(() => jest.advanceTimersByTime(20_000));
-    if (request.method !== 'put' || fault === 'none') return server(request);
-    if (fault === 'repeated') return server(request).then(() => server(request));
-    if (fault === 'response_dropped') await server(request);
-    if (fault === 'reordered') delayedPushes.push(() => server(request));
-    throw new Error('Network Error');
-  };
-}
-
-async function createSimulatedDevice(
-  server: AxiosAdapter,
-  initialClockErrorMs: number,
-): Promise<SimulatedDevice> {
-  let clockErrorMs = initialClockErrorMs;
-  const delayedPushes: (() => unknown)[] = [];
-  const device: TestDevice = await createSignedInDevice({
-    server,
-    getCurrentTime: () => Date.now() + clockErrorMs,
+/** Checks `assertResult` after random `edits`, faulty syncs and restarts on three devices with wrong clocks. */
+function checkSimulations(
+  { edits, hasClockJumps }: { edits: fc.Arbitrary<Edit>; hasClockJumps: boolean },
+  assertResult: (learners: LearnerStores[], expected: ExpectedData) => void,
+): Promise<void> {
+  const syncs = fc.record({
+    type: fc.constant('sync'),
+    fault: fc.constantFrom(...NETWORK_FAULTS),
+    editDuringPush: fc.option(edits, { nil: undefined, freq: 2 }),
   });
-  let runtime: AppRuntime = await loadAppRuntime(device);
-
-  return {
-    async performAction(action) {
-      const { learner, account } = runtime.session.getState();
-      jest.advanceTimersByTime(5000);
-      if (action.type === 'mark')
-        learner.progress.changeProgress(action.wordId, { [action.field]: action.value });
-      if (action.type === 'reset') learner.progress.resetField(action.field);
-      if (action.type === 'clock_jump') clockErrorMs = action.clockErrorMs;
-      if (action.type === 'restart') runtime = await loadAppRuntime(device);
-      if (action.type === 'sync') {
-        const earlierPushes = delayedPushes.splice(0);
-        device.server = injectFault(server, action.fault, delayedPushes);
-        await account?.sync.runSync().catch(() => undefined);
-        for (const deliverPush of earlierPushes) await deliverPush();
-      }
-      await runtime.database.flushWrites();
-    },
-    listMarks() {
-      const { getProgress } = runtime.session.getState().learner.progress.getState();
-      return WORD_IDS.flatMap((wordId) =>
-        FIELDS.filter((field) => getProgress(wordId)[field]).map((field) => `${wordId}.${field}`),
-      );
-    },
-  };
-}
-
-/** Runs `steps` on three devices, syncs each twice, and returns each device's marks. */
-async function simulateDevices(initialClockErrors: number[], steps: Step[]): Promise<string[][]> {
-  const server = createMemoryServer();
-  const devices = await Promise.all(
-    initialClockErrors.map((error) => createSimulatedDevice(server, error)),
+  const clockJumps = fc.record({ type: fc.constant('clock_jump'), clockErrorMs });
+  const actions: fc.Arbitrary<Action> = fc.oneof(
+    { weight: 6, arbitrary: edits },
+    { weight: 4, arbitrary: syncs },
+    { weight: 2, arbitrary: fc.constantFrom({ type: 'restart' }, { type: 'next_day' }) },
+    { weight: hasClockJumps ? 2 : 0, arbitrary: clockJumps },
   );
-  for (const [deviceIndex, action] of steps) await devices[deviceIndex]?.performAction(action);
-  for (const device of [...devices, ...devices])
-    await device.performAction({ type: 'sync', fault: 'none' });
-  return devices.map((device) => device.listMarks());
+  const property = fc.asyncProperty(
+    fc.tuple(clockErrorMs, clockErrorMs, clockErrorMs),
+    fc.array(fc.tuple(fc.nat(2), actions), { minLength: 20, maxLength: 50 }),
+    async (clockErrors, steps) => {
+      const { devices, expected } = await simulateDevices(clockErrors, steps);
+      const learners = devices.map((device) => accessStoredData(device, (learner) => learner));
+      assertResult(await Promise.all(learners), expected);
+    },
+  );
+  return fc.assert(property, PROPERTY_OPTIONS);
 }
 
-/** Returns the marks that `steps` would leave on one device with no sync. */
-function listExpectedMarks(steps: Step[]): string[] {
-  const marks = new Set<string>();
-  for (const [, action] of steps) {
-    if (action.type === 'mark')
-      marks[action.value ? 'add' : 'delete'](`${action.wordId}.${action.field}`);
-    if (action.type === 'reset')
-      WORD_IDS.forEach((wordId) => marks.delete(`${wordId}.${action.field}`));
+function listMarks({ progress }: LearnerStores): string[] {
+  const { getProgress } = progress.getState();
+  return WORD_IDS.flatMap((id) =>
+    MARK_FIELDS.filter((name) => getProgress(id)[name]).map((name) => `${id}.${name}`),
+  );
+}
+
+function listNotes({ progress }: LearnerStores): string[] {
+  return WORD_IDS.map((id) => progress.getState().getProgress(id).note);
+}
+
+function listActiveReviews({ collections }: LearnerStores): Review[] {
+  const resetAt = getSingleton(collections.resets)?.review;
+  return listRecords(collections.reviews).filter((review) => isReviewActive(review, resetAt));
+}
+
+function expectActiveReviews(learners: LearnerStores[], expected: ExpectedData): void {
+  for (const learner of learners) {
+    const reviewIds = listActiveReviews(learner).map((review) => review.id);
+    expect(new Set(reviewIds)).toEqual(expected.activeReviewIds);
   }
-  return [...marks].sort();
 }
 
-const threeClockErrors = fc.array(clockErrors, { minLength: 3, maxLength: 3 });
-const createSteps = (actions: fc.Arbitrary<Action>): fc.Arbitrary<Step[]> =>
-  fc.array(fc.tuple(fc.constantFrom(0, 1, 2), actions), { minLength: 10, maxLength: 40 });
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 7, 12) }));
 
-beforeEach(() => jest.useFakeTimers());
+describe('three devices with constant clock errors', () => {
+  it('end with the latest change to every mark', () =>
+    checkSimulations({ edits: markEdits, hasClockJumps: false }, (learners, expected) => {
+      for (const learner of learners) expect(new Set(listMarks(learner))).toEqual(expected.marks);
+    }));
 
-it('three devices with constant clock offsets end with the latest change to every field', () =>
-  fc.assert(
-    fc.asyncProperty(threeClockErrors, createSteps(steadyClockActions), async (errors, steps) => {
-      const expectedMarks = listExpectedMarks(steps);
+  it('end with exactly the reviews that came after the last reset and were not undone', () =>
+    checkSimulations({ edits: reviewEdits, hasClockJumps: false }, expectActiveReviews));
+});
 
-      expect(await simulateDevices(errors, steps)).toEqual([
-        expectedMarks,
-        expectedMarks,
-        expectedMarks,
-      ]);
-    }),
-    PROPERTY_OPTIONS,
-  ));
+describe('three devices whose clocks jump', () => {
+  it('end with the same marks, notes, review log and review states', () => {
+    const edits = fc.oneof(markEdits, reviewEdits, noteEdits);
+    return checkSimulations({ edits, hasClockJumps: true }, (learners) => {
+      const [firstData, ...otherData] = learners.map((learner) => ({
+        marks: listMarks(learner),
+        notes: listNotes(learner),
+        log: keyBy(listRecords(learner.collections.reviews), (review) => review.id),
+        states: WORD_IDS.map(learner.progress.getState().getReviewState),
+      }));
+      expect(otherData).toEqual([firstData, firstData]);
+    });
+  });
 
-it('three devices whose clocks jump still converge', () =>
-  fc.assert(
-    fc.asyncProperty(threeClockErrors, createSteps(allActions), async (errors, steps) => {
-      const [firstMarks, ...otherMarks] = await simulateDevices(errors, steps);
+  it('end with the review states that a replay of the log gives', () =>
+    checkSimulations({ edits: reviewEdits, hasClockJumps: true }, (learners) => {
+      for (const learner of learners) {
+        const expectedStates = WORD_IDS.map((id) => {
+          const log = listActiveReviews(learner).filter((review) => review.wordId === id);
+          return log.length > 0 ? { ...replayReviews(null, log), wordId: id } : null;
+        });
+        expect(WORD_IDS.map(learner.progress.getState().getReviewState)).toEqual(expectedStates);
+      }
+    }));
 
-      expect(otherMarks).toEqual([firstMarks, firstMarks]);
-    }),
-    PROPERTY_OPTIONS,
-  ));
+  it('lose no review that was not undone', () =>
+    checkSimulations({ edits: answerEdits, hasClockJumps: true }, expectActiveReviews));
+
+  it('lose no note text unless a device that showed it has replaced it', () => {
+    // A mark uploads the word's note too, however old that is.
+    const edits = fc.oneof({ weight: 3, arbitrary: noteEdits }, markEdits);
+    return checkSimulations({ edits, hasClockJumps: true }, (learners, expected) => {
+      for (const learner of learners) {
+        const notes = listNotes(learner).join();
+        expect([...expected.noteTexts].filter((text) => !notes.includes(text))).toEqual([]);
+      }
+    });
+  });
+});
 
 it("keeps a mark made during a pull, after another device's reset", async () => {
-  const server = createMemoryServer();
-  let duringPull: (() => Promise<void>) | undefined;
-  const phone = await createSimulatedDevice(async (request) => {
-    const response = await server(request);
-    await duringPull?.();
+  const phone = await createSignedInDevice();
+  const tablet = await createSecondDevice(phone);
+  const { learner, sync, database } = await loadAccount(phone);
+  phone.server = async (request) => {
+    phone.server = tablet.server;
+    const response = await tablet.server(request);
+    await runAfterLaunch(tablet, ({ progress }) => progress.resetField('mastered'));
+    await syncDevice(tablet);
+    jest.advanceTimersByTime(5000);
+    learner.progress.changeProgress('abate', { mastered: true });
     return response;
-  }, 0);
-  const tablet = await createSimulatedDevice(server, 0);
-  duringPull = async () => {
-    duringPull = undefined;
-    await tablet.performAction({ type: 'reset', field: 'mastered' });
-    await tablet.performAction({ type: 'sync', fault: 'none' });
-    await phone.performAction({ type: 'mark', wordId: 'abate', field: 'mastered', value: true });
   };
 
-  await phone.performAction({ type: 'sync', fault: 'none' });
-  await phone.performAction({ type: 'sync', fault: 'none' });
+  await sync.runSync();
+  await sync.runSync();
+  await database.flushWrites();
 
-  expect(phone.listMarks()).toEqual(['abate.mastered']);
+  expect(await listStoredMarks(phone)).toEqual(['abate.mastered']);
 });

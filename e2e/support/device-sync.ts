@@ -1,0 +1,29 @@
+import { loadAppRuntime } from '@/stores/app-runtime';
+
+import { createSecondDevice, requireAccount } from './account-data';
+import { syncDevice, type TestDevice } from './test-device';
+
+/** Signs in to the Google test account unless `device` is signed in, and syncs, without a screen. */
+export async function signInAndSync(device: TestDevice): Promise<void> {
+  const runtime = await loadAppRuntime(device);
+  if (!runtime.session.getState().account) await runtime.session.signIn('google');
+  await requireAccount(runtime).sync.runSync();
+  await runtime.database.flushWrites();
+}
+
+/** After the delay that follows a change, syncs each of `devices` twice, so that each has the others' changes. */
+export async function syncAllDevices(...devices: TestDevice[]): Promise<void> {
+  jest.advanceTimersByTime(2000);
+  for (const device of [...devices, ...devices]) await syncDevice(device);
+}
+
+/** Syncs `device` and returns the result of `readData`, which must be the same on a second device. */
+export async function readSyncedData<Data>(
+  device: TestDevice,
+  readData: (device: TestDevice) => Promise<Data>,
+): Promise<Data> {
+  await signInAndSync(device);
+  const data = await readData(device);
+  expect(await readData(await createSecondDevice(device))).toEqual(data);
+  return data;
+}
