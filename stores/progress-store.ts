@@ -82,11 +82,13 @@ export function createProgressStore(
     timestamp: Timestamp,
   ): WordProgress {
     const record = getEditableRecord(wordId);
-    const startsNoteEdit = changes.note !== undefined && record.replacedNote === undefined;
-    if (!startsNoteEdit) return changeFields(record, changes, timestamp);
+    if (changes.note === undefined) return changeFields(record, changes, timestamp);
+
+    const unsentEditId = record.replacedNote === undefined ? null : record.noteEditId;
+    // The ID gets each new timestamp of the note, so that a merge never pairs it with another device's text.
     return changeFields<WordProgress>(
-      { ...record, replacedNote: record.note },
-      { ...changes, noteEditId: services.createUuid() },
+      { ...record, replacedNote: record.replacedNote ?? record.note },
+      { ...changes, noteEditId: unsentEditId ?? services.createUuid() },
       timestamp,
     );
   }

@@ -1,5 +1,6 @@
 import { createSecondDevice } from '@/e2e/support/account-data';
 import { syncAllDevices } from '@/e2e/support/device-sync';
+import { interceptRoute } from '@/e2e/support/server-faults';
 import {
   answerWord,
   changeWord,
@@ -114,6 +115,26 @@ describe('notes on one word', () => {
     const expected = { note: 'Like rebate\n\nA storm abates' };
     expect(await readProgress(phone, 'abate')).toMatchObject(expected);
     expect(await readProgress(tablet, 'abate')).toMatchObject(expected);
+  });
+
+  it('are both kept if a device types on after an upload whose reply was lost', async () => {
+    await changeWord(phone, 'abate', { note: 'Like' });
+    await changeWord(tablet, 'abate', { note: '' });
+    await changeWord(phone, 'abate', { note: 'Like rebate' });
+    const restoreRoute = interceptRoute(tablet, '/sync', async (request) => {
+      const response = await phone.server(request);
+      if (request.method === 'put') throw new Error('Network Error');
+      return response;
+    });
+    await expect(syncDevice(tablet)).rejects.toMatchObject({ failure: 'unreachable' });
+    restoreRoute();
+    await changeWord(tablet, 'abate', { note: 'A storm abates' });
+
+    await syncAllDevices(phone, tablet);
+
+    expect(await readProgress(phone, 'abate')).toMatchObject({
+      note: 'Like rebate\n\nA storm abates',
+    });
   });
 
   it('are not joined if the second device had shown the first note', async () => {
