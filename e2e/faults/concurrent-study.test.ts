@@ -137,6 +137,22 @@ describe('notes on one word', () => {
     });
   });
 
+  it('keep a new text although another device has failed to upload a deletion', async () => {
+    await changeWord(phone, 'abate', { note: 'Like' });
+    await syncDevice(phone);
+    await changeWord(phone, 'abate', { note: 'Like rebate' });
+    await changeWord(tablet, 'abate', { note: '' });
+    const restoreRoute = interceptRoute(tablet, '/sync', (request) =>
+      request.method === 'put' ? Promise.reject(new Error('Network Error')) : phone.server(request),
+    );
+    await expect(syncDevice(tablet)).rejects.toMatchObject({ failure: 'unreachable' });
+    restoreRoute();
+
+    await syncAllDevices(phone, tablet);
+
+    expect(await readProgress(phone, 'abate')).toMatchObject({ note: 'Like rebate' });
+  });
+
   it('are not joined if the second device had shown the first note', async () => {
     await changeWord(phone, 'abate', { note: 'Like rebate' });
     await syncAllDevices(phone, tablet);

@@ -31,5 +31,13 @@ export function mergeProgressChange(stored: WordProgress, change: WordProgress):
 /** Like `mergeProgressChange`, for the device: an unsent note now replaces the text of `pulled`. */
 export function rebaseProgressChange(pulled: WordProgress, change: WordProgress): WordProgress {
   const merged = mergeProgressChange(pulled, change);
-  return merged.note === pulled.note ? merged : { ...merged, replacedNote: pulled.note };
+  if (merged.note !== pulled.note) return { ...merged, replacedNote: pulled.note };
+
+  // Nothing is left of the edit. With the edit's timestamp, this text would overwrite a newer one.
+  const { note, noteEditId } = pulled.fieldUpdatedAt;
+  return {
+    ...merged,
+    noteEditId: pulled.noteEditId,
+    fieldUpdatedAt: { ...merged.fieldUpdatedAt, note, noteEditId },
+  };
 }

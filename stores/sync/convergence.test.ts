@@ -46,7 +46,8 @@ const reviewEdits: fc.Arbitrary<Edit> = fc.oneof(
 );
 const noteEdits: fc.Arbitrary<Edit> = fc.record({
   type: fc.constant('note'),
-  wordId,
+  // On one word, edits conflict more often.
+  wordId: fc.constant('abate'),
   mode: fc.constantFrom('append', 'replace', 'delete'),
 });
 
