@@ -1,7 +1,7 @@
 import type { Sqlite } from '@/services/storage/sqlite';
 import { get, set } from 'idb-keyval';
 
-import { createSqlJsConnection, exportDatabaseFile, openSqlJsDatabase } from './sql-js-connection';
+import { createSqlJsConnection, openSqlJsDatabase } from './sql-js-connection';
 
 export const DATABASE_FILE_KEY = 'wordlark.db';
 
@@ -14,7 +14,7 @@ export const browserSqlite: Sqlite = {
       ...connection,
       async execAsync(sql) {
         await connection.execAsync(sql);
-        if (sql === 'COMMIT') await set(DATABASE_FILE_KEY, exportDatabaseFile(database));
+        if (sql === 'COMMIT') await set(DATABASE_FILE_KEY, database.export());
       },
     };
   },

@@ -2,7 +2,7 @@ import type { SqlConnection, Sqlite } from '@/services/storage/sqlite';
 import { once } from 'es-toolkit/function/once';
 import { Mutex } from 'es-toolkit/promise/mutex';
 
-import { createSqlJsConnection, exportDatabaseFile, openSqlJsDatabase } from './sql-js-connection';
+import { createSqlJsConnection, openSqlJsDatabase } from './sql-js-connection';
 
 /** One database file in memory. Several runs of the app can have it open at once. */
 export interface MemorySqlite extends Sqlite {
@@ -49,7 +49,7 @@ export function createMemorySqlite(initialFile?: Uint8Array): MemorySqlite {
     remainingCommitCount: Infinity,
     writtenByteCount: 0,
     openDatabase,
-    exportFile: () => runWithFileLock(async () => exportDatabaseFile(await getDatabase())),
+    exportFile: () => runWithFileLock(async () => (await getDatabase()).export()),
   };
   return sqlite;
 }

@@ -8,19 +8,11 @@ export async function openSqlJsDatabase(bytes?: Uint8Array): Promise<Database> {
   return new Database(bytes?.slice());
 }
 
-export function selectRows<Row>(database: Database, sql: string, parameters: SqlValue[]): Row[] {
+function selectRows<Row>(database: Database, sql: string, parameters: SqlValue[]): Row[] {
   const [{ columns, values } = { columns: [], values: [] }] = database.exec(sql, parameters);
   return values.map(
     (row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row,
   );
-}
-
-/** Returns the database file. sql.js reopens the connection for that, which resets `secure_delete`. */
-export function exportDatabaseFile(database: Database): Uint8Array {
-  const [row] = selectRows<{ secure_delete: number }>(database, 'PRAGMA secure_delete', []);
-  const bytes = database.export();
-  database.exec(`PRAGMA secure_delete = ${row?.secure_delete}`);
-  return bytes;
 }
 
 export function createSqlJsConnection(database: Database): SqlConnection {

@@ -59,8 +59,8 @@ function pauseNextReply(): Promise<Response> {
 }
 
 async function expectMarkStoredOnce(): Promise<void> {
-  const { rows } = await server.databaseClient.query('select record_counts from users');
-  expect(rows).toEqual([{ record_counts: { progress: 1 } }]);
+  const { rows } = await server.databaseClient.query('select collection from synced_records');
+  expect(rows).toEqual([{ collection: 'progress' }]);
   expect(await listStoredMarks(await createSecondDevice(device))).toEqual(['abate.mastered']);
 }
 
