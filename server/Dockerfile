@@ -2,8 +2,10 @@
 FROM node:20-slim AS build
 WORKDIR /app
 COPY package.json package-lock.json ./
-RUN npm ci --ignore-scripts
-COPY tsconfig.json ./
+COPY server/package.json server/
+# --ignore-scripts: the root postinstall script patches Expo, which is not installed here.
+# --legacy-peer-deps: expo-sqlite is an optional peer of drizzle-orm, and would install all of Expo.
+RUN npm ci --workspace server --ignore-scripts --legacy-peer-deps
 COPY data data
 COPY shared shared
 COPY server server

@@ -3,6 +3,6 @@ import { defineConfig } from 'drizzle-kit';
 export default defineConfig({
   dialect: 'postgresql',
   casing: 'snake_case',
-  schema: 'server/src/database/schema.ts',
-  out: 'server/migrations',
+  schema: 'src/database/schema.ts',
+  out: 'migrations',
 });
