@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { sql } from 'drizzle-orm';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -41,9 +42,11 @@ export function createApp(dependencies: ServerDependencies): Express {
 
   app.use(
     createRateLimiter(rateLimits.perAddress),
-    createSyncRoutes(dependencies, authenticate),
     createAuthRoutes(dependencies),
     createCallbackRoutes(dependencies),
+    // After the routes that return tokens, because a compressed length can leak a secret (BREACH).
+    compression(),
+    createSyncRoutes(dependencies, authenticate),
     createAskRoutes(dependencies, authenticate),
     createQuizRoutes(dependencies, authenticate),
     createSpeechRoutes(dependencies, authenticate),

@@ -12,10 +12,12 @@ import { parseJsonBody } from '../http/json-body';
 import type { TextListener } from '../models/model-types';
 
 const EVENT_STREAM = 'text/event-stream';
+/** Compression and nginx would each hold events back in a buffer. */
+const UNBUFFERED_HEADERS = { 'Cache-Control': 'no-store, no-transform', 'X-Accel-Buffering': 'no' };
 
 /** Sends the headers with the first event, so that an earlier failure still gets its own status. */
 function sendEvent(response: Response, event: AnswerEvent): void {
-  if (!response.headersSent) response.type(EVENT_STREAM).set('X-Accel-Buffering', 'no');
+  if (!response.headersSent) response.type(EVENT_STREAM).set(UNBUFFERED_HEADERS);
   response.write(`data: ${JSON.stringify(event)}\n\n`);
 }
 
