@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { Column } from '@/components/ui/layout';
@@ -12,6 +13,7 @@ import { useThemeName } from '@/hooks/use-theme-colors';
 import { BackgroundTasks } from './background-tasks';
 import { GlobalSheets } from './global-sheets';
 import { MessageOverlay } from './message-overlay';
+import { SheetHost } from './sheet-host';
 import { StackLayout } from './stack-layout';
 
 export function RootLayout(): ReactElement {
@@ -24,12 +26,15 @@ export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
       <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
-      <PortalProvider>
-        <Column aria-hidden={isSheetOpen} collapsable={false} flex={1}>
-          <StackLayout />
-        </Column>
-        <GlobalSheets />
-      </PortalProvider>
+      <KeyboardProvider>
+        <PortalProvider shouldAddRootHost={false}>
+          <Column aria-hidden={isSheetOpen} collapsable={false} flex={1}>
+            <StackLayout />
+          </Column>
+          <GlobalSheets />
+          <SheetHost />
+        </PortalProvider>
+      </KeyboardProvider>
       <MessageOverlay />
       <BackgroundTasks />
     </GestureHandlerRootView>

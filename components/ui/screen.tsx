@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './layout';
@@ -19,7 +20,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
       paddingRight={insets.right}
       paddingTop={insets.top}
     >
-      {/* An edge-to-edge Android window does not resize for the keyboard, so it needs padding too. */}
+      {/* The content ends at the top of the keyboard, so a Footer sits directly above it. */}
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {children}
       </KeyboardAvoidingView>
