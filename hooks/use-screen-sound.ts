@@ -2,9 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { Platform } from 'react-native';
 
-import { NoEnglishVoiceError } from '@/services/speech/english-voices';
+import { NoEnglishVoiceError } from '@/services/speech/device-speaker';
 
-import { useRuntime } from './use-runtime';
+import { useRuntime, useServices } from './use-runtime';
 
 const VOICE_SETTINGS_PATH = Platform.select({
   ios: 'Settings › Accessibility › Spoken Content › Voices',
@@ -28,17 +28,28 @@ interface ScreenSound {
 /** Plays sounds that stop when the screen loses focus or the component unmounts. */
 export function useScreenSound(): ScreenSound {
   const { soundChannel, overlay } = useRuntime();
+  const { audio, logger } = useServices();
   const soundRef = useRef<AbortController>(null);
   const stopSound = useCallback(() => soundRef.current?.abort(), []);
 
   useFocusEffect(useCallback(() => stopSound, [stopSound]));
 
+  function reportFailure(error: unknown): void {
+    logger.logError('A sound failed', error);
+    overlay.showToast(describeSoundFailure(error));
+  }
+
   return {
     playSound(task) {
       soundRef.current = soundChannel.startSound();
-      task(soundRef.current.signal).catch((error: unknown) =>
-        overlay.showToast(describeSoundFailure(error)),
-      );
+      const { signal } = soundRef.current;
+      audio
+        .acquireSession()
+        .catch((error: unknown) => logger.logError('The audio session did not activate', error))
+        .then(() => task(signal))
+        .catch(reportFailure)
+        .then(audio.releaseSession)
+        .catch((error: unknown) => logger.logError('The audio session did not deactivate', error));
     },
     stopSound,
   };

@@ -42,6 +42,11 @@ interface LinkedModule {
   projects?: { sourceDir: string }[];
 }
 
+interface AutolinkingResult {
+  modules: LinkedModule[];
+  configuration?: { buildFromSource: string[] };
+}
+
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'wordlark-prebuild-'));
 
 function runTool(toolName: string, toolArguments: string[]): string {
@@ -53,9 +58,9 @@ function runTool(toolName: string, toolArguments: string[]): string {
   });
 }
 
-function listLinkedModules(platform: 'android' | 'apple'): LinkedModule[] {
+function resolveAutolinking(platform: 'android' | 'apple'): AutolinkingResult {
   const output = runTool('expo-modules-autolinking', ['resolve', '--platform', platform, '--json']);
-  return (JSON.parse(output) as { modules: LinkedModule[] }).modules;
+  return JSON.parse(output) as AutolinkingResult;
 }
 
 function readProjectFile(file: string): string {
@@ -117,7 +122,8 @@ function checkAndroidApp(): void {
 
 /** Merges the permissions of the app and its Expo modules. Only Gradle sees those of Maven libraries. */
 function checkAndroidPermissions(): void {
-  const moduleManifests = listLinkedModules('android')
+  const { modules } = resolveAutolinking('android');
+  const moduleManifests = modules
     .flatMap(({ projects = [] }) => projects)
     .map(({ sourceDir }) => path.join(sourceDir, 'src/main/AndroidManifest.xml'))
     .filter((manifest) => existsSync(manifest));
@@ -142,10 +148,21 @@ function checkAndroidWidgets(): void {
   }
 }
 
+/** Gradle uses a prebuilt expo-speech, without the patch, unless `buildFromSource` names it. */
+function checkAndroidSpeechPatch(): void {
+  assert.deepEqual(resolveAutolinking('android').configuration?.buildFromSource, ['expo-speech']);
+  assertFileIncludes(
+    'node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt',
+    'OnDestroy {',
+  );
+}
+
 function checkBillingModule(): void {
   for (const platform of ['android', 'apple'] as const) {
     assert.ok(
-      listLinkedModules(platform).some(({ packageName }) => packageName === 'store-billing'),
+      resolveAutolinking(platform).modules.some(
+        ({ packageName }) => packageName === 'store-billing',
+      ),
       `Autolinking does not find modules/store-billing for ${platform}`,
     );
   }
@@ -164,6 +181,7 @@ try {
   checkAndroidApp();
   checkAndroidPermissions();
   checkAndroidWidgets();
+  checkAndroidSpeechPatch();
   checkBillingModule();
   console.log('The iOS and Android projects are configured as expected.');
 } finally {

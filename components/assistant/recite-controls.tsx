@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Card, Row } from '@/components/ui/layout';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useRecitation } from '@/hooks/assistant/use-recitation';
 import type { AiQuery } from '@/shared/assistant/ai-query';
@@ -12,6 +13,7 @@ import { ReciteOptionsSheet } from './recite-options-sheet';
 
 const PLAYBACK_BUTTONS = {
   idle: { label: 'Recite', icon: 'play' },
+  loading: { label: 'Loading…', icon: 'pause' },
   playing: { label: 'Pause', icon: 'pause' },
   paused: { label: 'Resume', icon: 'play' },
   sentence_ended: { label: 'Continue', icon: 'play-forward' },
@@ -52,6 +54,7 @@ export function ReciteControls({ account, query }: ReciteControlsProps): ReactEl
           icon="chevron-down"
           onPress={() => setAreOptionsOpen(true)}
         />
+        {recitation.status === 'loading' && <Spinner label="Loading the audio" />}
       </Row>
       {areOptionsOpen && (
         <ReciteOptionsSheet

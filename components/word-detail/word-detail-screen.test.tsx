@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FONT_FAMILIES } from '@/constants/theme';
-import { pressControl } from '@/e2e/support/interactions';
+import { advanceTime, pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import { createGuestDevice, readStoredProgress, type TestDevice } from '@/e2e/support/test-device';
 import { createTestCatalog, getTestWord } from '@/e2e/support/test-words';
@@ -142,10 +142,14 @@ describe('pronunciation', () => {
     expect(screen.getByText(/no English voice\. Install one in Settings/)).toBeOnTheScreen();
   });
 
-  it('enables playback in silent mode', async () => {
+  it('holds the audio session only while it speaks', async () => {
     await pronounceWord(MITIGATE);
+    expect(device.audio.sessionReferenceCount).toBe(1);
 
-    expect(device.audio.playsInSilentMode).toBe(true);
+    device.speech.finishUtterance?.();
+    await advanceTime(0);
+
+    expect(device.audio.sessionReferenceCount).toBe(0);
   });
 
   it('stops when the learner leaves the screen', async () => {

@@ -4,7 +4,7 @@ import type { AudioPlayer } from '@/services/audio/audio-player';
 export const FAKE_POSITION_SECONDS = 1.5;
 
 export interface FakeAudioPlayer extends AudioPlayer {
-  playsInSilentMode: boolean;
+  sessionReferenceCount: number;
   failsToLoad: boolean;
   playbacks: { uri: string; rate?: number; startSeconds?: number }[];
   /** Ends the playback in progress. Undefined while nothing plays. */
@@ -13,11 +13,14 @@ export interface FakeAudioPlayer extends AudioPlayer {
 
 export function createFakeAudioPlayer(): FakeAudioPlayer {
   const audio: FakeAudioPlayer = {
-    playsInSilentMode: false,
+    sessionReferenceCount: 0,
     failsToLoad: false,
     playbacks: [],
-    async enableSilentModePlayback() {
-      audio.playsInSilentMode = true;
+    async acquireSession() {
+      audio.sessionReferenceCount += 1;
+    },
+    async releaseSession() {
+      audio.sessionReferenceCount -= 1;
     },
     async playAudio(uri, signal, options) {
       if (audio.failsToLoad) throw new Error(`Audio did not load: ${uri}`);

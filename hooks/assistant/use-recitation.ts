@@ -11,7 +11,7 @@ import type { AiQuery } from '@/shared/assistant/ai-query';
 import type { Account } from '@/stores/account/account';
 
 interface RecitationControls {
-  status: 'idle' | 'playing' | 'paused' | 'sentence_ended';
+  status: 'idle' | 'loading' | 'playing' | 'paused' | 'sentence_ended';
   /** The sentence for the learner to repeat, while `status` is `sentence_ended`. */
   lastSentence: string;
   options: RecitationOptions;
@@ -31,11 +31,14 @@ export function useRecitation({ services, client }: Account, query: AiQuery): Re
   const recitationRef = useRef<Recitation>(null);
 
   function resumePlayback(): void {
-    const recitation = recitationRef.current ?? createRecitation(services, client, query, options);
+    const pausedRecitation = status === 'idle' ? null : recitationRef.current;
+    const recitation = pausedRecitation ?? createRecitation(services, client, query, options);
     recitationRef.current = recitation;
     setStatus('playing');
     playSound(async (signal) => {
-      const outcome = await recitation.resumePlayback(signal).finally(() => setStatus('idle'));
+      const outcome = await recitation
+        .resumePlayback(signal, setStatus)
+        .finally(() => setStatus('idle'));
       if (recitation !== recitationRef.current || outcome === 'finished') return;
       setLastSentence(recitation.getPreviousText());
       setStatus(outcome);
@@ -46,7 +49,7 @@ export function useRecitation({ services, client }: Account, query: AiQuery): Re
     status,
     lastSentence,
     options,
-    togglePlayback: status === 'playing' ? stopSound : resumePlayback,
+    togglePlayback: status === 'loading' || status === 'playing' ? stopSound : resumePlayback,
     replaySentence() {
       recitationRef.current?.rewindChunk();
       resumePlayback();

@@ -2,7 +2,7 @@ import type { Services } from '@/services/services';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { Accent } from '@/shared/settings/settings';
 
-import { listEnglishVoices } from './english-voices';
+import { createDeviceSpeaker } from './device-speaker';
 
 const PRONUNCIATION_RATE = 0.9;
 
@@ -14,12 +14,14 @@ export async function pronounceWord(
   signal: AbortSignal,
 ): Promise<void> {
   async function speakHeadword(): Promise<void> {
-    const [voice] = await listEnglishVoices(speech, accent);
-    const utterance = { text: word.headword, voice, rate: PRONUNCIATION_RATE, pitch: 1 };
-    await speech.speakUtterance(utterance, signal);
+    const speaker = await createDeviceSpeaker(speech, {
+      voice: 1,
+      accent,
+      rate: PRONUNCIATION_RATE,
+    });
+    await speaker.speakText(word.headword, signal);
   }
 
-  await audio.enableSilentModePlayback();
   if (word.audioUrl) await audio.playAudio(word.audioUrl, signal).catch(speakHeadword);
   else await speakHeadword();
 }

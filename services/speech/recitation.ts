@@ -2,19 +2,14 @@ import { fetchSpeech } from '@/services/api/ai-api';
 import type { ApiClient } from '@/services/api/api-client';
 import type { Services } from '@/services/services';
 import type { AiQuery } from '@/shared/assistant/ai-query';
-import type { Voice } from '@/shared/assistant/providers';
 import { groupIntoChunks, joinSentences, splitIntoSentences } from '@/shared/assistant/speech-text';
-import type { Accent } from '@/shared/settings/settings';
 
-import { listEnglishVoices } from './english-voices';
+import { createDeviceSpeaker, type SpeakerOptions } from './device-speaker';
 
-/** Keeps the three voices distinct on a device that has fewer than three. */
-const SUBSTITUTE_PITCHES: Record<Voice, number> = { 1: 1, 2: 0.8, 3: 1.25 };
+/** The device speaks a chunk whose audio has kept the playback waiting this long. */
+export const AUDIO_WAIT_TIMEOUT_MS = 10_000;
 
-export interface RecitationOptions {
-  voice: Voice;
-  accent: Accent;
-  rate: number;
+export interface RecitationOptions extends SpeakerOptions {
   /** Stops after each sentence, for the learner to repeat it. */
   isSentenceMode: boolean;
 }
@@ -22,61 +17,91 @@ export interface RecitationOptions {
 /** One reading of an answer. It remembers its position between calls. */
 export interface Recitation {
   /** Plays from the current position. Aborting `signal` pauses. */
-  resumePlayback: (signal: AbortSignal) => Promise<'paused' | 'sentence_ended' | 'finished'>;
+  resumePlayback: (
+    signal: AbortSignal,
+    onStatusChange: (status: 'loading' | 'playing') => void,
+  ) => Promise<'paused' | 'sentence_ended' | 'finished'>;
   /** Returns the text of the chunk that ended last. */
   getPreviousText: () => string;
   rewindChunk: () => void;
 }
 
-export function createRecitation(
-  { audio, audioCache, logger, speech }: Services,
-  client: ApiClient,
-  query: AiQuery,
-  { voice, accent, rate, isSentenceMode }: RecitationOptions,
-): Recitation {
+interface Chunk {
+  sentences: string[];
+  cacheKey: string;
+}
+
+type RecitedQuery = Pick<AiQuery, 'id' | 'response'>;
+
+function createChunks(query: RecitedQuery, { voice, isSentenceMode }: RecitationOptions): Chunk[] {
   const allSentences = splitIntoSentences(query.response);
-  const chunks = isSentenceMode
+  const groups = isSentenceMode
     ? allSentences.map((sentence) => [sentence])
     : groupIntoChunks(allSentences);
+  return groups.map((sentences, index) => {
+    const firstSentenceIndex = groups.slice(0, index).flat().length;
+    const cacheKey = [query.id, voice, firstSentenceIndex, sentences.length].join('-');
+    return { sentences, cacheKey };
+  });
+}
+
+/**
+ * Each chunk downloads while the one before it plays. The device speaks a chunk that has no audio,
+ * and continues without waiting until it reaches a chunk that has.
+ */
+export function createRecitation(
+  services: Pick<Services, 'audio' | 'audioCache' | 'logger' | 'speech'>,
+  client: ApiClient,
+  query: RecitedQuery,
+  options: RecitationOptions,
+): Recitation {
+  const { audio, audioCache, logger, speech } = services;
+  const { voice, rate, isSentenceMode } = options;
+  const chunks = createChunks(query, options);
   let position = { chunkIndex: 0, audioSeconds: 0, sentenceIndex: 0 };
-  let hasAudioFailed = false;
+  let isUsingDeviceVoice = false;
 
   function moveToChunk(chunkIndex: number): void {
     position = { chunkIndex, audioSeconds: 0, sentenceIndex: 0 };
   }
 
-  /** Resolves to true if the chunk played to its end. */
-  async function playServerAudio(sentences: string[], signal: AbortSignal): Promise<boolean> {
-    const key = [query.id, voice, isSentenceMode ? 'sentence' : 'chunk', position.chunkIndex].join(
-      '-',
-    );
-    const request = { queryId: query.id, voice, text: joinSentences(sentences) };
+  /** Caches the audio of the chunk at `chunkIndex`. A failure is logged, not thrown. */
+  async function downloadAudio(chunkIndex: number, signal: AbortSignal): Promise<void> {
+    const chunk = chunks[chunkIndex];
     try {
-      const uri =
-        audioCache.findAudio(key) ??
-        audioCache.storeAudio(key, await fetchSpeech(client, request, signal));
-      const pausedAtSeconds = await audio.playAudio(uri, signal, {
-        rate,
-        startSeconds: position.audioSeconds,
-      });
+      if (!chunk || audioCache.findAudio(chunk.cacheKey)) return;
+      const request = { queryId: query.id, voice, text: joinSentences(chunk.sentences) };
+      audioCache.storeAudio(chunk.cacheKey, await fetchSpeech(client, request, signal));
+    } catch (error) {
+      if (!signal.aborted) logger.logError('Server speech failed, so the device speaks', error);
+    }
+  }
+
+  /** Resolves to true if `chunk` played to its end. */
+  async function playChunk(chunk: Chunk, signal: AbortSignal): Promise<boolean> {
+    const uri = audioCache.findAudio(chunk.cacheKey);
+    const isPartlySpoken = position.sentenceIndex > 0;
+    if (!uri || isPartlySpoken) return speakWithDevice(chunk, signal);
+
+    isUsingDeviceVoice = false;
+    try {
+      const startSeconds = position.audioSeconds;
+      const pausedAtSeconds = await audio.playAudio(uri, signal, { rate, startSeconds });
       position.audioSeconds = pausedAtSeconds ?? 0;
       return pausedAtSeconds === null;
     } catch (error) {
-      if (signal.aborted) return false;
-      logger.logError('Server speech failed, so the device speaks', error);
-      audioCache.deleteAudio(key);
-      hasAudioFailed = true;
-      return speakWithDevice(sentences, signal);
+      logger.logError('Cached audio did not play, so the device speaks', error);
+      audioCache.deleteAudio(chunk.cacheKey);
+      return speakWithDevice(chunk, signal);
     }
   }
 
   /** Android's speech engine cannot pause, so a pause resumes at the start of the sentence. */
-  async function speakWithDevice(sentences: string[], signal: AbortSignal): Promise<boolean> {
-    const voices = await listEnglishVoices(speech, accent);
-    const deviceVoice = voices[voice - 1];
-    const pitch = deviceVoice ? 1 : SUBSTITUTE_PITCHES[voice];
-    for (const text of sentences.slice(position.sentenceIndex)) {
-      await speech.speakUtterance({ text, voice: deviceVoice ?? voices[0], rate, pitch }, signal);
+  async function speakWithDevice({ sentences }: Chunk, signal: AbortSignal): Promise<boolean> {
+    isUsingDeviceVoice = true;
+    const speaker = await createDeviceSpeaker(speech, options);
+    for (const sentence of sentences.slice(position.sentenceIndex)) {
+      await speaker.speakText(sentence, signal);
       if (signal.aborted) return false;
       position.sentenceIndex += 1;
     }
@@ -84,18 +109,25 @@ export function createRecitation(
   }
 
   return {
-    async resumePlayback(signal) {
-      await audio.enableSilentModePlayback();
-      for (const sentences of chunks.slice(position.chunkIndex)) {
-        const playChunk = hasAudioFailed ? speakWithDevice : playServerAudio;
-        if (!(await playChunk(sentences, signal))) return 'paused';
+    async resumePlayback(signal, onStatusChange) {
+      let download = isUsingDeviceVoice ? undefined : downloadAudio(position.chunkIndex, signal);
+      for (const chunk of chunks.slice(position.chunkIndex)) {
+        if (!isUsingDeviceVoice && !audioCache.findAudio(chunk.cacheKey)) {
+          onStatusChange('loading');
+          const timeout = new Promise((resolve) => setTimeout(resolve, AUDIO_WAIT_TIMEOUT_MS));
+          await Promise.race([download, timeout]);
+        }
+        if (signal.aborted) return 'paused';
+
+        onStatusChange('playing');
+        download = downloadAudio(position.chunkIndex + 1, signal);
+        if (!(await playChunk(chunk, signal))) return 'paused';
         moveToChunk(position.chunkIndex + 1);
         if (isSentenceMode) return 'sentence_ended';
       }
-      moveToChunk(0);
       return 'finished';
     },
-    getPreviousText: () => joinSentences(chunks[position.chunkIndex - 1] ?? []),
+    getPreviousText: () => joinSentences(chunks[position.chunkIndex - 1]?.sentences ?? []),
     rewindChunk: () => moveToChunk(Math.max(0, position.chunkIndex - 1)),
   };
 }

@@ -15,6 +15,12 @@ it.each([
   expect(splitIntoSentences(markdown)).toEqual(expectedSentences);
 });
 
+it('starts with a short chunk and doubles the length of each later one', () => {
+  const sentences = Array<string>(30).fill('A'.repeat(99));
+
+  expect(groupIntoChunks(sentences).map((chunk) => chunk.length)).toEqual([2, 4, 8, 16]);
+});
+
 it('keeps every letter in order, in chunks of at most 4,000 characters', () => {
   const words = fc.integer({ min: 1, max: 4500 }).map((length) => 'A'.repeat(length));
   const texts = fc

@@ -8,6 +8,8 @@ const SENTENCE_BOUNDARY =
 /** Up to 1,000 characters, ending at whitespace if possible. Android's speech fails near 4,000. */
 const SENTENCE_PART = /\S.{0,999}(?=\s|$)|\S{1,1000}/gu;
 
+const FIRST_CHUNK_LENGTH = 200;
+
 /** Returns the sentences of `markdown` without Markdown marks. Each ends in punctuation, for a pause. */
 export function splitIntoSentences(markdown: string): string[] {
   return parseMarkdown(markdown)
@@ -20,12 +22,18 @@ export function joinSentences(sentences: string[]): string {
   return sentences.join(' ');
 }
 
+/** The first chunk is short, so it is synthesized quickly. Each later one has more time. */
+function getMaxChunkLength(chunkIndex: number): number {
+  return Math.min(FIRST_CHUNK_LENGTH * 2 ** chunkIndex, MAX_SPEECH_CHUNK_LENGTH);
+}
+
 /** Groups consecutive `sentences` into chunks whose joined text fits one speech request. */
 export function groupIntoChunks(sentences: string[]): string[][] {
   const chunks: string[][] = [];
   for (const sentence of sentences) {
     const chunk = chunks.at(-1);
-    if (chunk && joinSentences([...chunk, sentence]).length <= MAX_SPEECH_CHUNK_LENGTH) {
+    const maxLength = getMaxChunkLength(chunks.length - 1);
+    if (chunk && joinSentences([...chunk, sentence]).length <= maxLength) {
       chunk.push(sentence);
     } else {
       chunks.push([sentence]);
