@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   bigserial,
   boolean,
   date,
   index,
+  integer,
   json,
   pgTable,
   primaryKey,
@@ -32,8 +34,8 @@ export const users = pgTable(
     settings: json().$type<Settings>(),
     resets: json().$type<Resets>().notNull().default({}),
     historyClearedAt: timestamp(WITH_TIME_ZONE),
-    /** The number of the user's pushed rows in `synced_records`, by collection. */
-    recordCounts: json().$type<Record<string, number>>().notNull().default({}),
+    /** The sum of the user's `synced_records.byte_count`. The triggers of migration 0002 maintain it. */
+    storedByteCount: bigint({ mode: 'number' }).notNull().default(0),
     createdAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
   },
   (table) => [unique().on(table.provider, table.subject)],
@@ -71,8 +73,10 @@ export const syncedRecords = pgTable(
     ...ownerColumns,
     collection: text().notNull(),
     recordId: text().notNull(),
-    // `json` keeps the key order, on which the merge's tie-break depends; `jsonb` does not.
     record: json().notNull(),
+    byteCount: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`octet_length(record::text)`),
     /** Assigned at each write under the user's row lock, so it follows that user's commit order. */
     revision: bigserial({ mode: 'number' }),
     /** When the record became a tombstone. */
@@ -80,7 +84,7 @@ export const syncedRecords = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.collection, table.recordId] }),
-    // Always true. It stops the planner from choosing this index for a lookup by ID.
+    // Always true. Without it, a lookup by ID scans this index if the statistics predate the user.
     index()
       .on(table.userId, table.revision)
       .where(sql`${table.revision} > 0`),

@@ -1,6 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { sql } from 'drizzle-orm';
 import express from 'express';
 import { SignJWT } from 'jose';
 
@@ -20,7 +21,7 @@ import { setUpTestServer } from '@/e2e/support/test-server';
 import type { Session } from '@/shared/api/auth-protocol';
 
 import { migrateDatabase } from './migrate';
-import { feedback } from './schema';
+import { feedback, syncedRecords, users } from './schema';
 import { createAppleTokenClient } from '../auth/apple-token-client';
 import { computeSha256 } from '../auth/sha256';
 import type { ServerDependencies } from '../dependencies';
@@ -72,6 +73,15 @@ describe('a migrated database of release 1.0.0', () => {
     expect((await pullPage(client, '7')).progress).toMatchObject([
       { wordId: 'candor', favorite: true, mastered: true },
     ]);
+  });
+
+  it('counts the bytes of the stored records', async () => {
+    const { database } = server.dependencies;
+    const rows = await database.select({ json: sql<string>`record::text` }).from(syncedRecords);
+    const storedByteCount = Buffer.byteLength(rows.map((row) => row.json).join(''));
+
+    expect(rows).toHaveLength(7);
+    expect(await database.select().from(users)).toMatchObject([{ storedByteCount }]);
   });
 
   it('grants the purchase that was not refunded', async () => {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { buildPullResponse } from '@/shared/sync/pull-response';
-import { MAX_RECORDS_PER_REQUEST, type PullResponse } from '@/shared/sync/sync-protocol';
+import type { PullResponse } from '@/shared/sync/sync-protocol';
 import { toTimestamp } from '@/shared/time/timestamp';
 
 import { selectChangedRows } from './record-queries';
@@ -15,19 +15,15 @@ export async function pullChanges(
   userId: string,
   cursor: number,
 ): Promise<PullResponse> {
-  const changedRows = await selectChangedRows(
-    database,
-    userId,
-    cursor,
-    MAX_RECORDS_PER_REQUEST + 1,
-  );
+  const { changedRows, hasMoreRows } = await selectChangedRows(database, userId, cursor);
   const [row] = await database.select().from(users).where(eq(users.id, userId));
   const { settings, resets, historyClearedAt } = requireUser(row);
 
-  return buildPullResponse(
+  const page = buildPullResponse(
     { userId, settings, resets, historyClearedAt: historyClearedAt?.toISOString() ?? null },
     changedRows,
     cursor,
     toTimestamp(getCurrentTime()),
   );
+  return { ...page, hasMore: page.hasMore || hasMoreRows };
 }

@@ -1,11 +1,6 @@
-import { eq } from 'drizzle-orm';
-
-import { expectErrorResponse, pullPage, signInTestUser } from '@/e2e/support/test-client';
+import { pullPage, signInTestUser } from '@/e2e/support/test-client';
 import { createManyProgressRecords, createProgress } from '@/e2e/support/test-records';
 import { setUpTestServer } from '@/e2e/support/test-server';
-
-import { MAX_RECORDS_PER_COLLECTION } from './push-changes';
-import { users } from '../database/schema';
 
 const server = setUpTestServer();
 
@@ -38,21 +33,4 @@ it('delivers every record to a client that pulls while others push', async () =>
   await pullNextPage();
 
   expect(pulledWordIds.size).toBe(60);
-});
-
-it('rejects a new record, but not an update, once the account holds 100,000', async () => {
-  const { client, user } = await signInTestUser(await server.startInstance());
-  await server.dependencies.database
-    .update(users)
-    .set({ recordCounts: { progress: MAX_RECORDS_PER_COLLECTION - 1 } })
-    .where(eq(users.id, user.id));
-  await client.put('/sync', { progress: [createProgress('abate', { favorite: true })] });
-
-  const insertion = await client.put('/sync', { progress: createManyProgressRecords(1) });
-  const update = await client.put('/sync', {
-    progress: [createProgress('abate', { mastered: true })],
-  });
-
-  expectErrorResponse(insertion, 400, 'progress');
-  expect(update.status).toBe(200);
 });

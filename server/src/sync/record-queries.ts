@@ -1,7 +1,8 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { CollectionDefinition } from '@/shared/sync/collections';
 import type { SyncedRow } from '@/shared/sync/pull-response';
+import { MAX_BYTES_PER_REQUEST, MAX_RECORDS_PER_REQUEST } from '@/shared/sync/sync-protocol';
 
 import type { QueryExecutor } from '../database/database';
 import { syncedRecords } from '../database/schema';
@@ -42,18 +43,35 @@ export async function upsertRecords<Item>(
     do update set record = excluded.record, revision = excluded.revision, deleted_at = null`);
 }
 
-/** Returns up to `limit` of the user's rows with a revision above `cursor`, oldest first. */
-export function selectChangedRows(
+/**
+ * Returns the user's rows with a revision above `cursor`, oldest first, up to the one that fills a
+ * page. `hasMoreRows` is true if others follow them.
+ */
+export async function selectChangedRows(
   executor: QueryExecutor,
   userId: string,
   cursor: number,
-  limit: number,
-): Promise<SyncedRow[]> {
+): Promise<{ changedRows: SyncedRow[]; hasMoreRows: boolean }> {
   const { collection, record, revision } = syncedRecords;
-  return executor
-    .select({ collection, record, revision })
+  const candidates = executor
+    .select({
+      collection,
+      record,
+      revision,
+      byteOffset: sql`sum(byte_count) over (order by revision) - byte_count`.as('byte_offset'),
+      hasNextRow: sql<boolean>`lead(revision) over (order by revision) is not null`.as(
+        'has_next_row',
+      ),
+    })
     .from(syncedRecords)
     .where(and(eq(syncedRecords.userId, userId), gt(revision, cursor)))
     .orderBy(revision)
-    .limit(limit);
+    .limit(MAX_RECORDS_PER_REQUEST)
+    .as('candidates');
+  const changedRows = await executor
+    .select()
+    .from(candidates)
+    .where(lt(candidates.byteOffset, MAX_BYTES_PER_REQUEST))
+    .orderBy(candidates.revision);
+  return { changedRows, hasMoreRows: changedRows.at(-1)?.hasNextRow ?? false };
 }

@@ -1,6 +1,4 @@
-import axios from 'axios';
-
-import { createMemoryServer } from '@/dev/memory-server/memory-server';
+import { setUpBothServers } from '@/e2e/support/both-servers';
 import {
   expectErrorResponse,
   pullPage,
@@ -13,20 +11,12 @@ import {
   createQuizSession,
   createTimestamp,
 } from '@/e2e/support/test-records';
-import { setUpTestServer } from '@/e2e/support/test-server';
 import { DEFAULT_SETTINGS } from '@/shared/settings/settings';
 import { changeFields } from '@/shared/sync/field-merge';
 
-const server = setUpTestServer();
 const FAVORITE = createProgress('abate', { favorite: true }, createTimestamp(2));
 
-describe.each([
-  ['the real server', () => server.startInstance()],
-  [
-    'the in-memory server',
-    async () => axios.create({ adapter: createMemoryServer(), validateStatus: null }),
-  ],
-])('/sync on %s', (_name, createClient) => {
+describe.each(setUpBothServers())('/sync on %s', (_name, createClient) => {
   let client: TestClient;
 
   beforeEach(async () => {
@@ -133,17 +123,6 @@ describe.each([
     });
 
     expect((await pullPage(client, cursor)).progress).toMatchObject([{ wordId: 'laconic' }]);
-  });
-
-  it('returns at most 1,000 records in a page', async () => {
-    await client.put('/sync', { progress: createManyProgressRecords(1000) });
-    await client.put('/sync', { progress: [FAVORITE] });
-
-    const firstPage = await pullPage(client);
-    const secondPage = await pullPage(client, firstPage.cursor);
-
-    expect([firstPage.progress.length, firstPage.hasMore]).toEqual([1000, true]);
-    expect(secondPage).toMatchObject({ progress: [FAVORITE], hasMore: false });
   });
 
   it('ignores a userId in the body', async () => {

@@ -5,6 +5,7 @@ import { withUserLock, type QueryExecutor } from '../database/database';
 import type { User } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 import { selectRecords, upsertRecords } from '../sync/record-queries';
+import { ACCOUNT_QUOTA_BYTES, createQuotaError } from '../sync/storage-quota';
 
 interface MeteredCall<Item> {
   collection: CollectionDefinition<Item>;
@@ -45,9 +46,12 @@ export async function runMeteredCall<Item>(
     });
   }
 
-  const reservation = await withUserLock(database, userId, async (transaction) => {
+  const reservation = await withUserLock(database, userId, async (transaction, user) => {
     const storedRecord = await findStoredRecord(transaction);
-    return storedRecord ? { storedRecord } : reserveCall(transaction, call);
+    if (storedRecord) return { storedRecord };
+    // Checked only before generation, so that an answer that was streamed is stored and counted.
+    if (user.storedByteCount >= ACCOUNT_QUOTA_BYTES) throw createQuotaError();
+    return reserveCall(transaction, call);
   });
   if ('storedRecord' in reservation) return reservation.storedRecord;
 
