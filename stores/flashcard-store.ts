@@ -1,7 +1,8 @@
+import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
 
-import type { ExamSelection } from '@/shared/catalog/exams';
 import { listDeckWordIds, type DeckQuery } from '@/shared/deck/deck';
+import { reconcileDeck } from '@/shared/deck/reconcile-deck';
 
 import type { LearnerContext } from './learner-context';
 import type { DeckState, DeckStore } from './persistence/deck-store';
@@ -20,20 +21,16 @@ export interface FlashcardStore extends ReadonlyStore<FlashcardState> {
   copyDeck: (source: DeckState) => void;
   /** Starts a new deck from the current deck's words that are not mastered. */
   repeatUnmastered: () => void;
-  /**
-   * Rebuilds a deck that is for another exam, or that has not begun and whose words have changed.
-   * A deck that has begun only gains the bonus words unlocked since.
-   */
-  refreshDeck: (exam: ExamSelection) => void;
+  /** Applies the changes made outside the deck. Starts a new deck if `changes` alters the query. */
+  refreshDeck: (changes: Partial<DeckQuery>) => void;
   swipeCard: (isMastered: boolean) => void;
   undoSwipe: () => void;
   clearUndoStack: () => void;
 }
 
 interface Swipe {
-  isMastered: boolean;
+  wordId: string;
   undoReview: () => void;
-  previousSwipe: Swipe | null;
 }
 
 export function createFlashcardStore(
@@ -42,11 +39,11 @@ export function createFlashcardStore(
   progress: ProgressStore,
   recordReview: ReviewRecorder,
 ): FlashcardStore {
-  const undoStack = createStore<{ lastSwipe: Swipe | null }>(() => ({ lastSwipe: null }));
-  const clearUndoStack = (): void => undoStack.setState({ lastSwipe: null });
+  const undoStack = createStore<{ swipes: Swipe[] }>(() => ({ swipes: [] }));
+  const clearUndoStack = (): void => undoStack.setState({ swipes: [] });
   const store = createDerivedStore([deck, undoStack], () => ({
     ...deck.getState(),
-    canUndo: undoStack.getState().lastSwipe !== null,
+    canUndo: undoStack.getState().swipes.length > 0,
   }));
 
   const listWordIds = (query: DeckQuery): string[] =>
@@ -64,26 +61,31 @@ export function createFlashcardStore(
     replaceDeck(query, listWordIds(query), false);
   }
 
-  function hasOutdatedWords(): boolean {
-    const { query, wordIds } = deck.getState();
-    const currentIds = new Set(listWordIds(query));
-    return currentIds.size !== wordIds.length || wordIds.some((id) => !currentIds.has(id));
-  }
-
-  function appendUnlockedBonusWords(): void {
-    const { query, wordIds } = deck.getState();
-    const deckWordIds = new Set(wordIds);
-    const newWordIds = listWordIds(query).filter(
-      (id) => catalog.getWord(id)?.isBonus && !deckWordIds.has(id) && isUnmastered(id),
-    );
-    if (newWordIds.length > 0) deck.updateDeck({ wordIds: [...wordIds, ...newWordIds] });
-  }
-
-  function movePosition(step: 1 | -1, isMastered: boolean): void {
-    const { cardIndex, masteredCount } = deck.getState();
+  /** Recounts `masteredCount`, because a swiped word's mark can have changed since its swipe. */
+  function moveToCard(cardIndex: number): void {
+    const swipedIds = deck.getState().wordIds.slice(0, cardIndex);
     deck.setPosition({
-      cardIndex: cardIndex + step,
-      masteredCount: masteredCount + (isMastered ? step : 0),
+      cardIndex,
+      masteredCount: cardIndex - swipedIds.filter(isUnmastered).length,
+    });
+  }
+
+  function refreshDeck(changes: Partial<DeckQuery>): void {
+    const current = deck.getState();
+    if (!dequal({ ...current.query, ...changes }, current.query)) return startDeck(changes);
+
+    const { wordIds, cardIndex } = reconcileDeck(catalog, current, progress.getState(), random);
+    const hasBegun = current.cardIndex > 0 || current.isRepeat;
+    // Before the first swipe, new matches are sorted in instead of appended.
+    if (!hasBegun && !dequal(wordIds, current.wordIds)) return startDeck({});
+
+    const deckIds = new Set(wordIds);
+    undoStack.setState(({ swipes }) => ({
+      swipes: swipes.filter(({ wordId }) => deckIds.has(wordId)),
+    }));
+    database.runTransaction(() => {
+      deck.updateDeck({ wordIds });
+      moveToCard(cardIndex);
     });
   }
 
@@ -100,31 +102,28 @@ export function createFlashcardStore(
       const { query, wordIds } = deck.getState();
       replaceDeck(query, wordIds.filter(isUnmastered), true);
     },
-    refreshDeck(exam) {
-      const { query, cardIndex, isRepeat } = deck.getState();
-      const hasBegun = cardIndex > 0 || isRepeat;
-      if (query.exam !== exam || (!hasBegun && hasOutdatedWords())) startDeck({ exam });
-      else if (hasBegun) appendUnlockedBonusWords();
-    },
+    refreshDeck,
     swipeCard(isMastered) {
-      const { wordIds, cardIndex } = deck.getState();
+      const { wordIds, cardIndex, masteredCount } = deck.getState();
       const wordId = wordIds[cardIndex];
       if (!wordId) return;
       database.runTransaction(() => {
         const undoReview = recordReview(wordId, isMastered, 'flashcards');
-        undoStack.setState(({ lastSwipe: previousSwipe }) => ({
-          lastSwipe: { isMastered, undoReview, previousSwipe },
-        }));
-        movePosition(1, isMastered);
+        undoStack.setState(({ swipes }) => ({ swipes: [...swipes, { wordId, undoReview }] }));
+        deck.setPosition({
+          cardIndex: cardIndex + 1,
+          masteredCount: masteredCount + (isMastered ? 1 : 0),
+        });
       });
     },
     undoSwipe() {
-      const swipe = undoStack.getState().lastSwipe;
+      const { swipes } = undoStack.getState();
+      const swipe = swipes.at(-1);
       if (!swipe) return;
-      undoStack.setState({ lastSwipe: swipe.previousSwipe });
+      undoStack.setState({ swipes: swipes.slice(0, -1) });
       database.runTransaction(() => {
         swipe.undoReview();
-        movePosition(-1, swipe.isMastered);
+        moveToCard(deck.getState().cardIndex - 1);
       });
     },
   };

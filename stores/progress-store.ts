@@ -23,6 +23,8 @@ export interface ProgressStore extends ReadonlyStore<ProgressView> {
   changeManyWords: (changesByWordId: [string, ProgressChanges][], timestamp?: Timestamp) => void;
   /** Sets `seenAt` if it is empty. */
   markSeen: (wordId: string) => void;
+  /** Counts the calls of `markSeen` for `wordId` since launch. */
+  getVisitCount: (wordId: string) => number;
   /** Clears `field` on every word, in one write. */
   resetField: (field: ResetField) => void;
 }
@@ -33,6 +35,9 @@ export function createProgressStore(
   ownership: OwnershipStore,
 ): ProgressStore {
   const getResets = (): Resets => getSingleton(collections.resets) ?? {};
+
+  const visitCounts = new Map<string, number>();
+  const getVisitCount = (wordId: string): number => visitCounts.get(wordId) ?? 0;
 
   function createView(): ProgressView {
     const { records } = collections.progress.getState();
@@ -110,7 +115,9 @@ export function createProgressStore(
     ...store,
     changeProgress,
     changeManyWords,
+    getVisitCount,
     markSeen(wordId) {
+      visitCounts.set(wordId, getVisitCount(wordId) + 1);
       if (store.getState().getProgress(wordId).seenAt) return;
       changeProgress(wordId, { seenAt: clock.issueTimestamp() });
     },

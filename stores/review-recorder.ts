@@ -1,7 +1,5 @@
-import { pick } from 'es-toolkit/object/pick';
-
-import type { ProgressFields } from '@/shared/progress/word-progress';
 import { hasMasteryInterval } from '@/shared/review/scheduler';
+import type { Timestamp } from '@/shared/time/timestamp';
 
 import type { LearnerContext } from './learner-context';
 import type { ProgressChanges, ProgressStore } from './progress-store';
@@ -26,9 +24,18 @@ export function createReviewRecorder(
   progress: ProgressStore,
   studyDays: StudyDayStore,
 ): ReviewRecorder {
+  const getLastReviewedAt = (wordId: string): Timestamp | null =>
+    progress.getState().getReviewState(wordId)?.lastReviewedAt ?? null;
+
+  function saveChanges(wordId: string, changes: ProgressChanges, changedAt?: Timestamp): void {
+    if (Object.keys(changes).length > 0) progress.changeManyWords([[wordId, changes]], changedAt);
+  }
+
   return (wordId, isCorrect, source, planCardCount = 0) =>
     database.runTransaction(() => {
       const previous = progress.getState().getProgress(wordId);
+      const previousReviewedAt = getLastReviewedAt(wordId);
+      const previousVisitCount = progress.getVisitCount(wordId);
       const { reviewedAt, state, undoReview } = reviews.addReview(
         wordId,
         isCorrect ? 'recall' : 'miss',
@@ -40,17 +47,26 @@ export function createReviewRecorder(
       if (source === 'flashcards') changes.mastered = isCorrect;
       if (source === 'plan' && (!isCorrect || hasMasteryInterval(state)))
         changes.mastered = isCorrect;
-      const changedFields = Object.keys(changes) as (keyof ProgressFields)[];
       // A mark with the review's own timestamp follows from its interval. See `clearDisprovedMastery`.
-      const changedAt = source === 'plan' ? reviewedAt : clock.issueTimestamp();
-      if (changedFields.length > 0) progress.changeManyWords([[wordId, changes]], changedAt);
+      saveChanges(wordId, changes, source === 'plan' ? reviewedAt : clock.issueTimestamp());
+
+      /** Reverts the fields that are still as the answer left them. A later visit or review keeps `seenAt`. */
+      function revertChanges(): void {
+        const current = progress.getState().getProgress(wordId);
+        const isSeenAgain =
+          progress.getVisitCount(wordId) > previousVisitCount ||
+          getLastReviewedAt(wordId) !== previousReviewedAt;
+        const reverted: ProgressChanges = {};
+        if (current.mastered === changes.mastered) reverted.mastered = previous.mastered;
+        if (current.seenAt === changes.seenAt && !isSeenAgain) reverted.seenAt = previous.seenAt;
+        saveChanges(wordId, reverted);
+      }
 
       return () =>
         database.runTransaction(() => {
           undoReview();
           removeAnswer();
-          if (changedFields.length > 0)
-            progress.changeProgress(wordId, pick(previous, changedFields));
+          revertChanges();
         });
     });
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -13,10 +12,10 @@ import type { Word } from '@/shared/catalog/word-schema';
 
 export function CardFront({ word }: { word: Word }): ReactElement {
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.frontContent}>
+    <View style={styles.frontContent}>
       <Headword word={word} textAlign="center" />
       <PhoneticLine word={word} textAlign="center" />
-    </ScrollView>
+    </View>
   );
 }
 
@@ -24,7 +23,7 @@ export function CardFront({ word }: { word: Word }): ReactElement {
 export function CardBack({ word }: { word: Word }): ReactElement {
   const { note } = useWordProgress(word);
   return (
-    <ScrollView testID="card-back" contentContainerStyle={styles.backContent}>
+    <View testID="card-back" style={styles.backContent}>
       <Column>
         <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {word.headword}
@@ -44,7 +43,7 @@ export function CardBack({ word }: { word: Word }): ReactElement {
           <Text>{note}</Text>
         </Column>
       )}
-    </ScrollView>
+    </View>
   );
 }
 

@@ -69,7 +69,14 @@ export function CardStack({
             isEnabled={canAnswer && !topCard.exitDirection}
             onSwipe={topCard.swipeCard}
           >
-            <FlipCard word={topCard.word} isFlipped={topCard.isFlipped} onFlip={topCard.flipCard} />
+            {(panGesture) => (
+              <FlipCard
+                word={topCard.word}
+                isFlipped={topCard.isFlipped}
+                panGesture={panGesture}
+                onFlip={topCard.flipCard}
+              />
+            )}
           </SwipeCard>
         </Column>
         {height >= MIN_HEIGHT_FOR_BUTTONS &&

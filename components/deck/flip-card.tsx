@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
+import type { PanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -17,17 +17,16 @@ import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { CardBack, CardFront } from './card-faces';
-
-/** A touch that moves further is a scroll or a drag. */
-const MAX_TAP_DISTANCE = 10;
+import { CardScrollView } from './card-scroll-view';
 
 interface FlipCardProps {
   word: Word;
   isFlipped: boolean;
+  panGesture: PanGesture;
   onFlip: () => void;
 }
 
-export function FlipCard({ word, isFlipped, onFlip }: FlipCardProps): ReactElement {
+export function FlipCard({ word, isFlipped, panGesture, onFlip }: FlipCardProps): ReactElement {
   const playPronunciation = usePronunciation(word);
   const rotation = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({
@@ -45,12 +44,6 @@ export function FlipCard({ word, isFlipped, onFlip }: FlipCardProps): ReactEleme
     );
   }
 
-  const tapGesture = Gesture.Tap()
-    .withTestId('card-tap')
-    .runOnJS(true)
-    .maxDistance(MAX_TAP_DISTANCE)
-    .onStart(flipCard);
-
   return (
     <Animated.View style={[styles.fill, rotationStyle]}>
       <Card
@@ -62,11 +55,9 @@ export function FlipCard({ word, isFlipped, onFlip }: FlipCardProps): ReactEleme
         overflow="hidden"
         padding={0}
       >
-        <GestureDetector gesture={tapGesture} touchAction="pan-y">
-          <View testID="card-face" collapsable={false} style={styles.fill}>
-            {isFlipped ? <CardBack word={word} /> : <CardFront word={word} />}
-          </View>
-        </GestureDetector>
+        <CardScrollView key={isFlipped ? 'back' : 'front'} panGesture={panGesture} onTap={flipCard}>
+          {isFlipped ? <CardBack word={word} /> : <CardFront word={word} />}
+        </CardScrollView>
         <Row gap={0} padding="$xs">
           <Touchable aria-label="Flip card" style={styles.flipButton} onPress={flipCard}>
             {(isPressed) => (

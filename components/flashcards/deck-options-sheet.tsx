@@ -8,7 +8,9 @@ import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { FilterChips } from '@/components/word-query/filter-chips';
-import { DECK_ORDERS, type DeckOrder } from '@/shared/deck/deck';
+import { OtherExamsNote } from '@/components/word-query/other-exams-note';
+import { useOtherExamWords } from '@/hooks/words/use-other-exam-words';
+import { DECK_ORDERS, type DeckOptions, type DeckOrder } from '@/shared/deck/deck';
 import type { FlashcardStore } from '@/stores/flashcard-store';
 
 const MAX_COLUMN_COUNT = 4;
@@ -21,11 +23,13 @@ const ORDER_LABELS: Record<DeckOrder, string> = {
 
 interface DeckOptionsSheetProps {
   deck: FlashcardStore;
+  onChange: (changes: Partial<DeckOptions>) => void;
   onClose: () => void;
 }
 
-export function DeckOptionsSheet({ deck, onClose }: DeckOptionsSheetProps): ReactElement {
+export function DeckOptionsSheet({ deck, onChange, onClose }: DeckOptionsSheetProps): ReactElement {
   const query = useStore(deck, (state) => state.query);
+  const otherExamWords = useOtherExamWords(query);
 
   function restartDeck(): void {
     deck.restartDeck();
@@ -38,8 +42,9 @@ export function DeckOptionsSheet({ deck, onClose }: DeckOptionsSheetProps): Reac
         <FilterChips
           value={query.filter}
           maxColumnCount={MAX_COLUMN_COUNT}
-          onChange={(filter) => deck.startDeck({ filter })}
+          onChange={(filter) => onChange({ filter })}
         />
+        <OtherExamsNote words={otherExamWords} />
       </Section>
       <Section title="Order">
         <ChipGroup
@@ -48,7 +53,7 @@ export function DeckOptionsSheet({ deck, onClose }: DeckOptionsSheetProps): Reac
           value={query.order}
           getOptionLabel={(order) => ORDER_LABELS[order]}
           maxColumnCount={MAX_COLUMN_COUNT}
-          onChange={(order) => deck.startDeck({ order })}
+          onChange={(order) => onChange({ order })}
         />
       </Section>
       <Text variant="caption">A change starts a new deck. Your marks stay.</Text>

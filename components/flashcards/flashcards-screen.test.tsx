@@ -224,8 +224,8 @@ describe('scrolling the back of a card', () => {
     act(() =>
       fireGestureHandler(getByGestureTestId('card-pan'), [
         { state: State.BEGAN },
-        { state: State.ACTIVE, translationX: 20 },
-        { state: State.CANCELLED, translationX: 90, translationY: -200 },
+        { state: State.ACTIVE, absoluteX: 20 },
+        { state: State.CANCELLED, absoluteX: 90, absoluteY: -200 },
       ]),
     );
     await advanceTime(0);

@@ -12,7 +12,7 @@ import { DeckOptionsSheet } from './deck-options-sheet';
 import { FlashcardDeck } from './flashcard-deck';
 
 export function FlashcardsScreen(): ReactElement {
-  const { deck, searchInput, clearFilters } = useActiveDeck();
+  const { deck, searchInput, changeOptions, clearFilters } = useActiveDeck();
   const canUndo = useStore(deck, (state) => state.canUndo);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
@@ -55,7 +55,13 @@ export function FlashcardsScreen(): ReactElement {
         </ContentColumn>
       )}
       <FlashcardDeck deck={deck} onClearFilters={clearFilters} />
-      {areOptionsOpen && <DeckOptionsSheet deck={deck} onClose={() => setAreOptionsOpen(false)} />}
+      {areOptionsOpen && (
+        <DeckOptionsSheet
+          deck={deck}
+          onChange={changeOptions}
+          onClose={() => setAreOptionsOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Section } from '@/components/ui/section';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { FILTER_LABELS } from '@/components/word-query/filter-chips';
+import { OtherExamsNote } from '@/components/word-query/other-exams-note';
 import { useQuizSetup } from '@/hooks/quiz/use-quiz-setup';
 import {
   MAX_QUESTION_COUNT,
@@ -26,7 +27,7 @@ import { PracticeCard } from './practice-card';
 import { UnfinishedQuiz } from './unfinished-quiz';
 
 export function QuizSetupScreen(): ReactElement {
-  const { setup, sourceWordCount, setSource, setQuestionCount } = useQuizSetup();
+  const { setup, sourceWordCount, otherExamWords, setSource, setQuestionCount } = useQuizSetup();
   const hasEnoughWords = sourceWordCount >= MIN_SOURCE_WORD_COUNT;
 
   return (
@@ -61,6 +62,7 @@ export function QuizSetupScreen(): ReactElement {
           ) : (
             <Notice message={`Add at least ${MIN_SOURCE_WORD_COUNT} words to this list`} />
           )}
+          <OtherExamsNote words={otherExamWords} />
         </Section>
         <Stepper
           label="Questions"

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
+import { TabButton } from '@/components/ui/tab-button';
 import { FONT_FAMILIES, RULE_WIDTH } from '@/constants/theme';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useThemeColors } from '@/hooks/use-theme-colors';
@@ -37,6 +38,7 @@ export function TabLayout(): ReactElement {
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: colors.linkText,
         tabBarInactiveTintColor: colors.mutedText,
         tabBarAllowFontScaling: false,

@@ -1,10 +1,17 @@
-import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
-  type LayoutChangeEvent,
+  type LayoutRectangle,
   type ViewStyle,
 } from 'react-native';
 
@@ -43,15 +50,26 @@ export function ChipGroup<Option>({
   maxFontScale,
 }: ChipGroupProps<Option>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const chipLayoutsRef = useRef(new Map<Option, LayoutRectangle>());
   const visibleWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const gridCellStyle: ViewStyle | undefined = maxColumnCount
     ? { flexGrow: 1, minWidth: `${ROW_WIDTH_PERCENTAGE / maxColumnCount}%` }
     : undefined;
 
-  function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function centerSelectedChip(): void {
+    const layout = chipLayoutsRef.current.get(value);
+    if (!layout) return;
     const x = Math.max(0, layout.x + (layout.width - visibleWidth) / 2);
     scrollViewRef.current?.scrollTo({ x });
   }
+
+  function saveChipLayout(option: Option, layout: LayoutRectangle): void {
+    chipLayoutsRef.current.set(option, layout);
+    if (option === value) centerSelectedChip();
+  }
+
+  const handleValueChange = useEffectEvent(centerSelectedChip);
+  useEffect(() => handleValueChange(), [value]);
 
   const chips = (
     <Row
@@ -65,7 +83,7 @@ export function ChipGroup<Option>({
         <View
           key={getOptionLabel(option)}
           style={[styles.cell, gridCellStyle]}
-          onLayout={option === value ? centerChip : undefined}
+          onLayout={(event) => saveChipLayout(option, event.nativeEvent.layout)}
         >
           <Chip
             label={getOptionLabel(option)}

@@ -10,16 +10,23 @@ const MAX_ACTIONS_WIDTH = 320;
 interface EmptyStateProps {
   title: string;
   hint: string;
+  /** Omits the mascot, to leave the height to `children`. */
+  isCompact?: boolean;
   /** The actions that lead out of this state. */
   children?: ReactNode;
 }
 
 /** Fills a screen that has nothing to show, has failed or has finished. */
-export function EmptyState({ title, hint, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  hint,
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <ScrollContent>
       <Column alignItems="center" flexGrow={1} gap="$md" justifyContent="center">
-        <MascotBadge />
+        {!isCompact && <MascotBadge />}
         <Text variant="title" role="heading" textAlign="center">
           {title}
         </Text>

@@ -1,114 +1,39 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
+import { Portal, usePortal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useId, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useRuntime } from '@/hooks/use-runtime';
 
-import { IconButton } from './icon-button';
-import { Card, Column, Row } from './layout';
-import { Text } from './text';
-
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
+import { CLOSE_DURATION_MS, SheetView, type SheetProps } from './sheet-view';
 
 /** A bottom sheet above the tab bar. It is open while it is mounted and its screen is focused. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const isFocused = useIsFocused();
-  if (!isFocused) return null;
-  return (
-    <Portal>
-      <OpenSheet {...props} />
-    </Portal>
-  );
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
-}
-
-// The library's own background and handle tell a screen reader that they are adjustable, but have no action.
-function Background(): ReactElement {
-  return (
-    <Card
-      backgroundColor="$background"
-      borderBottomWidth={0}
-      borderRadius={0}
-      borderTopLeftRadius="$lg"
-      borderTopRightRadius="$lg"
-      inset={0}
-      pointerEvents="none"
-      position="absolute"
-    />
-  );
-}
-
-function Handle(): ReactElement {
-  return (
-    <Column
-      alignSelf="center"
-      backgroundColor="$outline"
-      borderRadius="$round"
-      height={4}
-      marginVertical="$sm"
-      width={36}
-    />
-  );
-}
-
-function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
+function OpenSheet(props: SheetProps): ReactElement {
   const { overlay } = useRuntime();
-  const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
-  const insets = useSafeAreaInsets();
+  const { updatePortal } = usePortal();
+  const portalName = useId();
 
-  useBackButton(onClose);
+  useBackButton(props.onClose);
   useEffect(() => {
     Keyboard.dismiss();
     return overlay.registerOpenSheet();
   }, [overlay]);
 
+  /** The portal's content outlives this component by the closing animation. */
+  function animateClose(removePortal: () => void): void {
+    updatePortal(portalName, <SheetView key={portalName} {...props} isClosing />);
+    // BottomSheet reports no end of the animation if it is closed before its first layout.
+    setTimeout(removePortal, CLOSE_DURATION_MS);
+  }
+
   return (
-    <BottomSheet
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
-      enablePanDownToClose
-      topInset={insets.top}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      style={{ marginHorizontal: sideMargin }}
-      onClose={onClose}
-    >
-      <BottomSheetScrollView>
-        <Column
-          role="dialog"
-          aria-label={title}
-          gap="$md"
-          paddingBottom={insets.bottom + SPACING.lg}
-          paddingHorizontal="$lg"
-        >
-          <Row>
-            <Text variant="title" role="heading" flex={1}>
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close" onPress={onClose} />
-          </Row>
-          {children}
-        </Column>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <Portal name={portalName} handleOnUnmount={animateClose}>
+      <SheetView key={portalName} {...props} isClosing={false} />
+    </Portal>
   );
 }

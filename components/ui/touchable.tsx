@@ -4,6 +4,8 @@ import { Pressable, StyleSheet, type PressableProps, type ViewStyle } from 'reac
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET } from '@/constants/theme';
 import { playPressHaptic } from '@/services/haptics/haptics';
 
+import { useDoubleTapGuard } from './use-double-tap-guard';
+
 interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   onPress: () => void;
   style?: ViewStyle;
@@ -12,15 +14,17 @@ interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'on
 
 /** The base of every control: a 44 pt target with a role, a haptic and a disabled appearance. */
 export function Touchable({ onPress, style, children, ...props }: TouchableProps): ReactElement {
+  const pressHandlers = useDoubleTapGuard(() => {
+    playPressHaptic();
+    onPress();
+  }, props['aria-label']);
+
   return (
     <Pressable
       role="button"
       {...props}
       style={[styles.target, props.disabled && styles.disabled, style]}
-      onPress={() => {
-        playPressHaptic();
-        onPress();
-      }}
+      {...pressHandlers}
     >
       {({ pressed }) => children(pressed)}
     </Pressable>

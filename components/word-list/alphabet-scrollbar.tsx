@@ -8,7 +8,7 @@ import { ALPHABET } from '@/shared/words/letter-index';
 
 import { ScrollbarLetter } from './scrollbar-letter';
 
-/** Below this height, as with the keyboard open, only every second letter is drawn. */
+/** Below this height, as with the keyboard open, only the selected and every second letter is drawn. */
 const MIN_FULL_HEIGHT = ALPHABET.length * 11;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -26,6 +26,13 @@ export function AlphabetScrollbar({
 }: AlphabetScrollbarProps): ReactElement {
   const [height, setHeight] = useState(MIN_FULL_HEIGHT);
   const [touchedLetter, setTouchedLetter] = useState<string>();
+
+  const selectedLetter = touchedLetter ?? currentLetter;
+
+  function isLetterDrawn(index: number): boolean {
+    const distance = Math.abs(index - ALPHABET.indexOf(selectedLetter));
+    return height >= MIN_FULL_HEIGHT || distance === 0 || (distance > 1 && index % 2 === 0);
+  }
 
   function selectLetterAt({ y }: { y: number }): void {
     const letter = ALPHABET[Math.floor((y / height) * ALPHABET.length)];
@@ -65,9 +72,9 @@ export function AlphabetScrollbar({
         {ALPHABET.map((letter, index) => (
           <ScrollbarLetter
             key={letter}
-            letter={height >= MIN_FULL_HEIGHT || index % 2 === 0 ? letter : ''}
+            letter={isLetterDrawn(index) ? letter : ''}
             isAvailable={availableLetters.includes(letter)}
-            isCurrent={letter === (touchedLetter ?? currentLetter)}
+            isCurrent={letter === selectedLetter}
           />
         ))}
       </View>

@@ -16,21 +16,19 @@ export const ScrollbarLetter = memo(function ScrollbarLetter({
 }: ScrollbarLetterProps): ReactElement {
   const availableColor = isCurrent ? '$textOnFill' : '$linkText';
   return (
-    <Column
-      alignItems="center"
-      backgroundColor={isAvailable && isCurrent ? '$primary' : 'transparent'}
-      borderRadius={6}
-      flex={1}
-      justifyContent="center"
-      width={20}
-    >
+    <Column flex={1} justifyContent="center" width={20}>
       <Text
         allowFontScaling={false}
+        backgroundColor={isAvailable && isCurrent ? '$primary' : 'transparent'}
+        borderRadius={6}
         color={isAvailable ? availableColor : '$disabledText'}
         fontFamily="$heavy"
         fontSize={11}
         lineHeight={14}
+        overflow="hidden"
         position="absolute"
+        textAlign="center"
+        width="100%"
       >
         {letter}
       </Text>

@@ -6,6 +6,7 @@ import { ContentColumn } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { FilterChips } from '@/components/word-query/filter-chips';
 import { NoMatchesState } from '@/components/word-query/no-matches-state';
+import { OtherExamsNote } from '@/components/word-query/other-exams-note';
 import { SearchField } from '@/components/word-query/search-field';
 import { useWordList } from '@/hooks/words/use-word-list';
 import { formatCount } from '@/shared/text/format-count';
@@ -13,7 +14,8 @@ import { formatCount } from '@/shared/text/format-count';
 import { WordList } from './word-list';
 
 export function WordListScreen(): ReactElement {
-  const { query, words, examWordCount, searchInput, setFilter, clearFilters } = useWordList();
+  const { query, words, otherExamWords, examWordCount, searchInput, setFilter, clearFilters } =
+    useWordList();
 
   return (
     <Screen>
@@ -24,6 +26,7 @@ export function WordListScreen(): ReactElement {
           placeholder={`Search ${formatCount(examWordCount, 'word')}`}
         />
         <FilterChips value={query.filter} isScrollable onChange={setFilter} />
+        {words.length > 0 && <OtherExamsNote words={otherExamWords} />}
       </ContentColumn>
       {words.length > 0 ? (
         <WordList query={query} words={words} />

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useProgressView } from '@/hooks/use-progress';
-import { useServices } from '@/hooks/use-runtime';
-import { useSetting } from '@/hooks/use-setting';
-import { queryWords, type WordFilter, type WordQuery } from '@/shared/words/word-query';
+import { Column } from '@/components/ui/layout';
+import { WordRow } from '@/components/word-list/word-row';
+import { useOtherExamWords } from '@/hooks/words/use-other-exam-words';
+import { toSearchKey, type WordFilter, type WordQuery } from '@/shared/words/word-query';
+
+import { OtherExamsNote } from './other-exams-note';
+
+const MAX_ROW_COUNT = 10;
 
 const FILTER_HINTS: Record<WordFilter, string> = {
   all: 'There are no words left here.',
@@ -23,24 +27,25 @@ interface NoMatchesStateProps {
 }
 
 export function NoMatchesState({ query, onClearFilters }: NoMatchesStateProps): ReactElement {
-  const { catalog } = useServices();
-  const view = useProgressView();
-  const [, setSelectedExam] = useSetting('selectedExam');
-
-  const searchText = query.searchText.trim();
-  const hint = searchText
-    ? `No word here starts with “${searchText}”.`
+  const isSearching = toSearchKey(query.searchText) !== '';
+  const otherExamWords = useOtherExamWords(isSearching ? { ...query, filter: 'all' } : query);
+  const hasOtherExamWords = otherExamWords.length > 0;
+  const hint = isSearching
+    ? `No word here starts with “${query.searchText}”.`
     : FILTER_HINTS[query.filter];
-  const hasMatchInOtherExam =
-    query.exam !== null &&
-    queryWords(catalog, { ...query, exam: null }, view).some((word) => !word.isBonus);
-
   return (
-    <EmptyState title="No words match these filters" hint={hint}>
-      <Button label="Clear filters" onPress={onClearFilters} />
-      {hasMatchInOtherExam && (
-        <Button label="Look in All exams" tone="neutral" onPress={() => setSelectedExam(null)} />
+    <EmptyState title="No words match these filters" hint={hint} isCompact={hasOtherExamWords}>
+      {hasOtherExamWords && (
+        <Column gap="$sm">
+          <OtherExamsNote words={otherExamWords} />
+          <Column>
+            {otherExamWords.slice(0, MAX_ROW_COUNT).map((word) => (
+              <WordRow key={word.id} word={word} />
+            ))}
+          </Column>
+        </Column>
       )}
+      <Button label="Clear filters" onPress={onClearFilters} />
     </EmptyState>
   );
 }

@@ -1,11 +1,11 @@
 import type { Page } from 'playwright-core';
 
-import { visitEveryScreen } from './screen-tour';
+import { visitEveryScreen } from './visit-screens';
 
 /** The card on this screen is being dragged over the edge. */
 const DRAG_SCREEN_NAME = 'flashcard-drag';
 
-/** Each entry starts with the name of its screen in the tour. */
+/** Each entry starts with the name of its screen. */
 export interface ScreenAudit {
   controlViolations: string[];
   clippedTexts: string[];

@@ -4,13 +4,14 @@ import { findTestWord, getGreWord } from '@/e2e/support/test-words';
 
 import { auditEveryScreen, type ScreenAudit } from './audit-screens';
 import { installDisplayTools } from './display-tools';
+import { dragFromCenter, tapTwice, type Drag } from './pointer-input';
 import { clickControl, openPhonePage, startDrag, startPreview, type Preview } from './preview';
 
 const EXPORT_TIMEOUT_MS = 900_000;
-const TOUR_TIMEOUT_MS = 600_000;
+const AUDIT_TIMEOUT_MS = 600_000;
 const SMALL_PHONE = { width: 320, height: 568 };
 const LARGE_PHONE = { width: 430, height: 932 };
-/** Chromium logs each request that the tour refuses or disconnects on purpose. */
+/** Chromium logs each request that a scenario refuses or disconnects on purpose. */
 const FAILED_REQUEST_PATTERN =
   /^Failed to load resource.*(ERR_INTERNET_DISCONNECTED|status of 429)/;
 
@@ -51,7 +52,7 @@ describe.each([
       ({ page, consoleErrors } = await openMonitoredPage({ viewport, colorScheme }));
       await installDisplayTools(page, fontScale);
       audit = await auditEveryScreen(page, providerName);
-    }, TOUR_TIMEOUT_MS);
+    }, AUDIT_TIMEOUT_MS);
 
     afterAll(() => page.close());
 
@@ -78,7 +79,8 @@ describe('a guest on Home', () => {
   let consoleErrors: string[];
 
   beforeEach(async () => {
-    ({ page, consoleErrors } = await openMonitoredPage());
+    ({ page, consoleErrors } = await openMonitoredPage({ hasTouch: true }));
+    await installDisplayTools(page, 1);
     await page.goto('/');
     await clickControl(page, 'Continue as guest');
     await clickControl(page, 'Start learning');
@@ -93,18 +95,72 @@ describe('a guest on Home', () => {
     return page.getByTestId('card-face').innerText();
   }
 
-  it('shows the next card after a drag to the right', async () => {
+  function waitForStableLayout(): Promise<void> {
+    return page.evaluate(() => window.displayTools.waitForStableLayout());
+  }
+
+  it.each<[string, Drag[]]>([
+    [
+      'a drag at any speed',
+      [1, 2, 4, 8, 16, 40].map((frameCount) => ({ offsetX: 150, offsetY: 0, frameCount })),
+    ],
+    ['a short flick', [{ offsetX: -60, offsetY: 0, frameCount: 4 }]],
+    ['a slanted drag', [3, 20].map((frameCount) => ({ offsetX: 140, offsetY: -100, frameCount }))],
+  ])('swipes a card on %s', async (_name, drags) => {
     await clickControl(page, 'Flashcards');
-    await page.getByTestId('card-face').hover();
+    const card = page.getByTestId('card-face');
+    let swipeCount = 0;
 
-    await startDrag(page, 150);
-    await page.mouse.up();
+    for (const pointerType of ['mouse', 'touch'] as const) {
+      for (const drag of drags) {
+        await dragFromCenter(card, pointerType, drag);
+        swipeCount += 1;
+        await card.getByText(getGreWord(swipeCount).headword).waitFor();
+      }
+    }
 
-    await page
-      .getByTestId('card-face')
-      .getByText(getGreWord(0).headword)
-      .waitFor({ state: 'detached' });
-    expect(await getCardText()).toContain(getGreWord(1).headword);
+    expect(await getCardText()).toContain(getGreWord(2 * drags.length).headword);
+  });
+
+  it('does not answer a card on a double tap on Show meaning', async () => {
+    await clickControl(page, 'Start studying');
+
+    await tapTwice(page.getByLabel('Show meaning'), 60);
+
+    await waitForStableLayout();
+    expect(await page.getByLabel(/^Card 1 of/).isVisible()).toBe(true);
+  });
+
+  it('keeps a sheet open after a double tap on its button', async () => {
+    await clickControl(page, 'Flashcards');
+
+    await tapTwice(page.getByLabel('Deck options'));
+
+    await waitForStableLayout();
+    expect(await page.getByRole('dialog').count()).toBe(1);
+  });
+
+  it('closes a sheet on a tap on its backdrop', async () => {
+    await clickControl(page, 'Flashcards');
+    await clickControl(page, 'Deck options');
+    await page.getByLabel('Done').hover();
+
+    await page.mouse.click(100, 150);
+
+    await page.getByRole('tablist').waitFor();
+    expect(await page.getByRole('dialog').count()).toBe(0);
+  });
+
+  it('scrolls the All chip into view after Clear filters', async () => {
+    await clickControl(page, 'Words');
+    await clickControl(page, 'Bonus');
+    await page.getByRole('textbox').fill('zzz');
+
+    await clickControl(page, 'Clear filters');
+
+    await waitForStableLayout();
+    const chipBox = await page.getByRole('radio', { name: 'All', exact: true }).boundingBox();
+    expect(chipBox?.x).toBeGreaterThanOrEqual(0);
   });
 
   it('neither flips nor swipes a card on a vertical drag', async () => {

@@ -2,8 +2,9 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import express from 'express';
-import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
 
+import { DOUBLE_TAP_TIMEOUT_MS, isDoubleTap, type Tap } from '@/components/ui/double-tap';
 import { listenOnLoopback, type LoopbackServer } from '@/dev/loopback-server';
 import { dropDatabase } from '@/dev/server/dev-database';
 import { spawnServer } from '@/e2e/support/server-process';
@@ -68,16 +69,39 @@ export function openPhonePage(
   return browser.newPage({ viewport: { width: 390, height: 844 }, ...options });
 }
 
+/** Waits until `locator` is at rest and uncovered, and returns its center. */
+export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  await locator.hover();
+  return locator.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+}
+
+const lastTapByPage = new WeakMap<Page, Tap>();
+
+/** Clicks `locator`, after a delay if the app would take the click as the end of a double tap. */
+export async function clickLocator(locator: Locator): Promise<void> {
+  const page = locator.page();
+  const { x: pageX, y: pageY } = await getCenter(locator);
+  const lastTap = lastTapByPage.get(page);
+  if (lastTap && isDoubleTap(lastTap, { pageX, pageY, timestamp: Date.now() }))
+    await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  await locator.click();
+  lastTapByPage.set(page, { pageX, pageY, timestamp: Date.now() });
+}
+
 /** Clicks the frontmost control whose accessible name is `name`. */
 export async function clickControl(page: Page, name: string | RegExp): Promise<void> {
   const findByRole = (role: 'button' | 'radio' | 'switch' | 'tab'): ReturnType<Page['getByRole']> =>
     page.getByRole(role, { name, exact: true });
-  await findByRole('button')
-    .or(findByRole('radio'))
-    .or(findByRole('switch'))
-    .or(findByRole('tab'))
-    .last()
-    .click();
+  await clickLocator(
+    findByRole('button')
+      .or(findByRole('radio'))
+      .or(findByRole('switch'))
+      .or(findByRole('tab'))
+      .last(),
+  );
 }
 
 /** Presses the mouse in the middle of the page and moves it, without releasing it. */

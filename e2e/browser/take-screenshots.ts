@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { installDisplayTools } from './display-tools';
 import { openPhonePage, startPreview } from './preview';
-import { visitEveryScreen } from './screen-tour';
+import { visitEveryScreen } from './visit-screens';
 
 const { values: options } = parseArgs({
   options: {

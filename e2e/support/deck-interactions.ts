@@ -7,13 +7,13 @@ import type { SwipeDirection } from '@/hooks/flashcards/use-top-card';
 
 import { advanceTime, pressControl } from './interactions';
 
-/** Drags the top card by `translationX` points and releases it. */
-export async function dragCard(translationX: number): Promise<void> {
+/** Drags the top card by `offsetX` points and releases it. */
+export async function dragCard(offsetX: number): Promise<void> {
   act(() =>
     fireGestureHandler(getByGestureTestId('card-pan'), [
       { state: State.BEGAN },
-      { state: State.ACTIVE, translationX },
-      { state: State.END, translationX },
+      { state: State.ACTIVE, absoluteX: offsetX },
+      { state: State.END, absoluteX: offsetX },
     ]),
   );
   await advanceTime(0);

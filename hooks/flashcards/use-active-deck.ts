@@ -4,11 +4,16 @@ import { useLayoutEffect, useState } from 'react';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { useSearchInput, type SearchInput } from '@/hooks/words/use-search-input';
+import type { DeckOptions } from '@/shared/deck/deck';
+import { toSearchKey } from '@/shared/words/word-query';
 import type { FlashcardStore } from '@/stores/flashcard-store';
 
 interface ActiveDeck {
   deck: FlashcardStore;
   searchInput: SearchInput;
+  /** The main deck and the search results share their options. */
+  changeOptions: (changes: Partial<DeckOptions>) => void;
+  /** Ends the search, and clears the filter if the main deck has no card to return to. */
   clearFilters: () => void;
 }
 
@@ -18,24 +23,33 @@ export function useActiveDeck(): ActiveDeck {
   const [exam] = useSetting('selectedExam');
   const isFocused = useIsFocused();
   const [searchText, setSearchText] = useState('');
-  const deck = searchText === '' ? flashcards : searchFlashcards;
+  const isSearching = toSearchKey(searchText) !== '';
 
   const searchInput = useSearchInput(searchText, (text) => {
-    if (text !== '') searchFlashcards.startDeck({ ...deck.getState().query, searchText: text });
+    if (toSearchKey(text) !== '')
+      searchFlashcards.startDeck({ ...flashcards.getState().query, searchText: text });
     setSearchText(text);
   });
 
   useLayoutEffect(() => {
-    if (isFocused) deck.refreshDeck(exam);
-  }, [deck, exam, isFocused]);
+    if (!isFocused) return;
+    if (isSearching)
+      searchFlashcards.refreshDeck({ ...flashcards.getState().query, exam, searchText });
+    else flashcards.refreshDeck({ exam });
+  }, [flashcards, searchFlashcards, exam, isFocused, isSearching, searchText]);
 
   return {
-    deck,
+    deck: isSearching ? searchFlashcards : flashcards,
     searchInput,
+    changeOptions(changes) {
+      flashcards.startDeck(changes);
+      if (isSearching) searchFlashcards.startDeck(changes);
+    },
     clearFilters() {
       setSearchText('');
       searchInput.setText('');
-      if (flashcards.getState().query.filter !== 'all') flashcards.startDeck({ filter: 'all' });
+      flashcards.refreshDeck({ exam });
+      if (flashcards.getState().wordIds.length === 0) flashcards.startDeck({ filter: 'all' });
     },
   };
 }

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useProgressView } from '@/hooks/use-progress';
 import { useServices } from '@/hooks/use-runtime';
 import { useSetting, useSettingOverride } from '@/hooks/use-setting';
+import { useOtherExamWords } from '@/hooks/words/use-other-exam-words';
+import type { Word } from '@/shared/catalog/word-schema';
 import type { QuizSource } from '@/shared/quiz/quiz-session';
 import { listSourceWords } from '@/shared/quiz/quiz-words';
 import type { QuizSetup } from '@/stores/quiz-store';
@@ -10,6 +12,7 @@ import type { QuizSetup } from '@/stores/quiz-store';
 interface QuizSetupForm {
   setup: QuizSetup;
   sourceWordCount: number;
+  otherExamWords: readonly Word[];
   setSource: (source: QuizSource) => void;
   setQuestionCount: (questionCount: number) => void;
 }
@@ -21,6 +24,13 @@ export function useQuizSetup(): QuizSetupForm {
   const [source, setSource] = useState<QuizSource>('all');
   const [questionCount, setQuestionCount] = useSettingOverride('defaultQuizCount');
   const sourceWordCount = listSourceWords(catalog, view, { exam, source }).length;
+  const otherExamWords = useOtherExamWords({ exam, filter: source, searchText: '' });
 
-  return { setup: { exam, source, questionCount }, sourceWordCount, setSource, setQuestionCount };
+  return {
+    setup: { exam, source, questionCount },
+    sourceWordCount,
+    otherExamWords,
+    setSource,
+    setQuestionCount,
+  };
 }

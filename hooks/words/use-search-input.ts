@@ -7,14 +7,14 @@ export interface SearchInput {
   setText: (text: string) => void;
 }
 
-/** Holds the text of a search field, and calls `onSearch` once typing has paused. */
+/** Holds the text of a search field, and calls `onSearch` with it, trimmed, once typing has paused. */
 export function useSearchInput(appliedText: string, onSearch: (text: string) => void): SearchInput {
   const [text, setText] = useState(appliedText);
   const applySearch = useEffectEvent(onSearch);
 
   useEffect(() => {
-    if (text === appliedText) return;
-    const timer = setTimeout(() => applySearch(text), SEARCH_DEBOUNCE_MS);
+    if (text.trim() === appliedText) return;
+    const timer = setTimeout(() => applySearch(text.trim()), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text, appliedText]);
 

@@ -6,11 +6,13 @@ import { useSetting } from '@/hooks/use-setting';
 import type { Word } from '@/shared/catalog/word-schema';
 import { queryWords, type WordFilter, type WordQuery } from '@/shared/words/word-query';
 
+import { useOtherExamWords } from './use-other-exam-words';
 import { useSearchInput, type SearchInput } from './use-search-input';
 
 interface WordListState {
   query: WordQuery;
   words: readonly Word[];
+  otherExamWords: readonly Word[];
   examWordCount: number;
   searchInput: SearchInput;
   setFilter: (filter: WordFilter) => void;
@@ -27,10 +29,12 @@ export function useWordList(): WordListState {
 
   const query = useMemo(() => ({ exam, filter, searchText }), [exam, filter, searchText]);
   const words = useMemo(() => queryWords(catalog, query, view), [catalog, query, view]);
+  const otherExamWords = useOtherExamWords({ exam, filter, searchText: '' });
 
   return {
     query,
     words,
+    otherExamWords,
     examWordCount: catalog.listWords(exam).length,
     searchInput,
     setFilter,

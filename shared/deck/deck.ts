@@ -10,6 +10,7 @@ export type DeckOrder = (typeof DECK_ORDERS)[number];
 
 export const deckQuerySchema = wordQuerySchema.extend({ order: z.enum(DECK_ORDERS) });
 export type DeckQuery = z.infer<typeof deckQuerySchema>;
+export type DeckOptions = Pick<DeckQuery, 'filter' | 'order'>;
 
 /** Returns the IDs of the unlocked words that match `query`, in `query.order`. */
 export function listDeckWordIds(

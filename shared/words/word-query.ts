@@ -46,14 +46,24 @@ function filterWords(
   return words.filter((word) => matchesFilter(word, view));
 }
 
+/** Returns `text` without case, accents, apostrophes, spaces and hyphens. */
+export function toSearchKey(text: string): string {
+  return toWordId(text).replace(/[-\u2010-\u2014]/g, '');
+}
+
+function hasIdPrefix(wordId: string, prefix: string): boolean {
+  // Comparing the first letter saves a string copy for most of the catalog.
+  return wordId[0] === prefix[0] && wordId.replaceAll('-', '').startsWith(prefix);
+}
+
 /** Returns the words whose headword or British spelling starts with `searchText`. */
 function searchWords(words: readonly Word[], searchText: string): readonly Word[] {
-  const prefix = toWordId(searchText);
+  const prefix = toSearchKey(searchText);
   if (prefix === '') return words;
   return words.filter(
     (word) =>
-      word.id.startsWith(prefix) ||
-      word.spellingVariants?.some((variant) => toWordId(variant).startsWith(prefix)),
+      hasIdPrefix(word.id, prefix) ||
+      word.spellingVariants?.some((variant) => toSearchKey(variant).startsWith(prefix)),
   );
 }
 

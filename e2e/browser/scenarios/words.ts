@@ -22,6 +22,9 @@ export async function visitWords(page: Page, captureScreen: CaptureScreen): Prom
   await page.getByRole('textbox').fill('zzz');
   await page.getByText('No words match these filters').waitFor();
   await captureScreen('words-empty');
+  await page.getByRole('textbox').fill('wellbeing');
+  await page.getByTestId('word-row-well-being').waitFor();
+  await captureScreen('words-other-exams');
   await clickControl(page, 'Clear filters');
 }
 

@@ -1,15 +1,15 @@
 import type { Page } from 'playwright-core';
 
 import { clickControl } from './preview';
-import { visitAssistant } from './tour/assistant';
-import type { CaptureScreen } from './tour/capture';
-import { visitFlashcards, visitLongestWord } from './tour/flashcards';
-import { visitOnboarding } from './tour/onboarding';
-import { visitPlan, visitStudy } from './tour/plan';
-import { visitPractice, visitQuiz } from './tour/quiz';
-import { visitAccountDeletion, visitSettings, visitStorageWarning } from './tour/settings';
-import { visitUpgrades } from './tour/upgrades';
-import { visitImport, visitWords } from './tour/words';
+import { visitAssistant } from './scenarios/assistant';
+import type { CaptureScreen } from './scenarios/capture';
+import { visitFlashcards, visitLongestWord } from './scenarios/flashcards';
+import { visitOnboarding } from './scenarios/onboarding';
+import { visitPlan, visitStudy } from './scenarios/plan';
+import { visitPractice, visitQuiz } from './scenarios/quiz';
+import { visitAccountDeletion, visitSettings, visitStorageWarning } from './scenarios/settings';
+import { visitUpgrades } from './scenarios/upgrades';
+import { visitImport, visitWords } from './scenarios/words';
 
 /**
  * Uses the app from a fresh install, and calls `onScreen` once each screen is laid out. `page` needs

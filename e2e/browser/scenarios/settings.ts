@@ -25,7 +25,7 @@ export async function visitSettings(page: Page, captureScreen: CaptureScreen): P
 export async function visitStorageWarning(page: Page, captureScreen: CaptureScreen): Promise<void> {
   await page.goto('/word/abate');
   await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
+    IDBObjectStore.prototype.put = () => {
       throw new DOMException('The disk is full', 'QuotaExceededError');
     };
   });

@@ -1,12 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { clickControl } from '../preview';
+import { clickControl, clickLocator } from '../preview';
 import { captureOffline, type CaptureScreen } from './capture';
 
 export async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promise<void> {
   async function answerAllQuestions(screenName?: string): Promise<void> {
     for (let questionIndex = 0; questionIndex < 10; questionIndex += 1) {
-      await page.getByTestId('answer-option').first().click();
+      await clickLocator(page.getByTestId('answer-option').first());
       if (screenName) await captureScreen(screenName);
       await clickControl(page, /Next question|See results/);
     }

@@ -1,0 +1,11 @@
+import { useProgressView } from '@/hooks/use-progress';
+import { useServices } from '@/hooks/use-runtime';
+import type { Word } from '@/shared/catalog/word-schema';
+import { listOtherExamWords } from '@/shared/words/other-exams';
+import type { WordQuery } from '@/shared/words/word-query';
+
+export function useOtherExamWords({ exam, filter, searchText }: WordQuery): Word[] {
+  const { catalog } = useServices();
+  const view = useProgressView();
+  return listOtherExamWords(catalog, { exam, filter, searchText }, view);
+}
