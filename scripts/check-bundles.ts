@@ -42,3 +42,13 @@ for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
   const exportSize = formatTotalSize([bundle, ...assets.map((asset) => asset.path)]);
   console.log(`${platform}: bytecode ${formatTotalSize([bundle])}, with assets ${exportSize}`);
 }
+
+// Expo Go's bundle includes the browser's stand-ins, so their imports must resolve for a phone.
+execFileSync(
+  'npx',
+  ['expo', 'export', '--dev', '--platform', 'android', '--output-dir', 'dist/expo-go'],
+  {
+    cwd: 'dev',
+    encoding: 'utf8',
+  },
+);

@@ -1,8 +1,9 @@
 import type { SqlConnection, Sqlite } from '@/services/storage/sqlite';
 import { once } from 'es-toolkit/function/once';
 import { Mutex } from 'es-toolkit/promise/mutex';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-import { createSqlJsConnection, openSqlJsDatabase } from './sql-js-connection';
+import { createSqlJsConnection } from './sql-js-connection';
 
 /** One database file in memory. Several runs of the app can have it open at once. */
 export interface MemorySqlite extends Sqlite {
@@ -15,7 +16,10 @@ export interface MemorySqlite extends Sqlite {
 }
 
 export function createMemorySqlite(initialFile?: Uint8Array): MemorySqlite {
-  const getDatabase = once(() => openSqlJsDatabase(initialFile));
+  const getDatabase = once(async () => {
+    const { Database } = await initSqlJs();
+    return new Database(initialFile?.slice());
+  });
   const fileLock = new Mutex();
 
   async function runWithFileLock<Result>(task: () => Promise<Result>): Promise<Result> {

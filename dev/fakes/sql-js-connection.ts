@@ -1,13 +1,5 @@
 import type { SqlConnection, SqlValue } from '@/services/storage/sqlite';
 import type { Database } from 'sql.js';
-import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
-
-/** Opens an in-memory database, empty or with the content of the file `bytes`. */
-export async function openSqlJsDatabase(bytes?: Uint8Array): Promise<Database> {
-  const { Database } = await initSqlJs();
-  return new Database(bytes?.slice());
-}
-
 function selectRows<Row>(database: Database, sql: string, parameters: SqlValue[]): Row[] {
   const [{ columns, values } = { columns: [], values: [] }] = database.exec(sql, parameters);
   return values.map(
