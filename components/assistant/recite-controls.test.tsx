@@ -41,7 +41,7 @@ describe("the server's audio", () => {
 
     await pressControl('Recite');
 
-    expect(screen.getByLabelText('Loading the audio')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loading…')).toBeOnTheScreen();
   });
 
   it('plays in the next recitation after a failure', async () => {

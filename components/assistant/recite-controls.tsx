@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Card, Row } from '@/components/ui/layout';
-import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useRecitation } from '@/hooks/assistant/use-recitation';
 import type { AiQuery } from '@/shared/assistant/ai-query';
@@ -54,7 +53,6 @@ export function ReciteControls({ account, query }: ReciteControlsProps): ReactEl
           icon="chevron-down"
           onPress={() => setAreOptionsOpen(true)}
         />
-        {recitation.status === 'loading' && <Spinner label="Loading the audio" />}
       </Row>
       {areOptionsOpen && (
         <ReciteOptionsSheet
