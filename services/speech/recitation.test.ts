@@ -1,7 +1,8 @@
+import axios, { type AxiosAdapter } from 'axios';
+
 import { createDeviceFakes, type DeviceFakes } from '@/dev/fakes/device-fakes';
 import { withholdResponse } from '@/e2e/support/server-faults';
 import { createApiClient } from '@/services/api/api-client';
-import axios, { type AxiosAdapter } from 'axios';
 
 import { AUDIO_WAIT_TIMEOUT_MS, createRecitation } from './recitation';
 
