@@ -1,5 +1,4 @@
-import { studyOrders } from '@/data';
-import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
+import { bundledCatalog, bundledCatalogData } from '@/shared/catalog/bundled-catalog';
 import { createCatalog, type Catalog } from '@/shared/catalog/catalog';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -23,5 +22,5 @@ export function getGreWord(index: number): Word {
 /** Creates a catalog of only `words`, in the bundled study orders. */
 export function createTestCatalog(words: readonly Word[]): Catalog {
   const sortedWords = [...words].sort((left, right) => (left.id < right.id ? -1 : 1));
-  return createCatalog({ ...bundledCatalog, words: sortedWords, studyOrders });
+  return createCatalog({ ...bundledCatalogData, words: sortedWords });
 }

@@ -1,8 +1,15 @@
+import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
+
 import { EXAM_CODES, type ExamCode, type ExamSelection } from './exams';
+import type { TranslationLanguage } from './languages';
 import type { PromptTemplate } from './prompt-schema';
+import type { WordDetails, WordForm } from './word-details-schema';
+import type { Root, Topic } from './word-group-schema';
 import { toWordId } from './word-id';
 import type { Word } from './word-schema';
 
+/** Its functions load their data on first use, so launch must not call them. */
 export interface CatalogData {
   /** Sorted by ID. */
   words: readonly Word[];
@@ -10,25 +17,34 @@ export interface CatalogData {
   prompts: readonly PromptTemplate[];
   /** The IDs of the common words, in bands from the most common. */
   frequencyBands: readonly string[][];
+  /** Returns the details of the words whose ID starts with `letter`. */
+  listDetails: (letter: string) => readonly WordDetails[];
+  getTranslations: (language: TranslationLanguage) => Readonly<Record<string, string>>;
+  listRoots: () => readonly Root[];
+  listTopics: () => readonly Topic[];
 }
 
-export interface Catalog extends Pick<CatalogData, 'prompts' | 'frequencyBands'> {
+export interface FamilyMember {
+  word: Word;
+  wordForm: WordForm;
+}
+
+export interface Catalog extends Pick<
+  CatalogData,
+  'prompts' | 'frequencyBands' | 'listRoots' | 'listTopics'
+> {
   getWord: (wordId: string) => Word | undefined;
   /** Finds the entry whose headword or British spelling is `term`, ignoring case and accents. */
   findWord: (term: string) => Word | undefined;
+  /** Finds the entry whose word family has the form `term`. It loads the details of every word. */
+  findFamilyMember: (term: string) => FamilyMember | undefined;
   /** Returns the core and bonus words of `exam`, from A to Z. */
   listWords: (exam: ExamSelection) => readonly Word[];
   /** Returns the core words of `exam`, most important first. */
   listStudyOrder: (exam: ExamSelection) => readonly Word[];
-}
-
-function memoizeByExam<Result>(compute: (exam: ExamSelection) => Result): typeof compute {
-  const results = new Map<ExamSelection, Result>();
-  return (exam) => {
-    const result = results.get(exam) ?? compute(exam);
-    results.set(exam, result);
-    return result;
-  };
+  /** A word without details gets only its `id`. */
+  getDetails: (wordId: string) => WordDetails;
+  getTranslation: (wordId: string, language: TranslationLanguage) => string | undefined;
 }
 
 /** Orders the words of all exams by their best rank in any exam. */
@@ -39,12 +55,14 @@ function interleaveStudyOrders(studyOrders: CatalogData['studyOrders']): string[
   return [...new Set(rankedIds.map(({ wordId }) => wordId))];
 }
 
-export function createCatalog({
-  words,
-  studyOrders,
-  prompts,
-  frequencyBands,
-}: CatalogData): Catalog {
+/** Of several entries that list one form, an inflection's own comes first, and then the shortest headword. */
+function isCloserRelative(candidate: FamilyMember, current: FamilyMember | undefined): boolean {
+  if (!current || candidate.wordForm.inflection) return true;
+  return !current.wordForm.inflection && candidate.word.id.length < current.word.id.length;
+}
+
+export function createCatalog(data: CatalogData): Catalog {
+  const { words, studyOrders, prompts, frequencyBands, listRoots, listTopics } = data;
   const wordsById = new Map<string, Word>();
   const wordsByVariantId = new Map<string, Word>();
   for (const word of words) {
@@ -52,20 +70,47 @@ export function createCatalog({
     word.spellingVariants?.forEach((variant) => wordsByVariantId.set(toWordId(variant), word));
   }
 
+  const indexDetails = memoize(
+    (letter: string) => new Map(data.listDetails(letter).map((details) => [details.id, details])),
+  );
+  const getDetails = (wordId: string): WordDetails =>
+    indexDetails(wordId.charAt(0)).get(wordId) ?? { id: wordId };
+
+  const indexFamilyMembers = once(() => {
+    const membersByFormId = new Map<string, FamilyMember>();
+    for (const word of words) {
+      for (const wordForm of getDetails(word.id).wordForms ?? []) {
+        const formId = toWordId(wordForm.form);
+        const member = { word, wordForm };
+        if (isCloserRelative(member, membersByFormId.get(formId)))
+          membersByFormId.set(formId, member);
+      }
+    }
+    return membersByFormId;
+  });
+
   return {
     prompts,
     frequencyBands,
+    listRoots,
+    listTopics,
+    getDetails,
     getWord: (wordId) => wordsById.get(wordId),
-    findWord: (term) => {
+    findWord(term) {
       const termId = toWordId(term);
       return wordsById.get(termId) ?? wordsByVariantId.get(termId);
     },
-    listWords: memoizeByExam((exam) =>
+    findFamilyMember: (term) => indexFamilyMembers().get(toWordId(term)),
+    listWords: memoize((exam: ExamSelection) =>
       exam ? words.filter((word) => word.exams.includes(exam)) : words,
     ),
-    listStudyOrder: memoizeByExam((exam) => {
+    listStudyOrder: memoize((exam: ExamSelection) => {
       const wordIds = exam ? studyOrders[exam] : interleaveStudyOrders(studyOrders);
       return wordIds.flatMap((wordId) => wordsById.get(wordId) ?? []);
     }),
+    getTranslation(wordId, language) {
+      const translations = data.getTranslations(language);
+      return Object.hasOwn(translations, wordId) ? translations[wordId] : undefined;
+    },
   };
 }

@@ -1,0 +1,39 @@
+import { listBaseForms, type BaseForm } from './base-forms';
+import type { Catalog } from './catalog';
+import { listSenses } from './senses';
+import { toWordId } from './word-id';
+import type { Word } from './word-schema';
+
+/** Word families list US spellings only. */
+function toUsSpelling(termId: string): string {
+  return termId.replace(/is(ation|e|ing)/, 'iz$1').replace(/(\w\w)our/, '$1or');
+}
+
+function findInflectedHeadword(catalog: Catalog, { id, partOfSpeech }: BaseForm): Word | undefined {
+  const word = catalog.findWord(id);
+  return word && listSenses(word).some((sense) => sense.partOfSpeech === partOfSpeech)
+    ? word
+    : undefined;
+}
+
+function findInflectedMember(catalog: Catalog, { id, partOfSpeech }: BaseForm): Word | undefined {
+  const member = catalog.findFamilyMember(id) ?? catalog.findFamilyMember(toUsSpelling(id));
+  return member?.wordForm.partOfSpeech === partOfSpeech && !member.wordForm.inflection
+    ? member.word
+    : undefined;
+}
+
+/** Finds the entry that teaches `term`: as a headword, a British spelling, a family form, or an inflection. */
+export function resolveTerm(catalog: Catalog, term: string): Word | undefined {
+  const termId = toWordId(term);
+  const word =
+    catalog.findWord(termId) ??
+    (catalog.findFamilyMember(termId) ?? catalog.findFamilyMember(toUsSpelling(termId)))?.word;
+  if (word) return word;
+
+  const baseForms = listBaseForms(termId);
+  return [
+    ...baseForms.map((baseForm) => findInflectedHeadword(catalog, baseForm)),
+    ...baseForms.map((baseForm) => findInflectedMember(catalog, baseForm)),
+  ].find(Boolean);
+}
