@@ -1,4 +1,5 @@
 import type { Catalog } from '@/shared/catalog/catalog';
+import { resolveTerm } from '@/shared/catalog/resolve-term';
 
 import { extractTerm } from './extract-term';
 import { ImportError, MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from './import-error';
@@ -35,7 +36,8 @@ export function matchWordList(catalog: Catalog, text: string): WordListMatch {
   const matchedWordIds = new Set<string>();
   const unmatchedTerms = new Set<string>();
   for (const term of removeTitles(catalog, removeTrailingDefinitions(catalog, terms))) {
-    const word = catalog.findWord(term) ?? catalog.findWord(term.replace(/^(to|an?|the) /i, ''));
+    const word =
+      resolveTerm(catalog, term) ?? resolveTerm(catalog, term.replace(/^(to|an?|the) /i, ''));
     if (word) matchedWordIds.add(word.id);
     else unmatchedTerms.add(term.toLowerCase().normalize());
   }
