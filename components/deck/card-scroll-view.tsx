@@ -26,7 +26,7 @@ export function CardScrollView({ panGesture, onTap, children }: CardScrollViewPr
     .onStart(onPress);
 
   return (
-    <GestureDetector gesture={scrollGesture}>
+    <GestureDetector gesture={scrollGesture} touchAction="pan-y">
       <ScrollView
         testID="card-face"
         alwaysBounceVertical={false}

@@ -122,6 +122,19 @@ describe('a guest on Home', () => {
     expect(await getCardText()).toContain(getGreWord(2 * drags.length).headword);
   });
 
+  it('scrolls the back of a card on a vertical touch drag', async () => {
+    await page.setViewportSize(SMALL_PHONE);
+    await clickControl(page, 'Flashcards');
+    await clickControl(page, 'Flip card');
+    await waitForStableLayout();
+    const card = page.getByTestId('card-face');
+
+    await dragFromCenter(card, 'touch', { offsetX: 20, offsetY: -80, frameCount: 10 });
+
+    await waitForStableLayout();
+    expect(await card.evaluate((element) => element.scrollTop)).toBeGreaterThan(0);
+  });
+
   it('does not answer a card on a double tap on Show meaning', async () => {
     await clickControl(page, 'Start studying');
 
