@@ -5,16 +5,19 @@ FROM (SELECT user_id, sum(byte_count) AS byte_count FROM synced_records GROUP BY
 WHERE users.id = totals.user_id;--> statement-breakpoint
 -- Adds the bytes that a statement wrote to their users' counts, and subtracts those that it replaced or deleted.
 CREATE FUNCTION update_stored_byte_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+	total record;
 BEGIN
+	-- One update for each user, because the planner can scan all of users for a join.
 	IF TG_OP IN ('INSERT', 'UPDATE') THEN
-		UPDATE users SET stored_byte_count = stored_byte_count + added.byte_count
-		FROM (SELECT user_id, sum(byte_count) AS byte_count FROM new_rows GROUP BY user_id) AS added
-		WHERE users.id = added.user_id;
+		FOR total IN SELECT user_id, sum(byte_count) AS byte_count FROM new_rows GROUP BY user_id LOOP
+			UPDATE users SET stored_byte_count = stored_byte_count + total.byte_count WHERE id = total.user_id;
+		END LOOP;
 	END IF;
 	IF TG_OP IN ('UPDATE', 'DELETE') THEN
-		UPDATE users SET stored_byte_count = stored_byte_count - removed.byte_count
-		FROM (SELECT user_id, sum(byte_count) AS byte_count FROM old_rows GROUP BY user_id) AS removed
-		WHERE users.id = removed.user_id;
+		FOR total IN SELECT user_id, sum(byte_count) AS byte_count FROM old_rows GROUP BY user_id LOOP
+			UPDATE users SET stored_byte_count = stored_byte_count - total.byte_count WHERE id = total.user_id;
+		END LOOP;
 	END IF;
 	RETURN NULL;
 END $$;--> statement-breakpoint
