@@ -57,6 +57,8 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // server/ has its own package.json, so import/order would take shared/ for an external package.
+  { files: ['server/**/*.ts'], settings: { 'import/internal-regex': '^@/' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
