@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { bundledCatalog as catalog, bundledCatalogData } from '@/shared/catalog/bundled-catalog';
+import { bundledCatalog as catalog } from '@/shared/catalog/bundled-catalog';
+import { bundledLoaders } from '@/shared/catalog/bundled-loaders';
 import { EXAM_CODES } from '@/shared/catalog/exams';
 import { TRANSLATION_LANGUAGES } from '@/shared/catalog/languages';
 import { wordDetailsSchema, type WordDetails } from '@/shared/catalog/word-details-schema';
@@ -13,7 +14,7 @@ const BRITISH_IPA_PATTERN = /^[ˈˌː abdefhijklmnprstuvwzæðŋɑɒɔəɜɡɪʃ
 const SCRIPT_PATTERNS = { 'zh-Hans': /\p{sc=Han}/u, es: /\p{sc=Latin}/u, hi: /\p{sc=Devanagari}/u };
 
 const letters = Object.keys(detailFiles);
-const allDetails = letters.flatMap((letter) => bundledCatalogData.listDetails(letter));
+const allDetails = letters.flatMap((letter) => bundledLoaders.listDetails(letter));
 const priorityWords = EXAM_CODES.flatMap((exam) => catalog.listStudyOrder(exam).slice(0, 1000));
 
 /** Returns the IDs of the `words` that fail `isValid`, so that a failed test names them. */
@@ -120,7 +121,7 @@ describe.each([
 });
 
 describe.each(TRANSLATION_LANGUAGES)('%s translations', (language) => {
-  const translations = bundledCatalogData.getTranslations(language);
+  const translations = bundledLoaders.getTranslations(language);
 
   test('each belongs to a word', () => {
     expect(findUnknownIds(Object.keys(translations))).toEqual([]);

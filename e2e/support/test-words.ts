@@ -1,4 +1,5 @@
 import { bundledCatalog, bundledCatalogData } from '@/shared/catalog/bundled-catalog';
+import { bundledLoaders } from '@/shared/catalog/bundled-loaders';
 import { createCatalog, type Catalog } from '@/shared/catalog/catalog';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -22,5 +23,5 @@ export function getGreWord(index: number): Word {
 /** Creates a catalog of only `words`, in the bundled study orders. */
 export function createTestCatalog(words: readonly Word[]): Catalog {
   const sortedWords = [...words].sort((left, right) => (left.id < right.id ? -1 : 1));
-  return createCatalog({ ...bundledCatalogData, words: sortedWords });
+  return createCatalog({ ...bundledCatalogData, words: sortedWords }, bundledLoaders);
 }

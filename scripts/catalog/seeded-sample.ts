@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 /** Draws `count` items without replacement by ranking each on the SHA-256 hash of `seed` and its ID. */
 export function drawSample<Item extends { id: string }>(
-  items: Item[],
+  items: readonly Item[],
   seed: string,
   count: number,
 ): Item[] {

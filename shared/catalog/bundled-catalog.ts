@@ -1,18 +1,9 @@
 import { frequencyBands, prompts, studyOrders, words } from '@/data';
-import { detailFiles, loadRootFile, loadTopicFile, translationFiles } from '@/data/lazy-files';
 
+import { bundledLoaders } from './bundled-loaders';
 import { createCatalog, type CatalogData } from './catalog';
 
 // The tests in data/ validate the files against their schemas, so the app does not.
-export const bundledCatalogData = {
-  words,
-  studyOrders,
-  prompts,
-  frequencyBands,
-  listDetails: (letter) => detailFiles[letter]?.() ?? [],
-  getTranslations: (language) => translationFiles[language](),
-  listRoots: loadRootFile,
-  listTopics: loadTopicFile,
-} as CatalogData;
+export const bundledCatalogData = { words, studyOrders, prompts, frequencyBands } as CatalogData;
 
-export const bundledCatalog = createCatalog(bundledCatalogData);
+export const bundledCatalog = createCatalog(bundledCatalogData, bundledLoaders);

@@ -9,7 +9,6 @@ import type { Root, Topic } from './word-group-schema';
 import { toWordId } from './word-id';
 import type { Word } from './word-schema';
 
-/** Its functions load their data on first use, so launch must not call them. */
 export interface CatalogData {
   /** Sorted by ID. */
   words: readonly Word[];
@@ -17,6 +16,10 @@ export interface CatalogData {
   prompts: readonly PromptTemplate[];
   /** The IDs of the common words, in bands from the most common. */
   frequencyBands: readonly string[][];
+}
+
+/** Each loads its data on first use, so launch must not call one. */
+export interface CatalogLoaders {
   /** Returns the details of the words whose ID starts with `letter`. */
   listDetails: (letter: string) => readonly WordDetails[];
   getTranslations: (language: TranslationLanguage) => Readonly<Record<string, string>>;
@@ -29,10 +32,10 @@ export interface FamilyMember {
   wordForm: WordForm;
 }
 
-export interface Catalog extends Pick<
-  CatalogData,
-  'prompts' | 'frequencyBands' | 'listRoots' | 'listTopics'
-> {
+export interface Catalog
+  extends
+    Pick<CatalogData, 'prompts' | 'frequencyBands'>,
+    Pick<CatalogLoaders, 'listRoots' | 'listTopics'> {
   getWord: (wordId: string) => Word | undefined;
   /** Finds the entry whose headword or British spelling is `term`, ignoring case and accents. */
   findWord: (term: string) => Word | undefined;
@@ -61,8 +64,10 @@ function isCloserRelative(candidate: FamilyMember, current: FamilyMember | undef
   return !current.wordForm.inflection && candidate.word.id.length < current.word.id.length;
 }
 
-export function createCatalog(data: CatalogData): Catalog {
-  const { words, studyOrders, prompts, frequencyBands, listRoots, listTopics } = data;
+export function createCatalog(
+  { words, studyOrders, prompts, frequencyBands }: CatalogData,
+  { listDetails, getTranslations, listRoots, listTopics }: CatalogLoaders,
+): Catalog {
   const wordsById = new Map<string, Word>();
   const wordsByVariantId = new Map<string, Word>();
   for (const word of words) {
@@ -71,7 +76,7 @@ export function createCatalog(data: CatalogData): Catalog {
   }
 
   const indexDetails = memoize(
-    (letter: string) => new Map(data.listDetails(letter).map((details) => [details.id, details])),
+    (letter: string) => new Map(listDetails(letter).map((details) => [details.id, details])),
   );
   const getDetails = (wordId: string): WordDetails =>
     indexDetails(wordId.charAt(0)).get(wordId) ?? { id: wordId };
@@ -109,7 +114,7 @@ export function createCatalog(data: CatalogData): Catalog {
       return wordIds.flatMap((wordId) => wordsById.get(wordId) ?? []);
     }),
     getTranslation(wordId, language) {
-      const translations = data.getTranslations(language);
+      const translations = getTranslations(language);
       return Object.hasOwn(translations, wordId) ? translations[wordId] : undefined;
     },
   };
