@@ -1,5 +1,8 @@
 import { router, type Href } from 'expo-router';
 
+import type { ExamSelection } from '@/shared/catalog/exams';
+import type { WordGroupKey } from '@/shared/words/word-selection';
+
 /** Goes back, or to Home if the screen was opened by a link and has no history. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -13,6 +16,20 @@ export function navigateHome(): void {
 
 export function openWord(wordId: string): void {
   router.push({ pathname: '/word/[id]', params: { id: wordId } });
+}
+
+export function openWordGroup({ type, id }: WordGroupKey): void {
+  router.push({ pathname: '/group/[type]/[id]', params: { type, id } });
+}
+
+export function openGroupFlashcards({ type, id }: WordGroupKey, exam: ExamSelection): void {
+  const params = { type, id, exam: exam ?? 'all' };
+  router.push({ pathname: '/group/[type]/[id]/flashcards', params });
+}
+
+export function openGroupQuiz({ type, id }: WordGroupKey, exam: ExamSelection): void {
+  const params = { type, id, exam: exam ?? 'all' };
+  router.push({ pathname: '/group/[type]/[id]/quiz', params });
 }
 
 export function getQuizHref(sessionId: string): Href {

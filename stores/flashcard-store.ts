@@ -12,7 +12,7 @@ import type { ReviewRecorder } from './review-recorder';
 
 export type FlashcardState = DeckState & { canUndo: boolean };
 
-/** A deck of the Flashcards tab. */
+/** A deck of flashcards, with its position and undo stack. */
 export interface FlashcardStore extends ReadonlyStore<FlashcardState> {
   /** Starts a new deck, with `changes` applied to the current query. */
   startDeck: (changes: Partial<DeckQuery>) => void;

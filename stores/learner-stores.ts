@@ -45,6 +45,8 @@ export interface LearnerStores extends LearnerContext {
   flashcards: FlashcardStore;
   /** A separate deck for search results, so that a search leaves the main deck where it was. */
   searchFlashcards: FlashcardStore;
+  /** The deck of the word group that was studied last. */
+  groupFlashcards: FlashcardStore;
   history: HistoryStore;
   quizzes: QuizStore;
   queryCache: QueryCache;
@@ -80,6 +82,7 @@ export async function loadLearnerStores(
   const reviews = createReviewStore(context);
   const deck = createDeckStore(database, ownerId, 'deck');
   const searchDeck = createDeckStore(database, ownerId, 'searchDeck');
+  const groupDeck = createDeckStore(database, ownerId, 'groupDeck');
   const planConflict = createValueStore<PlanConflict>(
     database,
     { ownerId, collection: 'planConflict' },
@@ -93,6 +96,7 @@ export async function loadLearnerStores(
     reviews.loadStates(),
     deck.loadDeck(),
     searchDeck.loadDeck(),
+    groupDeck.loadDeck(),
     ...DEVICE_COLLECTIONS.filter(({ isLazy }) => !isLazy).map(({ name }) =>
       collections[name].loadRecords({ type: 'all' }),
     ),
@@ -105,9 +109,11 @@ export async function loadLearnerStores(
   const recordReview = createReviewRecorder(context, reviews, progress, studyDays);
   const flashcards = createFlashcardStore(context, deck, progress, recordReview);
   const searchFlashcards = createFlashcardStore(context, searchDeck, progress, recordReview);
+  const groupFlashcards = createFlashcardStore(context, groupDeck, progress, recordReview);
   // Undo must not restore a mark that a reset has cleared since the swipe.
   collections.resets.subscribe(flashcards.clearUndoStack);
   collections.resets.subscribe(searchFlashcards.clearUndoStack);
+  collections.resets.subscribe(groupFlashcards.clearUndoStack);
 
   return {
     ...context,
@@ -119,6 +125,7 @@ export async function loadLearnerStores(
     recordReview,
     flashcards,
     searchFlashcards,
+    groupFlashcards,
     history: createHistoryStore(context),
     quizzes: createQuizStore(context, progress, recordReview),
     queryCache,

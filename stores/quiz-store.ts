@@ -1,6 +1,5 @@
 import type { RecordFilter } from '@/services/storage/record-queries';
 import type { Provider } from '@/shared/assistant/providers';
-import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
 import { buildPracticeQuestion } from '@/shared/quiz/practice-questions';
 import type { QuestionContent, QuizSession, QuizSource } from '@/shared/quiz/quiz-session';
@@ -10,7 +9,7 @@ import {
   recordAnswer,
   type SessionIdentity,
 } from '@/shared/quiz/quiz-transitions';
-import { rankQuizWords } from '@/shared/quiz/quiz-words';
+import { rankQuizWords, type QuizSelection } from '@/shared/quiz/quiz-words';
 import { shuffleItems } from '@/shared/random/shuffle';
 import { compareNewestFirst } from '@/shared/time/timestamp';
 
@@ -19,9 +18,7 @@ import type { ProgressStore } from './progress-store';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 import type { ReviewRecorder } from './review-recorder';
 
-export interface QuizSetup {
-  exam: ExamSelection;
-  source: QuizSource;
+export interface QuizSetup extends QuizSelection {
   questionCount: number;
 }
 
@@ -65,14 +62,13 @@ export function createQuizStore(
     return { id: createUuid(), provider, source, createdAt: clock.issueTimestamp() };
   }
 
-  function rankWords({ exam, source }: QuizSetup): Word[] {
+  function rankWords(selection: QuizSelection): Word[] {
     const lastQuiz = store
       .getState()
       .listSessions()
       .find((session) => session.questions.length > 0);
     return rankQuizWords(catalog, progress.getState(), {
-      exam,
-      source,
+      selection,
       lastQuizWordIds: lastQuiz?.wordIds ?? [],
       today: clock.getToday(),
     });
@@ -96,7 +92,7 @@ export function createQuizStore(
         .map((word) => word.id);
       return saveSession(
         createGeneratingSession(
-          createIdentity(provider, setup.source),
+          createIdentity(provider, setup.filter),
           shuffleItems(wordIds, random),
         ),
       );
@@ -108,7 +104,7 @@ export function createQuizStore(
         if (question) questions.push(question);
         if (questions.length === setup.questionCount) break;
       }
-      return saveReadySession(createIdentity(null, setup.source), questions);
+      return saveReadySession(createIdentity(null, setup.filter), questions);
     },
     createRetry({ provider, source, questions }) {
       return saveReadySession(createIdentity(provider, source), questions);

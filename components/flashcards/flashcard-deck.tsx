@@ -14,11 +14,13 @@ const SWIPE_LABELS = { left: 'Still learning', right: 'Mastered' };
 
 interface FlashcardDeckProps {
   deck: FlashcardStore;
+  /** Replaces the exam's name above the card. */
+  title?: string;
   onClearFilters: () => void;
 }
 
 /** The current card, the summary after the last card, or the empty state. */
-export function FlashcardDeck({ deck, onClearFilters }: FlashcardDeckProps): ReactElement {
+export function FlashcardDeck({ deck, title, onClearFilters }: FlashcardDeckProps): ReactElement {
   const { catalog } = useServices();
   const { id, query, wordIds, cardIndex, masteredCount } = useStore(deck);
   const word = catalog.getWord(wordIds[cardIndex] ?? '');
@@ -40,7 +42,7 @@ export function FlashcardDeck({ deck, onClearFilters }: FlashcardDeckProps): Rea
       word={word}
       cardIndex={cardIndex}
       cardCount={wordIds.length}
-      caption={`${getExamLabel(query.exam)} · ${FILTER_LABELS[query.filter]}`}
+      caption={`${title ?? getExamLabel(query.exam)} · ${FILTER_LABELS[query.filter]}`}
       labels={SWIPE_LABELS}
       onAnswer={deck.swipeCard}
     />

@@ -13,7 +13,7 @@ export function PracticeRow(): ReactElement {
       title="Practice"
       subtitle={`${questionCount} quick questions, even offline`}
       icon="barbell-outline"
-      onPress={() => startPractice({ exam, source: 'all', questionCount })}
+      onPress={() => startPractice({ exam, filter: 'all', questionCount })}
     />
   );
 }

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ExamMenu } from '@/components/exam/exam-menu';
+import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { BackButton } from '@/components/ui/back-button';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -14,6 +16,9 @@ import { Text } from '@/components/ui/text';
 import { FILTER_LABELS } from '@/components/word-query/filter-chips';
 import { OtherExamsNote } from '@/components/word-query/other-exams-note';
 import { useQuizSetup } from '@/hooks/quiz/use-quiz-setup';
+import { useSetting } from '@/hooks/use-setting';
+import { useGroupParams } from '@/hooks/words/use-group-params';
+import type { ExamSelection } from '@/shared/catalog/exams';
 import {
   MAX_QUESTION_COUNT,
   MIN_QUESTION_COUNT,
@@ -21,14 +26,14 @@ import {
 } from '@/shared/quiz/quiz-limits';
 import { QUIZ_SOURCES } from '@/shared/quiz/quiz-session';
 import { formatCount } from '@/shared/text/format-count';
+import type { WordGroup } from '@/shared/words/word-group';
 
 import { AiQuizCard } from './ai-quiz-card';
 import { PracticeCard } from './practice-card';
 import { UnfinishedQuiz } from './unfinished-quiz';
 
 export function QuizSetupScreen(): ReactElement {
-  const { setup, sourceWordCount, otherExamWords, setSource, setQuestionCount } = useQuizSetup();
-  const hasEnoughWords = sourceWordCount >= MIN_SOURCE_WORD_COUNT;
+  const [exam] = useSetting('selectedExam');
 
   return (
     <Screen>
@@ -45,35 +50,64 @@ export function QuizSetupScreen(): ReactElement {
       />
       <ScrollContent>
         <UnfinishedQuiz />
-        <Section title="Words to ask">
-          <ChipGroup
-            label="Quiz source"
-            options={QUIZ_SOURCES}
-            value={setup.source}
-            getOptionLabel={(source) => FILTER_LABELS[source]}
-            maxColumnCount={2}
-            onChange={setSource}
-          />
-          {hasEnoughWords ? (
-            <Text variant="caption">
-              {Math.min(setup.questionCount, sourceWordCount)} questions from{' '}
-              {formatCount(sourceWordCount, 'word')}
-            </Text>
-          ) : (
-            <Notice message={`Add at least ${MIN_SOURCE_WORD_COUNT} words to this list`} />
-          )}
-          <OtherExamsNote words={otherExamWords} />
-        </Section>
-        <Stepper
-          label="Questions"
-          value={setup.questionCount}
-          min={MIN_QUESTION_COUNT}
-          max={MAX_QUESTION_COUNT}
-          onChange={setQuestionCount}
-        />
-        <AiQuizCard setup={setup} isDisabled={!hasEnoughWords} />
-        <PracticeCard setup={setup} isDisabled={!hasEnoughWords} />
+        <QuizSetupForm exam={exam} />
       </ScrollContent>
     </Screen>
+  );
+}
+
+export function GroupQuizSetupScreen(): ReactElement {
+  const { group, exam } = useGroupParams();
+  if (!group) return <NotFoundScreen subject="group" />;
+
+  return (
+    <Screen>
+      <Header title="Quiz" left={<BackButton />} />
+      <ScrollContent>
+        <QuizSetupForm exam={exam} group={group} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function QuizSetupForm({ exam, group }: { exam: ExamSelection; group?: WordGroup }): ReactElement {
+  const { setup, sourceWordCount, otherExamWords, setFilter, setQuestionCount } = useQuizSetup({
+    exam,
+    group: group?.key,
+  });
+  const hasEnoughWords = sourceWordCount >= MIN_SOURCE_WORD_COUNT;
+
+  return (
+    <>
+      <Section title="Words to ask">
+        {group && <Text variant="heading">{group.title}</Text>}
+        <ChipGroup
+          label="Quiz source"
+          options={QUIZ_SOURCES}
+          value={setup.filter}
+          getOptionLabel={(source) => FILTER_LABELS[source]}
+          maxColumnCount={2}
+          onChange={setFilter}
+        />
+        {hasEnoughWords ? (
+          <Text variant="caption">
+            {Math.min(setup.questionCount, sourceWordCount)} questions from{' '}
+            {formatCount(sourceWordCount, 'word')}
+          </Text>
+        ) : (
+          <Notice message={`Add at least ${MIN_SOURCE_WORD_COUNT} words to this list`} />
+        )}
+        <OtherExamsNote words={otherExamWords} />
+      </Section>
+      <Stepper
+        label="Questions"
+        value={setup.questionCount}
+        min={MIN_QUESTION_COUNT}
+        max={MAX_QUESTION_COUNT}
+        onChange={setQuestionCount}
+      />
+      <AiQuizCard setup={setup} isDisabled={!hasEnoughWords} />
+      <PracticeCard setup={setup} isDisabled={!hasEnoughWords} />
+    </>
   );
 }

@@ -16,12 +16,18 @@ const MARKERS = [
   { field: 'isLocked', label: 'locked', icon: 'lock-closed', color: 'mutedText' },
 ] as const;
 
-export function WordRow({ word }: { word: Word }): ReactElement {
+interface WordRowProps {
+  word: Word;
+  /** The text under the headword, unless the word is locked. */
+  detail?: string;
+}
+
+export function WordRow({ word, detail }: WordRowProps): ReactElement {
   const progress = useWordProgress(word);
   // FlashList reuses a row for other words, and this state resets when it does.
   const [isUnlockOpen, setIsUnlockOpen] = useRecyclingState(false, [word.id]);
   const markers = MARKERS.filter(({ field }) => progress[field]);
-  const subtitle = progress.isLocked ? 'Bonus word' : word.partOfSpeech;
+  const subtitle = progress.isLocked ? 'Bonus word' : (detail ?? word.partOfSpeech);
 
   return (
     <Column paddingBottom="$sm" testID={`word-row-${word.id}`}>
@@ -29,7 +35,7 @@ export function WordRow({ word }: { word: Word }): ReactElement {
         aria-label={[word.headword, subtitle, ...markers.map(({ label }) => label)].join(', ')}
         title={word.headword}
         subtitle={subtitle}
-        canWrapAccessory
+        canWrapAccessory={detail === undefined}
         accessory={
           <Row gap="$xs">
             {markers.map(({ field, icon, color }) => (

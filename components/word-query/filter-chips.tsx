@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChipGroup } from '@/components/ui/chip-group';
-import { WORD_FILTERS, type WordFilter } from '@/shared/words/word-query';
+import { WORD_FILTERS, type WordFilter } from '@/shared/words/word-selection';
 
 export const FILTER_LABELS: Record<WordFilter, string> = {
   all: 'All',

@@ -5,7 +5,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { WordRow } from '@/components/word-list/word-row';
 import { useOtherExamWords } from '@/hooks/words/use-other-exam-words';
-import { toSearchKey, type WordFilter, type WordQuery } from '@/shared/words/word-query';
+import { toSearchKey, type WordQuery } from '@/shared/words/word-query';
+import type { WordFilter } from '@/shared/words/word-selection';
 
 import { OtherExamsNote } from './other-exams-note';
 

@@ -11,13 +11,19 @@ const MAX_SEARCH_LENGTH = 64;
 interface SearchFieldProps {
   input: SearchInput;
   placeholder: string;
+  label?: string;
   autoFocus?: boolean;
 }
 
-export function SearchField({ input, placeholder, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({
+  input,
+  placeholder,
+  label = 'Search words',
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   return (
     <TextField
-      label="Search words"
+      label={label}
       icon="search"
       value={input.text}
       placeholder={placeholder}

@@ -129,7 +129,7 @@ describe('Delete account while a quiz is being generated', () => {
     interceptRoute(phone, '/ai/quiz', withholdResponse);
     const { learner, quizGenerator } = requireAccount(runtime);
     const quiz = learner.quizzes.createAiQuiz(
-      { exam: 'GRE', source: 'all', questionCount: 5 },
+      { exam: 'GRE', filter: 'all', questionCount: 5 },
       'A',
     );
 

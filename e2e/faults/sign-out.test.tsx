@@ -58,7 +58,7 @@ describe('sign-out on a device with synced data', () => {
     await changeWord(device, 'laconic', { note: NOTE });
     await runAfterLaunch(device, ({ flashcards, quizzes, settings }) => {
       flashcards.startDeck({ exam: 'GRE' });
-      quizzes.createPractice({ exam: 'GRE', source: 'all', questionCount: 5 });
+      quizzes.createPractice({ exam: 'GRE', filter: 'all', questionCount: 5 });
       settings.changeSettings({ theme: 'dark' });
     });
     await seedHistory(device, [PROMPT]);

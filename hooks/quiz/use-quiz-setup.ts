@@ -2,35 +2,36 @@ import { useState } from 'react';
 
 import { useProgressView } from '@/hooks/use-progress';
 import { useServices } from '@/hooks/use-runtime';
-import { useSetting, useSettingOverride } from '@/hooks/use-setting';
+import { useSettingOverride } from '@/hooks/use-setting';
 import { useOtherExamWords } from '@/hooks/words/use-other-exam-words';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { QuizSource } from '@/shared/quiz/quiz-session';
 import { listSourceWords } from '@/shared/quiz/quiz-words';
+import type { WordSelection } from '@/shared/words/word-selection';
 import type { QuizSetup } from '@/stores/quiz-store';
 
 interface QuizSetupForm {
   setup: QuizSetup;
   sourceWordCount: number;
   otherExamWords: readonly Word[];
-  setSource: (source: QuizSource) => void;
+  setFilter: (filter: QuizSource) => void;
   setQuestionCount: (questionCount: number) => void;
 }
 
-export function useQuizSetup(): QuizSetupForm {
+export function useQuizSetup({ exam, group }: Omit<WordSelection, 'filter'>): QuizSetupForm {
   const { catalog } = useServices();
   const view = useProgressView();
-  const [exam] = useSetting('selectedExam');
-  const [source, setSource] = useState<QuizSource>('all');
+  const [filter, setFilter] = useState<QuizSource>('all');
   const [questionCount, setQuestionCount] = useSettingOverride('defaultQuizCount');
-  const sourceWordCount = listSourceWords(catalog, view, { exam, source }).length;
-  const otherExamWords = useOtherExamWords({ exam, filter: source, searchText: '' });
+  const selection = { exam, filter, group };
+  const sourceWordCount = listSourceWords(catalog, view, selection).length;
+  const otherExamWords = useOtherExamWords({ ...selection, searchText: '' });
 
   return {
-    setup: { exam, source, questionCount },
+    setup: { ...selection, questionCount },
     sourceWordCount,
     otherExamWords,
-    setSource,
+    setFilter,
     setQuestionCount,
   };
 }

@@ -4,8 +4,8 @@ import type { Word } from '@/shared/catalog/word-schema';
 import { listOtherExamWords } from '@/shared/words/other-exams';
 import type { WordQuery } from '@/shared/words/word-query';
 
-export function useOtherExamWords({ exam, filter, searchText }: WordQuery): Word[] {
+export function useOtherExamWords(query: WordQuery): Word[] {
   const { catalog } = useServices();
   const view = useProgressView();
-  return listOtherExamWords(catalog, { exam, filter, searchText }, view);
+  return listOtherExamWords(catalog, query, view);
 }

@@ -4,7 +4,8 @@ import { useProgressView } from '@/hooks/use-progress';
 import { useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import type { Word } from '@/shared/catalog/word-schema';
-import { queryWords, type WordFilter, type WordQuery } from '@/shared/words/word-query';
+import { queryWords, type WordQuery } from '@/shared/words/word-query';
+import type { WordFilter } from '@/shared/words/word-selection';
 
 import { useOtherExamWords } from './use-other-exam-words';
 import { useSearchInput, type SearchInput } from './use-search-input';

@@ -1,7 +1,7 @@
 import { createProgressView } from '@/e2e/support/test-progress-view';
 import { createTestCatalog, getTestWord } from '@/e2e/support/test-words';
 import type { ProgressFields } from '@/shared/progress/word-progress';
-import type { WordFilter } from '@/shared/words/word-query';
+import type { WordFilter } from '@/shared/words/word-selection';
 
 import { reconcileDeck } from './reconcile-deck';
 

@@ -1,7 +1,8 @@
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import type { RandomGenerator } from '@/shared/random/shuffle';
-import { listByImportance, type WordFilter } from '@/shared/words/word-query';
+import { listByImportance } from '@/shared/words/word-query';
+import type { WordFilter } from '@/shared/words/word-selection';
 
 import { listDeckWordIds, type DeckQuery } from './deck';
 

@@ -13,8 +13,7 @@ it("ranks missed words, then seen, then the study order, and the last quiz's wor
   });
 
   const words = rankQuizWords(createTestCatalog(GRE_STUDY_ORDER.slice(0, 5)), view, {
-    exam: 'GRE',
-    source: 'all',
+    selection: { exam: 'GRE', filter: 'all' },
     lastQuizWordIds: [getGreWord(0).id],
     today,
   });

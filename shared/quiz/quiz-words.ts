@@ -1,16 +1,19 @@
 import type { Catalog } from '@/shared/catalog/catalog';
-import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { isReviewDue } from '@/shared/review/scheduler';
 import type { LocalDate } from '@/shared/time/local-date';
 import { listByImportance } from '@/shared/words/word-query';
+import type { WordSelection } from '@/shared/words/word-selection';
 
 import type { QuizSource } from './quiz-session';
 
+export interface QuizSelection extends WordSelection {
+  filter: QuizSource;
+}
+
 interface QuizWordQuery {
-  exam: ExamSelection;
-  source: QuizSource;
+  selection: WordSelection;
   lastQuizWordIds: string[];
   today: LocalDate;
 }
@@ -19,16 +22,16 @@ interface QuizWordQuery {
 export function listSourceWords(
   catalog: Catalog,
   view: ProgressView,
-  { exam, source }: Pick<QuizWordQuery, 'exam' | 'source'>,
+  selection: WordSelection,
 ): readonly Word[] {
-  return listByImportance(catalog, { exam, filter: source, searchText: '' }, view);
+  return listByImportance(catalog, { ...selection, searchText: '' }, view);
 }
 
 /** Returns the unlocked words of a quiz source, those most worth asking first. */
 export function rankQuizWords(
   catalog: Catalog,
   view: ProgressView,
-  { exam, source, lastQuizWordIds, today }: QuizWordQuery,
+  { selection, lastQuizWordIds, today }: QuizWordQuery,
 ): Word[] {
   const recentWordIds = new Set(lastQuizWordIds);
   const groups: Record<'due' | 'seen' | 'unseen' | 'recent', Word[]> = {
@@ -38,7 +41,7 @@ export function rankQuizWords(
     recent: [],
   };
 
-  for (const word of listSourceWords(catalog, view, { exam, source })) {
+  for (const word of listSourceWords(catalog, view, selection)) {
     const reviewState = view.getReviewState(word.id);
     if (recentWordIds.has(word.id)) groups.recent.push(word);
     // A missed word is due at once.

@@ -2,7 +2,8 @@ import type { Catalog } from '@/shared/catalog/catalog';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 
-import { queryWords, toSearchKey, type WordFilter, type WordQuery } from './word-query';
+import { queryWords, toSearchKey, type WordQuery } from './word-query';
+import type { WordFilter } from './word-selection';
 
 const MARK_FILTERS: readonly WordFilter[] = ['favorites', 'bookmarked', 'mastered'];
 

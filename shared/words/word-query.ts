@@ -1,27 +1,14 @@
 import { z } from 'zod';
 
 import type { Catalog } from '@/shared/catalog/catalog';
-import { examCodeSchema } from '@/shared/catalog/exams';
 import { toWordId } from '@/shared/catalog/word-id';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 
-export const WORD_FILTERS = [
-  'all',
-  'favorites',
-  'bookmarked',
-  'mastered',
-  'unmastered',
-  'unseen',
-  'bonus',
-] as const;
-export type WordFilter = (typeof WORD_FILTERS)[number];
+import { listGroupWords, resolveWordGroup } from './word-group';
+import { wordSelectionSchema, type WordFilter, type WordSelection } from './word-selection';
 
-export const wordQuerySchema = z.object({
-  exam: examCodeSchema.nullable(),
-  filter: z.enum(WORD_FILTERS),
-  searchText: z.string(),
-});
+export const wordQuerySchema = wordSelectionSchema.extend({ searchText: z.string() });
 export type WordQuery = z.infer<typeof wordQuerySchema>;
 
 const FILTER_PREDICATES: Record<
@@ -67,25 +54,38 @@ function searchWords(words: readonly Word[], searchText: string): readonly Word[
   );
 }
 
+/** A group has its own order. An exam has its core words in study order, then its bonus words. */
+function listInStudyOrder(catalog: Catalog, { exam, group }: WordSelection): readonly Word[] {
+  if (group) {
+    const wordGroup = resolveWordGroup(catalog, group);
+    return wordGroup ? listGroupWords(wordGroup, exam) : [];
+  }
+  const bonusWords = catalog.listWords(exam).filter((word) => word.isBonus);
+  return catalog.listStudyOrder(exam).concat(bonusWords);
+}
+
+function listAlphabetically(catalog: Catalog, selection: WordSelection): readonly Word[] {
+  if (!selection.group) return catalog.listWords(selection.exam);
+  const groupWords = new Set(listInStudyOrder(catalog, selection));
+  return catalog.listWords(null).filter((word) => groupWords.has(word));
+}
+
 /** Returns the words that match `query`, locked ones included, from A to Z. */
 export function queryWords(
   catalog: Catalog,
   query: WordQuery,
   view: ProgressView,
 ): readonly Word[] {
-  const searchResults = searchWords(catalog.listWords(query.exam), query.searchText);
+  const searchResults = searchWords(listAlphabetically(catalog, query), query.searchText);
   return filterWords(searchResults, query.filter, view);
 }
 
-/** Returns the unlocked words that match `query`: core words in study order, then bonus words. */
+/** Returns the unlocked words that match `query`, in study order. */
 export function listByImportance(
   catalog: Catalog,
   query: WordQuery,
   view: ProgressView,
 ): readonly Word[] {
-  const bonusWords = catalog
-    .listWords(query.exam)
-    .filter((word) => word.isBonus && !view.isLocked(word));
-  const words = catalog.listStudyOrder(query.exam).concat(bonusWords);
+  const words = listInStudyOrder(catalog, query).filter((word) => !view.isLocked(word));
   return filterWords(searchWords(words, query.searchText), query.filter, view);
 }

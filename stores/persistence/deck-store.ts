@@ -38,7 +38,7 @@ export interface DeckStore extends ReadonlyStore<DeckState> {
 export function createDeckStore(
   database: DeviceDatabase,
   ownerId: string,
-  collection: 'deck' | 'searchDeck',
+  collection: 'deck' | 'searchDeck' | 'groupDeck',
 ): DeckStore {
   const deck = createValueStore(database, { ownerId, collection }, EMPTY_DECK);
   const position = createValueStore(

@@ -1,0 +1,1 @@
+export { WordGroupScreen as default } from '@/components/word-groups/word-group-screen';

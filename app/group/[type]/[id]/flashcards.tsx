@@ -1,0 +1,1 @@
+export { GroupFlashcardsScreen as default } from '@/components/flashcards/group-flashcards-screen';

@@ -1,0 +1,1 @@
+export { GroupQuizSetupScreen as default } from '@/components/quiz/quiz-setup-screen';

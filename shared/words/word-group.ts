@@ -1,0 +1,62 @@
+import type { Catalog } from '@/shared/catalog/catalog';
+import type { ExamSelection } from '@/shared/catalog/exams';
+import type { Root } from '@/shared/catalog/word-group-schema';
+import type { Word } from '@/shared/catalog/word-schema';
+import { MIN_SOURCE_WORD_COUNT } from '@/shared/quiz/quiz-limits';
+
+import type { WordGroupKey } from './word-selection';
+
+const TITLE_FORM_COUNT = 3;
+
+export interface WordGroup {
+  key: WordGroupKey;
+  /** What the learner calls this kind of group, such as "Topic" or "Prefix". */
+  kindLabel: string;
+  title: string;
+  description: string;
+  /** The words of every exam, locked ones included, in the order in which to study them. */
+  words: readonly Word[];
+}
+
+const ROOT_KINDS: Record<Root['kind'], { label: string; formatForm: (form: string) => string }> = {
+  root: { label: 'Root', formatForm: (form) => form },
+  prefix: { label: 'Prefix', formatForm: (form) => `${form}-` },
+  suffix: { label: 'Suffix', formatForm: (form) => `-${form}` },
+};
+
+/** Returns `undefined` if no group has `key`. */
+export function resolveWordGroup(catalog: Catalog, key: WordGroupKey): WordGroup | undefined {
+  const listWords = (wordIds: string[]): Word[] =>
+    wordIds.flatMap((wordId) => catalog.getWord(wordId) ?? []);
+
+  switch (key.type) {
+    case 'topic': {
+      const topic = catalog.listTopics().find(({ id }) => id === key.id);
+      if (!topic) return undefined;
+      const { title, description, wordIds } = topic;
+      return { key, kindLabel: 'Topic', title, description, words: listWords(wordIds) };
+    }
+    case 'root': {
+      const root = catalog.listRoots().find(({ id }) => id === key.id);
+      if (!root) return undefined;
+      const { label, formatForm } = ROOT_KINDS[root.kind];
+      return {
+        key,
+        kindLabel: label,
+        title: root.forms.slice(0, TITLE_FORM_COUNT).map(formatForm).join(', '),
+        description: `${root.meaning} · ${root.origin}`,
+        words: listWords(root.wordIds),
+      };
+    }
+  }
+}
+
+export function listGroupWords({ words }: WordGroup, exam: ExamSelection): readonly Word[] {
+  return exam ? words.filter((word) => word.exams.includes(exam)) : words;
+}
+
+/** Returns `selectedExam`, or `null` (all exams) if it has too few core words of `group` for a quiz. */
+export function getGroupExam(group: WordGroup, selectedExam: ExamSelection): ExamSelection {
+  const coreWords = listGroupWords(group, selectedExam).filter((word) => !word.isBonus);
+  return coreWords.length >= MIN_SOURCE_WORD_COUNT ? selectedExam : null;
+}
