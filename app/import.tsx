@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/components/word-lists/import-screen';
+export { ImportScreen as default } from '@/components/import-export/import-screen';

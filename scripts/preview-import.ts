@@ -3,8 +3,8 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
-import { matchWordList } from '@/shared/word-lists/match-word-list';
-import { readListFile } from '@/shared/word-lists/read-list-file';
+import { matchWordList } from '@/shared/import-export/match-word-list';
+import { readListFile } from '@/shared/import-export/read-list-file';
 
 async function previewImport(fileArgument: string | undefined): Promise<void> {
   if (!fileArgument) throw new Error('Usage: npm run --silent import:preview -- FILE');

@@ -5,7 +5,7 @@ import { getExamLabel } from '@/components/exam/exam-labels';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useSetting } from '@/hooks/use-setting';
-import { useWordExport } from '@/hooks/word-lists/use-word-export';
+import { useWordExport } from '@/hooks/import-export/use-word-export';
 
 import { ReminderRows } from './reminder-rows';
 

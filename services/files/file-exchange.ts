@@ -1,4 +1,4 @@
-import type { ListFile } from '@/shared/word-lists/read-list-file';
+import type { ListFile } from '@/shared/import-export/read-list-file';
 
 export interface FileExchange {
   /** Opens the system's file picker. Resolves to `null` if the learner cancels. */

@@ -1,6 +1,8 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
 
+import type { WordList } from '@/shared/my-words/word-list';
+
 import { EXAM_CODES, type ExamCode, type ExamSelection } from './exams';
 import type { TranslationLanguage } from './languages';
 import type { PromptTemplate } from './prompt-schema';
@@ -41,10 +43,14 @@ export interface Catalog
   findWord: (term: string) => Word | undefined;
   /** Finds the entry whose word family has the form `term`. It loads the details of every word. */
   findFamilyMember: (term: string) => FamilyMember | undefined;
-  /** Returns the core and bonus words of `exam`, from A to Z. */
+  /** Returns the core, bonus and custom words of `exam`, from A to Z. */
   listWords: (exam: ExamSelection) => readonly Word[];
   /** Returns the core words of `exam`, most important first. */
   listStudyOrder: (exam: ExamSelection) => readonly Word[];
+  /** Returns the learner's custom words, from A to Z. Only `createWordSource` adds any. */
+  listCustomWords: () => readonly Word[];
+  /** Returns the learner's lists, "My words" first. Only `createWordSource` adds any. */
+  listWordLists: () => readonly WordList[];
   /** A word without details gets only its `id`. */
   getDetails: (wordId: string) => WordDetails;
   getTranslation: (wordId: string, language: TranslationLanguage) => string | undefined;
@@ -100,6 +106,8 @@ export function createCatalog(
     listRoots,
     listTopics,
     getDetails,
+    listCustomWords: () => [],
+    listWordLists: () => [],
     getWord: (wordId) => wordsById.get(wordId),
     findWord(term) {
       const termId = toWordId(term);

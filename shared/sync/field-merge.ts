@@ -48,6 +48,15 @@ export function changeFields<Versioned extends VersionedRecord<never>>(
   };
 }
 
+/** Returns a record whose `fields` were all set at `timestamp`. */
+export function createVersionedRecord<Fields extends object>(
+  fields: Fields,
+  timestamp: Timestamp,
+): Fields & VersionedRecord<never> {
+  const fieldUpdatedAt = Object.fromEntries(Object.keys(fields).map((field) => [field, timestamp]));
+  return { ...fields, updatedAt: timestamp, fieldUpdatedAt };
+}
+
 export type TimestampMapper = (timestamp: Timestamp) => Timestamp;
 
 export function mapFieldTimestamps<Field extends string>(

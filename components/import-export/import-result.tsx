@@ -9,7 +9,7 @@ import { useCopyText } from '@/hooks/use-copy-text';
 import { useProgressView } from '@/hooks/use-progress';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import { formatCount, formatNumber } from '@/shared/text/format-count';
-import type { WordListMatch } from '@/shared/word-lists/match-word-list';
+import type { WordListMatch } from '@/shared/import-export/match-word-list';
 
 const MAX_LISTED_TERM_COUNT = 60;
 

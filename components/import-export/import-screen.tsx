@@ -10,8 +10,8 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useDraft } from '@/hooks/use-draft';
-import { useWordImport } from '@/hooks/word-lists/use-word-import';
-import { ImportError } from '@/shared/word-lists/import-error';
+import { useWordImport } from '@/hooks/import-export/use-word-import';
+import { ImportError } from '@/shared/import-export/import-error';
 
 import { ImportResult } from './import-result';
 

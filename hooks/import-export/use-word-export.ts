@@ -1,6 +1,6 @@
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
-import { formatExportCsv, listExportRows } from '@/shared/word-lists/export-csv';
+import { formatExportCsv, listExportRows } from '@/shared/import-export/export-csv';
 
 /** Returns a function that shares the learner's marks and notes as a CSV file. */
 export function useWordExport(): () => void {

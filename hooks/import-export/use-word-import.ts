@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/hooks/use-runtime';
-import { ImportError } from '@/shared/word-lists/import-error';
-import { matchWordList, type WordListMatch } from '@/shared/word-lists/match-word-list';
-import { readListFile } from '@/shared/word-lists/read-list-file';
+import { ImportError } from '@/shared/import-export/import-error';
+import { matchWordList, type WordListMatch } from '@/shared/import-export/match-word-list';
+import { readListFile } from '@/shared/import-export/read-list-file';
 
 interface WordImport {
   result: WordListMatch | ImportError | null;

@@ -1,0 +1,66 @@
+import MurmurHash3 from 'imurmurhash';
+import { z } from 'zod';
+
+import { EXAM_CODES } from '@/shared/catalog/exams';
+import { toWordId, wordIdSchema } from '@/shared/catalog/word-id';
+import { PARTS_OF_SPEECH, type Word } from '@/shared/catalog/word-schema';
+import { createFieldTimestampsSchema, mergeFields } from '@/shared/sync/field-merge';
+import { createTextSchema } from '@/shared/text/text-schema';
+import { timestampSchema } from '@/shared/time/timestamp';
+
+export const MAX_HEADWORD_LENGTH = 100;
+export const MAX_MEANING_LENGTH = 1000;
+export const MAX_SENTENCE_LENGTH = 1000;
+
+/** What the learner writes. */
+export const customEntrySchema = z.object({
+  headword: createTextSchema(MAX_HEADWORD_LENGTH).trim().min(1),
+  meaning: createTextSchema(MAX_MEANING_LENGTH).trim().min(1),
+  partOfSpeech: z.enum(PARTS_OF_SPEECH).nullable().default(null),
+  /** Where the learner met the word, or empty. */
+  sentence: createTextSchema(MAX_SENTENCE_LENGTH).trim().default(''),
+});
+export type CustomEntry = z.infer<typeof customEntrySchema>;
+
+const MERGED_FIELDS = ['headword', 'meaning', 'partOfSpeech', 'sentence', 'isDeleted'] as const;
+
+export const customWordSchema = customEntrySchema.extend({
+  id: wordIdSchema,
+  /** A deleted word keeps its progress, so that it can be added again. */
+  isDeleted: z.boolean(),
+  updatedAt: timestampSchema,
+  fieldUpdatedAt: createFieldTimestampsSchema(MERGED_FIELDS),
+});
+export type CustomWord = z.infer<typeof customWordSchema>;
+
+export function mergeCustomWords(left: CustomWord, right: CustomWord): CustomWord {
+  return mergeFields(MERGED_FIELDS, left, right);
+}
+
+const ASCII_HEADWORD_PATTERN = /^[a-z0-9][a-z0-9' -]{0,63}$/;
+
+/** Two devices give one headword the same ID, which is also the ID that the catalog would give it. */
+export function toCustomWordId(headword: string): string {
+  const text = headword.trim().toLowerCase().normalize('NFC').replace(/\s+/g, ' ').replaceAll('’', "'");
+  if (ASCII_HEADWORD_PATTERN.test(text)) return toWordId(text);
+  const hashes = [1, 2].map((seed) => MurmurHash3(text, seed).result().toString(36));
+  return `--${hashes.join('-')}`;
+}
+
+const ALL_EXAMS = [...EXAM_CODES];
+
+export function toWord({ id, headword, meaning, partOfSpeech, sentence }: CustomEntry & { id: string }): Word {
+  return {
+    id,
+    headword,
+    partOfSpeech: partOfSpeech ?? undefined,
+    definitions: [meaning],
+    examples: sentence ? [sentence] : [],
+    synonyms: [],
+    antonyms: [],
+    exams: ALL_EXAMS,
+    isBonus: false,
+    isCustom: true,
+    sortKey: toWordId(headword),
+  };
+}
