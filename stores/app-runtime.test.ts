@@ -16,7 +16,10 @@ it('reads the review states at launch, and no review, history entry or quiz', as
   const connection = await device.sqlite.openDatabase();
   const getAllAsync = jest.spyOn(connection, 'getAllAsync');
 
-  await loadAppRuntime({ ...device, sqlite: { openDatabase: async () => connection } });
+  await loadAppRuntime({
+    ...device,
+    sqlite: { ...device.sqlite, openDatabase: async () => connection },
+  });
 
   const results = await Promise.all(getAllAsync.mock.results.map(({ value }): unknown => value));
   const readText = JSON.stringify(results);

@@ -2,12 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
+import { createWordSource } from '@/shared/my-words/word-source';
 import type { PlanSettings } from '@/shared/plan/plan-settings';
 
 import { createChangeClock } from './change-clock';
 import { createFlashcardStore, type FlashcardStore } from './flashcard-store';
 import { createHistoryStore, type HistoryStore } from './history-store';
 import type { LearnerContext } from './learner-context';
+import { createMyWordsStore, type MyWordsStore } from './my-words-store';
 import { createOwnershipStore, type OwnershipStore } from './ownership-store';
 import { createDeckStore } from './persistence/deck-store';
 import { loadQueryCache, type QueryCache } from './persistence/query-cache';
@@ -22,6 +24,7 @@ import {
 import { createValueStore, type ValueStore } from './persistence/value-store';
 import { createProgressStore, type ProgressStore } from './progress-store';
 import { createQuizStore, type QuizStore } from './quiz-store';
+import { createDerivedStore } from './readonly-store';
 import { createReviewRecorder, type ReviewRecorder } from './review-recorder';
 import { createReviewStore, type ReviewStore } from './review-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
@@ -36,6 +39,7 @@ interface PlanConflict {
 
 /** The data of one owner: the guest or an account. */
 export interface LearnerStores extends LearnerContext {
+  myWords: MyWordsStore;
   progress: ProgressStore;
   reviews: ReviewStore;
   settings: SettingsStore;
@@ -78,7 +82,15 @@ export async function loadLearnerStores(
   const collections = createSyncedCollections(database, ownerId);
   const syncState = createSyncStateStore(database, ownerId);
   const clock = createChangeClock(services.getCurrentTime, syncState);
-  const context: LearnerContext = { services, database, ownerId, collections, syncState, clock };
+  const { customWords, lists, listMembers } = collections;
+  const words = createDerivedStore([customWords, lists, listMembers], () =>
+    createWordSource(services.catalog, {
+      customWords: listRecords(customWords),
+      lists: listRecords(lists),
+      listMembers: listRecords(listMembers),
+    }),
+  );
+  const context = { services, database, ownerId, collections, syncState, clock, words };
   const reviews = createReviewStore(context);
   const deck = createDeckStore(database, ownerId, 'deck');
   const searchDeck = createDeckStore(database, ownerId, 'searchDeck');
@@ -117,6 +129,7 @@ export async function loadLearnerStores(
 
   return {
     ...context,
+    myWords: createMyWordsStore(context),
     progress,
     reviews,
     settings: createSettingsStore(context),

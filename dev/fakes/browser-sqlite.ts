@@ -4,12 +4,14 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
-import { createSqlJsConnection } from './sql-js-connection';
+import { createSqlJsConnection, openSqlJsFile } from './sql-js-connection';
 
 export const DATABASE_FILE_KEY = 'wordlark.db';
 
 /** Keeps the database in memory, and saves its file to IndexedDB at each commit. */
 export const browserSqlite: Sqlite = {
+  deserializeDatabase: async (bytes) =>
+    openSqlJsFile(await initSqlJs({ locateFile: () => wasmUrl }), bytes),
   async openDatabase() {
     const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
     const database = new Database(await get<Uint8Array>(DATABASE_FILE_KEY));

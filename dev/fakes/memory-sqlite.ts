@@ -3,7 +3,7 @@ import { once } from 'es-toolkit/function/once';
 import { Mutex } from 'es-toolkit/promise/mutex';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-import { createSqlJsConnection } from './sql-js-connection';
+import { createSqlJsConnection, openSqlJsFile } from './sql-js-connection';
 
 /** One database file in memory. Several runs of the app can have it open at once. */
 export interface MemorySqlite extends Sqlite {
@@ -53,6 +53,7 @@ export function createMemorySqlite(initialFile?: Uint8Array): MemorySqlite {
     remainingCommitCount: Infinity,
     writtenByteCount: 0,
     openDatabase,
+    deserializeDatabase: async (bytes) => openSqlJsFile(await initSqlJs(), bytes),
     exportFile: () => runWithFileLock(async () => (await getDatabase()).export()),
   };
   return sqlite;

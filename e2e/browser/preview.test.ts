@@ -225,7 +225,7 @@ describe('a guest on Home', () => {
 
     await clickControl(page, 'Agree and continue');
 
-    await page.getByText(getGreWord(0).examples[0]).waitFor();
+    await page.getByText(getGreWord(0).examples[0] ?? '').waitFor();
     expect(await page.getByLabel('Writing the answer').isVisible()).toBe(true);
     await page.getByLabel('Recite', { exact: true }).waitFor();
   });

@@ -26,7 +26,10 @@ export interface DeviceDatabase extends SqlExecutor {
   flushWrites: () => Promise<void>;
 }
 
-export async function openDeviceDatabase(sqlite: Sqlite, logger: Logger): Promise<DeviceDatabase> {
+export async function openDeviceDatabase(
+  sqlite: Pick<Sqlite, 'openDatabase'>,
+  logger: Logger,
+): Promise<DeviceDatabase> {
   const connection = await sqlite.openDatabase();
   // Overwrites deleted text. A write-ahead log would keep it until a checkpoint, so there is none.
   await connection.execAsync('PRAGMA secure_delete = ON');

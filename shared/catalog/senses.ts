@@ -3,7 +3,7 @@ import { PARTS_OF_SPEECH, type PartOfSpeech, type Word } from './word-schema';
 const LABEL_PATTERN = new RegExp(`^\\((${PARTS_OF_SPEECH.join('|')})\\) `);
 
 export interface Sense {
-  partOfSpeech: PartOfSpeech;
+  partOfSpeech: PartOfSpeech | undefined;
   definition: string;
 }
 

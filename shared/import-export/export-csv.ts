@@ -26,7 +26,7 @@ export function listExportRows(catalog: Catalog, view: ProgressView): string[][]
     return [
       [
         word.headword,
-        word.partOfSpeech,
+        word.partOfSpeech ?? '',
         definition,
         ...marks.map((isSet) => (isSet ? 'yes' : 'no')),
         note,

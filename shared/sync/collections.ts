@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
 import { aiQuerySchema, type AiQuery } from '@/shared/assistant/ai-query';
+import { customWordSchema, mergeCustomWords, type CustomWord } from '@/shared/my-words/custom-word';
+import {
+  getListMemberId,
+  listMemberSchema,
+  listRecordSchema,
+  mergeListMembers,
+  mergeListRecords,
+  type ListMember,
+  type ListRecord,
+} from '@/shared/my-words/word-list';
 import { mergeStudyDays, studyDaySchema, type StudyDay } from '@/shared/plan/study-day';
 import { mergeProgressChange, rebaseProgressChange } from '@/shared/progress/note-merge';
 import {
@@ -16,7 +26,7 @@ import {
   type Review,
 } from '@/shared/review/review';
 
-import type { TimestampMapper } from './field-merge';
+import { mapVersionTimestamps, type TimestampMapper } from './field-merge';
 
 /** How the app and the server validate, identify and merge one kind of record. */
 export interface CollectionDefinition<Item, Name extends string = string> {
@@ -45,6 +55,31 @@ export const PROGRESS_COLLECTION: CollectionDefinition<WordProgress, 'progress'>
   mergeRecords: mergeProgressChange,
   rebaseChange: rebaseProgressChange,
   mapTimestamps: mapProgressTimestamps,
+};
+
+const CUSTOM_WORD_COLLECTION: CollectionDefinition<CustomWord, 'customWords'> = {
+  name: 'customWords',
+  schema: customWordSchema,
+  getId: (word) => word.id,
+  mergeRecords: mergeCustomWords,
+  mapTimestamps: mapVersionTimestamps,
+};
+
+const LIST_COLLECTION: CollectionDefinition<ListRecord, 'lists'> = {
+  name: 'lists',
+  schema: listRecordSchema,
+  getId: (list) => list.id,
+  mergeRecords: mergeListRecords,
+  mapTimestamps: mapVersionTimestamps,
+};
+
+const LIST_MEMBER_COLLECTION: CollectionDefinition<ListMember, 'listMembers'> = {
+  name: 'listMembers',
+  schema: listMemberSchema,
+  getId: getListMemberId,
+  mergeRecords: mergeListMembers,
+  mapTimestamps: (member, mapTimestamp) =>
+    mapVersionTimestamps({ ...member, addedAt: mapTimestamp(member.addedAt) }, mapTimestamp),
 };
 
 export const REVIEW_COLLECTION: CollectionDefinition<Review, 'reviews'> = {
@@ -82,6 +117,9 @@ export const AI_QUERY_COLLECTION: CollectionDefinition<AiQuery, 'aiQueries'> = {
 
 /** The protocol, both servers and the device iterate over this list. Pushes follow its order. */
 const REGISTRY = [
+  CUSTOM_WORD_COLLECTION,
+  LIST_COLLECTION,
+  LIST_MEMBER_COLLECTION,
   PROGRESS_COLLECTION,
   REVIEW_COLLECTION,
   STUDY_DAY_COLLECTION,
