@@ -1,5 +1,5 @@
 import { words } from '@/data';
-import { wordSchema, type Word } from '@/shared/catalog/word-schema';
+import { wordSchema, type CatalogEntry } from '@/shared/catalog/word-schema';
 
 import acceptedPartsOfSpeech from './accepted-parts-of-speech.json';
 import { listWordNetPartsOfSpeech } from './wordnet';
@@ -7,7 +7,7 @@ import { listWordNetPartsOfSpeech } from './wordnet';
 /** Entries that were checked and are correct although WordNet lacks their part of speech. */
 const acceptedPartOfSpeechById = new Map<string, string>(Object.entries(acceptedPartsOfSpeech));
 
-function needsReview({ id, partOfSpeech }: Word): boolean {
+function needsReview({ id, partOfSpeech }: CatalogEntry): boolean {
   if (acceptedPartOfSpeechById.get(id) === partOfSpeech) return false;
   const wordNetPartsOfSpeech = listWordNetPartsOfSpeech(id);
   return wordNetPartsOfSpeech.length > 0 && !wordNetPartsOfSpeech.includes(partOfSpeech);
