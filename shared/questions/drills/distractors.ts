@@ -23,6 +23,8 @@ interface DistractorRules {
   partOfSpeech?: PartOfSpeech;
   /** Tempting distractors that the caller has checked. They come first. */
   preferredWords?: Word[];
+  /** Filters candidates before their profiles are built. */
+  isEligible?: (candidate: Word) => boolean;
   /** Rejects a candidate in addition to those that may share a meaning with the tested word. */
   isUnsafe?: (candidate: WordProfile) => boolean;
 }
@@ -34,18 +36,13 @@ export function isFunctionWord(partOfSpeech: PartOfSpeech | undefined): boolean 
   );
 }
 
-/** Only a bundled entry has a second example, which is written to hold a clue. */
-export function hasClueSentence({ examples }: Word): boolean {
-  return examples.length > 1;
-}
-
 /** Excludes bonus words, which may be locked, and custom words, whose relatives are unknown. */
 export function canBeOption(candidate: Word, partOfSpeech: PartOfSpeech | undefined): boolean {
   const hasMatchingClass =
     !partOfSpeech ||
     candidate.partOfSpeech === partOfSpeech ||
     (isFunctionWord(candidate.partOfSpeech) && isFunctionWord(partOfSpeech));
-  return hasMatchingClass && !candidate.isBonus && hasClueSentence(candidate);
+  return hasMatchingClass && !candidate.isBonus && !candidate.isCustom;
 }
 
 export function listAntonymOptions(catalog: Catalog, word: Word): Word[] {
@@ -71,7 +68,12 @@ function listCandidatePools(word: Word, { catalog, exam }: CandidateSource): (re
 export function selectDistractors(
   tested: WordProfile,
   source: CandidateSource,
-  { partOfSpeech = tested.word.partOfSpeech, preferredWords = [], isUnsafe }: DistractorRules = {},
+  {
+    partOfSpeech = tested.word.partOfSpeech,
+    preferredWords = [],
+    isEligible = () => true,
+    isUnsafe,
+  }: DistractorRules = {},
 ): Word[] | undefined {
   const distractors = [...new Set(preferredWords)];
   const isDuplicate = (candidate: Word): boolean =>
@@ -84,7 +86,8 @@ export function selectDistractors(
 
   for (const pool of listCandidatePools(tested.word, source)) {
     for (const candidate of iterateShuffled(pool, source.random)) {
-      if (!canBeOption(candidate, partOfSpeech) || isDuplicate(candidate)) continue;
+      if (!canBeOption(candidate, partOfSpeech) || !isEligible(candidate) || isDuplicate(candidate))
+        continue;
       const profile = createWordProfile(source.catalog, candidate);
       if (mayShareMeaning(tested, profile) || isUnsafe?.(profile)) continue;
       distractors.push(candidate);

@@ -7,7 +7,13 @@ import type { Accent } from '@/shared/settings/settings';
 import { canBeOption, listAntonymOptions, selectDistractors } from './distractors';
 import type { DrillContext } from './drill-context';
 import { describeWord, getSpelling, markHeadword } from './question-text';
-import { createWordProfile, findWords, mayShareMeaning, type WordProfile } from './word-profile';
+import {
+  createAnswerProfile,
+  createWordProfile,
+  findWords,
+  mayShareMeaning,
+  type WordProfile,
+} from './word-profile';
 
 const SECOND_SENSE_PROBABILITY = 0.4;
 
@@ -44,7 +50,7 @@ function selectTemptingWords(tested: WordProfile, { catalog, random }: DrillCont
 
 function buildFirstSenseQuestion(word: Word, context: DrillContext): Question | undefined {
   const { catalog, accent } = context;
-  const tested = createWordProfile(catalog, word);
+  const tested = createAnswerProfile(catalog, word);
   const preferredWords = selectTemptingWords(tested, context);
   const distractors = selectDistractors(tested, context, { preferredWords });
   if (!distractors) return undefined;
@@ -65,7 +71,7 @@ function buildSecondSenseQuestion(
   context: DrillContext,
 ): Question | undefined {
   const { catalog, accent } = context;
-  const distractors = selectDistractors(createWordProfile(catalog, word), context, {
+  const distractors = selectDistractors(createAnswerProfile(catalog, word), context, {
     partOfSpeech,
   });
   if (!distractors) return undefined;

@@ -4,21 +4,16 @@ import { BLANK, type Question, type QuestionPart } from '@/shared/questions/ques
 import { shuffleItems } from '@/shared/random/shuffle';
 import type { Accent } from '@/shared/settings/settings';
 
-import {
-  canBeOption,
-  hasClueSentence,
-  isFunctionWord,
-  listAntonymOptions,
-  selectDistractors,
-} from './distractors';
+import { canBeOption, isFunctionWord, listAntonymOptions, selectDistractors } from './distractors';
 import type { DrillContext } from './drill-context';
 import { mayHaveSamePolarity } from './polarity';
 import { createBlankSentence, describeWord, getSpelling, markHeadword } from './question-text';
 import {
-  createWordProfile,
+  createAnswerProfile,
   findWords,
   haveCommonItem,
   haveSameRoot,
+  isSubjectTerm,
   listKeywordStems,
   mayShareMeaning,
   type WordProfile,
@@ -42,13 +37,15 @@ function mayFitSameContext(tested: WordProfile, candidate: WordProfile): boolean
 
 /** Adverbs and connectives fit most blanks, and a custom word's example may hold no clue, so they get none. */
 export function buildBlankQuestion(word: Word, context: DrillContext): Question | undefined {
-  if (isFunctionWord(word.partOfSpeech) || !hasClueSentence(word)) return undefined;
+  if (isFunctionWord(word.partOfSpeech) || word.isCustom) return undefined;
   const sentence = createBlankSentence(word);
   if (!sentence) return undefined;
 
-  const tested = createWordProfile(context.catalog, word);
+  const tested = createAnswerProfile(context.catalog, word);
   const sentenceStems = listKeywordStems(sentence);
   const distractors = selectDistractors(tested, context, {
+    // A general word, such as "spectacular" or "hindrance", fits too many sentences.
+    isEligible: (candidate) => isSubjectTerm(context.catalog, candidate),
     isUnsafe: (candidate) =>
       mayFitSameContext(tested, candidate) || haveCommonItem(sentenceStems, candidate.stems),
   });
@@ -77,10 +74,12 @@ export function buildSynonymQuestion(word: Word, context: DrillContext): Questio
   );
   if (!synonym) return undefined;
 
-  const tested = createWordProfile(catalog, word);
-  const answer = createWordProfile(catalog, synonym);
+  const tested = createAnswerProfile(catalog, word);
+  const answer = createAnswerProfile(catalog, synonym);
   const distractors = selectDistractors(tested, context, {
     preferredWords: shuffleItems(listAntonymOptions(catalog, word), random).slice(0, 1),
+    // The catalog lists synonyms for first senses only, so a second sense could match unnoticed.
+    isEligible: ({ definitions }) => definitions.length === 1,
     isUnsafe: (candidate) =>
       mayFitSameContext(tested, candidate) || mayShareMeaning(answer, candidate),
   });
