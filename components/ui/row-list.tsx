@@ -26,6 +26,8 @@ export function RowList<Item extends { id: string }>({
         renderItem={({ item }) => <Column paddingBottom="$sm">{renderRow(item)}</Column>}
         ListHeaderComponent={header}
         contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </ContentColumn>

@@ -4,6 +4,7 @@ import { ExamMenu } from '@/components/exam/exam-menu';
 import { Header } from '@/components/ui/header';
 import { ContentColumn } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { BrowseRow } from '@/components/word-groups/browse-row';
 import { FilterChips } from '@/components/word-query/filter-chips';
 import { NoMatchesState } from '@/components/word-query/no-matches-state';
 import { OtherExamsNote } from '@/components/word-query/other-exams-note';
@@ -16,6 +17,7 @@ import { WordList } from './word-list';
 export function WordListScreen(): ReactElement {
   const { query, words, otherExamWords, examWordCount, searchInput, setFilter, clearFilters } =
     useWordList();
+  const isFiltered = query.filter !== 'all' || query.searchText !== '';
 
   return (
     <Screen>
@@ -29,7 +31,7 @@ export function WordListScreen(): ReactElement {
         {words.length > 0 && <OtherExamsNote words={otherExamWords} />}
       </ContentColumn>
       {words.length > 0 ? (
-        <WordList query={query} words={words} />
+        <WordList query={query} words={words} header={isFiltered ? null : <BrowseRow />} />
       ) : (
         <NoMatchesState query={query} onClearFilters={clearFilters} />
       )}

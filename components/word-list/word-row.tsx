@@ -30,7 +30,7 @@ export function WordRow({ word, detail }: WordRowProps): ReactElement {
   const subtitle = progress.isLocked ? 'Bonus word' : (detail ?? word.partOfSpeech);
 
   return (
-    <Column paddingBottom="$sm" testID={`word-row-${word.id}`}>
+    <Column testID={`word-row-${word.id}`}>
       <ListRow
         aria-label={[word.headword, subtitle, ...markers.map(({ label }) => label)].join(', ')}
         title={word.headword}

@@ -39,7 +39,7 @@ export function NoMatchesState({ query, onClearFilters }: NoMatchesStateProps): 
       {hasOtherExamWords && (
         <Column gap="$sm">
           <OtherExamsNote words={otherExamWords} />
-          <Column>
+          <Column gap="$sm">
             {otherExamWords.slice(0, MAX_ROW_COUNT).map((word) => (
               <WordRow key={word.id} word={word} />
             ))}

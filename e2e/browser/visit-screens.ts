@@ -9,6 +9,7 @@ import { visitPlan, visitStudy } from './scenarios/plan';
 import { visitPractice, visitQuiz } from './scenarios/quiz';
 import { visitAccountDeletion, visitSettings, visitStorageWarning } from './scenarios/settings';
 import { visitUpgrades } from './scenarios/upgrades';
+import { visitWordGroups } from './scenarios/word-groups';
 import { visitImport, visitWords } from './scenarios/words';
 
 /**
@@ -33,6 +34,7 @@ export async function visitEveryScreen(
     visitWords,
     visitPlan,
     visitStudy,
+    visitWordGroups,
     visitImport,
   ]) {
     await visitScreens(page, captureScreen);

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { RowList } from '@/components/ui/row-list';
+import { Section } from '@/components/ui/section';
+import type { GroupSection } from '@/shared/words/group-sections';
+import type { WordGroup } from '@/shared/words/word-group';
+
+import { GroupRow } from './group-row';
+
+interface GroupItem {
+  id: string;
+  group: WordGroup;
+  /** Set on the first item of each section. */
+  sectionTitle?: string;
+}
+
+function renderGroupItem({ group, sectionTitle }: GroupItem): ReactElement {
+  const row = <GroupRow group={group} />;
+  return sectionTitle ? <Section title={sectionTitle}>{row}</Section> : row;
+}
+
+export function GroupList({ sections }: { sections: GroupSection[] }): ReactElement {
+  const items = sections.flatMap(({ title, groups }) =>
+    groups.map((group, index) => ({
+      id: `${group.key.type}/${group.key.id}`,
+      group,
+      sectionTitle: index === 0 ? title : undefined,
+    })),
+  );
+  return <RowList items={items} renderRow={renderGroupItem} />;
+}

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { getCardHeadword, swipeCard } from '@/e2e/support/deck-interactions';
+import { advanceTime, enterText, openTab, pressControl } from '@/e2e/support/interactions';
+import { listRenderedWordIds } from '@/e2e/support/list-queries';
+import { renderApp } from '@/e2e/support/render-app';
+import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
+import { findTestWord, getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
+import { SEARCH_DEBOUNCE_MS } from '@/hooks/words/use-search-input';
+import { bundledCatalogData } from '@/shared/catalog/bundled-catalog';
+import { bundledLoaders } from '@/shared/catalog/bundled-loaders';
+import { createCatalog } from '@/shared/catalog/catalog';
+
+const GROUP_URL = '/group/topic/law';
+const greWordIds = GRE_STUDY_ORDER.slice(10, 14).map((word) => word.id);
+const otherExamWord = findTestWord((word) => !word.exams.includes('GRE'));
+const wordIds = [...greWordIds, otherExamWord.id];
+const catalog = createCatalog(bundledCatalogData, {
+  ...bundledLoaders,
+  listTopics: () => [{ id: 'law', kind: 'topic', title: 'Law', description: 'Trials', wordIds }],
+});
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = { ...(await createGuestDevice()), catalog };
+});
+
+it('opens a root that a search in Browse finds', async () => {
+  await renderApp(device, '/words');
+  await pressControl(/^Browse/);
+  await enterText('Search topics and roots', 'corpor');
+  await advanceTime(SEARCH_DEBOUNCE_MS);
+
+  await pressControl(/^corp, corpor, body/);
+
+  expect(listRenderedWordIds()).toContain('corporeal');
+});
+
+it("adds the other exams' words after a press on All exams", async () => {
+  await renderApp(device, GROUP_URL);
+  expect(listRenderedWordIds()).toEqual([...greWordIds].sort());
+
+  await pressControl('All exams (5)');
+
+  expect(listRenderedWordIds()).toEqual([...wordIds].sort());
+});
+
+it('returns from the flashcards to the group, which counts the mastered word', async () => {
+  await renderApp(device, GROUP_URL);
+  await pressControl('Flashcards');
+  await swipeCard('right');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('1 of 4 mastered')).toBeOnTheScreen();
+});
+
+it("keeps the positions of the main deck and the group's deck apart", async () => {
+  await renderApp(device, GROUP_URL);
+  await pressControl('Flashcards');
+  await swipeCard('left');
+  await renderApp(device);
+  await openTab('Flashcards');
+  await swipeCard('left');
+  await swipeCard('left');
+
+  await renderApp(device, `${GROUP_URL}/flashcards?exam=GRE`);
+  expect(getCardHeadword()).toBe(getGreWord(11).headword);
+  await renderApp(device, '/flashcards');
+  expect(getCardHeadword()).toBe(getGreWord(2).headword);
+});
+
+it("asks only the group's words in a quiz", async () => {
+  await renderApp(device, GROUP_URL);
+  await pressControl('Quiz');
+
+  await pressControl('Start practice');
+
+  const [session] = await accessStoredData(device, async ({ quizzes }) => {
+    await quizzes.loadSessions({ type: 'all' });
+    return quizzes.getState().listSessions();
+  });
+  expect(new Set(session?.wordIds)).toEqual(new Set(greWordIds));
+});
+
+it.each(['/group/topic/unknown', '/group/unknown/law/quiz'])(
+  'shows Not found at %s',
+  async (url) => {
+    await renderApp(device, url);
+
+    expect(screen.getByText("We couldn't find that group")).toBeOnTheScreen();
+  },
+);
