@@ -8,7 +8,13 @@ import { useEffect, useState } from 'react';
 import type { Services } from '@/services/services';
 import { loadAppRuntime, type AppRuntime } from '@/stores/app-runtime';
 
-const FONT_SOURCES = { Nunito_600SemiBold, Nunito_800ExtraBold, Nunito_900Black, ...Ionicons.font };
+const FONT_SOURCES = {
+  Nunito_600SemiBold,
+  Nunito_800ExtraBold,
+  Nunito_900Black,
+  GoogleSans_500Medium: require('@/assets/sign-in/GoogleSans_500Medium.ttf') as number,
+  ...Ionicons.font,
+};
 
 type LaunchState =
   | { status: 'loading' }

@@ -9,7 +9,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/hooks/use-runtime';
 import { SIGN_IN_PROVIDERS, type SignInProvider } from '@/shared/api/auth-protocol';
 
-const PROVIDER_NAMES: Record<SignInProvider, string> = { google: 'Google', apple: 'Apple' };
+import { ProviderButton } from './provider-button';
 
 interface SignInButtonsProps {
   /** Makes "Continue as guest" the main button. By default it is a link. */
@@ -35,12 +35,9 @@ export function SignInButtons({
   return (
     <Column gap="$sm">
       {SIGN_IN_PROVIDERS.map((provider) => (
-        <Button
+        <ProviderButton
           key={provider}
-          label={`Continue with ${PROVIDER_NAMES[provider]}`}
-          icon={`logo-${provider}`}
-          size="large"
-          tone="neutral"
+          provider={provider}
           isDisabled={pending !== null}
           isLoading={pending?.input === provider}
           onPress={() => signIn(provider)}
