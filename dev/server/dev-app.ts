@@ -25,6 +25,7 @@ export function createDevDependencies(
     logger,
     getCurrentTime: () => Date.now(),
     sessionSecret: 'wordlark-development-session-secret',
+    supportEmail: 'support@wordlark.example',
     trustedProxyCount: 0,
     rateLimits: {
       perAddress: Infinity,

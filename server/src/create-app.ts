@@ -55,7 +55,7 @@ export function createApp(dependencies: ServerDependencies): Express {
     createEntitlementRoutes(dependencies, authenticate),
     createAccountRoutes(dependencies, authenticate),
     createFeedbackRoutes(dependencies),
-    createLegalRoutes(),
+    createLegalRoutes(dependencies),
   );
 
   app.use(() => {

@@ -29,6 +29,8 @@ export interface ServerDependencies {
   getCurrentTime: () => number;
   /** Signs session tokens. */
   sessionSecret: string;
+  /** The address that the privacy policy and the terms give. */
+  supportEmail: string;
   /** The number of reverse proxies in front of the server. */
   trustedProxyCount: number;
   rateLimits: RateLimits;

@@ -11,6 +11,7 @@ const ENVIRONMENT = {
   DATABASE_URL: createTestDatabaseUrl(),
   SESSION_SECRET: 's'.repeat(32),
   PUBLIC_URL: 'https://api.wordlark.example',
+  SUPPORT_EMAIL: 'support@wordlark.example',
   TRUSTED_PROXY_COUNT: '0',
 };
 

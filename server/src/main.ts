@@ -33,6 +33,7 @@ async function main(): Promise<void> {
     logger,
     getCurrentTime: Date.now,
     sessionSecret: SESSION_SECRET,
+    supportEmail: config.core.SUPPORT_EMAIL,
     trustedProxyCount: TRUSTED_PROXY_COUNT,
     rateLimits: RATE_LIMITS,
     catalog: bundledCatalog,

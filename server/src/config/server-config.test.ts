@@ -13,6 +13,7 @@ const CORE_ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/wordlark',
   SESSION_SECRET: 's'.repeat(32),
   PUBLIC_URL: 'https://api.wordlark.example',
+  SUPPORT_EMAIL: 'support@wordlark.example',
   TRUSTED_PROXY_COUNT: '0',
 };
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'wordlark-config-'));

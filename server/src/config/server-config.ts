@@ -27,6 +27,7 @@ const CORE_VARIABLES = {
   DATABASE_URL: z.url(),
   SESSION_SECRET: secretSchema,
   PUBLIC_URL: z.url().transform((url) => url.replace(/\/$/, '')),
+  SUPPORT_EMAIL: z.email(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/).transform(Number),

@@ -14,3 +14,12 @@ it.each([
   expect(data).toContain('width=device-width');
   expect(data).toContain(`<h1>${expectedHeading}</h1>`);
 });
+
+it('GET /privacy links the support address under the account deletion heading', async () => {
+  const client = await server.startInstance({ supportEmail: 'help@example.com' });
+
+  const { data } = await client.get<string>('/privacy');
+
+  const deletionSection = data.split('<h2').find((html) => html.includes('id="delete-account"'));
+  expect(deletionSection).toContain('href="mailto:help@example.com"');
+});

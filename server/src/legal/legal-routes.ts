@@ -4,6 +4,7 @@ import path from 'node:path';
 import { Router } from 'express';
 import { marked } from 'marked';
 
+import type { ServerDependencies } from '../dependencies';
 import { DOCS_DIRECTORY } from '../paths';
 
 const PAGE_TITLES = { privacy: 'Wordlark privacy policy', terms: 'Wordlark terms of use' };
@@ -29,10 +30,11 @@ function renderPage(title: string, markdown: string): string {
 }
 
 /** Serves docs/privacy.md and docs/terms.md as public pages, for the app and the store listings. */
-export function createLegalRoutes(): Router {
+export function createLegalRoutes({ supportEmail }: ServerDependencies): Router {
   const router = Router();
   for (const [name, title] of Object.entries(PAGE_TITLES)) {
-    const html = renderPage(title, readFileSync(path.join(DOCS_DIRECTORY, `${name}.md`), 'utf8'));
+    const markdown = readFileSync(path.join(DOCS_DIRECTORY, `${name}.md`), 'utf8');
+    const html = renderPage(title, markdown.replaceAll('{{SUPPORT_EMAIL}}', `<${supportEmail}>`));
     router.get(`/${name}`, (_request, response) => {
       response.type('html').send(html);
     });
