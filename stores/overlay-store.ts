@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from './readonly-store';
 
 /** A sheet that any screen can open. */
-type GlobalSheet = { type: 'ai_consent'; onAgree: () => void } | { type: 'ai_limit' };
+type GlobalSheet =
+  { type: 'ai_consent'; onAgree: () => void } | { type: 'ai_limit'; onLimitRaised: () => void };
 
 interface OverlayState {
   globalSheet: GlobalSheet | null;

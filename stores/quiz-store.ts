@@ -34,8 +34,10 @@ interface QuizView {
 
 export interface QuizStore extends ReadonlyStore<QuizView> {
   loadSessions: (filter: RecordFilter) => Promise<void>;
-  /** Stores a session that has words and awaits its questions. */
+  /** Stores, on this device only, a session that has words and awaits its questions. */
   createAiQuiz: (setup: QuizSetup, provider: Provider) => QuizSession;
+  /** Deletes the session if its status is `generating`. `getSession` keeps it for its open screen. */
+  discardAiQuiz: (sessionId: string) => void;
   /** Stores a session whose questions come from the catalog. */
   createPractice: (setup: QuizSetup) => QuizSession;
   /** Stores a new session with the questions of `session`, reshuffled. */
@@ -50,10 +52,11 @@ export function createQuizStore(
   recordReview: ReviewRecorder,
 ): QuizStore {
   const { catalog, createUuid, random } = services;
+  const discardedSessions = new Map<string, QuizSession>();
   const store = createDerivedStore([quizSessions], (): QuizView => {
     const { records } = quizSessions.getState();
     return {
-      getSession: (sessionId) => records.get(sessionId),
+      getSession: (sessionId) => records.get(sessionId) ?? discardedSessions.get(sessionId),
       listSessions: () => records.listValues().sort(compareNewestFirst),
     };
   });
@@ -90,12 +93,17 @@ export function createQuizStore(
       const wordIds = rankWords(setup)
         .slice(0, setup.questionCount)
         .map((word) => word.id);
-      return saveSession(
-        createGeneratingSession(
-          createIdentity(provider, setup.filter),
-          shuffleItems(wordIds, random),
-        ),
-      );
+      const identity = createIdentity(provider, setup.filter);
+      const session = createGeneratingSession(identity, shuffleItems(wordIds, random));
+      // Not marked as unsent, because a session that has been pushed cannot be discarded.
+      quizSessions.applyServerRecords([session]);
+      return session;
+    },
+    discardAiQuiz(sessionId) {
+      const session = store.getState().getSession(sessionId);
+      if (session?.status !== 'generating') return;
+      discardedSessions.set(sessionId, session);
+      quizSessions.deleteRecords([session]);
     },
     createPractice(setup) {
       const questions: QuestionContent[] = [];

@@ -18,7 +18,11 @@ export function SyncCard({ account }: { account: Account }): ReactElement {
     account.sync,
   );
   const isOnline = useIsOnline();
-  const { runAction: runSync } = useAsyncAction("Couldn't sync.", account.sync.runSync);
+  const { runAction: runSync } = useAsyncAction("Couldn't sync.", async () => {
+    // Upgrades and AI usage are not synced records.
+    void account.learner.queryCache.queryClient.invalidateQueries();
+    await account.sync.runSync();
+  });
 
   return (
     <Card backgroundColor="$tint">

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { DefinitionRow } from '@/components/word/definition-row';
 import { getQuizHref, navigateBack } from '@/hooks/navigation';
-import { useQuizSessions } from '@/hooks/quiz/use-quiz-sessions';
+import { useEarlierScores } from '@/hooks/quiz/use-earlier-scores';
 import { useLearnerStores, useServices } from '@/hooks/use-runtime';
 import type { QuizSession } from '@/shared/quiz/quiz-session';
 import { getScorePercentage, isAnsweredCorrectly } from '@/shared/quiz/quiz-transitions';
@@ -19,30 +19,19 @@ import { getScorePercentage, isAnsweredCorrectly } from '@/shared/quiz/quiz-tran
 import { ScoreChart } from './score-chart';
 import { ScoreRing } from './score-ring';
 
-const CHARTED_SESSION_COUNT = 10;
-
-function describeScore(percentage: number, otherPercentages: number[]): string {
+function describeScore(percentage: number, earlierPercentages: number[]): string {
   if (percentage === 100) return 'A perfect score';
-  if (otherPercentages.length > 0 && otherPercentages.every((other) => other < percentage))
-    return 'Your best so far';
+  if (earlierPercentages.length > 0 && percentage > Math.max(...earlierPercentages))
+    return `Best of your last ${earlierPercentages.length + 1}`;
   return percentage >= 70 ? 'Nicely done' : 'Keep at it';
 }
 
 export function QuizResultsScreen({ session }: { session: QuizSession }): ReactElement {
   const { catalog } = useServices();
   const { quizzes } = useLearnerStores();
-  const completedSessions = useQuizSessions().sessions.filter(
-    ({ status }) => status === 'completed',
-  );
+  const earlierPercentages = useEarlierScores(session);
 
   const percentage = getScorePercentage(session);
-  const otherPercentages = completedSessions
-    .filter(({ id }) => id !== session.id)
-    .map(getScorePercentage);
-  const chartedPercentages = completedSessions
-    .slice(0, CHARTED_SESSION_COUNT)
-    .map(getScorePercentage)
-    .reverse();
   const missedWords = session.questions
     .filter((question) => !isAnsweredCorrectly(question))
     .flatMap((question) => catalog.getWord(question.wordId) ?? []);
@@ -60,11 +49,11 @@ export function QuizResultsScreen({ session }: { session: QuizSession }): ReactE
             >
               {session.score} / {session.questionCount}
             </Text>
-            <Text>{describeScore(percentage, otherPercentages)}</Text>
+            <Text>{describeScore(percentage, earlierPercentages)}</Text>
           </Column>
         </Row>
         <Section title="Past scores">
-          <ScoreChart percentages={chartedPercentages} />
+          <ScoreChart percentages={[...earlierPercentages, percentage]} />
         </Section>
         {missedWords.length > 0 && (
           <Section title="Missed words">

@@ -19,6 +19,7 @@ export function GenerationStatus({ account, session }: GenerationStatusProps): R
   const generation = useStore(account.quizGenerator, (state) => state[session.id]);
   const isOnline = useIsOnline();
   const runAiCall = useAiCall();
+  const generateQuestions = (): Promise<void> => account.quizGenerator.generateQuestions(session);
 
   if (generation === 'in_progress') {
     return (
@@ -38,7 +39,7 @@ export function GenerationStatus({ account, session }: GenerationStatusProps): R
       <Button
         label="Retry"
         isDisabled={!isOnline}
-        onPress={() => runAiCall(() => account.quizGenerator.generateQuestions(session))}
+        onPress={() => runAiCall(generateQuestions, generateQuestions)}
       />
     </EmptyState>
   );

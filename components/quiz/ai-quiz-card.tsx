@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ProviderChips } from '@/components/assistant/provider-chips';
@@ -7,8 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card, Row } from '@/components/ui/layout';
 import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Text } from '@/components/ui/text';
-import { useAiCall } from '@/hooks/assistant/use-ai-call';
-import { getQuizHref } from '@/hooks/navigation';
+import { useStartAiQuiz } from '@/hooks/quiz/use-start-ai-quiz';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useAccount } from '@/hooks/use-runtime';
 import { useSettingOverride } from '@/hooks/use-setting';
@@ -22,16 +20,8 @@ interface AiQuizCardProps {
 export function AiQuizCard({ setup, isDisabled }: AiQuizCardProps): ReactElement {
   const account = useAccount();
   const isOnline = useIsOnline();
-  const runAiCall = useAiCall();
+  const startAiQuiz = useStartAiQuiz();
   const [provider, setProvider] = useSettingOverride('defaultProvider');
-
-  function generateQuiz(): void {
-    runAiCall(({ learner, quizGenerator }) => {
-      const session = learner.quizzes.createAiQuiz(setup, provider);
-      router.push(getQuizHref(session.id));
-      return quizGenerator.generateQuestions(session);
-    });
-  }
 
   return (
     <Card>
@@ -50,7 +40,7 @@ export function AiQuizCard({ setup, isDisabled }: AiQuizCardProps): ReactElement
         label="Generate"
         icon="sparkles"
         isDisabled={isDisabled || !isOnline}
-        onPress={generateQuiz}
+        onPress={() => startAiQuiz(setup, provider)}
       />
     </Card>
   );

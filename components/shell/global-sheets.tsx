@@ -17,7 +17,11 @@ export function GlobalSheets(): ReactElement | null {
         account && <AiConsentSheet account={account} onAgree={sheet.onAgree} onClose={onClose} />
       );
     case 'ai_limit':
-      return account && <AiLimitSheet account={account} onClose={onClose} />;
+      return (
+        account && (
+          <AiLimitSheet account={account} onLimitRaised={sheet.onLimitRaised} onClose={onClose} />
+        )
+      );
     case undefined:
       return null;
   }

@@ -13,16 +13,24 @@ import { ProductCard } from './product-card';
 
 interface AiLimitSheetProps {
   account: Account;
+  onLimitRaised: () => void;
   onClose: () => void;
 }
 
-export function AiLimitSheet({ account, onClose }: AiLimitSheetProps): ReactElement {
+export function AiLimitSheet({ account, onLimitRaised, onClose }: AiLimitSheetProps): ReactElement {
   const usage = useUsage(account);
   const hasAiPlus = useStore(account.learner.ownership, (ownership) => ownership.ai_plus);
   const dailyLimit = hasAiPlus ? DAILY_AI_LIMITS.aiPlus : DAILY_AI_LIMITS.free;
 
-  // A purchase lifts the limit.
-  useEffect(() => account.learner.ownership.subscribe(onClose), [account, onClose]);
+  useEffect(
+    () =>
+      account.learner.ownership.subscribe((ownership, previousOwnership) => {
+        if (!ownership.ai_plus || previousOwnership.ai_plus) return;
+        onClose();
+        onLimitRaised();
+      }),
+    [account, onLimitRaised, onClose],
+  );
 
   return (
     <Sheet title={`You've used today's ${dailyLimit} AI questions`} onClose={onClose}>

@@ -6,27 +6,11 @@ import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useProduct } from '@/hooks/upgrades/use-product';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { DAILY_AI_LIMITS } from '@/shared/assistant/ai-protocol';
 import type { ProductId } from '@/shared/entitlements/entitlement';
 import type { Account } from '@/stores/account/account';
 
-const PRODUCTS = {
-  ad_free: {
-    name: 'Ad-free',
-    icon: 'flash',
-    benefit: 'Unlock any bonus word with one tap. Wordlark never loads an ad.',
-  },
-  all_bonus: {
-    name: 'All bonus words',
-    icon: 'lock-open',
-    benefit: 'Every rare bonus word joins your flashcards and quizzes at once, with no ads.',
-  },
-  ai_plus: {
-    name: 'AI Plus',
-    icon: 'sparkles',
-    benefit: `${DAILY_AI_LIMITS.aiPlus} AI questions or quizzes a day instead of ${DAILY_AI_LIMITS.free}.`,
-  },
-} as const;
+import { PRODUCTS } from './products';
+import { TransferPrompt } from './transfer-prompt';
 
 interface ProductCardProps {
   account: Account;
@@ -53,10 +37,17 @@ export function ProductCard({ account, productId }: ProductCardProps): ReactElem
       onPress={product.reloadPrice}
     />
   );
+  const transferPrompt = product.transferablePurchase && (
+    <TransferPrompt
+      account={account}
+      purchases={[product.transferablePurchase]}
+      onClose={product.closeTransfer}
+    />
+  );
   const offer = product.isIncluded ? (
     <Text variant="caption">With All bonus words, you already see no ads.</Text>
   ) : (
-    purchaseButton
+    (transferPrompt ?? purchaseButton)
   );
 
   return (

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { screen } from '@testing-library/react-native';
 
 import { signInFromSettings, signOutFromSettings } from '@/e2e/support/account-interactions';
@@ -10,6 +12,8 @@ import type { TestDevice } from '@/e2e/support/test-device';
 import { PURCHASE_RETRY_INTERVAL_MS } from '@/hooks/upgrades/use-entitlement-updates';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { formatNumber } from '@/shared/text/format-count';
+import { purchaseProduct } from '@/stores/account/purchases';
+import { loadAppRuntime } from '@/stores/app-runtime';
 
 const server = setUpRealServer();
 const TOTAL_WITH_BONUS = `Total: ${formatNumber(bundledCatalog.listWords('GRE').length)}`;
@@ -48,6 +52,19 @@ describe('a purchase', () => {
     device.billing.approvePurchase('ai_plus');
     await advanceTime(0);
 
+    expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
+  });
+
+  it('made on another device arrives with Sync now', async () => {
+    await renderApp(device, '/settings');
+    const { session } = await loadAppRuntime(await createAiDevice({ server }));
+    const { account } = session.getState();
+    assert(account);
+    await purchaseProduct(account, 'ai_plus');
+
+    await pressControl('Sync now');
+
+    await pressControl('Upgrades');
     expect(screen.getByLabelText('AI Plus: owned')).toBeOnTheScreen();
   });
 
@@ -157,18 +174,18 @@ describe('all_bonus', () => {
 
 describe('ai_plus', () => {
   beforeEach(async () => {
-    interceptRoute(device, '/ai/ask', respondWithError('ai_limit_reached'));
-    await renderApp(device, '/ask');
-    await askQuestion('Hello');
     await pressControl(/^Get AI Plus/);
+    await renderApp(device, '/ask');
   });
 
-  it('bought in the upgrade sheet raises the limit to 200', async () => {
+  it('raises the limit to 200', async () => {
     expect(await screen.findByText('200 of 200 left today')).toBeOnTheScreen();
   });
 
   it('is not offered again at the limit, which says when it resets', async () => {
-    await pressControl('Retry');
+    interceptRoute(device, '/ai/ask', respondWithError('ai_limit_reached'));
+
+    await askQuestion('Hello');
 
     expect(screen.getByText(/^You get 200 more at/)).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Get AI Plus/)).toBeNull();

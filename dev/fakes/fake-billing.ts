@@ -13,9 +13,9 @@ export function createFakeBilling(createUuid: () => string): FakeBilling {
   const finishedIds = new Set<string>();
   const listeners = new Set<() => void>();
 
-  function addPurchase(productId: ProductId): StorePurchase {
+  function addPurchase(productId: ProductId, userId = ''): StorePurchase {
     const transactionId = createUuid();
-    const receipt = `dev-receipt:${productId}:${transactionId}`;
+    const receipt = `dev-receipt:${productId}:${transactionId}:${userId}`;
     const purchase: StorePurchase = { platform: 'ios', productId, transactionId, receipt };
     purchases.set(productId, purchase);
     return purchase;
@@ -30,11 +30,11 @@ export function createFakeBilling(createUuid: () => string): FakeBilling {
           currency: 'USD',
         }),
       })),
-    async purchase(productId) {
+    async purchase(productId, userId) {
       const purchase = purchases.get(productId);
       return purchase
         ? { status: 'already_owned', purchase }
-        : { status: 'purchased', purchase: addPurchase(productId) };
+        : { status: 'purchased', purchase: addPurchase(productId, userId) };
     },
     restore: async () => [...purchases.values()],
     listUnfinishedPurchases: async () =>

@@ -23,6 +23,7 @@ export interface PlayPurchase {
   purchaseState: number;
   purchaseTimeMillis: string;
   acknowledgementState: number;
+  obfuscatedExternalAccountId?: string;
 }
 
 interface PlayState {

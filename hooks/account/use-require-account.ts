@@ -19,7 +19,8 @@ function runWhenRestored(account: Account, action: AccountAction): (() => void) 
 
 /**
  * Returns a function that runs an action as the account. A guest signs in first. The action is dropped
- * if they do not, or if they leave the screen before their progress has been restored.
+ * if they do not, or if they leave the screen before their progress has been restored. It must read
+ * settings and progress from its `account`, because what the render captured can be the guest's.
  */
 export function useRequireAccount(): (action: AccountAction) => void {
   const { session, overlay } = useRuntime();

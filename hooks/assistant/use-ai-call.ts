@@ -7,23 +7,29 @@ import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 /** Stores its own error for the screen to show, and then rejects. */
 type AiCall = (account: Account) => Promise<void>;
 
-/** Returns a function that runs an AI call after sign-in and consent, and handles the daily limit. */
-export function useAiCall(): (call: AiCall) => void {
+const retryPendingQuestion: AiCall = ({ conversation }) => conversation.retryQuestion();
+
+/**
+ * Returns a function that runs `call` after sign-in and consent. At the daily limit it offers AI Plus,
+ * and runs `retryCall` if the learner buys that.
+ */
+export function useAiCall(): (call: AiCall, retryCall?: AiCall) => void {
   const { overlay, services } = useRuntime();
   const requireAccount = useRequireAccount();
 
-  async function runCall(call: AiCall, account: Account): Promise<void> {
+  async function runCall(account: Account, call: AiCall, retryCall: AiCall): Promise<void> {
     await call(account).catch((error: unknown) => {
       services.logger.logError('An AI call failed', error);
-      if (getRequestFailure(error) === 'ai_limit_reached')
-        overlay.openGlobalSheet({ type: 'ai_limit' });
+      if (getRequestFailure(error) !== 'ai_limit_reached') return;
+      const onLimitRaised = (): void => void runCall(account, retryCall, retryCall);
+      overlay.openGlobalSheet({ type: 'ai_limit', onLimitRaised });
     });
     await account.learner.queryCache.queryClient.invalidateQueries({ queryKey: QUERY_KEYS.usage });
   }
 
-  return (call) =>
+  return (call, retryCall = retryPendingQuestion) =>
     requireAccount((account) => {
-      const startCall = (): void => void runCall(call, account);
+      const startCall = (): void => void runCall(account, call, retryCall);
       if (account.learner.settings.getState().hasAiConsent) startCall();
       else overlay.openGlobalSheet({ type: 'ai_consent', onAgree: startCall });
     });

@@ -1,14 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/hooks/use-runtime';
+import type { StorePurchase } from '@/services/billing/billing';
 import type { ProductId } from '@/shared/entitlements/entitlement';
 import type { Account } from '@/stores/account/account';
-import { purchaseProduct, type PurchaseOutcome } from '@/stores/account/purchases';
+import { purchaseProduct, type PurchaseStatus } from '@/stores/account/purchases';
 import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 
-const OUTCOME_MESSAGES: Record<PurchaseOutcome, string> = {
+const STATUS_MESSAGES: Record<PurchaseStatus, string> = {
   purchased: 'Thank you! Your upgrade is ready.',
   already_owned: "You already own this, so we've restored it at no charge.",
   pending: 'Your payment is pending. The upgrade starts as soon as it goes through.',
@@ -26,6 +28,9 @@ interface ProductState {
   localizedPrice: string | undefined;
   isLoadingPrice: boolean;
   isPurchasing: boolean;
+  /** The store account's purchase of the product, once it is known to belong to another account. */
+  transferablePurchase: StorePurchase | null;
+  closeTransfer: () => void;
   reloadPrice: () => void;
   startPurchase: () => void;
 }
@@ -38,8 +43,11 @@ export function useProduct(account: Account, productId: ProductId): ProductState
     { queryKey: QUERY_KEYS.products, queryFn: () => services.billing.getProducts() },
     learner.queryCache.queryClient,
   );
+  const [transferablePurchase, setTransferablePurchase] = useState<StorePurchase | null>(null);
   const { runAction, pending } = useAsyncAction("Couldn't buy the upgrade.", async () => {
-    overlay.showToast(OUTCOME_MESSAGES[await purchaseProduct(account, productId)]);
+    const outcome = await purchaseProduct(account, productId);
+    if (outcome.status === 'other_account') setTransferablePurchase(outcome.purchase);
+    else overlay.showToast(STATUS_MESSAGES[outcome.status]);
   });
 
   return {
@@ -49,6 +57,8 @@ export function useProduct(account: Account, productId: ProductId): ProductState
       ?.localizedPrice,
     isLoadingPrice: products.isFetching,
     isPurchasing: pending !== null,
+    transferablePurchase,
+    closeTransfer: () => setTransferablePurchase(null),
     reloadPrice: () => void products.refetch(),
     startPurchase: runAction,
   };

@@ -1,7 +1,9 @@
 import {
   entitlementsResponseSchema,
+  receiptResponseSchema,
   type EntitlementsResponse,
   type ReceiptRequest,
+  type ReceiptResponse,
 } from '@/shared/entitlements/entitlement';
 
 import type { ApiClient } from './api-client';
@@ -12,8 +14,8 @@ export function fetchEntitlements(client: ApiClient): Promise<EntitlementsRespon
 
 export function postReceipt(
   client: ApiClient,
-  { platform, productId, receipt }: ReceiptRequest,
-): Promise<EntitlementsResponse> {
-  const request = { method: 'POST', url: '/entitlements', data: { platform, productId, receipt } };
-  return client.sendRequest(request, entitlementsResponseSchema);
+  { platform, productId, receipt, allowTransfer }: Required<ReceiptRequest>,
+): Promise<ReceiptResponse> {
+  const data = { platform, productId, receipt, allowTransfer };
+  return client.sendRequest({ method: 'POST', url: '/entitlements', data }, receiptResponseSchema);
 }

@@ -5,7 +5,7 @@ export interface StoreProduct {
   localizedPrice: string;
 }
 
-export interface StorePurchase extends ReceiptRequest {
+export interface StorePurchase extends Omit<ReceiptRequest, 'allowTransfer'> {
   /** Identifies the purchase to `finishPurchase`. */
   transactionId: string;
 }
@@ -17,7 +17,8 @@ export type PurchaseResult =
 /** The store's billing. Each method rejects if the store reports a failure. */
 export interface Billing {
   getProducts: () => Promise<StoreProduct[]>;
-  purchase: (productId: ProductId) => Promise<PurchaseResult>;
+  /** The store records `userId` in a new purchase, so the server knows which account started it. */
+  purchase: (productId: ProductId, userId: string) => Promise<PurchaseResult>;
   /** Returns every owned purchase. It can ask for the store password, so only a button calls it. */
   restore: () => Promise<StorePurchase[]>;
   /** Returns the paid purchases for which `finishPurchase` has not succeeded. */

@@ -13,6 +13,7 @@ import { createNativeBilling } from './native-billing';
 
 jest.mock('@/modules/store-billing');
 
+const USER_ID = '0b9f6c1e-3d52-4a7b-9c44-5e8a1f2d7b60';
 const PAID: NativePurchase = {
   productId: 'ad_free',
   transactionId: 'transaction-1',
@@ -111,9 +112,9 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     it('returns the paid purchase', async () => {
       mockPaymentSheet(PAID_RESPONSE);
 
-      const result = await billing.purchase('ad_free');
+      const result = await billing.purchase('ad_free', USER_ID);
 
-      expect(nativeModule.launchPurchase).toHaveBeenCalledWith('ad_free');
+      expect(nativeModule.launchPurchase).toHaveBeenCalledWith('ad_free', USER_ID);
       expect(result).toEqual({ status: 'purchased', purchase: expectedPurchase });
     });
 
@@ -121,20 +122,20 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
       nativeModule.getPurchases.mockResolvedValue([{ ...PAID, productId: 'ai_plus' }]);
       mockPaymentSheet(PAID_RESPONSE);
 
-      expect(await billing.purchase('ad_free')).toMatchObject({ status: 'purchased' });
+      expect(await billing.purchase('ad_free', USER_ID)).toMatchObject({ status: 'purchased' });
       expect(nativeModule.finishPurchase).not.toHaveBeenCalled();
     });
 
     it('returns cancelled if the user closes the sheet', async () => {
       mockPaymentSheet({ status: 'cancelled' });
 
-      expect(await billing.purchase('ad_free')).toEqual({ status: 'cancelled' });
+      expect(await billing.purchase('ad_free', USER_ID)).toEqual({ status: 'cancelled' });
     });
 
     it('returns already_owned without opening the sheet', async () => {
       nativeModule.getPurchases.mockResolvedValue([{ ...PAID, isFinished: true }]);
 
-      const result = await billing.purchase('ad_free');
+      const result = await billing.purchase('ad_free', USER_ID);
 
       expect(result).toEqual({ status: 'already_owned', purchase: expectedPurchase });
       expect(nativeModule.launchPurchase).not.toHaveBeenCalled();
@@ -143,7 +144,9 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     it("rejects with the store's message if the payment fails", async () => {
       mockPaymentSheet({ status: 'failed', message: 'Declined' });
 
-      await expect(billing.purchase('ad_free')).rejects.toThrow('ad_free failed: Declined');
+      await expect(billing.purchase('ad_free', USER_ID)).rejects.toThrow(
+        'ad_free failed: Declined',
+      );
     });
 
     it.each<[string, NativePurchase[]]>([
@@ -152,23 +155,25 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     ])('rejects if the store reports success with %s', async (_description, purchases) => {
       mockPaymentSheet({ status: 'ok', purchases });
 
-      await expect(billing.purchase('ad_free')).rejects.toThrow('no valid purchase of ad_free');
+      await expect(billing.purchase('ad_free', USER_ID)).rejects.toThrow(
+        'no valid purchase of ad_free',
+      );
     });
 
     it('rejects a second purchase while the first is in progress', async () => {
       mockPaymentSheet(PAID_RESPONSE);
-      const firstResult = billing.purchase('ad_free');
+      const firstResult = billing.purchase('ad_free', USER_ID);
 
-      await expect(billing.purchase('ai_plus')).rejects.toThrow('during another purchase');
+      await expect(billing.purchase('ai_plus', USER_ID)).rejects.toThrow('during another purchase');
       expect(await firstResult).toMatchObject({ status: 'purchased' });
     });
 
     it('allows another attempt after the native call rejects', async () => {
       mockPaymentSheet(PAID_RESPONSE);
       nativeModule.launchPurchase.mockRejectedValueOnce(new Error('Network error'));
-      await expect(billing.purchase('ad_free')).rejects.toThrow('Network error');
+      await expect(billing.purchase('ad_free', USER_ID)).rejects.toThrow('Network error');
 
-      expect(await billing.purchase('ad_free')).toMatchObject({ status: 'purchased' });
+      expect(await billing.purchase('ad_free', USER_ID)).toMatchObject({ status: 'purchased' });
     });
   });
 
@@ -236,7 +241,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     it('is called for an update after the sheet has closed', async () => {
       const listener = addMockListener();
       mockPaymentSheet({ status: 'cancelled' });
-      await billing.purchase('ad_free');
+      await billing.purchase('ad_free', USER_ID);
 
       emitUpdate(PAID_RESPONSE);
 
@@ -247,7 +252,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
       const listener = addMockListener();
       mockPaymentSheet({ status: 'cancelled' }, [OTHER_PRODUCT_UPDATE]);
 
-      expect(await billing.purchase('ad_free')).toEqual({ status: 'cancelled' });
+      expect(await billing.purchase('ad_free', USER_ID)).toEqual({ status: 'cancelled' });
       expect(listener).toHaveBeenCalledTimes(1);
     });
 
@@ -255,7 +260,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
       const listener = addMockListener();
       mockPaymentSheet(PAID_RESPONSE);
 
-      await billing.purchase('ad_free');
+      await billing.purchase('ad_free', USER_ID);
 
       expect(listener).not.toHaveBeenCalled();
     });
@@ -278,14 +283,14 @@ describe('with StoreKit', () => {
   it('returns pending for a purchase that awaits approval', async () => {
     mockPaymentSheet({ status: 'pending' });
 
-    expect(await billing.purchase('ad_free')).toEqual({ status: 'pending' });
+    expect(await billing.purchase('ad_free', USER_ID)).toEqual({ status: 'pending' });
   });
 
   it("calls the listener for an approval that arrives while the same product's sheet is open", async () => {
     const listener = addMockListener();
     mockPaymentSheet({ status: 'cancelled' }, [PAID_RESPONSE]);
 
-    await billing.purchase('ad_free');
+    await billing.purchase('ad_free', USER_ID);
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
@@ -296,7 +301,7 @@ describe('with StoreKit', () => {
     ]);
     mockPaymentSheet(PAID_RESPONSE);
 
-    expect(await billing.purchase('ad_free')).toMatchObject({ status: 'purchased' });
+    expect(await billing.purchase('ad_free', USER_ID)).toMatchObject({ status: 'purchased' });
     expect(nativeModule.finishPurchase.mock.calls).toEqual([['revoked-1']]);
   });
 
@@ -332,13 +337,13 @@ describe('with Play Billing', () => {
   it('returns pending for a purchase that awaits payment', async () => {
     mockPaymentSheet({ status: 'ok', purchases: [pendingPurchase] });
 
-    expect(await billing.purchase('ad_free')).toEqual({ status: 'pending' });
+    expect(await billing.purchase('ad_free', USER_ID)).toEqual({ status: 'pending' });
   });
 
   it('returns pending without opening the sheet if an earlier purchase awaits payment', async () => {
     nativeModule.getPurchases.mockResolvedValue([pendingPurchase]);
 
-    expect(await billing.purchase('ad_free')).toEqual({ status: 'pending' });
+    expect(await billing.purchase('ad_free', USER_ID)).toEqual({ status: 'pending' });
     expect(nativeModule.launchPurchase).not.toHaveBeenCalled();
   });
 
@@ -352,27 +357,29 @@ describe('with Play Billing', () => {
     it('returns it when the launch reports already_owned', async () => {
       nativeModule.launchPurchase.mockResolvedValue({ status: 'already_owned' });
 
-      expect(await billing.purchase('ad_free')).toMatchObject(expectedResult);
+      expect(await billing.purchase('ad_free', USER_ID)).toMatchObject(expectedResult);
     });
 
     it('returns it when the sheet reports already_owned', async () => {
       mockPaymentSheet({ status: 'already_owned' });
 
-      expect(await billing.purchase('ad_free')).toMatchObject(expectedResult);
+      expect(await billing.purchase('ad_free', USER_ID)).toMatchObject(expectedResult);
     });
 
     it('rejects when the second query also omits the purchase', async () => {
       nativeModule.getPurchases.mockResolvedValue([]);
       mockPaymentSheet({ status: 'already_owned' });
 
-      await expect(billing.purchase('ad_free')).rejects.toThrow('no valid purchase of ad_free');
+      await expect(billing.purchase('ad_free', USER_ID)).rejects.toThrow(
+        'no valid purchase of ad_free',
+      );
     });
   });
 
   it('rejects without waiting for an event if the sheet does not open', async () => {
     nativeModule.launchPurchase.mockResolvedValue({ status: 'failed', message: 'Unavailable' });
 
-    await expect(billing.purchase('ad_free')).rejects.toThrow('Unavailable');
+    await expect(billing.purchase('ad_free', USER_ID)).rejects.toThrow('Unavailable');
   });
 
   it('accepts an outcome that arrives before launchPurchase resolves', async () => {
@@ -381,13 +388,13 @@ describe('with Play Billing', () => {
       return PLAY_SHEET_OPENED;
     });
 
-    expect(await billing.purchase('ad_free')).toMatchObject({ status: 'purchased' });
+    expect(await billing.purchase('ad_free', USER_ID)).toMatchObject({ status: 'purchased' });
   });
 
   it('removes its native listener after a purchase', async () => {
     mockPaymentSheet(PAID_RESPONSE);
 
-    await billing.purchase('ad_free');
+    await billing.purchase('ad_free', USER_ID);
 
     expect(nativeListeners.size).toBe(0);
   });

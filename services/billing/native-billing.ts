@@ -52,14 +52,17 @@ export function createNativeBilling(): Billing {
   }
 
   /** Returns null if the store reports a purchase of `productId` but does not provide it. */
-  async function requestPurchase(productId: ProductId): Promise<PurchaseResult | null> {
+  async function requestPurchase(
+    productId: ProductId,
+    userId: string,
+  ): Promise<PurchaseResult | null> {
     // StoreKit reports a repeated purchase as a new one, so check ownership first.
     const existingPurchases = await nativeModule.getPurchases();
     const existingResult = findPurchaseResult(existingPurchases, productId, 'already_owned');
     if (existingResult) return existingResult;
     await finishRevokedPurchases(existingPurchases);
 
-    const response = await paymentSheet.requestPayment(productId);
+    const response = await paymentSheet.requestPayment(productId, userId);
     switch (response.status) {
       case 'ok':
         return findPurchaseResult(response.purchases, productId, 'purchased');
@@ -88,11 +91,11 @@ export function createNativeBilling(): Billing {
       });
     },
 
-    async purchase(productId) {
+    async purchase(productId, userId) {
       if (isPurchasing) throw new Error(`Cannot purchase ${productId} during another purchase`);
       isPurchasing = true;
       try {
-        const result = await requestPurchase(productId);
+        const result = await requestPurchase(productId, userId);
         if (!result) throw new Error(`The store returned no valid purchase of ${productId}`);
         return result;
       } finally {

@@ -4,14 +4,14 @@ import type { ProductId } from '@/shared/entitlements/entitlement';
 /** Hides the difference in how the two stores report the outcome of their payment sheet. */
 export interface PaymentSheet {
   /** Opens the sheet and resolves with its outcome. */
-  requestPayment: (productId: ProductId) => Promise<PurchaseResponse>;
+  requestPayment: (productId: ProductId, userId: string) => Promise<PurchaseResponse>;
   /** Returns whether `update`, an `onPurchasesUpdated` event, is the outcome of the open sheet. */
   isOutcome: (update: PurchaseResponse) => boolean;
 }
 
 export function createAppStorePaymentSheet(nativeModule: StoreBillingModule): PaymentSheet {
   return {
-    requestPayment: (productId) => nativeModule.launchPurchase(productId),
+    requestPayment: (productId, userId) => nativeModule.launchPurchase(productId, userId),
     isOutcome: () => false,
   };
 }
@@ -27,7 +27,7 @@ export function createPlayPaymentSheet(nativeModule: StoreBillingModule): Paymen
     return update.purchases.some(({ productId }) => productId === requestedProductId);
   }
 
-  async function requestPayment(productId: ProductId): Promise<PurchaseResponse> {
+  async function requestPayment(productId: ProductId, userId: string): Promise<PurchaseResponse> {
     let subscription: { remove: () => void } | undefined;
     // The event can arrive before `launchPurchase` resolves, so subscribe first.
     const outcome = new Promise<PurchaseResponse>((resolve) => {
@@ -37,7 +37,7 @@ export function createPlayPaymentSheet(nativeModule: StoreBillingModule): Paymen
     });
     requestedProductId = productId;
     try {
-      const launchResponse = await nativeModule.launchPurchase(productId);
+      const launchResponse = await nativeModule.launchPurchase(productId, userId);
       return launchResponse.status === 'ok' ? await outcome : launchResponse;
     } finally {
       requestedProductId = null;

@@ -1,3 +1,5 @@
+import type { Timestamp } from '@/shared/time/timestamp';
+
 import type { SqlExecutor } from './sql-executor';
 import type { SqlStatement } from './sqlite';
 
@@ -13,7 +15,9 @@ export type RecordFilter =
   | { type: 'ids'; ids: readonly string[] }
   | { type: 'reviews_of_words'; wordIds: readonly string[] }
   /** The `count` records with the latest `createdAt`. */
-  | { type: 'latest'; count: number };
+  | { type: 'latest'; count: number }
+  /** The `count` records with the latest `completedAt` that is at most `maxCompletedAt`. */
+  | { type: 'latest_completed'; count: number; maxCompletedAt: Timestamp };
 
 export interface StoredRecords<Item> {
   sent: Item[];
@@ -41,6 +45,11 @@ function buildFilterClause(filter: RecordFilter): SqlStatement {
       return {
         sql: `AND json ->> 'createdAt' IS NOT NULL ORDER BY json ->> 'createdAt' DESC LIMIT ?`,
         parameters: [filter.count],
+      };
+    case 'latest_completed':
+      return {
+        sql: `AND json ->> 'completedAt' <= ? ORDER BY json ->> 'completedAt' DESC LIMIT ?`,
+        parameters: [filter.maxCompletedAt, filter.count],
       };
   }
 }

@@ -13,8 +13,10 @@ export const receiptRequestSchema = z.object({
   productId: productIdSchema,
   /** A signed StoreKit transaction, or a Play purchase token. */
   receipt: createTextSchema(20_000).min(1),
+  /** Whether to take the purchase from another account. Version 1.0 omits it and expects that. */
+  allowTransfer: z.boolean().default(true),
 });
-export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;
+export type ReceiptRequest = z.input<typeof receiptRequestSchema>;
 export type StorePlatform = ReceiptRequest['platform'];
 
 const entitlementSchema = z.object({
@@ -27,3 +29,8 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const entitlementsResponseSchema = z.object({ entitlements: z.array(entitlementSchema) });
 export type EntitlementsResponse = z.infer<typeof entitlementsResponseSchema>;
+
+export const receiptResponseSchema = entitlementsResponseSchema.extend({
+  belongsToOtherAccount: z.boolean().default(false),
+});
+export type ReceiptResponse = z.infer<typeof receiptResponseSchema>;

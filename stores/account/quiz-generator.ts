@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { postQuizRequest } from '@/services/api/ai-api';
+import { getRequestFailure } from '@/services/api/request-error';
+import { findQuizExam } from '@/shared/quiz/quiz-exam';
 import { mergeQuizSessions, type QuizSession } from '@/shared/quiz/quiz-session';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 
@@ -10,12 +12,15 @@ import { throwIfSessionEnded, type AccountContext } from './account-context';
 type GenerationState = Record<string, 'in_progress' | Error | undefined>;
 
 export interface QuizGenerator extends ReadonlyStore<GenerationState> {
-  /** Fetches the questions of `session`. If that fails, it sets the status `failed` and rejects. */
+  /**
+   * Fetches the questions of `session`. If that fails, it sets the status `failed` and rejects.
+   * A new session that the daily limit refuses is discarded instead.
+   */
   generateQuestions: (session: QuizSession) => Promise<void>;
 }
 
 export function createQuizGenerator(context: AccountContext): QuizGenerator {
-  const { client, learner } = context;
+  const { client, learner, services } = context;
   const store = createStore<GenerationState>(() => ({}));
   const { quizSessions } = learner.collections;
 
@@ -31,15 +36,18 @@ export function createQuizGenerator(context: AccountContext): QuizGenerator {
     ...store,
     async generateQuestions(session) {
       const { id, source, wordIds } = session;
-      const { defaultProvider, selectedExam: exam } = learner.settings.getState();
+      const { defaultProvider, selectedExam } = learner.settings.getState();
       const provider = session.provider ?? defaultProvider;
+      const words = wordIds.flatMap((wordId) => services.catalog.getWord(wordId) ?? []);
+      const exam = findQuizExam(words, selectedExam);
 
       store.setState({ [id]: 'in_progress' });
       try {
         saveSession(await postQuizRequest(client, { id, provider, source, wordIds, exam }));
         store.setState({ [id]: undefined });
       } catch (error) {
-        saveSession({ ...session, status: 'failed' });
+        if (getRequestFailure(error) === 'ai_limit_reached') learner.quizzes.discardAiQuiz(id);
+        else saveSession({ ...session, status: 'failed' });
         store.setState({ [id]: error as Error });
         throw error;
       }

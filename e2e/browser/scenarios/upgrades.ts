@@ -11,6 +11,14 @@ export async function visitUpgrades(page: Page, captureScreen: CaptureScreen): P
   await clickControl(page, /^Get Ad-free/);
   await captureScreen('upgrades');
 
+  await page.route('**/entitlements', (route) =>
+    route.fulfill({ json: { entitlements: [], belongsToOtherAccount: true } }),
+  );
+  await clickControl(page, 'Restore purchases');
+  await page.getByRole('dialog').waitFor();
+  await captureScreen('purchase-transfer');
+  await page.unroute('**/entitlements');
+
   await page.goto('/word/abate');
   const json = { error: { code: 'ai_limit_reached', message: '' } };
   await page.route('**/ai/ask', (route) => route.fulfill({ status: 429, json }));

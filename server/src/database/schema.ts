@@ -119,7 +119,7 @@ export const purchases = pgTable(
   'purchases',
   {
     ...purchaseKeyColumns,
-    /** The latest user to post the receipt, or `null` once that account is deleted. */
+    /** The purchase's owner, or `null` once that account is deleted. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     productId: text().$type<ProductId>().notNull(),
     purchasedAt: timestamp(WITH_TIME_ZONE).notNull(),

@@ -242,3 +242,31 @@ describe('an App Store refund', () => {
     expect(await fetchActiveProductIds(client)).toEqual(['ai_plus']);
   });
 });
+
+describe('with allowTransfer false, the user in appAccountToken', () => {
+  async function postWithoutTransfer(overrides: Transaction): Promise<void> {
+    const receipt = await stub.signPayload({ ...transaction, ...overrides });
+    const request = { platform: 'ios', productId: 'ai_plus', receipt, allowTransfer: false };
+    await client.post('/entitlements', request);
+  }
+
+  it('receives a purchase that another user posts', async () => {
+    const purchaser = await signInTestUser(anonymousClient);
+
+    await postWithoutTransfer({ appAccountToken: purchaser.user.id });
+
+    expect(await fetchActiveProductIds(purchaser.client)).toEqual(['ai_plus']);
+  });
+
+  it("receives a new purchase that has the ID of another user's refunded one", async () => {
+    const purchaser = await signInTestUser(anonymousClient);
+    await postTransaction({ revocationDate: REFUND_TIME });
+
+    await postWithoutTransfer({
+      appAccountToken: purchaser.user.id,
+      purchaseDate: TIME_AFTER_REFUND,
+    });
+
+    expect(await fetchActiveProductIds(purchaser.client)).toEqual(['ai_plus']);
+  });
+});

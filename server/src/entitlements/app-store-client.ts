@@ -2,6 +2,7 @@ import { NotificationTypeV2, Type } from '@apple/app-store-server-library';
 import { z } from 'zod';
 
 import { ApiError } from '@/shared/api/api-error';
+import { uuidSchema } from '@/shared/api/uuid';
 
 import { createSignatureVerifier } from './app-store-signatures';
 import type { AppStoreClient } from './store-types';
@@ -17,6 +18,7 @@ const oneTimeTransactionSchema = z.object({
   originalTransactionId: z.string(),
   productId: z.string(),
   purchaseDate: dateSchema,
+  appAccountToken: uuidSchema.optional().catch(undefined),
   revocationDate: dateSchema.optional(),
 });
 type Transaction = z.infer<typeof oneTimeTransactionSchema>;
@@ -55,6 +57,7 @@ export function createAppStoreClient(config: AppStoreConfig): AppStoreClient {
       return {
         purchaseId: getPurchaseId(transaction),
         purchasedAt: transaction.purchaseDate,
+        purchaserId: transaction.appAccountToken,
         refundedAt: transaction.revocationDate,
       };
     },

@@ -27,17 +27,22 @@ export function createEntitlementRoutes(
 
   router.post('/entitlements', authenticate, parseJsonBody, async (request, response) => {
     const userId = getUserId(response);
-    const { platform, productId, receipt } = parseInput(receiptRequestSchema, request.body);
+    const receiptRequest = parseInput(receiptRequestSchema, request.body);
+    const { platform, productId, receipt } = receiptRequest;
     const verifier = receiptVerifiers[platform];
     if (!verifier) throw createUnconfiguredStoreError(platform);
 
     const purchase = await verifier.verifyReceipt(productId, receipt);
-    await upsertPurchase(database, userId, { platform, productId }, purchase);
+    const ownerId = await upsertPurchase(database, userId, receiptRequest, purchase);
     // The app also acknowledges after this response, so a failure here does not fail the request.
     await purchase.acknowledgePurchase?.().catch((error: unknown) => {
       logger.error({ error }, 'Acknowledging a purchase failed');
     });
-    response.json({ entitlements: await selectEntitlements(database, userId) });
+    response.json({
+      entitlements: await selectEntitlements(database, userId),
+      // The field is omitted when false, so the response to version 1.0's request is unchanged.
+      ...(ownerId !== userId && { belongsToOtherAccount: true }),
+    });
   });
 
   // App Store Server Notifications, version 2. The payload's signature authenticates the request.

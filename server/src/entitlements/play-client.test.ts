@@ -270,3 +270,16 @@ describe('pollPlayRefunds', () => {
     await expect(pollPlayRefunds(dependencies)).rejects.toThrow('status 500');
   });
 });
+
+it('grants a purchase to the user in obfuscatedExternalAccountId if allowTransfer is false', async () => {
+  const purchaser = await signInTestUser(await server.startInstance(dependencies));
+  const receipt = addPurchase({
+    ...VALID_PURCHASE,
+    obfuscatedExternalAccountId: purchaser.user.id,
+  });
+  const request = { platform: 'android', productId: 'ai_plus', receipt, allowTransfer: false };
+
+  await client.post('/entitlements', request);
+
+  expect(await fetchActiveProductIds(purchaser.client)).toEqual(['ai_plus']);
+});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '@/shared/api/api-error';
+import { uuidSchema } from '@/shared/api/uuid';
 
 import {
   createPlayRequestSender,
@@ -26,6 +27,7 @@ const productPurchaseSchema = z.object({
   purchaseTimeMillis: dateSchema,
   acknowledgementState: z.number().optional(),
   productId: z.string().optional(),
+  obfuscatedExternalAccountId: uuidSchema.optional().catch(undefined),
 });
 
 const voidedPurchasePageSchema = z.object({
@@ -68,14 +70,17 @@ export function createPlayClient(config: PlayConfig, transport: HttpTransport): 
         throw new ApiError('invalid_request', 'receipt: The payment is pending');
       }
 
-      const purchaseId = computeSha256(purchaseToken);
-      const purchasedAt = purchase.purchaseTimeMillis;
+      const verifiedPurchase = {
+        purchaseId: computeSha256(purchaseToken),
+        purchasedAt: purchase.purchaseTimeMillis,
+        purchaserId: purchase.obfuscatedExternalAccountId,
+      };
       if (purchase.purchaseState === PURCHASE_STATES.cancelled) {
         // The response has no cancellation time.
-        return { purchaseId, purchasedAt, refundedAt: purchasedAt };
+        return { ...verifiedPurchase, refundedAt: verifiedPurchase.purchasedAt };
       }
-      if (purchase.acknowledgementState === 1) return { purchaseId, purchasedAt };
-      return { purchaseId, purchasedAt, acknowledgePurchase: () => acknowledgePurchase(path) };
+      if (purchase.acknowledgementState === 1) return verifiedPurchase;
+      return { ...verifiedPurchase, acknowledgePurchase: () => acknowledgePurchase(path) };
     },
 
     async fetchRefunds() {

@@ -11,6 +11,8 @@ export interface VerifiedPurchase {
   /** The same for every receipt of one purchase, and unique within its store. */
   purchaseId: string;
   purchasedAt: Date;
+  /** The user who started the purchase. Absent if version 1.0 or a promotional code made it. */
+  purchaserId?: string;
   refundedAt?: Date;
   /** Present if the store awaits confirmation of delivery. Call it once the purchase is stored. */
   acknowledgePurchase?: () => Promise<void>;
