@@ -41,5 +41,7 @@ export const wordDetailsSchema = z.strictObject({
     .optional(),
   /** Set if TOEFL or IELTS also needs the entry's second definition. */
   secondSenseCollocation: textSchema.optional(),
+  /** Set if learners know the word in another sense than the exam's, so the plan checks a claim to know it. */
+  hasFamiliarSense: z.literal(true).optional(),
 });
 export type WordDetails = z.infer<typeof wordDetailsSchema>;

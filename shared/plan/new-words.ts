@@ -1,31 +1,61 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+
 import type { Word } from '@/shared/catalog/word-schema';
+import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
+import type { ProgressView } from '@/shared/progress/progress-view';
+import { compareStrings } from '@/shared/sync/compare-values';
+import { getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
 import type { PlanContext } from './plan-context';
 
-/** Yields candidates in teaching order. A word can be yielded more than once. */
-function* iterateCandidates({ catalog, view, settings }: PlanContext): Generator<Word> {
-  const studyOrder = catalog.listStudyOrder(settings.selectedExam);
-  const likelyKnownIds = new Set(catalog.frequencyBands.slice(0, settings.knownBandCount).flat());
-
-  for (const { wordId, bookmarked } of view.listProgress()) {
-    const word = bookmarked && catalog.getWord(wordId);
-    if (word) yield word;
-  }
-  for (const word of studyOrder) {
-    if (!likelyKnownIds.has(word.id)) yield word;
-  }
-  yield* studyOrder;
+interface WordPick {
+  word: Word;
+  /** Words that were picked together, such as a list, share this. */
+  pickedAt: Timestamp;
 }
 
-/** Returns up to `count` unstarted words: bookmarked ones, then the study order, likely known ones last. */
+/** True if the plan has yet to bring up `word`. */
+export function isUnstarted(word: Word, view: ProgressView): boolean {
+  return (
+    !view.getReviewState(word.id) && !view.getProgress(word.id).mastered && !view.isLocked(word)
+  );
+}
+
+function listPicks({ catalog, view }: PlanContext): WordPick[] {
+  const picks: WordPick[] = [];
+  for (const { wordId, bookmarked, fieldUpdatedAt } of view.listProgress()) {
+    const word = bookmarked && catalog.getWord(wordId);
+    if (word) picks.push({ word, pickedAt: fieldUpdatedAt.bookmarked ?? '' });
+  }
+  for (const { id, studiedFirstSince, entries } of catalog.listWordLists()) {
+    if (id !== MY_WORDS_LIST_ID && !studiedFirstSince) continue;
+    for (const { word, addedAt } of entries)
+      picks.push({ word, pickedAt: getLaterTimestamp(addedAt, studiedFirstSince ?? '') });
+  }
+  return picks;
+}
+
+/**
+ * Returns the unstarted words that the learner has asked for: bookmarks, "My words" and the lists that
+ * are studied first. Single words precede those picked together, and newer picks precede older ones.
+ */
+export function listPickedWords(context: PlanContext): Word[] {
+  const words = Object.entries(groupBy(listPicks(context), (pick) => pick.pickedAt))
+    .sort(
+      ([leftTime, left], [rightTime, right]) =>
+        Number(left.length > 1) - Number(right.length > 1) || compareStrings(rightTime, leftTime),
+    )
+    .flatMap(([, picks]) => picks.map((pick) => pick.word));
+  return [...new Set(words)].filter((word) => isUnstarted(word, context.view));
+}
+
+/** Returns the next `count` unstarted words: the picked ones, then the exam's study order. */
 export function selectNewWords(context: PlanContext, count: number): Word[] {
-  const { view } = context;
-  const newWords = new Set<Word>();
-  if (count <= 0) return [];
-  for (const word of iterateCandidates(context)) {
-    const isStarted = view.getReviewState(word.id) !== null || view.getProgress(word.id).mastered;
-    if (!isStarted && !view.isLocked(word)) newWords.add(word);
-    if (newWords.size === count) break;
+  const { catalog, view, settings } = context;
+  const newWords = new Set(listPickedWords(context).slice(0, Math.max(0, count)));
+  for (const word of catalog.listStudyOrder(settings.selectedExam)) {
+    if (newWords.size >= count) break;
+    if (isUnstarted(word, view)) newWords.add(word);
   }
   return [...newWords];
 }

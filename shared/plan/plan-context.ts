@@ -8,7 +8,7 @@ import type { LocalDate } from '@/shared/time/local-date';
 export interface PlanContext {
   catalog: Catalog;
   view: ProgressView;
-  settings: Pick<SettingsFields, 'selectedExam' | 'examDate' | 'dailyMinutes' | 'knownBandCount'>;
+  settings: Pick<SettingsFields, 'selectedExam' | 'examDate' | 'dailyMinutes'>;
   today: LocalDate;
 }
 
@@ -17,14 +17,21 @@ export interface StartedWord {
   review: ReviewState;
 }
 
-/** Returns the reviewed words that the plan covers: those of the exam, and any bookmarked word. */
+/** Returns the reviewed words that the plan covers: those of the exam, and any that is bookmarked or listed. */
 export function listStartedWords({ catalog, view, settings }: PlanContext): StartedWord[] {
   const exam = settings.selectedExam;
+  const listedIds = new Set(
+    catalog.listWordLists().flatMap(({ entries }) => entries.map(({ word }) => word.id)),
+  );
   const startedWords: StartedWord[] = [];
   for (const review of view.listReviewStates()) {
     const word = catalog.getWord(review.wordId);
     if (!word || view.isLocked(word)) continue;
-    const isInPlan = !exam || word.exams.includes(exam) || view.getProgress(word.id).bookmarked;
+    const isInPlan =
+      !exam ||
+      word.exams.includes(exam) ||
+      listedIds.has(word.id) ||
+      view.getProgress(word.id).bookmarked;
     if (isInPlan) startedWords.push({ word, review });
   }
   return startedWords;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { LocalDate } from '@/shared/time/local-date';
 import type { Timestamp } from '@/shared/time/timestamp';
 
 /** The `review` field that version 1.0 wrote into progress. A replay of the review log starts from it. */
@@ -16,6 +17,8 @@ export type InitialReviewState = z.infer<typeof initialReviewStateSchema>;
 
 /** The scheduling state of one word. Its dates are in the learner's time zone. */
 export interface ReviewState extends InitialReviewState {
+  /** When the word was first recalled or known. `null` until then, and missing if that was in version 1.0. */
+  firstRecallDate?: LocalDate | null;
   /** The `reviewedAt` of the last review. */
   lastReviewedAt?: Timestamp;
   /** The stability before the reviews of `lastReviewDate`, if the word was started earlier. */

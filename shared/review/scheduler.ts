@@ -12,11 +12,15 @@ import {
 import { REVIEW_RATINGS, type Review } from './review';
 import type { ReviewState } from './review-state';
 
+/** A word comes due when its predicted recall falls to this. */
+export const TARGET_RECALL = 0.85;
 const MASTERY_INTERVAL_DAYS = 21;
+const KNOWN_INTERVAL_DAYS = 60;
 
 const FSRS_GRADES = { known: Rating.Easy, miss: Rating.Again, recall: Rating.Good } as const;
 
-const scheduler = fsrs({ maximum_interval: 365 });
+const scheduler = fsrs({ request_retention: TARGET_RECALL, maximum_interval: 365 });
+const KNOWN_STABILITY = KNOWN_INTERVAL_DAYS / scheduler.interval_modifier;
 
 export type RatedReview = Pick<Review, 'rating' | 'localDate' | 'reviewedAt'>;
 
@@ -45,18 +49,26 @@ function getTrustedStability(state: ReviewState, date: LocalDate): number {
   return isFutureDate(state.lastReviewDate, date) ? Math.min(stability, priorStability) : stability;
 }
 
-/** Returns the state after one more review. `previous` is `null` for a new word. */
-export function applyReview(
+function getFirstRecallDate(
   previous: ReviewState | null,
-  { rating, localDate, reviewedAt }: RatedReview,
-): ReviewState {
+  review: RatedReview,
+): ReviewState['firstRecallDate'] {
+  if (previous && previous.firstRecallDate !== null) return previous.firstRecallDate;
+  return review.rating === 'miss' ? null : review.localDate;
+}
+
+/** Returns the state after one more review. `previous` is `null` for a new word. */
+export function applyReview(previous: ReviewState | null, review: RatedReview): ReviewState {
+  const { rating, localDate, reviewedAt } = review;
   const memory = previous && { ...previous, stability: getTrustedStability(previous, localDate) };
   const elapsedDays = previous ? countTrustedDays(previous, localDate) : 0;
-  const { stability, difficulty } = scheduler.next_state(memory, elapsedDays, FSRS_GRADES[rating]);
+  const next = scheduler.next_state(memory, elapsedDays, FSRS_GRADES[rating]);
+  const stability = rating === 'known' && !previous ? KNOWN_STABILITY : next.stability;
   const intervalDays = rating === 'miss' ? 0 : scheduler.next_interval(stability, elapsedDays);
   return {
     stability,
-    difficulty,
+    difficulty: next.difficulty,
+    firstRecallDate: getFirstRecallDate(previous, review),
     lastReviewDate: localDate,
     dueDate: addDays(localDate, intervalDays),
     missCount: (previous?.missCount ?? 0) + Number(rating === 'miss'),
@@ -91,8 +103,13 @@ export function hasMasteryInterval({ lastReviewDate, dueDate }: ReviewState): bo
   return countDaysBetween(lastReviewDate, dueDate) >= MASTERY_INTERVAL_DAYS;
 }
 
-/** Returns the probability of recalling the word on `date` with no further review. */
+export function wasLastMissed({ dueDate, lastReviewDate }: ReviewState): boolean {
+  return dueDate === lastReviewDate;
+}
+
+/** Returns the probability of recalling the word on `date` with no further review. A missed word has none. */
 export function predictRecall(state: ReviewState, date: LocalDate): number {
+  if (wasLastMissed(state)) return 0;
   return scheduler.forgetting_curve(countElapsedDays(state, date), state.stability);
 }
 
