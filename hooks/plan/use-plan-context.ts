@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 
+import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
-import { useLearnerStores, useServices } from '@/hooks/use-runtime';
+import { useLearnerStores } from '@/hooks/use-runtime';
 import { useToday } from '@/hooks/use-today';
 import type { PlanContext } from '@/shared/plan/plan-context';
 
 export function usePlanContext(): PlanContext {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   const settings = useStore(useLearnerStores().settings);
   return { catalog, view: useProgressView(), settings, today: useToday() };
 }
