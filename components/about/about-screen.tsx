@@ -28,8 +28,8 @@ export function AboutScreen(): ReactElement {
         <LegalLinks />
         <Section title="The words">
           <Text>
-            Definitions and examples are model-written: an AI model wrote them for learners, and
-            they can contain mistakes. If you spot one, please send feedback.
+            Definitions, examples, memory aids and translations are model-written: an AI model wrote
+            them for learners, and they can contain mistakes. If you spot one, please send feedback.
           </Text>
           <Text>
             Exam tags and study orders are model-labelled estimates, not official lists. Wordlark is

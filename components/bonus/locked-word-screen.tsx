@@ -5,18 +5,20 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { UnlockSheet } from './unlock-sheet';
 
 export function LockedWordScreen({ word }: { word: Word }): ReactElement {
+  const headword = useHeadword(word);
   const [isSheetOpen, setIsSheetOpen] = useState(true);
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
     <Screen>
       <Header title="Bonus word" left={<BackButton />} />
-      <EmptyState title={word.headword} hint="This rare word is still locked.">
+      <EmptyState title={headword} hint="This rare word is still locked.">
         <Button label="Unlock this word" onPress={() => setIsSheetOpen(true)} />
       </EmptyState>
       {isSheetOpen && <UnlockSheet word={word} onUnlocked={closeSheet} onClose={closeSheet} />}

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useOpenUpgrades } from '@/hooks/upgrades/use-open-upgrades';
 import { useWordUnlock } from '@/hooks/upgrades/use-word-unlock';
 import { useWordProgress } from '@/hooks/use-progress';
+import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 
 interface UnlockSheetProps {
@@ -16,6 +17,7 @@ interface UnlockSheetProps {
 
 /** Renders nothing once `word` is unlocked, by an ad or by an upgrade. */
 export function UnlockSheet({ word, onUnlocked, onClose }: UnlockSheetProps): ReactElement | null {
+  const headword = useHeadword(word);
   const { isLocked } = useWordProgress(word);
   const { isAdFree, isUnlocking, unlockWord } = useWordUnlock(word.id, onUnlocked);
   const openUpgrades = useOpenUpgrades();
@@ -24,8 +26,8 @@ export function UnlockSheet({ word, onUnlocked, onClose }: UnlockSheetProps): Re
   return (
     <Sheet title="Unlock a bonus word" onClose={onClose}>
       <Text>
-        <Text fontFamily="$heavy">{word.headword}</Text> is a rare word. Unlock it to see what it
-        means and add it to your flashcards and quizzes.
+        <Text fontFamily="$heavy">{headword}</Text> is a rare word. Unlock it to see what it means
+        and add it to your flashcards and quizzes.
       </Text>
       <Button
         label={isAdFree ? 'Unlock' : 'Watch ad to unlock'}

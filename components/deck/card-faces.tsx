@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { DefinitionList } from '@/components/word/definition-list';
+import { CardSection } from '@/components/word/card-section';
 import { Headword } from '@/components/word/headword';
 import { PhoneticLine } from '@/components/word/phonetic-line';
-import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
+import { WordLesson } from '@/components/word/word-lesson';
+import { SPACING } from '@/constants/theme';
 import { useWordProgress } from '@/hooks/use-progress';
+import { useWordDetails } from '@/hooks/words/use-word-details';
 import type { Word } from '@/shared/catalog/word-schema';
 
 export function CardFront({ word }: { word: Word }): ReactElement {
@@ -19,29 +20,22 @@ export function CardFront({ word }: { word: Word }): ReactElement {
   );
 }
 
-/** Shows only the first example, because practice questions use the second. */
+/** Synonyms show only for a word without a mnemonic, so that the card fits a phone. */
 export function CardBack({ word }: { word: Word }): ReactElement {
   const { note } = useWordProgress(word);
+  const { mnemonic } = useWordDetails(word);
   return (
     <View testID="card-back" style={styles.backContent}>
-      <Column>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-          {word.headword}
-        </Text>
-        <PhoneticLine word={word} />
-      </Column>
-      <DefinitionList word={word} exampleCount={1} />
-      {word.synonyms.length > 0 && (
-        <Column gap="$xxs">
-          <Text variant="overline">Synonyms</Text>
+      <WordLesson word={word} headwordVariant="title" />
+      {!mnemonic && word.synonyms.length > 0 && (
+        <CardSection title="Synonyms">
           <Text>{word.synonyms.join(', ')}</Text>
-        </Column>
+        </CardSection>
       )}
       {note !== '' && (
-        <Column gap="$xxs">
-          <Text variant="overline">My note</Text>
+        <CardSection title="My note">
           <Text>{note}</Text>
-        </Column>
+        </CardSection>
       )}
     </View>
   );
@@ -55,5 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xxl,
   },
-  backContent: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'center', padding: SPACING.lg },
+  backContent: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingBottom: 0 },
 });

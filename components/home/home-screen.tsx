@@ -4,6 +4,7 @@ import { ExpiredSessionCard } from '@/components/account/expired-session-card';
 import { RestoreCard } from '@/components/account/restore-card';
 import { ExamChips } from '@/components/exam/exam-chips';
 import { PlanConflictCard } from '@/components/plan/plan-conflict-card';
+import { AccentSuggestion } from '@/components/settings/accent-suggestion';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
         <ExpiredSessionCard />
         <PlanConflictCard />
         <ExamChips isScrollable />
+        <AccentSuggestion />
         <WordOfTheDayCard />
         {account && isRestoring ? <RestoreCard account={account} /> : <PlanCard />}
         <ProgressCounts />

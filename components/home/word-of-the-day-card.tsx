@@ -10,17 +10,19 @@ import { openWord } from '@/hooks/navigation';
 import { useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { useToday } from '@/hooks/use-today';
+import { getHeadword } from '@/shared/catalog/localize-word';
 import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
 
 export function WordOfTheDayCard(): ReactElement | null {
   const { catalog } = useServices();
   const [exam] = useSetting('selectedExam');
+  const [accent] = useSetting('accent');
   const word = getWordOfTheDay(catalog, exam, useToday());
   if (!word) return null;
 
   return (
     <Touchable
-      aria-label={`Word of the day: ${word.headword}. ${word.definitions[0]}`}
+      aria-label={`Word of the day: ${getHeadword(word, accent)}. ${word.definitions[0]}`}
       onPress={() => openWord(word.id)}
     >
       {(isPressed) => (

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ExamChips } from '@/components/exam/exam-chips';
+import { AccentChips, TranslationChips } from '@/components/settings/language-chips';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { DateTimeRow } from '@/components/ui/date-time-row';
 import { ListRow } from '@/components/ui/list-row';
@@ -25,6 +26,7 @@ const MINUTE_OPTIONS = [5, 10, 15, 20, 30, 45, 60];
 export function PlanForm(): ReactElement {
   const context = usePlanContext();
   const { today } = context;
+  const [exam] = useSetting('selectedExam');
   const [examDate, setExamDate] = useSetting('examDate');
   const [dailyMinutes, setDailyMinutes] = useSetting('dailyMinutes');
 
@@ -32,6 +34,8 @@ export function PlanForm(): ReactElement {
     <ScrollContent>
       <Section title="Which exam?">
         <ExamChips maxColumnCount={4} />
+        {exam === 'IELTS' && <AccentChips />}
+        {(exam === 'IELTS' || exam === 'TOEFL') && <TranslationChips />}
       </Section>
       <Section title="When is it?">
         <ChipGroup

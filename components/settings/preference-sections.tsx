@@ -5,12 +5,12 @@ import { Stepper } from '@/components/ui/stepper';
 import { useSetting } from '@/hooks/use-setting';
 import { ASSISTANT_NAMES, PROVIDERS, VOICES } from '@/shared/assistant/providers';
 import { MAX_QUESTION_COUNT, MIN_QUESTION_COUNT } from '@/shared/quiz/quiz-limits';
-import { ACCENTS, THEME_PREFERENCES } from '@/shared/settings/settings';
+import { THEME_PREFERENCES } from '@/shared/settings/settings';
 
+import { AccentChips, TranslationChips } from './language-chips';
 import { SettingChips } from './setting-chips';
 
 const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
-const ACCENT_LABELS = { 'en-US': 'US English', 'en-GB': 'UK English' };
 
 export function PreferenceSections(): ReactElement {
   const [defaultQuizCount, setDefaultQuizCount] = useSetting('defaultQuizCount');
@@ -23,12 +23,8 @@ export function PreferenceSections(): ReactElement {
           options={THEME_PREFERENCES}
           getOptionLabel={(theme) => THEME_LABELS[theme]}
         />
-        <SettingChips
-          field="accent"
-          title="Pronunciation"
-          options={ACCENTS}
-          getOptionLabel={(accent) => ACCENT_LABELS[accent]}
-        />
+        <AccentChips />
+        <TranslationChips />
       </Section>
       <Section title="Quizzes and AI">
         <Stepper

@@ -2,30 +2,27 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { BackButton } from '@/components/ui/back-button';
-import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
-import { Card, Column, Row } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { Text } from '@/components/ui/text';
 import { DefinitionList } from '@/components/word/definition-list';
-import { Headword } from '@/components/word/headword';
-import { PhoneticLine } from '@/components/word/phonetic-line';
+import { MemoryAids } from '@/components/word/memory-aids';
 import { useWordProgress } from '@/hooks/use-progress';
 import { useLearnerStores } from '@/hooks/use-runtime';
-import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { AskBar } from './ask-bar';
 import { MarkButtons } from './mark-buttons';
 import { NoteField } from './note-field';
 import { RelatedWords } from './related-words';
+import { UsageSections } from './usage-sections';
+import { WordHeading } from './word-heading';
 
 export function WordEntry({ word }: { word: Word }): ReactElement {
   const { markSeen, changeProgress } = useLearnerStores().progress;
   const { mastered } = useWordProgress(word);
-  const playPronunciation = usePronunciation(word);
   const [isEditingNote, setIsEditingNote] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -44,24 +41,12 @@ export function WordEntry({ word }: { word: Word }): ReactElement {
         onLayout={keepNoteVisible}
         onContentSizeChange={keepNoteVisible}
       >
-        <Row>
-          <Column flex={1}>
-            <Headword word={word} />
-            <PhoneticLine word={word} />
-            {word.spellingVariants && (
-              <Text variant="caption">British spelling: {word.spellingVariants.join(', ')}</Text>
-            )}
-          </Column>
-          <Button
-            label={`Pronounce ${word.headword}`}
-            icon="volume-high"
-            isIconOnly
-            onPress={playPronunciation}
-          />
-        </Row>
+        <WordHeading word={word} />
         <Card backgroundColor="$tint">
-          <DefinitionList word={word} exampleCount={2} />
+          <DefinitionList word={word} />
         </Card>
+        <MemoryAids word={word} />
+        <UsageSections word={word} />
         <RelatedWords title="Synonyms" terms={word.synonyms} />
         <RelatedWords title="Antonyms" terms={word.antonyms} />
         <SwitchRow

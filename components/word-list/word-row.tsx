@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { openWord } from '@/hooks/navigation';
 import { useWordProgress } from '@/hooks/use-progress';
+import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 
 const MARKERS = [
@@ -23,6 +24,7 @@ interface WordRowProps {
 }
 
 export function WordRow({ word, detail }: WordRowProps): ReactElement {
+  const headword = useHeadword(word);
   const progress = useWordProgress(word);
   // FlashList reuses a row for other words, and this state resets when it does.
   const [isUnlockOpen, setIsUnlockOpen] = useRecyclingState(false, [word.id]);
@@ -32,8 +34,8 @@ export function WordRow({ word, detail }: WordRowProps): ReactElement {
   return (
     <Column testID={`word-row-${word.id}`}>
       <ListRow
-        aria-label={[word.headword, subtitle, ...markers.map(({ label }) => label)].join(', ')}
-        title={word.headword}
+        aria-label={[headword, subtitle, ...markers.map(({ label }) => label)].join(', ')}
+        title={headword}
         subtitle={subtitle}
         canWrapAccessory={detail === undefined}
         accessory={

@@ -1,33 +1,48 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useWordDetails } from '@/hooks/words/use-word-details';
 import type { Word } from '@/shared/catalog/word-schema';
 
+import { CardSection } from './card-section';
 import { ExampleSentence } from './example-sentence';
+import { Translation } from './translation';
 
 interface DefinitionListProps {
   word: Word;
-  exampleCount: 1 | 2;
+  /** Omits the senses that are not taught, and the second example, which questions use. */
+  isCompact?: boolean;
 }
 
-/** The first sense with its examples, then the other senses. */
-export function DefinitionList({ word, exampleCount }: DefinitionListProps): ReactElement {
-  const [firstDefinition, ...otherDefinitions] = word.definitions;
+/** The first sense with its translation and examples, then the other senses. */
+export function DefinitionList({ word, isCompact = false }: DefinitionListProps): ReactElement {
+  const { secondSenseCollocation } = useWordDetails(word);
+  const taughtSenseCount = secondSenseCollocation ? 2 : 1;
+  const otherDefinitions = word.definitions.slice(1, isCompact ? taughtSenseCount : undefined);
+  const examples = isCompact ? word.examples.slice(0, 1) : word.examples;
+
   return (
     <Column gap="$sm">
-      <Text variant="heading">{firstDefinition}</Text>
-      {word.examples.slice(0, exampleCount).map((sentence) => (
-        <ExampleSentence key={sentence} sentence={sentence} headword={word.headword} />
+      <Column gap="$xxs">
+        <Text variant="heading">{word.definitions[0]}</Text>
+        <Translation word={word} />
+      </Column>
+      {examples.map((sentence) => (
+        <ExampleSentence key={sentence} sentence={sentence} word={word} />
       ))}
       {otherDefinitions.length > 0 && (
-        <Text variant="overline" marginTop="$sm">
-          Also means
-        </Text>
+        <CardSection title="Also means">
+          {otherDefinitions.map((definition, index) => (
+            <Fragment key={definition}>
+              <Text variant="label">{definition}</Text>
+              {index === 0 && secondSenseCollocation !== undefined && (
+                <ExampleSentence sentence={secondSenseCollocation} word={word} />
+              )}
+            </Fragment>
+          ))}
+        </CardSection>
       )}
-      {otherDefinitions.map((definition) => (
-        <Text key={definition}>{definition}</Text>
-      ))}
     </Column>
   );
 }

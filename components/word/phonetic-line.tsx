@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { Text as SystemText } from 'react-native';
 
 import { LIMITED_FONT_SCALE } from '@/constants/theme';
+import { useSetting } from '@/hooks/use-setting';
 import { useThemeColors } from '@/hooks/use-theme-colors';
+import { useWordDetails } from '@/hooks/words/use-word-details';
+import { formatPhonetic } from '@/shared/catalog/localize-word';
 import type { Word } from '@/shared/catalog/word-schema';
 
 interface PhoneticLineProps {
@@ -13,13 +16,15 @@ interface PhoneticLineProps {
 /** The pronunciation and part of speech, in the system font because Nunito lacks IPA glyphs. */
 export function PhoneticLine({ word, textAlign = 'left' }: PhoneticLineProps): ReactElement {
   const colors = useThemeColors();
+  const [accent] = useSetting('accent');
+  const phonetic = formatPhonetic(word, useWordDetails(word), accent);
   return (
     <SystemText
       aria-label={word.partOfSpeech}
       maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       style={{ color: colors.mutedText, fontSize: 16, textAlign }}
     >
-      {word.phonetic ? `/${word.phonetic}/ · ${word.partOfSpeech}` : word.partOfSpeech}
+      {phonetic ? `${phonetic} · ${word.partOfSpeech}` : word.partOfSpeech}
     </SystemText>
   );
 }

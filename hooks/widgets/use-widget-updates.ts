@@ -5,23 +5,25 @@ import { useLearnerStores, useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { updateStudyWidget, updateWordOfTheDayWidget } from '@/services/widgets/stored-snapshots';
 
-/** Keeps the home screen widgets consistent with the current learner's exam and marks. */
+/** Keeps the home screen widgets consistent with the current learner's exam, spelling and marks. */
 export function useWidgetUpdates(): void {
   const services = useServices();
   const { progress } = useLearnerStores();
   const [exam] = useSetting('selectedExam');
+  const [accent] = useSetting('accent');
 
   useEffect(
-    () => startDeferredUpdates(services.logger, () => updateWordOfTheDayWidget(services, exam)),
-    [services, exam],
+    () =>
+      startDeferredUpdates(services.logger, () => updateWordOfTheDayWidget(services, exam, accent)),
+    [services, exam, accent],
   );
   useEffect(
     () =>
       startDeferredUpdates(
         services.logger,
-        () => updateStudyWidget(services, exam, progress.getState()),
+        () => updateStudyWidget(services, exam, accent, progress.getState()),
         [progress],
       ),
-    [services, exam, progress],
+    [services, exam, accent, progress],
   );
 }

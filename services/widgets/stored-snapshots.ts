@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { ProgressView } from '@/shared/progress/progress-view';
+import type { Accent } from '@/shared/settings/settings';
 import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 import {
   buildDefaultSnapshot,
@@ -29,8 +30,9 @@ export async function loadSnapshot(
 export async function updateWordOfTheDayWidget(
   { catalog, widgets }: WidgetServices,
   exam: ExamSelection,
+  accent: Accent,
 ): Promise<void> {
-  const snapshot = buildWordOfTheDaySnapshot(catalog, exam);
+  const snapshot = buildWordOfTheDaySnapshot(catalog, exam, accent);
   if (JSON.stringify(snapshot) === (await widgets.readSnapshotJson('WordOfTheDay'))) return;
   await widgets.writeSnapshot('WordOfTheDay', snapshot);
 }
@@ -38,6 +40,7 @@ export async function updateWordOfTheDayWidget(
 export async function updateStudyWidget(
   services: Services,
   exam: ExamSelection,
+  accent: Accent,
   view: ProgressView,
 ): Promise<void> {
   const { catalog, widgets, random, getCurrentTime } = services;
@@ -46,6 +49,7 @@ export async function updateStudyWidget(
   const snapshot = buildStudySnapshot({
     catalog,
     exam,
+    accent,
     view,
     previousSnapshot,
     currentPeriod,

@@ -33,10 +33,24 @@ function listInflections(word: string): string[] {
   return [...regularForms, ...['ed', 'ing', 'er', 'est'].map((suffix) => doubledStem + suffix)];
 }
 
-/** Returns the ranges of `sentence` that hold `headword` or an inflection of it as a whole word. */
-export function findHeadwordRanges(sentence: string, headword: string): TextRange[] {
+/** A phrase inflects its last word ("side effects") or its first ("carried out"). */
+function listPhraseInflections(phrase: string): string[] {
+  const spaceIndex = phrase.indexOf(' ');
+  if (spaceIndex === -1) return listInflections(phrase);
+  return [
+    ...listInflections(phrase),
+    ...listInflections(phrase.slice(0, spaceIndex)).map((form) => form + phrase.slice(spaceIndex)),
+  ];
+}
+
+/** Returns the whole-word ranges of `sentence` that hold `headword`, a regular inflection or one of `irregularForms`. */
+export function findHeadwordRanges(
+  sentence: string,
+  headword: string,
+  irregularForms: readonly string[] = [],
+): TextRange[] {
   const text = sentence.toLowerCase();
-  const forms = listInflections(headword.toLowerCase());
+  const forms = [...listPhraseInflections(headword.toLowerCase()), ...irregularForms];
   const isLetterAt = (index: number): boolean => LETTER_PATTERN.test(text.charAt(index));
 
   const ranges: TextRange[] = [];

@@ -7,6 +7,7 @@ import {
   type Voice,
 } from '@/shared/assistant/providers';
 import { examCodeSchema, type ExamSelection } from '@/shared/catalog/exams';
+import { TRANSLATION_LANGUAGES, type TranslationLanguage } from '@/shared/catalog/languages';
 import { MAX_QUESTION_COUNT, MIN_QUESTION_COUNT } from '@/shared/quiz/quiz-limits';
 import {
   createFieldTimestampsSchema,
@@ -29,7 +30,10 @@ export interface SettingsFields {
   defaultQuizCount: number;
   defaultProvider: Provider;
   voice: Voice;
+  /** Selects the voice, the spelling of headwords and the phonetic text. */
   accent: Accent;
+  /** `null` shows no translations. */
+  translationLanguage: TranslationLanguage | null;
   /** True once the learner has agreed to send questions to the AI services. */
   hasAiConsent: boolean;
   examDate: LocalDate | null;
@@ -50,6 +54,7 @@ const DEFAULT_SETTINGS_FIELDS: SettingsFields = {
   defaultProvider: 'A',
   voice: 1,
   accent: 'en-US',
+  translationLanguage: null,
   hasAiConsent: false,
   examDate: null,
   dailyMinutes: 15,
@@ -72,6 +77,7 @@ export const settingsSchema = z
     defaultProvider: providerSchema,
     voice: voiceSchema,
     accent: z.enum(ACCENTS).optional(),
+    translationLanguage: z.enum(TRANSLATION_LANGUAGES).nullish(),
     hasAiConsent: z.boolean().optional(),
     examDate: z.iso.date().nullish(),
     dailyMinutes: z.int().min(1).max(240).optional(),

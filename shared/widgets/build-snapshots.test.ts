@@ -31,6 +31,7 @@ function createView(isMastered: (wordId: string) => boolean): ProgressView {
 
 function buildSample(overrides: Partial<StudySnapshotInput> = {}): WidgetSnapshot {
   return buildStudySnapshot({
+    accent: 'en-US',
     catalog: bundledCatalog,
     exam: 'GRE',
     view: createView(() => false),
@@ -49,7 +50,7 @@ describe('buildWordOfTheDaySnapshot', () => {
   test.each([...EXAM_CODES, null])(
     'agrees with getWordOfTheDay on any date for exam %s',
     (exam) => {
-      const snapshot = buildWordOfTheDaySnapshot(bundledCatalog, exam);
+      const snapshot = buildWordOfTheDaySnapshot(bundledCatalog, exam, 'en-US');
       const times = fc.integer({ min: Date.UTC(2020), max: Date.UTC(2100) });
 
       fc.assert(
@@ -66,7 +67,7 @@ describe('buildWordOfTheDaySnapshot', () => {
   );
 
   test('is under 120 kB as JSON', () => {
-    const json = JSON.stringify(buildWordOfTheDaySnapshot(bundledCatalog, 'GRE'));
+    const json = JSON.stringify(buildWordOfTheDaySnapshot(bundledCatalog, 'GRE', 'en-US'));
 
     expect(json.length).toBeLessThan(120_000);
   });

@@ -1,10 +1,11 @@
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { ExamSelection } from '@/shared/catalog/exams';
+import { getHeadword } from '@/shared/catalog/localize-word';
 import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { shuffleItems, type RandomGenerator } from '@/shared/random/shuffle';
-import { DEFAULT_SETTINGS } from '@/shared/settings/settings';
+import { DEFAULT_SETTINGS, type Accent } from '@/shared/settings/settings';
 import { MILLISECONDS_PER_DAY, toUtcDate, type LocalDate } from '@/shared/time/local-date';
 import { listByImportance } from '@/shared/words/word-query';
 
@@ -21,14 +22,15 @@ export const STUDY_SAMPLE_SIZE = 336;
 export interface StudySnapshotInput {
   catalog: Catalog;
   exam: ExamSelection;
+  accent: Accent;
   view: ProgressView;
   previousSnapshot: WidgetSnapshot;
   currentPeriod: number;
   random: RandomGenerator;
 }
 
-function toWidgetWord({ id, headword, definitions }: Word): WidgetWord {
-  return { id, headword, definition: definitions[0] };
+function toWidgetWord(word: Word, accent: Accent): WidgetWord {
+  return { id: word.id, headword: getHeadword(word, accent), definition: word.definitions[0] };
 }
 
 function formatDayNumber(dayNumber: number): LocalDate {
@@ -36,14 +38,18 @@ function formatDayNumber(dayNumber: number): LocalDate {
 }
 
 /** Lists one full cycle of `getWordOfTheDay`, so the snapshot agrees with Home on every date. */
-export function buildWordOfTheDaySnapshot(catalog: Catalog, exam: ExamSelection): WidgetSnapshot {
+export function buildWordOfTheDaySnapshot(
+  catalog: Catalog,
+  exam: ExamSelection,
+  accent: Accent,
+): WidgetSnapshot {
   const cycle = new Set<Word>();
   for (let dayNumber = 0; ; dayNumber += 1) {
     const word = getWordOfTheDay(catalog, exam, formatDayNumber(dayNumber));
     if (!word || cycle.has(word)) break;
     cycle.add(word);
   }
-  return { exam, firstPeriod: 0, words: [...cycle].map(toWidgetWord) };
+  return { exam, firstPeriod: 0, words: [...cycle].map((word) => toWidgetWord(word, accent)) };
 }
 
 /**
@@ -51,33 +57,37 @@ export function buildWordOfTheDaySnapshot(catalog: Catalog, exam: ExamSelection)
  * that is valid. A new sample starts with the visible word, unless that word no longer qualifies.
  */
 export function buildStudySnapshot(input: StudySnapshotInput): WidgetSnapshot {
-  const { catalog, exam, view, previousSnapshot, currentPeriod, random } = input;
+  const { catalog, exam, accent, view, previousSnapshot, currentPeriod, random } = input;
   const candidates = listByImportance(
     catalog,
     { exam, filter: 'unmastered', searchText: '' },
     view,
   );
-  const candidateIds = new Set(candidates.map((word) => word.id));
+  const headwordsById = new Map(candidates.map((word) => [word.id, getHeadword(word, accent)]));
   const sampleSize = Math.min(STUDY_SAMPLE_SIZE, candidates.length);
 
   const isPreviousSampleValid =
     previousSnapshot.exam === exam &&
     currentPeriod < previousSnapshot.firstPeriod + STUDY_SAMPLE_SIZE &&
     previousSnapshot.words.length === sampleSize &&
-    previousSnapshot.words.every((word) => candidateIds.has(word.id));
+    previousSnapshot.words.every((word) => headwordsById.get(word.id) === word.headword);
   if (isPreviousSampleValid) return previousSnapshot;
 
   const visibleWordId = getWidgetWord(previousSnapshot, currentPeriod)?.id;
   const visibleWords = candidates.filter((word) => word.id === visibleWordId);
   const otherWords = candidates.filter((word) => word.id !== visibleWordId);
   const sample = visibleWords.concat(shuffleItems(otherWords, random)).slice(0, sampleSize);
-  return { exam, firstPeriod: currentPeriod, words: sample.map(toWidgetWord) };
+  return {
+    exam,
+    firstPeriod: currentPeriod,
+    words: sample.map((word) => toWidgetWord(word, accent)),
+  };
 }
 
 /** Returns what a widget shows until the app has stored a snapshot for it. */
 export function buildDefaultSnapshot(catalog: Catalog, widgetName: WidgetName): WidgetSnapshot {
-  const exam = DEFAULT_SETTINGS.selectedExam;
-  if (widgetName === 'WordOfTheDay') return buildWordOfTheDaySnapshot(catalog, exam);
+  const { selectedExam: exam, accent } = DEFAULT_SETTINGS;
+  if (widgetName === 'WordOfTheDay') return buildWordOfTheDaySnapshot(catalog, exam, accent);
   const words = catalog.listStudyOrder(exam).slice(0, STUDY_SAMPLE_SIZE);
-  return { exam, firstPeriod: 0, words: words.map(toWidgetWord) };
+  return { exam, firstPeriod: 0, words: words.map((word) => toWidgetWord(word, accent)) };
 }

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column, Row } from '@/components/ui/layout';
+import type { Word } from '@/shared/catalog/word-schema';
+
+import { DefinitionList } from './definition-list';
+import { Headword } from './headword';
+import { MemoryAids } from './memory-aids';
+import { PhoneticLine } from './phonetic-line';
+
+interface WordLessonProps {
+  word: Word;
+  headwordVariant?: 'display' | 'title';
+  /** Shown beside the headword, such as a `PronounceButton`. */
+  accessory?: ReactNode;
+}
+
+/** The content of a card that teaches `word`: its meaning first, then its memory aids. */
+export function WordLesson({ word, headwordVariant, accessory }: WordLessonProps): ReactElement {
+  return (
+    <Column gap="$sm">
+      <Row>
+        <Column flex={1}>
+          <Headword word={word} variant={headwordVariant} />
+          <PhoneticLine word={word} />
+        </Column>
+        {accessory}
+      </Row>
+      <DefinitionList word={word} isCompact />
+      <MemoryAids word={word} />
+    </Column>
+  );
+}
