@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xxl,
   },
-  backContent: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingBottom: 0 },
+  backContent: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingBottom: 0 },
 });

@@ -5,7 +5,9 @@ import { Row } from '@/components/ui/layout';
 import { openWord } from '@/hooks/navigation';
 import { useWordProgress } from '@/hooks/use-progress';
 import { useServices } from '@/hooks/use-runtime';
+import { useSetting } from '@/hooks/use-setting';
 import { useWordDetails } from '@/hooks/words/use-word-details';
+import { respellHeadword } from '@/shared/catalog/localize-word';
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { BoldRanges } from './bold-ranges';
@@ -15,6 +17,7 @@ import { CardSection } from './card-section';
 /** A confusable word that has its own entry opens it. */
 export function ConfusableList({ word }: { word: Word }): ReactElement | null {
   const { catalog } = useServices();
+  const [accent] = useSetting('accent');
   const { confusables } = useWordDetails(word);
   if (!confusables) return null;
 
@@ -22,10 +25,11 @@ export function ConfusableList({ word }: { word: Word }): ReactElement | null {
     <CardSection title="Don't confuse">
       {confusables.map(({ word: term, distinction }) => {
         const entry = catalog.findWord(term);
+        const text = respellHeadword(distinction, word, accent);
         return entry && entry.id !== word.id ? (
-          <DistinctionLink key={term} term={term} text={distinction} entry={entry} />
+          <DistinctionLink key={term} term={term} text={text} entry={entry} />
         ) : (
-          <Distinction key={term} term={term} text={distinction} />
+          <Distinction key={term} term={term} text={text} />
         );
       })}
     </CardSection>

@@ -18,7 +18,7 @@ interface WordLessonProps {
 /** The content of a card that teaches `word`: its meaning first, then its memory aids. */
 export function WordLesson({ word, headwordVariant, accessory }: WordLessonProps): ReactElement {
   return (
-    <Column gap="$sm">
+    <Column gap="$md">
       <Row>
         <Column flex={1}>
           <Headword word={word} variant={headwordVariant} />

@@ -14,6 +14,11 @@ import guestFixture from './v1/guest-device.json';
 import signedInFixture from './v1/signed-in-device.json';
 
 const COLLECTION_NAMES = Object.keys(ACCOUNT_RECORDS) as (keyof typeof ACCOUNT_RECORDS)[];
+/** A setting that release 1.0.0 lacks gets its default. */
+const EXPECTED_RECORDS = {
+  ...ACCOUNT_RECORDS,
+  settings: [{ ...(ACCOUNT_RECORDS.settings[0] as object), translationLanguage: null }],
+};
 
 describe('a signed-in device of release 1.0.0', () => {
   let runtime: AppRuntime;
@@ -42,7 +47,7 @@ describe('a signed-in device of release 1.0.0', () => {
     await store.loadRecords({ type: 'all' });
 
     expect(listRecords(store)).toHaveLength(ACCOUNT_RECORDS[name].length);
-    expect(listRecords(store)).toEqual(expect.arrayContaining(ACCOUNT_RECORDS[name]));
+    expect(listRecords(store)).toEqual(expect.arrayContaining(EXPECTED_RECORDS[name]));
   });
 
   it('still has its unsent change queued', () => {

@@ -160,3 +160,20 @@ describe('buildStudySnapshot', () => {
     expect(buildSample({ previousSnapshot, exam: null }).words).not.toEqual(previousSnapshot.words);
   });
 });
+
+describe('with accent en-GB', () => {
+  it('respells the word of the day', () => {
+    const { words } = buildWordOfTheDaySnapshot(bundledCatalog, 'IELTS', 'en-GB');
+
+    expect(words.find((word) => word.id === 'analyze')?.headword).toBe('analyse');
+  });
+
+  it('replaces a study sample that has US spellings', () => {
+    const view = createView((wordId) => wordId !== 'candor');
+    const previousSnapshot = buildSample({ view });
+
+    const { words } = buildSample({ view, previousSnapshot, accent: 'en-GB' });
+
+    expect(words).toMatchObject([{ headword: 'candour' }]);
+  });
+});

@@ -8,6 +8,12 @@ export async function visitOnboarding(page: Page, captureScreen: CaptureScreen):
   await captureScreen('welcome');
   await clickControl(page, 'Continue as guest');
   await captureScreen('setup');
+  await clickControl(page, 'IELTS');
+  await captureScreen('setup-ielts');
+  await clickControl(page, 'GRE');
   await clickControl(page, 'Start learning');
   await captureScreen('home-first-launch');
+  await clickControl(page, 'IELTS');
+  await captureScreen('home-ielts');
+  await clickControl(page, 'GRE');
 }
