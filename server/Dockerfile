@@ -3,7 +3,7 @@ FROM node:20-slim AS build
 WORKDIR /app
 COPY package.json package-lock.json ./
 COPY server/package.json server/
-# --ignore-scripts: the root postinstall script patches Expo, which is not installed here.
+# --ignore-scripts: the root postinstall script patches Expo and builds the dictionary, which only the app needs.
 # --legacy-peer-deps: expo-sqlite is an optional peer of drizzle-orm, and would install all of Expo.
 RUN npm ci --workspace server --ignore-scripts --legacy-peer-deps
 COPY data data

@@ -7,6 +7,8 @@ import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { expoAudioPlayer } from './audio/expo-audio-player';
 import { fileAudioCache } from './audio/file-audio-cache';
 import { NativeDateTimePicker } from './date-time-picker/native-date-time-picker';
+import { createDictionary } from './dictionary/dictionary';
+import { readDictionaryAsset } from './dictionary/dictionary-asset';
 import { expoFileExchange } from './files/expo-file-exchange';
 import { consoleLogger } from './logging/logger';
 import { expoMailComposer } from './mail/expo-mail-composer';
@@ -15,6 +17,8 @@ import type { Services } from './services';
 import { expoSpeechSynthesizer } from './speech/expo-speech-synthesizer';
 import { createExpoSqlite } from './storage/expo-sqlite';
 
+const sqlite = createExpoSqlite();
+
 /** The services that need no account and no custom native code, so they also run in Expo Go. */
 export const deviceServices = {
   catalog: bundledCatalog,
@@ -22,7 +26,8 @@ export const deviceServices = {
   random: () => Math.random(),
   createUuid: () => randomUUID(),
   logger: consoleLogger,
-  sqlite: createExpoSqlite(),
+  sqlite,
+  dictionary: createDictionary(async () => sqlite.deserializeDatabase(await readDictionaryAsset())),
   storage: AsyncStorage,
   secureStorage: SecureStore,
   network: createExpoNetworkMonitor(),

@@ -11,6 +11,7 @@ import type { IdentityProvider } from './auth/identity-provider';
 import type { SecureStorage } from './auth/session-storage';
 import type { Billing } from './billing/billing';
 import type { DateTimePickerProps } from './date-time-picker/date-time-picker';
+import type { Dictionary } from './dictionary/dictionary';
 import type { FileExchange } from './files/file-exchange';
 import type { Logger } from './logging/logger';
 import type { MailComposer } from './mail/mail-composer';
@@ -31,6 +32,7 @@ export interface AppConfig {
 export interface Services {
   config: AppConfig;
   catalog: Catalog;
+  dictionary: Dictionary;
   /** Returns the device clock in milliseconds since the epoch. */
   getCurrentTime: () => number;
   random: RandomGenerator;

@@ -16,8 +16,11 @@ import { createMemorySqlite, type MemorySqlite } from './memory-sqlite';
 import { createMemoryStorage, type MemoryStorage } from './memory-storage';
 import { createSeededRandom } from './seeded-random';
 
-/** A fake for every service but the catalog and those that reach the server. */
-export interface DeviceFakes extends Omit<Services, 'catalog' | 'httpClient' | 'identity'> {
+/** A fake for every service but the catalog, the dictionary and those that reach the server. */
+export interface DeviceFakes extends Omit<
+  Services,
+  'catalog' | 'dictionary' | 'httpClient' | 'identity'
+> {
   logger: FakeLogger;
   sqlite: MemorySqlite;
   storage: MemoryStorage;

@@ -12,6 +12,8 @@ import type { ProgressFields } from '@/shared/progress/word-progress';
 import { loadAppRuntime } from '@/stores/app-runtime';
 import type { LearnerStores } from '@/stores/learner-stores';
 
+import { testDictionary } from './test-dictionary';
+
 /** A phone: services whose state outlives a launch of the app. */
 export interface TestDevice extends DeviceFakes, Omit<Services, keyof DeviceFakes> {
   /** Answers the device's requests. A test can replace it to inject a fault. */
@@ -30,6 +32,7 @@ export function createTestDevice(overrides: Partial<TestDevice> = {}): TestDevic
   });
   const device: TestDevice = {
     ...createDeviceFakes(randomUUID),
+    dictionary: testDictionary,
     catalog: bundledCatalog,
     server: createMemoryServer(),
     httpClient,

@@ -7,13 +7,17 @@ export interface BaseForm {
   partOfSpeech: PartOfSpeech;
 }
 
+/** Maps an irregular form of one word, such as "took", to its base forms. */
+export type IrregularForms = ReadonlyMap<string, readonly BaseForm[]>;
+
 /** One short syllable doubles its last letter before a suffix, so "scared" is not from "scar". */
 const DOUBLING_STEM_PATTERN = /^[^aeiou]*[aeiou][^aeiouwxy](ed|ing|er|est)$/;
 
 type Rule = [ending: RegExp, replacement: string];
 
 const PLURAL_RULES: Rule[] = [
-  [/([^s])s$/, '$1'],
+  // The stem has at least three letters, so "his" is not from "hi".
+  [/(..[^s])s$/, '$1'],
   [/(s|x|z|ch|sh|o)es$/, '$1'],
   [/ies$/, 'y'],
 ];
@@ -52,14 +56,18 @@ function applyRules(word: string, rules: Rule[]): string[] {
 }
 
 /**
- * Returns what `termId` could be a regular inflection of. Most candidates are not words, so the caller
+ * Returns what `termId` could be an inflection of. Most candidates are not words, so the caller
  * looks them up. A verb phrase inflects its first word, and any other phrase its last.
  */
-export function listBaseForms(termId: string): BaseForm[] {
+export function listBaseForms(termId: string, irregularForms?: IrregularForms): BaseForm[] {
   const words = termId.split('-');
   return INFLECTION_RULES.flatMap(([partOfSpeech, rules]) => {
     const inflectedIndex = partOfSpeech === 'verb' ? 0 : words.length - 1;
-    return applyRules(words[inflectedIndex] ?? '', rules).map((baseWord) => ({
+    const inflectedWord = words[inflectedIndex] ?? '';
+    const irregularBases = (irregularForms?.get(inflectedWord) ?? [])
+      .filter((baseForm) => baseForm.partOfSpeech === partOfSpeech)
+      .map(({ id }) => id);
+    return [...irregularBases, ...applyRules(inflectedWord, rules)].map((baseWord) => ({
       id: words.map((word, index) => (index === inflectedIndex ? baseWord : word)).join('-'),
       partOfSpeech,
     }));
