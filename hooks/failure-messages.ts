@@ -13,6 +13,7 @@ const FAILURE_MESSAGES: Record<RequestFailure, string> = {
   unauthorized: 'Please sign in again.',
   account_deleted: 'This account has already been deleted.',
   ai_limit_reached: "You've used today's AI questions.",
+  ai_failure_limit_reached: 'The assistant has had too much trouble today. Try again tomorrow.',
   rate_limited: "That's a lot at once. Wait a minute and try again.",
   rejected: GENERIC_MESSAGE,
   server_failed: 'Wordlark is having trouble right now. Try again soon.',

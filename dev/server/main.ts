@@ -8,7 +8,7 @@ import { createDevApp, createDevDependencies } from './dev-app';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './dev-database';
 
 async function main(): Promise<void> {
-  const environment = createEnvironmentReader(process.env);
+  const environment = createEnvironmentReader({ AI_SERVICE_NAMES: 'Example AI', ...process.env });
   const modelConfig = readModelConfig(environment);
   environment.assertValid();
 

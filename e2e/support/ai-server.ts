@@ -12,6 +12,8 @@ interface AiTestContext {
   /** The client of a new user. */
   client: TestClient;
   stub: ModelStub;
+  /** Starts another instance with the same models, and returns its URL. */
+  startSecondInstance: () => Promise<string | undefined>;
 }
 
 /** Returns a function that starts the server with its real model adapters, pointed at a stub. */
@@ -27,10 +29,14 @@ export function setUpAiServer(
     const models = createModelClients(
       readModelConfig(createEnvironmentReader(createStubEnvironment(stub))),
     );
-    const { client } = await signInTestUser(
-      await server.startInstance({ ...models, ...overrides }),
-    );
-    return { client, stub };
+    const startInstance = (): Promise<TestClient> =>
+      server.startInstance({ ...models, ...overrides });
+    const { client } = await signInTestUser(await startInstance());
+    return {
+      client,
+      stub,
+      startSecondInstance: async () => (await startInstance()).defaults.baseURL,
+    };
   };
 }
 

@@ -48,6 +48,7 @@ export function createStubEnvironment(stub: ModelStub): Record<string, string> {
     ASSISTANT_B_MODEL: 'model-b',
     ASSISTANT_B_TOKEN_LIMIT_FIELD: 'max_completion_tokens',
     ASSISTANT_B_EXTRA_BODY: '{"reasoning_effort":"none"}',
+    AI_SERVICE_NAMES: 'Stub AI',
     SPEECH_BASE_URL: stub.url,
     SPEECH_MODEL: 'speech-model',
     SPEECH_VOICES: 'first, second, third',

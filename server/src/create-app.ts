@@ -54,8 +54,8 @@ export function createApp(dependencies: ServerDependencies): Express {
     createHistoryRoutes(dependencies, authenticate),
     createEntitlementRoutes(dependencies, authenticate),
     createAccountRoutes(dependencies, authenticate),
-    createFeedbackRoutes(dependencies),
     createLegalRoutes(dependencies),
+    createFeedbackRoutes(dependencies, authenticate),
   );
 
   app.use(() => {

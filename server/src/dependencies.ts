@@ -18,7 +18,7 @@ export interface RateLimits {
   perAddress: number;
   perUser: number;
   speechPerUser: number;
-  feedbackPerAddress: number;
+  feedbackPerSender: number;
 }
 
 /** Everything that the server needs from outside. An entry point or a test creates it. */

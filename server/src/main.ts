@@ -19,7 +19,7 @@ const RATE_LIMITS: RateLimits = {
   perAddress: 6000,
   perUser: 300,
   speechPerUser: 30,
-  feedbackPerAddress: 5,
+  feedbackPerSender: 5,
 };
 
 async function main(): Promise<void> {

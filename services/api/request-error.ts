@@ -10,6 +10,7 @@ export type RequestFailure =
   | 'unauthorized'
   | 'account_deleted'
   | 'ai_limit_reached'
+  | 'ai_failure_limit_reached'
   | 'rate_limited'
   | 'quota_exceeded'
   /** Any other 4xx response. */
@@ -33,6 +34,8 @@ const FAILURES_BY_ERROR_CODE: Record<string, RequestFailure> = {
   unauthorized: 'unauthorized',
   account_deleted: 'account_deleted',
   ai_limit_reached: 'ai_limit_reached',
+  ai_failure_limit_reached: 'ai_failure_limit_reached',
+  speech_limit_reached: 'rejected',
   rate_limited: 'rate_limited',
   quota_exceeded: 'quota_exceeded',
   upstream_timeout: 'timeout',

@@ -8,6 +8,8 @@ const ERROR_STATUSES = {
   payload_too_large: 413,
   quota_exceeded: 413,
   ai_limit_reached: 429,
+  ai_failure_limit_reached: 429,
+  speech_limit_reached: 429,
   rate_limited: 429,
   internal_error: 500,
   upstream_failed: 502,
@@ -35,6 +37,10 @@ export class ApiError extends Error {
   toResponse(): ErrorResponse {
     return { error: { code: this.code, message: this.message } };
   }
+}
+
+export function hasErrorCode(error: unknown, codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
 }
 
 /** Returns `input` parsed by `schema`, or throws a 400 error that names the first invalid field. */

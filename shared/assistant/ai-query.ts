@@ -18,7 +18,7 @@ export const aiQuerySchema = z.object({
   deleted: z.boolean(),
   /** The entry that this one follows up. */
   previousQueryId: uuidSchema.nullable(),
-  /** True if `response` stopped at the token limit. */
+  /** True if `response` stopped at the token limit or the deadline. */
   isTruncated: z.boolean(),
 });
 export type AiQuery = z.infer<typeof aiQuerySchema>;

@@ -8,8 +8,27 @@ import { toTimestamp } from '@/shared/time/timestamp';
 import { buildAskMessages } from './ask-messages';
 import type { ServerDependencies } from '../dependencies';
 import { requireAssistant } from '../models/model-clients';
-import type { TextListener } from '../models/model-types';
+import type { ChatMessage, ChatModel, ChatReply, TextListener } from '../models/model-types';
 import { runMeteredCall } from '../usage/metered-call';
+
+/** If `signal` aborts after some text has arrived, returns that text as a truncated reply. */
+async function generateUntilDeadline(
+  model: ChatModel,
+  messages: ChatMessage[],
+  signal: AbortSignal,
+  onText?: TextListener,
+): Promise<ChatReply> {
+  let receivedText = '';
+  try {
+    return await model.generateReply(messages, signal, (text) => {
+      receivedText += text;
+      onText?.(text);
+    });
+  } catch (error) {
+    if (signal.aborted && receivedText !== '') return { text: receivedText, isTruncated: true };
+    throw error;
+  }
+}
 
 /** Generation continues if the client disconnects, so that a retry finds the answer in storage. */
 export function answerQuestion(
@@ -28,16 +47,13 @@ export function answerQuestion(
     deleted: false,
     previousQueryId: request.previousQueryId ?? null,
   };
-  const signal = AbortSignal.timeout(dependencies.aiTimeoutMs);
-
   return runMeteredCall(dependencies, userId, {
     collection: AI_QUERY_COLLECTION,
     recordId: question.id,
     isGenerated: () => true,
-    async generateRecord({ isDuplicate }) {
+    async generateRecord(signal) {
       const messages = await buildAskMessages(dependencies, userId, request);
-      // Streaming a duplicate would give a second answer for one counted call.
-      const reply = await model.generateReply(messages, signal, isDuplicate ? undefined : onText);
+      const reply = await generateUntilDeadline(model, messages, signal, onText);
       return { ...question, response: reply.text, isTruncated: reply.isTruncated };
     },
     finalizeRecord(query, { historyClearedAt }) {

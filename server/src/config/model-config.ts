@@ -27,6 +27,10 @@ const SPEECH_VARIABLES = {
   FORMAT: z.enum(['wav', 'mp3', 'aac']).default('wav'),
 };
 
+const CONSENT_VARIABLES = {
+  AI_SERVICE_NAMES: commaSeparatedSchema.pipe(z.array(z.string().min(1))),
+};
+
 export type EndpointConfig = Values<typeof ENDPOINT_VARIABLES>;
 export type ChatConfig = Values<typeof CHAT_VARIABLES>;
 export type SpeechConfig = Values<typeof SPEECH_VARIABLES>;
@@ -39,11 +43,14 @@ export interface ModelConfig {
 }
 
 export function readModelConfig(reader: EnvironmentReader): ModelConfig {
-  return {
+  const endpoints = {
     assistantA: reader.readOptional(CHAT_VARIABLES, 'ASSISTANT_A_'),
     assistantB: reader.readOptional(CHAT_VARIABLES, 'ASSISTANT_B_'),
     speech: reader.readOptional(SPEECH_VARIABLES, 'SPEECH_'),
-    serviceNames:
-      reader.readOptional({ AI_SERVICE_NAMES: commaSeparatedSchema })?.AI_SERVICE_NAMES ?? [],
   };
+  // The consent sheet must name every recipient of a learner's text.
+  const consent = Object.values(endpoints).some(Boolean)
+    ? reader.readRequired(CONSENT_VARIABLES)
+    : undefined;
+  return { ...endpoints, serviceNames: consent?.AI_SERVICE_NAMES ?? [] };
 }

@@ -59,6 +59,17 @@ it('names each store file whose content is invalid', () => {
   );
 });
 
+it.each([undefined, ' , '])('rejects a model when AI_SERVICE_NAMES is %j', (serviceNames) => {
+  const environment = {
+    ...CORE_ENVIRONMENT,
+    ASSISTANT_A_BASE_URL: 'https://models.example/v1',
+    ASSISTANT_A_MODEL: 'model',
+    AI_SERVICE_NAMES: serviceNames,
+  };
+
+  expect(() => readServerConfig(environment)).toThrow('AI_SERVICE_NAMES');
+});
+
 describe('.env.example', () => {
   const exampleEnvironment = parse(readFileSync('server/.env.example'));
 

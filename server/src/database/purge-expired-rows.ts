@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { and, inArray, lt } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { aiCalls, sessions, syncedRecords, usedNonces, users } from './schema';
+import { aiCalls, dailyCosts, sessions, syncedRecords, usedNonces, users } from './schema';
 import { SESSION_IDLE_LIMIT_DAYS } from '../auth/sessions';
 
 const TOMBSTONE_RETENTION_DAYS = 30;
@@ -33,6 +33,7 @@ export async function purgeExpiredRows(database: Database, now: number): Promise
   await database
     .delete(sessions)
     .where(lt(sessions.lastUsedAt, subDays(now, SESSION_IDLE_LIMIT_DAYS)));
-  await database.delete(aiCalls).where(lt(aiCalls.date, subDays(now, 1).toISOString()));
+  for (const table of [aiCalls, dailyCosts])
+    await database.delete(table).where(lt(table.date, subDays(now, 1).toISOString()));
   await database.delete(usedNonces).where(lt(usedNonces.expiresAt, new Date(now)));
 }

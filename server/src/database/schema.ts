@@ -109,6 +109,18 @@ export const aiCalls = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.callId] })],
 );
 
+/** A user's model use on one UTC day that `ai_calls` does not count. */
+export const dailyCosts = pgTable(
+  'daily_costs',
+  {
+    ...ownerColumns,
+    date: date().notNull(),
+    failedCallCount: integer().notNull().default(0),
+    speechCharacterCount: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.date] })],
+);
+
 const purchaseKeyColumns = {
   platform: text().$type<StorePlatform>().notNull(),
   purchaseId: text().notNull(),

@@ -1,23 +1,33 @@
-import { Router } from 'express';
+import { Router, type RequestHandler } from 'express';
 
 import { parseInput } from '@/shared/api/api-error';
 import { feedbackRequestSchema } from '@/shared/api/feedback-protocol';
 
-import { readBearerToken } from '../auth/authenticate';
-import { verifySessionToken } from '../auth/sessions';
+import { getUserId, readBearerToken } from '../auth/authenticate';
 import { feedback } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 import { parseJsonBody } from '../http/json-body';
 import { createRateLimiter } from '../http/rate-limiter';
 
-export function createFeedbackRoutes(dependencies: ServerDependencies): Router {
-  const limitRate = createRateLimiter(dependencies.rateLimits.feedbackPerAddress);
+export function createFeedbackRoutes(
+  { database, rateLimits }: ServerDependencies,
+  authenticate: RequestHandler,
+): Router {
+  const checkGuest = createRateLimiter(rateLimits.feedbackPerSender);
+  // A school's learners share one address, so each account has its own limit.
+  const checkUser = Router().use(
+    authenticate,
+    createRateLimiter(rateLimits.feedbackPerSender, (_request, response) => getUserId(response)),
+  );
+  const checkSender: RequestHandler = (request, response, next) =>
+    readBearerToken(request)
+      ? checkUser(request, response, next)
+      : checkGuest(request, response, next);
 
-  return Router().post('/feedback', limitRate, parseJsonBody, async (request, response) => {
-    const sessionToken = readBearerToken(request);
-    const userId = sessionToken ? await verifySessionToken(dependencies, sessionToken) : null;
+  return Router().post('/feedback', checkSender, parseJsonBody, async (request, response) => {
+    const userId = readBearerToken(request) ? getUserId(response) : null;
     const feedbackRequest = parseInput(feedbackRequestSchema, request.body);
-    await dependencies.database.insert(feedback).values({ ...feedbackRequest, userId });
+    await database.insert(feedback).values({ ...feedbackRequest, userId });
     response.sendStatus(204);
   });
 }

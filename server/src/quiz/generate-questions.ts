@@ -21,13 +21,14 @@ export async function generateQuestions(
   dependencies: ServerDependencies,
   { provider, exam }: QuizRequest,
   words: Word[],
+  deadlineSignal: AbortSignal,
 ): Promise<QuestionContent[]> {
   const model = requireAssistant(dependencies, provider);
   const style = renderPrompt(`quiz-style-${exam?.toLowerCase() ?? 'general'}`);
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), dependencies.aiTimeoutMs);
+  const signal = AbortSignal.any([deadlineSignal, controller.signal]);
   // Each attempt of each batch adds a listener, which can exceed Node's warning threshold.
-  setMaxListeners(0, controller.signal);
+  setMaxListeners(0, signal);
 
   async function generateBatch(batchWords: Word[]): Promise<QuestionContent[]> {
     let messages: ChatMessage[] = [
@@ -35,7 +36,7 @@ export async function generateQuestions(
       { role: 'user', content: batchWords.map(formatCatalogEntry).join('\n') },
     ];
     for (let attempt = 0; attempt < MAX_ATTEMPTS_PER_BATCH; attempt += 1) {
-      const { text } = await model.generateReply(messages, controller.signal);
+      const { text } = await model.generateReply(messages, signal);
       const result = parseQuestionBatch(dependencies.catalog, text, batchWords);
       if ('questions' in result) return result.questions;
       messages = [
@@ -53,7 +54,6 @@ export async function generateQuestions(
   try {
     return (await Promise.all(splitIntoChunks(words, BATCH_SIZE).map(generateBatch))).flat();
   } finally {
-    clearTimeout(timer);
     // Stops the other batches if one has failed.
     controller.abort();
   }

@@ -39,8 +39,8 @@ export function createQuizRoutes(
       collection: QUIZ_SESSION_COLLECTION,
       recordId: id,
       isGenerated: ({ questions }) => questions.length > 0,
-      async generateRecord() {
-        const questions = await generateQuestions(dependencies, quizRequest, words);
+      async generateRecord(signal) {
+        const questions = await generateQuestions(dependencies, quizRequest, words, signal);
         return createReadySession({ ...quizRequest, id, createdAt }, questions, random);
       },
     });

@@ -5,6 +5,9 @@ import { setUpTestServer } from '@/e2e/support/test-server';
 import type { SpeakRequest } from '@/shared/assistant/ai-protocol';
 import type { AiQuery } from '@/shared/assistant/ai-query';
 
+import { dailyCosts } from '../database/schema';
+import { DAILY_SPEECH_CHARACTER_LIMITS } from '../usage/daily-costs';
+
 const server = setUpTestServer();
 const startAiServer = setUpAiServer(server);
 const AUDIO = Buffer.from('RIFF audio');
@@ -29,6 +32,16 @@ it("returns the service's audio for the configured voice", async () => {
     voice: 'second',
     response_format: 'wav',
   });
+});
+
+it("accepts only the simultaneous requests that fit the day's character limit", async () => {
+  await client.post('/ai/speak', request);
+  const speechCharacterCount = DAILY_SPEECH_CHARACTER_LIMITS.free - request.text.length;
+  await server.dependencies.database.update(dailyCosts).set({ speechCharacterCount });
+
+  const responses = await Promise.all([1, 2, 3].map(() => client.post('/ai/speak', request)));
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 429, 429]);
 });
 
 it('rejects text that is not part of the answer', async () => {

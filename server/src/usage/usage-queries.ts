@@ -1,6 +1,5 @@
-import { and, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
 
-import { ApiError } from '@/shared/api/api-error';
 import { DAILY_AI_LIMITS, type Usage } from '@/shared/assistant/ai-protocol';
 import { MILLISECONDS_PER_DAY, toUtcDate } from '@/shared/time/local-date';
 import { toTimestamp } from '@/shared/time/timestamp';
@@ -9,40 +8,12 @@ import type { QueryExecutor } from '../database/database';
 import { aiCalls } from '../database/schema';
 import { selectEntitlements } from '../entitlements/entitlement-queries';
 
-/** Longer than any call takes on a running server. */
-const RESERVATION_DURATION_MS = 60_000;
-
-export interface AiCall {
-  userId: string;
-  callId: string;
-  startTime: number;
-}
-
-function matchCall({ userId, callId }: AiCall): SQL | undefined {
-  return and(eq(aiCalls.userId, userId), eq(aiCalls.callId, callId));
-}
-
-async function upsertCall(
-  transaction: QueryExecutor,
-  call: AiCall,
-  reservedUntil: Date | null,
-): Promise<void> {
-  const columns = {
-    userId: call.userId,
-    callId: call.callId,
-    date: toUtcDate(call.startTime),
-    reservedUntil,
-  };
-  await transaction
-    .insert(aiCalls)
-    .values(columns)
-    .onConflictDoUpdate({ target: [aiCalls.userId, aiCalls.callId], set: columns });
-}
-
-async function selectDailyLimit(executor: QueryExecutor, userId: string): Promise<number> {
+export async function selectTier(
+  executor: QueryExecutor,
+  userId: string,
+): Promise<keyof typeof DAILY_AI_LIMITS> {
   const entitlements = await selectEntitlements(executor, userId);
-  const hasAiPlus = entitlements.some(({ kind, active }) => kind === 'ai_plus' && active);
-  return hasAiPlus ? DAILY_AI_LIMITS.aiPlus : DAILY_AI_LIMITS.free;
+  return entitlements.some(({ kind, active }) => kind === 'ai_plus' && active) ? 'aiPlus' : 'free';
 }
 
 /** Counts the user's completed and reserved calls on the UTC day of `now`. */
@@ -58,35 +29,7 @@ export async function selectUsage(
       aiCalls,
       and(eq(aiCalls.userId, userId), eq(aiCalls.date, date), isCounted),
     ),
-    dailyLimit: await selectDailyLimit(executor, userId),
+    dailyLimit: DAILY_AI_LIMITS[await selectTier(executor, userId)],
     resetsAt: toTimestamp(Date.parse(date) + MILLISECONDS_PER_DAY),
   };
-}
-
-/** Reserves one of the day's calls or throws a 429 error. `transaction` must hold the user's lock. */
-export async function reserveCall(
-  transaction: QueryExecutor,
-  call: AiCall,
-): Promise<{ isDuplicate: boolean }> {
-  const [existingCall] = await transaction.select().from(aiCalls).where(matchCall(call));
-  if (existingCall?.reservedUntil === null) {
-    throw new ApiError('invalid_request', 'id: Belongs to a call whose result was replaced');
-  }
-  const isDuplicate =
-    existingCall !== undefined && existingCall.reservedUntil.getTime() > call.startTime;
-
-  const usage = await selectUsage(transaction, call.userId, call.startTime);
-  if (!isDuplicate && usage.aiCalls >= usage.dailyLimit) {
-    throw new ApiError('ai_limit_reached', `aiCalls has reached dailyLimit (${usage.dailyLimit})`);
-  }
-  await upsertCall(transaction, call, new Date(call.startTime + RESERVATION_DURATION_MS));
-  return { isDuplicate };
-}
-
-export function completeCall(transaction: QueryExecutor, call: AiCall): Promise<void> {
-  return upsertCall(transaction, call, null);
-}
-
-export async function releaseCall(executor: QueryExecutor, call: AiCall): Promise<void> {
-  await executor.delete(aiCalls).where(and(matchCall(call), isNotNull(aiCalls.reservedUntil)));
 }
