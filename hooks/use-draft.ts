@@ -1,12 +1,10 @@
 import { useStore } from 'zustand';
 
-import { removeUnstorableCharacters } from '@/shared/text/text-schema';
-
 import { useLearnerStores } from './use-runtime';
 
-/** Like `useState` for a text field, but the text is still there when the learner returns to the screen. */
+/** Like `useState` for a text field, but the text outlives the screen and a restart. */
 export function useDraft(draftKey: string): [string, (text: string) => void] {
   const { drafts } = useLearnerStores();
   const text = useStore(drafts, (state) => state[draftKey] ?? '');
-  return [text, (newText) => drafts.setState({ [draftKey]: removeUnstorableCharacters(newText) })];
+  return [text, (newText) => drafts.setDraft(draftKey, newText)];
 }

@@ -18,6 +18,8 @@ interface HistoryView {
 
 export interface HistoryStore extends ReadonlyStore<HistoryView> {
   loadHistory: () => Promise<void>;
+  /** Reads only the entries that `listThread` returns for `lastQueryId`. */
+  loadThread: (lastQueryId: string | null) => Promise<void>;
   /** Stores an entry that the server has just created, unless a clear covers it. */
   addQuery: (query: AiQuery) => void;
   /** Deletes the entries up to `clearedAt`, by default all: here now, and on the server at the next sync. */
@@ -47,6 +49,12 @@ export function createHistoryStore({
     database.writeStatement(buildDeletionUpTo(scope, getClearedAt()));
   }
 
+  async function loadThread(lastQueryId: string | null): Promise<void> {
+    if (!lastQueryId) return;
+    await aiQueries.loadRecords({ type: 'ids', ids: [lastQueryId] });
+    await loadThread(aiQueries.getState().records.get(lastQueryId)?.previousQueryId ?? null);
+  }
+
   const store = createDerivedStore([aiQueries], (): HistoryView => {
     const { records } = aiQueries.getState();
     function listThread(lastQueryId: string | null): AiQuery[] {
@@ -66,6 +74,7 @@ export function createHistoryStore({
     ...store,
     isCleared,
     loadHistory: () => aiQueries.loadRecords({ type: 'all' }),
+    loadThread,
     addQuery(query) {
       if (isCleared(query)) return;
       // A later clear must be dated after the entry, also after a restart.

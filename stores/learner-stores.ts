@@ -1,11 +1,10 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import { createWordSource } from '@/shared/my-words/word-source';
 import type { PlanSettings } from '@/shared/plan/plan-settings';
 
 import { createChangeClock } from './change-clock';
+import { createDraftStore, type DraftStore } from './draft-store';
 import { createFlashcardStore, type FlashcardStore } from './flashcard-store';
 import { createHistoryStore, type HistoryStore } from './history-store';
 import type { LearnerContext } from './learner-context';
@@ -55,8 +54,7 @@ export interface LearnerStores extends LearnerContext {
   quizzes: QuizStore;
   queryCache: QueryCache;
   ownership: OwnershipStore;
-  /** Unsent text by field. It is not persisted. */
-  drafts: StoreApi<Record<string, string>>;
+  drafts: DraftStore;
 }
 
 /** Makes the next change later than every stored one, even if the device clock has been set back. */
@@ -95,6 +93,7 @@ export async function loadLearnerStores(
   const deck = createDeckStore(database, ownerId, 'deck');
   const searchDeck = createDeckStore(database, ownerId, 'searchDeck');
   const groupDeck = createDeckStore(database, ownerId, 'groupDeck');
+  const drafts = createDraftStore(database, ownerId);
   const planConflict = createValueStore<PlanConflict>(
     database,
     { ownerId, collection: 'planConflict' },
@@ -105,6 +104,7 @@ export async function loadLearnerStores(
     loadQueryCache(services, ownerId),
     syncState.loadValue(),
     planConflict.loadValue(),
+    drafts.loadDrafts(),
     reviews.loadStates(),
     deck.loadDeck(),
     searchDeck.loadDeck(),
@@ -143,6 +143,6 @@ export async function loadLearnerStores(
     quizzes: createQuizStore(context, progress, recordReview),
     queryCache,
     ownership,
-    drafts: createStore(() => ({})),
+    drafts,
   };
 }

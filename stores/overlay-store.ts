@@ -4,7 +4,7 @@ import type { ReadonlyStore } from './readonly-store';
 
 /** A sheet that any screen can open. */
 type GlobalSheet =
-  { type: 'ai_consent'; onAgree: () => void } | { type: 'ai_limit'; onLimitRaised: () => void };
+  { type: 'ai_consent'; onAgree?: () => void } | { type: 'ai_limit'; onLimitRaised: () => void };
 
 interface OverlayState {
   globalSheet: GlobalSheet | null;

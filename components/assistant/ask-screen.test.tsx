@@ -111,6 +111,32 @@ describe('a question in Ask AI', () => {
     expect(screen.getByText('Terse: see this bird')).toBeOnTheScreen();
   });
 
+  it('keeps the text received before a failure', async () => {
+    const responseText = 'data: {"text":"The start"}\n\n';
+    interceptRoute(device, '/ai/ask', (request) => {
+      request.onDownloadProgress?.({ event: { target: { responseText } } } as AxiosProgressEvent);
+      return respondWith(200, responseText)(request);
+    });
+
+    await askQuestion('Hello');
+
+    expect(screen.getByText('The start')).toBeOnTheScreen();
+    expect(screen.getByText('This answer was cut off.')).toBeOnTheScreen();
+  });
+
+  it('can be retried if it fails after the learner has left', async () => {
+    const restoreRoute = interceptRoute(device, '/ai/ask', withholdResponse);
+    await askQuestion('Hello');
+    await pressControl('Back');
+    await advanceTime(30_000);
+    restoreRoute();
+
+    await pressControl('Ask AI');
+    await pressControl('Retry');
+
+    expect(screen.getByText(/sample answer/)).toBeOnTheScreen();
+  });
+
   it('refers to the previous answer in a follow-up', async () => {
     const questions = recordQuestions(device);
 
@@ -158,12 +184,12 @@ describe('a question in Ask AI', () => {
     expect(screen.getByText(/answer was cut off/)).toBeOnTheScreen();
   });
 
-  it('copies the answer', async () => {
-    await askQuestion('Hello');
+  it('copies the answer as plain text', async () => {
+    await askQuestion('Teach me abate');
 
     await pressControl('Copy answer');
 
-    expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining('sample answer'));
+    expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^abate \(verb\)/));
   });
 
   it('lowers the calls left, until the app returns to the foreground on the next day', async () => {

@@ -7,30 +7,41 @@ import { Notice } from '@/components/ui/notice';
 import { Spinner } from '@/components/ui/spinner';
 import { describeAiFailure } from '@/hooks/failure-messages';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { PendingQuestion } from '@/stores/account/conversation-store';
+import type { PendingQuestion } from '@/stores/account/conversation-state';
 
 import { Exchange } from './exchange';
 
 interface PendingExchangeProps {
   question: PendingQuestion;
   onRetry: () => void;
+  onDiscard: () => void;
 }
 
-export function PendingExchange({ question, onRetry }: PendingExchangeProps): ReactElement {
+export function PendingExchange({
+  question,
+  onRetry,
+  onDiscard,
+}: PendingExchangeProps): ReactElement {
+  const { prompt, context, partialAnswer, error } = question;
   const isOnline = useIsOnline();
+  const hasText = partialAnswer !== '';
   return (
-    <Exchange prompt={question.prompt} provider={question.provider}>
-      {question.error ? (
-        <Notice icon="warning" message={describeAiFailure(question.error)}>
-          <Button label="Retry" size="small" isDisabled={!isOnline} onPress={onRetry} />
+    <Exchange prompt={prompt} provider={context.provider}>
+      {hasText && <MarkdownText markdown={partialAnswer} />}
+      {error ? (
+        <Notice
+          icon="warning"
+          message={hasText ? 'This answer was cut off.' : describeAiFailure(error)}
+        >
+          <Row flexWrap="wrap">
+            <Button label="Retry" size="small" isDisabled={!isOnline} onPress={onRetry} />
+            <Button label="Discard" size="small" tone="neutral" onPress={onDiscard} />
+          </Row>
         </Notice>
       ) : (
-        <>
-          <MarkdownText markdown={question.partialAnswer} />
-          <Row>
-            <Spinner label="Writing the answer" />
-          </Row>
-        </>
+        <Row>
+          <Spinner label="Writing the answer" />
+        </Row>
       )}
     </Exchange>
   );

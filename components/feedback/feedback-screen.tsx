@@ -8,13 +8,15 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useFeedbackForm } from '@/hooks/settings/use-feedback-form';
+import { useSendFeedback } from '@/hooks/settings/use-send-feedback';
+import { useDraft } from '@/hooks/use-draft';
 import { useServices } from '@/hooks/use-runtime';
 import { MAX_FEEDBACK_LENGTH } from '@/shared/api/feedback-protocol';
 
 export function FeedbackScreen(): ReactElement {
   const { appVersion } = useServices().config;
-  const { message, setMessage, isSending, sendFeedback } = useFeedbackForm();
+  const [message, setMessage] = useDraft('feedback');
+  const { isSending, sendFeedback } = useSendFeedback('message', () => setMessage(''));
 
   return (
     <Screen>
@@ -36,7 +38,7 @@ export function FeedbackScreen(): ReactElement {
           label="Send"
           isDisabled={message.trim() === ''}
           isLoading={isSending}
-          onPress={sendFeedback}
+          onPress={() => sendFeedback(message)}
         />
       </ScrollContent>
     </Screen>

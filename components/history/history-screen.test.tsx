@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import {
   signInFromSettings,
   signOutFromSettings,
@@ -43,6 +45,16 @@ it('lists the entries newest first, with provider and date', async () => {
     'Teach me candor, Sage · Jan 7, 2027, 9:05 PM',
     'Teach me abate, Wren · Jan 7, 2027, 9:05 PM',
   ]);
+});
+
+it('scrolls to the tapped question of a thread', async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  await pressControl('History');
+
+  await pressControl(/^Teach me candor/);
+  fireEvent(screen.getByText('Teach me candor'), 'layout', { nativeEvent: { layout: { y: 900 } } });
+
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 900 - SPACING.md });
 });
 
 it('reopens an entry offline after a restart', async () => {

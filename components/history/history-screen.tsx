@@ -33,8 +33,7 @@ function HistoryList({ account }: { account: Account }): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openConversation(start: ConversationStart): void {
-    const { draft } = account.conversation.getState();
-    account.conversation.startConversation({ ...start, draft });
+    account.conversation.startConversation(start);
     router.dismissTo('/ask');
   }
 

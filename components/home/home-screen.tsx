@@ -33,7 +33,7 @@ export function HomeScreen(): ReactElement {
           <IconButton
             label="Ask AI"
             icon="chatbubble-ellipses-outline"
-            onPress={() => openConversation({})}
+            onPress={() => openConversation()}
           />
         }
       />

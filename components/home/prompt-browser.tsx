@@ -41,7 +41,7 @@ export function PromptBrowser(): ReactElement {
           key={prompt.id}
           title={exam ? prompt.title : `${prompt.exam}: ${prompt.title}`}
           subtitle={prompt.summary}
-          onPress={() => openConversation({ draft: prompt.text })}
+          onPress={() => openConversation({ suggestedPrompt: prompt.text })}
         />
       ))}
     </Section>

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
+import { ReportButton } from '@/components/feedback/report-button';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
@@ -33,6 +34,18 @@ function getOptionState(
   return optionIndex === chosenIndex ? 'incorrect' : 'unchosen';
 }
 
+/** The report is displayed, so it includes the key only once the question is answered. */
+function formatQuestion({
+  stem,
+  options,
+  chosenIndex,
+  correctIndex,
+  explanation,
+}: QuizQuestion): string {
+  const keyLines = chosenIndex === null ? [] : [`Answer: ${options[correctIndex]}`, explanation];
+  return [stem, ...options.map((option) => `• ${option}`), ...keyLines].join('\n');
+}
+
 export function QuestionScreen({
   question,
   questionCount,
@@ -51,6 +64,7 @@ export function QuestionScreen({
       <Header
         title={`Question ${questionNumber} of ${questionCount}`}
         left={<IconButton label="Finish later" icon="close" onPress={navigateBack} />}
+        right={<ReportButton subject="question" text={formatQuestion(question)} />}
       />
       <ScrollContent ref={scrollViewRef}>
         <ProgressBar

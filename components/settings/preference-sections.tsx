@@ -7,6 +7,7 @@ import { ASSISTANT_NAMES, PROVIDERS, VOICES } from '@/shared/assistant/providers
 import { MAX_QUESTION_COUNT, MIN_QUESTION_COUNT } from '@/shared/quiz/quiz-limits';
 import { THEME_PREFERENCES } from '@/shared/settings/settings';
 
+import { AiConsentRow } from './ai-consent-row';
 import { AccentChips, TranslationChips } from './language-chips';
 import { SettingChips } from './setting-chips';
 
@@ -47,6 +48,7 @@ export function PreferenceSections(): ReactElement {
           options={VOICES}
           getOptionLabel={(voice) => `Voice ${voice}`}
         />
+        <AiConsentRow />
       </Section>
     </>
   );

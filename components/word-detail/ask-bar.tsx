@@ -13,13 +13,15 @@ import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSetting } from '@/hooks/use-setting';
 import type { Word } from '@/shared/catalog/word-schema';
+import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
 
 export function AskBar({ word }: { word: Word }): ReactElement {
   const runAiCall = useAiCall();
   const isOnline = useIsOnline();
   const [defaultProvider] = useSetting('defaultProvider');
   const [provider, setProvider] = useState(defaultProvider);
-  const [draft, setDraft] = useDraft(`question/${word.id}`);
+  const draftKey = QUESTION_DRAFT_PREFIX + word.id;
+  const [draft, setDraft] = useDraft(draftKey);
 
   const presets = [
     { label: 'Use in a sentence', prompt: `Use “${word.headword}” in a sentence.` },
@@ -28,8 +30,12 @@ export function AskBar({ word }: { word: Word }): ReactElement {
   ];
 
   function askQuestion(prompt: string): void {
-    runAiCall(({ conversation }) => {
-      if (prompt === draft) setDraft('');
+    runAiCall(({ conversation, learner }) => {
+      if (prompt === draft) {
+        setDraft('');
+        // If a guest has just signed in, the draft may already have moved to the account.
+        learner.drafts.setDraft(draftKey, '');
+      }
       conversation.startConversation({ provider, wordId: word.id });
       router.push('/ask');
       return conversation.askQuestion(prompt);

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { ReportButton } from '@/components/feedback/report-button';
 import { BackButton } from '@/components/ui/back-button';
 import { Header } from '@/components/ui/header';
 import { Card } from '@/components/ui/layout';
@@ -49,6 +50,15 @@ export function WordEntry({ word }: { word: Word }): ReactElement {
         <UsageSections word={word} />
         <RelatedWords title="Synonyms" terms={word.synonyms} />
         <RelatedWords title="Antonyms" terms={word.antonyms} />
+        <Row>
+          <Text variant="caption" flex={1} textAlign="right">
+            Found a mistake?
+          </Text>
+          <ReportButton
+            subject="word"
+            text={[word.headword, ...word.definitions, ...word.examples].join('\n')}
+          />
+        </Row>
         <SwitchRow
           title="Mastered"
           isChecked={mastered}

@@ -1,11 +1,13 @@
 import { useAccount, useRuntime } from '@/hooks/use-runtime';
 
 export function useClearHistory(): () => void {
-  const { overlay } = useRuntime();
+  const { database, overlay } = useRuntime();
   const account = useAccount();
   return () => {
-    account?.conversation.startConversation({});
-    account?.learner.history.clearHistory();
+    database.runTransaction(() => {
+      account?.conversation.clearConversation();
+      account?.learner.history.clearHistory();
+    });
     account?.sync.syncInBackground();
     overlay.showToast('History cleared.');
   };

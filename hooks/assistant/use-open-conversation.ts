@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { useRequireAccount } from '@/hooks/account/use-require-account';
 import type { ConversationStart } from '@/stores/account/conversation-store';
 
-/** Returns a function that opens Ask AI. A guest signs in first. */
-export function useOpenConversation(): (start: ConversationStart) => void {
+/** Returns a function that opens Ask AI; without `start`, at any unfinished conversation. A guest signs in first. */
+export function useOpenConversation(): (start?: ConversationStart) => void {
   const requireAccount = useRequireAccount();
   return (start) =>
     requireAccount(({ conversation }) => {
-      conversation.startConversation(start);
+      if (start) conversation.startConversation(start);
+      else conversation.resumeConversation();
       router.push('/ask');
     });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema } from '@/shared/text/text-schema';
+import { createTextSchema, removeUnstorableCharacters } from '@/shared/text/text-schema';
 
 export const MAX_FEEDBACK_LENGTH = 4000;
 
@@ -9,3 +9,8 @@ export const feedbackRequestSchema = z.object({
   appVersion: createTextSchema(32).min(1),
 });
 export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
+
+/** Returns the feedback message that reports `text`, truncated to `MAX_FEEDBACK_LENGTH`. */
+export function formatReport(subject: string, text: string): string {
+  return removeUnstorableCharacters(`Reported ${subject}\n${text}`.slice(0, MAX_FEEDBACK_LENGTH));
+}

@@ -1,4 +1,4 @@
-import { getBlockText, parseMarkdown } from './markdown';
+import { getBlockText, parseMarkdown, toPlainText } from './markdown';
 
 it.each([
   ['a link', '[label](https://a.example)', 'label'],
@@ -8,6 +8,16 @@ it.each([
   ['an entity', 'Q &amp; A', 'Q & A'],
 ])('reduces %s to plain text', (_description, markdown, expectedText) => {
   expect(parseMarkdown(markdown).map(getBlockText)).toEqual([expectedText]);
+});
+
+it('keeps tildes', () => {
+  expect(toPlainText('~20 words (~10 min)')).toBe('~20 words (~10 min)');
+});
+
+it('keeps paragraphs and list markers in plain text', () => {
+  expect(toPlainText('# Plan\n1. **Read**\n   - *daily*\n\nDone')).toBe(
+    'Plan\n1. Read\n  • daily\n\nDone',
+  );
 });
 
 it('marks bold spans', () => {

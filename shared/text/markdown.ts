@@ -1,5 +1,8 @@
 import { decode } from 'html-entities';
-import { Lexer, type MarkedToken, type Token } from 'marked';
+import { Marked, type MarkedToken, type Token } from 'marked';
+
+/** Strikethrough is disabled, because a tilde in an answer usually means "about". */
+const parser = new Marked({ tokenizer: { del: () => undefined } });
 
 export interface TextSpan {
   text: string;
@@ -63,9 +66,21 @@ function toBlocks(tokens: Token[], indentLevel: number): TextBlock[] {
 
 /** Reduces `markdown` to styled text, for display and for speech. */
 export function parseMarkdown(markdown: string): TextBlock[] {
-  return toBlocks(Lexer.lex(markdown), 0);
+  return toBlocks(parser.lexer(markdown), 0);
 }
 
 export function getBlockText(block: TextBlock): string {
   return block.spans.map((span) => span.text).join('');
+}
+
+/** Returns `markdown` as it is displayed, with list markers and no Markdown marks. */
+export function toPlainText(markdown: string): string {
+  return parseMarkdown(markdown)
+    .map((block) => {
+      const indent = '  '.repeat(block.indentLevel);
+      const prefix = block.marker ? `${indent}${block.marker} ` : `\n${indent}`;
+      return prefix + getBlockText(block);
+    })
+    .join('\n')
+    .trim();
 }

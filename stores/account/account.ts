@@ -12,7 +12,7 @@ import { resetCursorAfterUpdate } from '@/stores/sync/pull-changes';
 import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
 
 import type { AccountContext } from './account-context';
-import { createConversationStore, type ConversationStore } from './conversation-store';
+import { loadConversationStore, type ConversationStore } from './conversation-store';
 import { createQuizGenerator, type QuizGenerator } from './quiz-generator';
 
 export interface Account extends AccountContext {
@@ -53,7 +53,7 @@ export async function openAccount(
     ...context,
     session,
     sync,
-    conversation: createConversationStore(context, sync),
+    conversation: await loadConversationStore(context, sync),
     quizGenerator: createQuizGenerator(context),
     closeAccount() {
       requestController.abort();

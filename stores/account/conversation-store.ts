@@ -1,105 +1,140 @@
-import { createStore } from 'zustand/vanilla';
-
-import { postQuestion } from '@/services/api/ai-api';
-import type { Provider } from '@/shared/assistant/providers';
+import { insertSuggestedPrompt } from '@/shared/assistant/suggested-prompt';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
-import { getSingleton, getUnsentSingleton } from '@/stores/persistence/synced-collections';
+import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 import type { SyncStore } from '@/stores/sync/sync-store';
 
-import { throwIfSessionEnded, type AccountContext } from './account-context';
+import type { AccountContext } from './account-context';
+import {
+  createDefaultContext,
+  loadConversationState,
+  type ConversationState,
+  type PendingQuestion,
+  type QuestionContext,
+} from './conversation-state';
+import { fetchAnswer } from './fetch-answer';
 
-/** A question that has no stored answer yet. */
-export interface PendingQuestion {
-  id: string;
-  provider: Provider;
-  prompt: string;
-  partialAnswer: string;
-  error: Error | null;
-}
-
-interface ConversationState {
-  provider: Provider;
-  wordId: string | null;
-  /** The history entry that the next question follows up. */
-  lastQueryId: string | null;
-  draft: string;
-  pendingQuestion: PendingQuestion | null;
-}
-
-export type ConversationStart = Partial<Omit<ConversationState, 'pendingQuestion'>>;
+export type ConversationStart = Partial<QuestionContext> & { suggestedPrompt?: string };
 
 /** The conversation on the Ask AI screen. */
 export interface ConversationStore extends ReadonlyStore<ConversationState> {
-  /** Replaces the conversation. An answer that is still being written goes to History. */
+  /** Keeps the draft and the pending questions. An answer that is still being written goes to History. */
   startConversation: (start: ConversationStart) => void;
-  editInput: (changes: Pick<ConversationStart, 'provider' | 'draft'>) => void;
+  /** Starts a conversation, unless the current one has a draft or a pending question. */
+  resumeConversation: () => void;
+  /** Deletes every question draft and pending question. */
+  clearConversation: () => void;
+  editInput: (changes: Partial<Pick<ConversationState, 'provider' | 'draft'>>) => void;
   /** Rejects if the request fails; the question then stays pending, with the error. */
   askQuestion: (prompt: string) => Promise<void>;
-  /** Sends the pending question again with the same ID, so that the server counts it once. */
-  retryQuestion: () => Promise<void>;
+  /** Sends a failed question, by default the active one, with the same ID, so that it counts once. */
+  retryQuestion: (id?: string) => Promise<void>;
+  discardQuestion: (id: string) => void;
 }
 
-export function createConversationStore(
-  context: AccountContext,
+export async function loadConversationStore(
+  account: AccountContext,
   sync: SyncStore,
-): ConversationStore {
-  const { client, learner, services } = context;
-  const { historyClearedAt } = learner.collections;
-  const createInitialState = (): ConversationState => ({
-    provider: learner.settings.getState().defaultProvider,
-    wordId: null,
-    lastQueryId: null,
-    draft: '',
-    pendingQuestion: null,
-  });
-  const store = createStore(createInitialState);
+): Promise<ConversationStore> {
+  const { database, learner, services } = account;
+  const store = await loadConversationState(account);
 
-  async function sendQuestion(id: string, prompt: string): Promise<void> {
-    const { provider, wordId, lastQueryId } = store.getState();
-    const question: PendingQuestion = { id, provider, prompt, partialAnswer: '', error: null };
-    function updateWhilePending(changes: Partial<ConversationState>): void {
-      const { pendingQuestion } = store.getState();
-      if (pendingQuestion?.id === id && !pendingQuestion.error) store.setState(changes);
-    }
+  function findQuestion(id: string | null): PendingQuestion | undefined {
+    return store.getState().pendingQuestions.find((question) => question.id === id);
+  }
 
-    store.setState({ pendingQuestion: question });
+  function updateQuestion(id: string, changes: Partial<PendingQuestion>): void {
+    store.setState(({ pendingQuestions }) => ({
+      pendingQuestions: pendingQuestions.map((question) =>
+        question.id === id ? { ...question, ...changes } : question,
+      ),
+    }));
+  }
+
+  function discardQuestion(id: string): void {
+    store.setState(({ pendingQuestions }) => ({
+      pendingQuestions: pendingQuestions.filter((question) => question.id !== id),
+    }));
+  }
+
+  function startConversation({ suggestedPrompt, ...context }: ConversationStart): void {
+    const { conversationIndex, draft } = store.getState();
+    store.setState({
+      ...createDefaultContext(learner),
+      ...context,
+      conversationIndex: conversationIndex + 1,
+      activeQuestionId: null,
+      draft: suggestedPrompt
+        ? insertSuggestedPrompt(draft, suggestedPrompt, services.catalog.prompts)
+        : draft,
+    });
+  }
+
+  /** `question` replaces any failed question with the same prompt. */
+  async function sendQuestion(question: PendingQuestion): Promise<void> {
+    const { id, prompt } = question;
+    const otherQuestions = store
+      .getState()
+      .pendingQuestions.filter((other) => !other.error || other.prompt !== prompt);
+    store.setState({ activeQuestionId: id, pendingQuestions: [...otherQuestions, question] });
     try {
-      // A Clear history that reached the server after this question could delete it.
-      if (getUnsentSingleton(historyClearedAt)) await sync.runSync();
-      const clearedAt = getSingleton(historyClearedAt);
-      const previousQueryId = learner.history.getState().listThread(lastQueryId).at(-1)?.id;
-      const query = await postQuestion(
-        client,
-        { id, provider, prompt, wordId, previousQueryId },
-        (partialAnswer) => updateWhilePending({ pendingQuestion: { ...question, partialAnswer } }),
-      );
-      throwIfSessionEnded(context);
-      // A clear made since the question was sent covers it, even if the question reached the server later.
-      const latestClearedAt = getSingleton(historyClearedAt) ?? '';
-      if (latestClearedAt > (clearedAt ?? '') && latestClearedAt < query.createdAt)
-        learner.history.clearHistory(query.createdAt);
-      learner.history.addQuery(query);
-      updateWhilePending({ pendingQuestion: null, lastQueryId: id });
+      await fetchAnswer(account, sync, question, (partialAnswer) => {
+        // The text of a failed attempt stays until new text arrives.
+        if (partialAnswer !== '') updateQuestion(id, { partialAnswer });
+      });
+      discardQuestion(id);
     } catch (error) {
-      updateWhilePending({ pendingQuestion: { ...question, error: error as Error } });
-      // The cause may be that another device has cleared the entry that this question follows up.
+      updateQuestion(id, { error: error as Error });
+      // The server may have stored the answer, or another device may have cleared the entry before it.
       sync.syncInBackground();
       throw error;
     }
   }
 
+  // An answer arrives in its response or, if that is lost, in a sync.
+  learner.collections.aiQueries.subscribe(({ records }) => {
+    const { pendingQuestions, activeQuestionId } = store.getState();
+    for (const { id } of pendingQuestions.filter((question) => records.get(question.id))) {
+      if (id === activeQuestionId) store.setState({ lastQueryId: id });
+      discardQuestion(id);
+    }
+  });
+
   return {
     ...store,
-    startConversation: (start) => store.setState({ ...createInitialState(), ...start }),
+    startConversation,
+    discardQuestion,
+    resumeConversation() {
+      const { draft, activeQuestionId } = store.getState();
+      if (draft === '' && !findQuestion(activeQuestionId)) startConversation({});
+    },
+    clearConversation() {
+      learner.drafts.deleteDrafts(QUESTION_DRAFT_PREFIX);
+      store.setState({ draft: '', pendingQuestions: [] });
+      startConversation({});
+    },
     editInput: (changes) => store.setState(changes),
     askQuestion(prompt) {
-      store.setState({ draft: '' });
-      return sendQuestion(services.createUuid(), removeUnstorableCharacters(prompt).trim());
+      const { provider, wordId, lastQueryId, draft } = store.getState();
+      return database.runTransaction(() => {
+        if (prompt === draft) store.setState({ draft: '' });
+        return sendQuestion({
+          id: services.createUuid(),
+          prompt: removeUnstorableCharacters(prompt).trim(),
+          context: { provider, wordId, lastQueryId },
+          partialAnswer: '',
+          error: null,
+        });
+      });
     },
-    async retryQuestion() {
-      const { pendingQuestion } = store.getState();
-      if (pendingQuestion?.error) await sendQuestion(pendingQuestion.id, pendingQuestion.prompt);
+    async retryQuestion(id) {
+      const { activeQuestionId } = store.getState();
+      const question = findQuestion(id ?? activeQuestionId);
+      if (!question?.error) return;
+      if (question.id !== activeQuestionId) startConversation(question.context);
+      // The learner may have chosen the other assistant since the failure.
+      const context = { ...question.context, provider: store.getState().provider };
+      await sendQuestion({ ...question, context, error: null });
     },
   };
 }

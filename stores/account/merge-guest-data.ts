@@ -89,6 +89,11 @@ function mergeSettings(guest: LearnerStores, account: LearnerStores): void {
   if (fields.length > 0) account.settings.changeSettings(pick(guest.settings.getState(), fields));
 }
 
+function mergeDrafts(guest: LearnerStores, { drafts }: LearnerStores): void {
+  for (const [key, text] of Object.entries(guest.drafts.getState()))
+    if (!drafts.getState()[key]) drafts.setDraft(key, text);
+}
+
 /**
  * Moves the guest's data into the account, which must have just pulled. One transaction adds it as new
  * changes and deletes the guest's. Rejects until that is stored, so that no repeatable merge is pushed.
@@ -111,6 +116,7 @@ export async function mergeGuestData(context: AccountContext): Promise<void> {
   database.runTransaction(() => {
     mergePlan(guest, account);
     mergeSettings(guest, account);
+    mergeDrafts(guest, account);
     for (const collection of PUSHED_COLLECTIONS)
       (CUSTOM_MERGERS[collection.name] ?? copyRecords)(guest, account, collection);
     account.reviews.replayLogs(reviewedWordIds);

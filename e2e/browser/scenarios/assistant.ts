@@ -11,6 +11,14 @@ export async function visitAssistant(page: Page, captureScreen: CaptureScreen): 
   await clickControl(page, /recite options/);
   await captureScreen('recite-options');
   await clickControl(page, 'Done');
+  await clickControl(page, 'Report answer');
+  await captureScreen('report');
+  await clickControl(page, 'Close');
+  await page.route('**/ai/ask', (route) => route.abort(), { times: 1 });
+  await page.getByRole('textbox', { name: 'Your question' }).last().fill('Why?');
+  await clickControl(page, 'Send');
+  await page.getByLabel('Retry').waitFor();
+  await captureScreen('ask-failed');
   await clickControl(page, 'History');
   await captureScreen('history');
   await clickControl(page, 'Clear history');

@@ -1,0 +1,14 @@
+import { accessStoredData, createGuestDevice } from '@/e2e/support/test-device';
+
+import { loadAppRuntime } from './app-runtime';
+
+it("moves a guest's stored draft into the account at sign-in", async () => {
+  const device = await createGuestDevice();
+  await accessStoredData(device, ({ drafts }) => drafts.setDraft('feedback', 'Typed'));
+  const { session } = await loadAppRuntime(device);
+
+  await session.signIn('google');
+  await session.getState().account?.sync.runSync();
+
+  expect(session.getState().account?.learner.drafts.getState()).toEqual({ feedback: 'Typed' });
+});
