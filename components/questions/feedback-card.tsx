@@ -1,0 +1,74 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Card, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { useCatalog } from '@/hooks/use-catalog';
+import {
+  createFeedback,
+  formatTermNote,
+  listUnlinkedWords,
+} from '@/shared/questions/answer-feedback';
+import type { Answer, Question } from '@/shared/questions/question';
+
+import { TermRow } from './term-row';
+
+interface FeedbackCardProps {
+  question: Question;
+  answer: Answer;
+  /** True if an earlier misspelling was graded in place of `answer`. */
+  isMissRecorded?: boolean;
+  isAnnounced?: boolean;
+}
+
+export function FeedbackCard({
+  question,
+  answer,
+  isMissRecorded = false,
+  isAnnounced = false,
+}: FeedbackCardProps): ReactElement {
+  const catalog = useCatalog();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { isCorrect, verdict, clue, notes } = createFeedback(question, answer);
+  const mainNotes = notes.filter(({ status }) => status !== 'unchosen');
+  const otherNotes = notes.filter(({ status }) => status === 'unchosen');
+  const color = isCorrect ? 'successText' : 'dangerText';
+
+  const noteTexts = mainNotes.filter(({ note }) => note).map(formatTermNote);
+  const announcement = [`${verdict}.`, clue, ...noteTexts].filter(Boolean).join(' ');
+  useEffect(() => {
+    if (isAnnounced) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement, isAnnounced]);
+
+  return (
+    <Card backgroundColor="$tint" gap="$xxs" paddingHorizontal="$md" paddingVertical="$sm">
+      <Row>
+        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={color} />
+        <Text variant="label" color={`$${color}`} flex={1}>
+          {verdict}
+        </Text>
+      </Row>
+      {isMissRecorded && isCorrect && (
+        <Text variant="caption">Your first spelling counts, so this word will come back.</Text>
+      )}
+      {clue !== '' && <Text>{clue}</Text>}
+      {mainNotes.map((note, index) => (
+        <TermRow key={index} {...note} />
+      ))}
+      {listUnlinkedWords(catalog, question, mainNotes).map(({ id, headword }) => (
+        <TermRow key={id} term={headword} wordId={id} status="tested" />
+      ))}
+      {otherNotes.length > 0 && (
+        <Row>
+          <TextButton
+            label={isExpanded ? 'Hide the others' : 'The other options'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </Row>
+      )}
+      {isExpanded && otherNotes.map((note, index) => <TermRow key={index} {...note} />)}
+    </Card>
+  );
+}

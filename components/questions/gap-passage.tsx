@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { setTypedText } from '@/shared/questions/edit-answer';
+import { gradeAnswer } from '@/shared/questions/grade-answer';
+import { parseGapTokens, type Gap } from '@/shared/questions/text-segments';
+
+import type { AnswerProps } from './answer-props';
+import { GAP_FONT, GapInput } from './gap-input';
+
+function describeToken(token: string | Gap): string {
+  if (typeof token === 'string') return token;
+  return `${token.prefix} (gap ${token.partIndex + 1})${token.suffix}`;
+}
+
+/** Lays the passage out word by word, because a `Text` cannot wrap around inputs. */
+export function GapPassage({ question, answer, editor }: AnswerProps): ReactElement {
+  const tokens = parseGapTokens(question.text);
+  const { partResults } = gradeAnswer(question, answer);
+
+  function renderToken(token: string | Gap, index: number): ReactElement {
+    if (typeof token === 'string') return <PassageText key={index} text={token} />;
+    const { partIndex } = token;
+    const value = answer[partIndex]?.[0] ?? '';
+    return (
+      <Row key={index} gap={0} zIndex={1}>
+        {editor ? (
+          <>
+            <PassageText text={token.prefix} />
+            <GapInput
+              gap={token}
+              value={value}
+              gapFocus={editor.gapFocus}
+              onChange={(text) => editor.onChange(setTypedText(question, answer, partIndex, text))}
+            />
+          </>
+        ) : (
+          <GradedGap gap={token} value={value} isCorrect={partResults[partIndex] === true} />
+        )}
+        <PassageText text={token.suffix} />
+      </Row>
+    );
+  }
+
+  return (
+    <Row columnGap="$xs" flexWrap="wrap" rowGap={0} testID="question-stem">
+      {/* A screen reader reads the passage as one element, and then each gap. */}
+      <View
+        accessible
+        role="group"
+        aria-label={tokens.map(describeToken).join(' ')}
+        style={StyleSheet.absoluteFill}
+      />
+      {tokens.map(renderToken)}
+    </Row>
+  );
+}
+
+function PassageText({ text }: { text: string }): ReactElement {
+  return (
+    <Text {...GAP_FONT} aria-hidden>
+      {text}
+    </Text>
+  );
+}
+
+interface GradedGapProps {
+  gap: Gap;
+  value: string;
+  isCorrect: boolean;
+}
+
+function GradedGap({ gap, value, isCorrect }: GradedGapProps): ReactElement {
+  const color = isCorrect ? 'successText' : 'dangerText';
+  return (
+    <>
+      <Text
+        {...GAP_FONT}
+        aria-label={`Gap ${gap.partIndex + 1}, ${gap.prefix}${value}, ${isCorrect ? 'correct' : 'incorrect'}`}
+        color={`$${color}`}
+        fontFamily="$bold"
+      >
+        {gap.prefix + value.padEnd(gap.letterCount, '·')}
+      </Text>
+      <Icon name={isCorrect ? 'checkmark' : 'close'} color={color} size={16} />
+    </>
+  );
+}
