@@ -34,7 +34,7 @@ interface Swipe {
 }
 
 export function createFlashcardStore(
-  { services: { catalog, random, createUuid }, database }: LearnerContext,
+  { services: { random, createUuid }, database, words }: LearnerContext,
   deck: DeckStore,
   progress: ProgressStore,
   recordReview: ReviewRecorder,
@@ -47,7 +47,7 @@ export function createFlashcardStore(
   }));
 
   const listWordIds = (query: DeckQuery): string[] =>
-    listDeckWordIds(catalog, query, progress.getState(), random);
+    listDeckWordIds(words.getState(), query, progress.getState(), random);
   const isUnmastered = (wordId: string): boolean =>
     !progress.getState().getProgress(wordId).mastered;
 
@@ -74,7 +74,12 @@ export function createFlashcardStore(
     const current = deck.getState();
     if (!dequal({ ...current.query, ...changes }, current.query)) return startDeck(changes);
 
-    const { wordIds, cardIndex } = reconcileDeck(catalog, current, progress.getState(), random);
+    const { wordIds, cardIndex } = reconcileDeck(
+      words.getState(),
+      current,
+      progress.getState(),
+      random,
+    );
     const hasBegun = current.cardIndex > 0 || current.isRepeat;
     // Before the first swipe, new matches are sorted in instead of appended.
     if (!hasBegun && !dequal(wordIds, current.wordIds)) return startDeck({});

@@ -1,5 +1,12 @@
+import { pickBy } from 'es-toolkit/object/pickBy';
+
 import { toCustomWordId, type CustomEntry, type CustomWord } from '@/shared/my-words/custom-word';
-import { getListMemberId, type ListFields, type ListMember, type ListRecord } from '@/shared/my-words/word-list';
+import {
+  getListMemberId,
+  type ListFields,
+  type ListMember,
+  type ListRecord,
+} from '@/shared/my-words/word-list';
 import { changeFields, createVersionedRecord } from '@/shared/sync/field-merge';
 
 import type { LearnerContext } from './learner-context';
@@ -8,6 +15,8 @@ import type { LearnerContext } from './learner-context';
 export interface MyWordsStore {
   /** Adds or replaces the words with these headwords, and returns their IDs. */
   saveCustomWords: (entries: readonly CustomEntry[]) => string[];
+  /** Writes only the fields that differ, so that another device's edit of the others is kept. */
+  changeCustomWord: (wordId: string, entry: CustomEntry) => void;
   setCustomWordDeleted: (wordId: string, isDeleted: boolean) => void;
   /** Returns the new list's ID. */
   createList: (fields: Omit<ListFields, 'isDeleted'>) => string;
@@ -27,14 +36,24 @@ export function createMyWordsStore({ services, collections, clock }: LearnerCont
       const timestamp = clock.issueTimestamp();
       const records = entries.map(({ headword, meaning, partOfSpeech, sentence }): CustomWord => ({
         id: toCustomWordId(headword),
-        ...createVersionedRecord({ headword, meaning, partOfSpeech, sentence, isDeleted: false }, timestamp),
+        ...createVersionedRecord(
+          { headword, meaning, partOfSpeech, sentence, isDeleted: false },
+          timestamp,
+        ),
       }));
       customWords.saveRecords(records);
       return records.map((record) => record.id);
     },
+    changeCustomWord(wordId, entry) {
+      const record = customWords.getState().records.get(wordId);
+      if (!record) return;
+      const changes = pickBy(entry, (value, field) => value !== record[field]);
+      customWords.saveRecords([changeFields(record, changes, clock.issueTimestamp())]);
+    },
     setCustomWordDeleted(wordId, isDeleted) {
       const record = customWords.getState().records.get(wordId);
-      if (record) customWords.saveRecords([changeFields(record, { isDeleted }, clock.issueTimestamp())]);
+      if (record)
+        customWords.saveRecords([changeFields(record, { isDeleted }, clock.issueTimestamp())]);
     },
     createList(fields) {
       const record: ListRecord = {
@@ -62,7 +81,10 @@ export function createMyWordsStore({ services, collections, clock }: LearnerCont
     },
     removeFromList(listId, wordId) {
       const member = getMember(listId, wordId);
-      if (member) listMembers.saveRecords([changeFields(member, { isDeleted: true }, clock.issueTimestamp())]);
+      if (member)
+        listMembers.saveRecords([
+          changeFields(member, { isDeleted: true }, clock.issueTimestamp()),
+        ]);
     },
   };
 }

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { CardStack } from '@/components/deck/card-stack';
 import { getExamLabel } from '@/components/exam/exam-labels';
 import { FILTER_LABELS } from '@/components/word-query/filter-chips';
 import { NoMatchesState } from '@/components/word-query/no-matches-state';
-import { useServices } from '@/hooks/use-runtime';
+import { useCatalog } from '@/hooks/use-catalog';
 import type { FlashcardStore } from '@/stores/flashcard-store';
 
 import { DeckSummary } from './deck-summary';
@@ -21,9 +21,15 @@ interface FlashcardDeckProps {
 
 /** The current card, the summary after the last card, or the empty state. */
 export function FlashcardDeck({ deck, title, onClearFilters }: FlashcardDeckProps): ReactElement {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   const { id, query, wordIds, cardIndex, masteredCount } = useStore(deck);
   const word = catalog.getWord(wordIds[cardIndex] ?? '');
+  const isWordDeleted = !word && cardIndex < wordIds.length;
+
+  // A sync can delete a custom word while the deck is open.
+  useLayoutEffect(() => {
+    if (isWordDeleted) deck.refreshDeck({});
+  }, [deck, isWordDeleted]);
 
   if (wordIds.length === 0) return <NoMatchesState query={query} onClearFilters={onClearFilters} />;
   if (!word) {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { StatisticGrid } from '@/components/ui/statistic-grid';
+import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
-import { useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { countProgress } from '@/shared/progress/progress-counts';
 import { formatNumber } from '@/shared/text/format-count';
 
 export function ProgressCounts(): ReactElement {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   const [exam] = useSetting('selectedExam');
   const view = useProgressView();
   const { seenCount, masteredCount, totalCount } = countProgress(catalog.listWords(exam), view);

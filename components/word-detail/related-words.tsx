@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
-import { useServices } from '@/hooks/use-runtime';
+import { useCatalog } from '@/hooks/use-catalog';
 
 import { TermChip } from './term-chip';
 
@@ -12,7 +12,7 @@ interface RelatedWordsProps {
 }
 
 export function RelatedWords({ title, terms }: RelatedWordsProps): ReactElement | null {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   if (terms.length === 0) return null;
 
   return (

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { LockedWordScreen } from '@/components/bonus/locked-word-screen';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
-import { useServices } from '@/hooks/use-runtime';
 
 import { WordEntry } from './word-entry';
 
 export function WordDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const word = useServices().catalog.getWord(id);
+  const word = useCatalog().getWord(id);
   const view = useProgressView();
 
   if (!word) return <NotFoundScreen subject="word" />;

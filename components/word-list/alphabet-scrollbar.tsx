@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { playSelectionHaptic } from '@/services/haptics/haptics';
-import { ALPHABET } from '@/shared/words/letter-index';
+import { ALPHABET, OTHER_INITIAL } from '@/shared/words/letter-index';
 
 import { ScrollbarLetter } from './scrollbar-letter';
 
@@ -27,15 +27,18 @@ export function AlphabetScrollbar({
   const [height, setHeight] = useState(MIN_FULL_HEIGHT);
   const [touchedLetter, setTouchedLetter] = useState<string>();
 
+  const letters = availableLetters.includes(OTHER_INITIAL)
+    ? [...ALPHABET, OTHER_INITIAL]
+    : ALPHABET;
   const selectedLetter = touchedLetter ?? currentLetter;
 
   function isLetterDrawn(index: number): boolean {
-    const distance = Math.abs(index - ALPHABET.indexOf(selectedLetter));
+    const distance = Math.abs(index - letters.indexOf(selectedLetter));
     return height >= MIN_FULL_HEIGHT || distance === 0 || (distance > 1 && index % 2 === 0);
   }
 
   function selectLetterAt({ y }: { y: number }): void {
-    const letter = ALPHABET[Math.floor((y / height) * ALPHABET.length)];
+    const letter = letters[Math.floor((y / height) * letters.length)];
     if (!letter || letter === touchedLetter || !availableLetters.includes(letter)) return;
     setTouchedLetter(letter);
     playSelectionHaptic();
@@ -69,7 +72,7 @@ export function AlphabetScrollbar({
         onAccessibilityAction={selectAdjacentLetter}
         onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       >
-        {ALPHABET.map((letter, index) => (
+        {letters.map((letter, index) => (
           <ScrollbarLetter
             key={letter}
             letter={isLetterDrawn(index) ? letter : ''}

@@ -29,7 +29,7 @@ export function WordRow({ word, detail }: WordRowProps): ReactElement {
   // FlashList reuses a row for other words, and this state resets when it does.
   const [isUnlockOpen, setIsUnlockOpen] = useRecyclingState(false, [word.id]);
   const markers = MARKERS.filter(({ field }) => progress[field]);
-  const subtitle = progress.isLocked ? 'Bonus word' : (detail ?? word.partOfSpeech);
+  const subtitle = progress.isLocked ? 'Bonus word' : (detail ?? word.partOfSpeech ?? 'My word');
 
   return (
     <Column testID={`word-row-${word.id}`}>

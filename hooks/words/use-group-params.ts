@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useServices } from '@/hooks/use-runtime';
+import { useCatalog } from '@/hooks/use-catalog';
 import { examCodeSchema, type ExamSelection } from '@/shared/catalog/exams';
 import { resolveWordGroup, type WordGroup } from '@/shared/words/word-group';
 import { wordGroupKeySchema } from '@/shared/words/word-selection';
@@ -14,7 +14,7 @@ interface GroupParams {
 
 /** Reads the parameters of a route under `/group`. */
 export function useGroupParams(): GroupParams {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   const { type, id, exam } = useLocalSearchParams();
   const groupKey = wordGroupKeySchema.safeParse({ type, id }).data;
   return {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useServices } from '@/hooks/use-runtime';
+import { useCatalog } from '@/hooks/use-catalog';
 import { listGroupSections, type GroupSection } from '@/shared/words/group-sections';
 
 import { useSearchInput, type SearchInput } from './use-search-input';
@@ -18,7 +18,7 @@ interface GroupSectionsState {
 }
 
 export function useGroupSections(): GroupSectionsState {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
   const [searchText, setSearchText] = useState('');
   const searchInput = useSearchInput(searchText, setSearchText);

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
+import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
-import { useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import type { Word } from '@/shared/catalog/word-schema';
 import { queryWords, type WordQuery } from '@/shared/words/word-query';
@@ -21,7 +21,7 @@ interface WordListState {
 }
 
 export function useWordList(): WordListState {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   const view = useProgressView();
   const [exam] = useSetting('selectedExam');
   const [filter, setFilter] = useState<WordFilter>('all');

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { compareStrings } from '@/shared/sync/compare-values';
+
 import { examCodeSchema } from './exams';
 import { wordIdSchema } from './word-id';
 
@@ -48,4 +50,9 @@ export interface Word extends Omit<CatalogEntry, 'partOfSpeech' | 'examples'> {
 /** Returns the key by which `word` is sorted and searched. */
 export function getSortKey(word: Word): string {
   return word.sortKey ?? word.id;
+}
+
+/** Orders words from A to Z. Other scripts follow Z. */
+export function compareWords(left: Word, right: Word): number {
+  return compareStrings(getSortKey(left), getSortKey(right)) || compareStrings(left.id, right.id);
 }

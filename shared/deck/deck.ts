@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Catalog } from '@/shared/catalog/catalog';
+import { compareWords } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { shuffleItems, type RandomGenerator } from '@/shared/random/shuffle';
 import { listByImportance, wordQuerySchema } from '@/shared/words/word-query';
@@ -19,12 +20,13 @@ export function listDeckWordIds(
   view: ProgressView,
   random: RandomGenerator,
 ): string[] {
-  const wordIds = listByImportance(catalog, query, view).map((word) => word.id);
+  const words = listByImportance(catalog, query, view);
+  const wordIds = words.map((word) => word.id);
   switch (query.order) {
     case 'importance':
       return wordIds;
     case 'alphabetical':
-      return wordIds.sort();
+      return [...words].sort(compareWords).map((word) => word.id);
     case 'shuffled':
       return shuffleItems(wordIds, random);
   }

@@ -4,7 +4,7 @@ import { once } from 'es-toolkit/function/once';
 
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { ExamSelection } from '@/shared/catalog/exams';
-import { getSortKey, type Word } from '@/shared/catalog/word-schema';
+import { compareWords, type Word } from '@/shared/catalog/word-schema';
 import { compareStrings } from '@/shared/sync/compare-values';
 
 import { toCustomWordId, toWord, type CustomWord } from './custom-word';
@@ -16,17 +16,17 @@ interface MyWordRecords {
   listMembers: readonly ListMember[];
 }
 
-function compareWords(left: Word, right: Word): number {
-  return compareStrings(getSortKey(left), getSortKey(right));
-}
-
 /** Merges two sorted lists in one pass, which is much faster than sorting the catalog again. */
 function mergeSortedWords(left: readonly Word[], right: readonly Word[]): readonly Word[] {
   if (right.length === 0) return left;
   const merged: Word[] = [];
   let rightIndex = 0;
   for (const word of left) {
-    for (let next = right[rightIndex]; next && compareWords(next, word) < 0; next = right[rightIndex]) {
+    for (
+      let next = right[rightIndex];
+      next && compareWords(next, word) < 0;
+      next = right[rightIndex]
+    ) {
       merged.push(next);
       rightIndex += 1;
     }
@@ -35,7 +35,10 @@ function mergeSortedWords(left: readonly Word[], right: readonly Word[]): readon
   return merged.concat(right.slice(rightIndex));
 }
 
-function buildWordLists({ lists, listMembers }: MyWordRecords, getWord: Catalog['getWord']): WordList[] {
+function buildWordLists(
+  { lists, listMembers }: MyWordRecords,
+  getWord: Catalog['getWord'],
+): WordList[] {
   const members = listMembers
     .filter((member) => !member.isDeleted)
     .sort((left, right) => compareStrings(left.addedAt, right.addedAt) || left.index - right.index);
@@ -56,7 +59,12 @@ function buildWordLists({ lists, listMembers }: MyWordRecords, getWord: Catalog[
       entries: listEntries(id),
     }));
   return [
-    { id: MY_WORDS_LIST_ID, name: 'My words', studiedFirstSince: null, entries: listEntries(MY_WORDS_LIST_ID) },
+    {
+      id: MY_WORDS_LIST_ID,
+      name: 'My words',
+      studiedFirstSince: null,
+      entries: listEntries(MY_WORDS_LIST_ID),
+    },
     ...namedLists,
   ];
 }
@@ -65,17 +73,22 @@ function buildWordLists({ lists, listMembers }: MyWordRecords, getWord: Catalog[
 export function createWordSource(catalog: Catalog, records: MyWordRecords): Catalog {
   const customWordsById = new Map<string, Word>();
   for (const record of records.customWords) {
-    if (!record.isDeleted && !catalog.getWord(record.id)) customWordsById.set(record.id, toWord(record));
+    if (!record.isDeleted && !catalog.getWord(record.id))
+      customWordsById.set(record.id, toWord(record));
   }
-  const getWord = (wordId: string): Word | undefined => catalog.getWord(wordId) ?? customWordsById.get(wordId);
+  const getWord = (wordId: string): Word | undefined =>
+    catalog.getWord(wordId) ?? customWordsById.get(wordId);
   const listCustomWords = once(() => [...customWordsById.values()].sort(compareWords));
 
   return {
     ...catalog,
     getWord,
     findWord: (term) =>
-      (customWordsById.size > 0 ? customWordsById.get(toCustomWordId(term)) : undefined) ?? catalog.findWord(term),
-    listWords: memoize((exam: ExamSelection) => mergeSortedWords(catalog.listWords(exam), listCustomWords())),
+      (customWordsById.size > 0 ? customWordsById.get(toCustomWordId(term)) : undefined) ??
+      catalog.findWord(term),
+    listWords: memoize((exam: ExamSelection) =>
+      mergeSortedWords(catalog.listWords(exam), listCustomWords()),
+    ),
     listCustomWords,
     listWordLists: once(() => buildWordLists(records, getWord)),
   };

@@ -1,19 +1,25 @@
-import type { Word } from '@/shared/catalog/word-schema';
+import { getSortKey, type Word } from '@/shared/catalog/word-schema';
 
 export const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'.split('');
+/** Stands for every initial outside `ALPHABET`. */
+export const OTHER_INITIAL = '#';
 
 export function getInitialLetter(word: Word): string {
-  return word.id.charAt(0).toUpperCase();
+  const initial = getSortKey(word).charAt(0);
+  return initial >= 'a' && initial <= 'z' ? initial.toUpperCase() : OTHER_INITIAL;
 }
 
-/** Maps each initial letter in `sortedWords` to the index of its first word, from A to Z. */
+/**
+ * Maps each initial letter in `sortedWords` to the index of its first word. Digits sort before A and
+ * other scripts after Z; with both, `OTHER_INITIAL` maps to the other scripts.
+ */
 export function indexByInitialLetter(sortedWords: readonly Word[]): Map<string, number> {
   const firstIndexes = new Map<string, number>();
-  let previousInitial = '';
+  let previousLetter = '';
   sortedWords.forEach((word, index) => {
-    if (word.id[0] === previousInitial) return;
-    previousInitial = word.id.charAt(0);
-    firstIndexes.set(getInitialLetter(word), index);
+    const letter = getInitialLetter(word);
+    if (letter !== previousLetter) firstIndexes.set(letter, index);
+    previousLetter = letter;
   });
   return firstIndexes;
 }

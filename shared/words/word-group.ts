@@ -2,7 +2,9 @@ import type { Catalog } from '@/shared/catalog/catalog';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Root } from '@/shared/catalog/word-group-schema';
 import type { Word } from '@/shared/catalog/word-schema';
+import { MY_WORDS_LIST_ID, type WordList } from '@/shared/my-words/word-list';
 import { MIN_SOURCE_WORD_COUNT } from '@/shared/quiz/quiz-limits';
+import { formatCount } from '@/shared/text/format-count';
 
 import type { WordGroupKey } from './word-selection';
 
@@ -24,12 +26,36 @@ const ROOT_KINDS: Record<Root['kind'], { label: string; formatForm: (form: strin
   suffix: { label: 'Suffix', formatForm: (form) => `-${form}` },
 };
 
+/** "My words" has its members from the newest, then the other custom words. */
+function toListGroup(
+  catalog: Catalog,
+  { id, name, studiedFirstSince, entries }: WordList,
+): WordGroup {
+  const members = entries.map((entry) => entry.word);
+  const words =
+    id === MY_WORDS_LIST_ID
+      ? [...new Set(members.reverse().concat(catalog.listCustomWords()))]
+      : members;
+  const countLabel = formatCount(words.length, 'word');
+  return {
+    key: { type: 'list', id },
+    kindLabel: 'List',
+    title: name,
+    description: studiedFirstSince ? `${countLabel} · Studied first` : countLabel,
+    words,
+  };
+}
+
 /** Returns `undefined` if no group has `key`. */
 export function resolveWordGroup(catalog: Catalog, key: WordGroupKey): WordGroup | undefined {
   const listWords = (wordIds: string[]): Word[] =>
     wordIds.flatMap((wordId) => catalog.getWord(wordId) ?? []);
 
   switch (key.type) {
+    case 'list': {
+      const list = catalog.listWordLists().find(({ id }) => id === key.id);
+      return list && toListGroup(catalog, list);
+    }
     case 'topic': {
       const topic = catalog.listTopics().find(({ id }) => id === key.id);
       if (!topic) return undefined;
@@ -51,12 +77,14 @@ export function resolveWordGroup(catalog: Catalog, key: WordGroupKey): WordGroup
   }
 }
 
-export function listGroupWords({ words }: WordGroup, exam: ExamSelection): readonly Word[] {
-  return exam ? words.filter((word) => word.exams.includes(exam)) : words;
+/** A list ignores `exam`. */
+export function listGroupWords({ key, words }: WordGroup, exam: ExamSelection): readonly Word[] {
+  return exam && key.type !== 'list' ? words.filter((word) => word.exams.includes(exam)) : words;
 }
 
 /** Returns `selectedExam`, or `null` (all exams) if it has too few core words of `group` for a quiz. */
 export function getGroupExam(group: WordGroup, selectedExam: ExamSelection): ExamSelection {
+  if (group.key.type === 'list') return null;
   const coreWords = listGroupWords(group, selectedExam).filter((word) => !word.isBonus);
   return coreWords.length >= MIN_SOURCE_WORD_COUNT ? selectedExam : null;
 }

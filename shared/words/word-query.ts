@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Catalog } from '@/shared/catalog/catalog';
 import { toWordId } from '@/shared/catalog/word-id';
-import type { Word } from '@/shared/catalog/word-schema';
+import { getSortKey, type Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 
 import { listGroupWords, resolveWordGroup } from './word-group';
@@ -33,14 +33,17 @@ function filterWords(
   return words.filter((word) => matchesFilter(word, view));
 }
 
+const HYPHEN_PATTERN = /[-\u2010-\u2014]/g;
+
 /** Returns `text` without case, accents, apostrophes, spaces and hyphens. */
 export function toSearchKey(text: string): string {
-  return toWordId(text).replace(/[-\u2010-\u2014]/g, '');
+  return toWordId(text).replace(HYPHEN_PATTERN, '');
 }
 
-function hasIdPrefix(wordId: string, prefix: string): boolean {
+function hasPrefix(sortKey: string, prefix: string): boolean {
   // Comparing the first letter saves a string copy for most of the catalog.
-  return wordId[0] === prefix[0] && wordId.replaceAll('-', '').startsWith(prefix);
+  if (sortKey[0] !== prefix[0] && sortKey[0] !== '-') return false;
+  return sortKey.replace(HYPHEN_PATTERN, '').startsWith(prefix);
 }
 
 /** Returns the words whose headword or British spelling starts with `searchText`. */
@@ -49,19 +52,19 @@ function searchWords(words: readonly Word[], searchText: string): readonly Word[
   if (prefix === '') return words;
   return words.filter(
     (word) =>
-      hasIdPrefix(word.id, prefix) ||
+      hasPrefix(getSortKey(word), prefix) ||
       word.spellingVariants?.some((variant) => toSearchKey(variant).startsWith(prefix)),
   );
 }
 
-/** A group has its own order. An exam has its core words in study order, then its bonus words. */
+/** A group has its own order. An exam has the custom words, its core words in study order, then its bonus words. */
 function listInStudyOrder(catalog: Catalog, { exam, group }: WordSelection): readonly Word[] {
   if (group) {
     const wordGroup = resolveWordGroup(catalog, group);
     return wordGroup ? listGroupWords(wordGroup, exam) : [];
   }
   const bonusWords = catalog.listWords(exam).filter((word) => word.isBonus);
-  return catalog.listStudyOrder(exam).concat(bonusWords);
+  return catalog.listCustomWords().concat(catalog.listStudyOrder(exam), bonusWords);
 }
 
 function listAlphabetically(catalog: Catalog, selection: WordSelection): readonly Word[] {

@@ -13,7 +13,10 @@ export const WORD_FILTERS = [
 ] as const;
 export type WordFilter = (typeof WORD_FILTERS)[number];
 
-export const wordGroupKeySchema = z.object({ type: z.enum(['topic', 'root']), id: z.string() });
+export const wordGroupKeySchema = z.object({
+  type: z.enum(['list', 'topic', 'root']),
+  id: z.string(),
+});
 export type WordGroupKey = z.infer<typeof wordGroupKeySchema>;
 
 /** The words that are in `exam` and in `group`, and that match `filter`. */

@@ -5,8 +5,7 @@ import { pick } from 'es-toolkit/object/pick';
 import { hasRecords } from '@/services/storage/record-queries';
 import { buildOwnerDeletion } from '@/services/storage/record-statements';
 import { getPlanSettings, hasChosenPlan, PLAN_FIELDS } from '@/shared/plan/plan-settings';
-import { joinNotes } from '@/shared/progress/note-merge';
-import type { ProgressFields } from '@/shared/progress/word-progress';
+import { selectAddedProgress } from '@/shared/progress/added-progress';
 import { backdateReviews } from '@/shared/review/backdate-reviews';
 import { isReviewActive } from '@/shared/review/review';
 import type { SettingsFields } from '@/shared/settings/settings';
@@ -14,25 +13,11 @@ import { PUSHED_COLLECTIONS, type AnyCollection } from '@/shared/sync/collection
 import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from '@/stores/learner-stores';
 import { listRecords } from '@/stores/persistence/record-store';
 import { getRecordStore, getSingleton } from '@/stores/persistence/synced-collections';
-import type { ProgressChanges } from '@/stores/progress-store';
 
 import { throwIfSessionEnded, type AccountContext } from './account-context';
+import { mergeGuestCustomWords, mergeGuestListMembers } from './merge-guest-words';
 
 type Merger = (guest: LearnerStores, account: LearnerStores, collection: AnyCollection) => void;
-
-/** Returns the guest's values to apply. An unset mark is omitted, because it would erase the account's. */
-function selectGuestFields(guest: ProgressFields, account: ProgressFields): ProgressChanges {
-  const changes: ProgressChanges = {};
-  if (guest.favorite) changes.favorite = true;
-  if (guest.bookmarked) changes.bookmarked = true;
-  if (guest.mastered) changes.mastered = true;
-  if (guest.unlocked) changes.unlocked = true;
-  if (guest.seenAt && !account.seenAt) changes.seenAt = guest.seenAt;
-  if (guest.note) changes.note = joinNotes(account.note, guest.note);
-  if ((guest.review?.lastReviewDate ?? '') > (account.review?.lastReviewDate ?? ''))
-    changes.review = guest.review;
-  return changes;
-}
 
 const mergeProgress: Merger = (guest, account) => {
   const changesByWordId = guest.progress
@@ -40,7 +25,7 @@ const mergeProgress: Merger = (guest, account) => {
     .listProgress()
     .map((progress): [string, ProgressChanges] => [
       progress.wordId,
-      selectGuestFields(progress, account.progress.getState().getProgress(progress.wordId)),
+      selectAddedProgress(progress, account.progress.getState().getProgress(progress.wordId)),
     ]);
   account.progress.changeManyWords(
     changesByWordId.filter(([, changes]) => Object.keys(changes).length > 0),
@@ -66,6 +51,8 @@ const copyRecords: Merger = (guest, account, { name }) => {
 const CUSTOM_MERGERS: Partial<Record<AnyCollection['name'], Merger>> = {
   progress: mergeProgress,
   reviews: mergeReviews,
+  customWords: mergeGuestCustomWords,
+  listMembers: mergeGuestListMembers,
 };
 
 /** Studying on the default plan accepts it. */

@@ -1,0 +1,57 @@
+import {
+  MAX_MEANING_LENGTH,
+  MAX_SENTENCE_LENGTH,
+  type CustomEntry,
+} from '@/shared/my-words/custom-word';
+import { getListMemberId } from '@/shared/my-words/word-list';
+import { joinNotes } from '@/shared/progress/note-merge';
+import { createVersionedRecord } from '@/shared/sync/field-merge';
+import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+import type { LearnerStores } from '@/stores/learner-stores';
+import { listRecords } from '@/stores/persistence/record-store';
+
+function joinTexts(first: string, second: string, maxLength: number): string {
+  return removeUnstorableCharacters(joinNotes(first, second).slice(0, maxLength)).trim();
+}
+
+function joinEntries(account: CustomEntry, guest: CustomEntry): CustomEntry {
+  return {
+    headword: account.headword,
+    meaning: joinTexts(account.meaning, guest.meaning, MAX_MEANING_LENGTH),
+    partOfSpeech: account.partOfSpeech ?? guest.partOfSpeech,
+    sentence: joinTexts(account.sentence, guest.sentence, MAX_SENTENCE_LENGTH),
+  };
+}
+
+/** Adds the guest's words, but not its deletions. A word that both have gets both meanings. */
+export function mergeGuestCustomWords(guest: LearnerStores, account: LearnerStores): void {
+  const accountWords = account.collections.customWords.getState().records;
+  account.myWords.saveCustomWords(
+    listRecords(guest.collections.customWords)
+      .filter((guestWord) => !guestWord.isDeleted)
+      .map((guestWord) => {
+        const accountWord = accountWords.get(guestWord.id);
+        return accountWord && !accountWord.isDeleted
+          ? joinEntries(accountWord, guestWord)
+          : guestWord;
+      }),
+  );
+}
+
+/** Adds the members that the account lacks, as new changes that no earlier removal overrides. */
+export function mergeGuestListMembers(guest: LearnerStores, account: LearnerStores): void {
+  const accountMembers = account.collections.listMembers.getState().records;
+  const timestamp = account.clock.issueTimestamp();
+  account.collections.listMembers.saveRecords(
+    listRecords(guest.collections.listMembers)
+      .filter(
+        (member) =>
+          !member.isDeleted && accountMembers.get(getListMemberId(member))?.isDeleted !== false,
+      )
+      .map(({ listId, wordId, addedAt, index }) => ({
+        listId,
+        wordId,
+        ...createVersionedRecord({ addedAt, index, isDeleted: false }, timestamp),
+      })),
+  );
+}
