@@ -18,13 +18,14 @@ export function PhoneticLine({ word, textAlign = 'left' }: PhoneticLineProps): R
   const colors = useThemeColors();
   const [accent] = useSetting('accent');
   const phonetic = formatPhonetic(word, useWordDetails(word), accent);
+  const label = word.partOfSpeech ?? 'My word';
   return (
     <SystemText
-      aria-label={word.partOfSpeech}
+      aria-label={label}
       maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       style={{ color: colors.mutedText, fontSize: 16, textAlign }}
     >
-      {phonetic ? `${phonetic} · ${word.partOfSpeech}` : word.partOfSpeech}
+      {phonetic ? `${phonetic} · ${label}` : label}
     </SystemText>
   );
 }

@@ -8,7 +8,7 @@ import { updateStudyWidget, updateWordOfTheDayWidget } from '@/services/widgets/
 /** Keeps the home screen widgets consistent with the current learner's exam, spelling and marks. */
 export function useWidgetUpdates(): void {
   const services = useServices();
-  const { progress } = useLearnerStores();
+  const { progress, words } = useLearnerStores();
   const [exam] = useSetting('selectedExam');
   const [accent] = useSetting('accent');
 
@@ -21,9 +21,15 @@ export function useWidgetUpdates(): void {
     () =>
       startDeferredUpdates(
         services.logger,
-        () => updateStudyWidget(services, exam, accent, progress.getState()),
-        [progress],
+        () =>
+          updateStudyWidget(
+            { ...services, catalog: words.getState() },
+            exam,
+            accent,
+            progress.getState(),
+          ),
+        [progress, words],
       ),
-    [services, exam, accent, progress],
+    [services, exam, accent, progress, words],
   );
 }

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import { getHeadword } from '@/shared/catalog/localize-word';
@@ -55,6 +57,7 @@ export function buildWordOfTheDaySnapshot(
 /**
  * Returns a shuffled sample of the unmastered, unlocked words. It keeps the previous sample while
  * that is valid. A new sample starts with the visible word, unless that word no longer qualifies.
+ * Custom words have priority for half of the sample.
  */
 export function buildStudySnapshot(input: StudySnapshotInput): WidgetSnapshot {
   const { catalog, exam, accent, view, previousSnapshot, currentPeriod, random } = input;
@@ -63,20 +66,32 @@ export function buildStudySnapshot(input: StudySnapshotInput): WidgetSnapshot {
     { exam, filter: 'unmastered', searchText: '' },
     view,
   );
-  const headwordsById = new Map(candidates.map((word) => [word.id, getHeadword(word, accent)]));
+  const candidatesById = new Map(candidates.map((word) => [word.id, word]));
+  const customWords = candidates.filter((word) => word.isCustom);
+  const customSampleSize = Math.min(STUDY_SAMPLE_SIZE / 2, customWords.length);
+  const previousWords = previousSnapshot.words.flatMap(({ id }) => candidatesById.get(id) ?? []);
   const sampleSize = Math.min(STUDY_SAMPLE_SIZE, candidates.length);
 
   const isPreviousSampleValid =
     previousSnapshot.exam === exam &&
     currentPeriod < previousSnapshot.firstPeriod + STUDY_SAMPLE_SIZE &&
     previousSnapshot.words.length === sampleSize &&
-    previousSnapshot.words.every((word) => headwordsById.get(word.id) === word.headword);
+    previousWords.filter((word) => word.isCustom).length >= customSampleSize &&
+    dequal(
+      previousSnapshot.words,
+      previousWords.map((word) => toWidgetWord(word, accent)),
+    );
   if (isPreviousSampleValid) return previousSnapshot;
 
   const visibleWordId = getWidgetWord(previousSnapshot, currentPeriod)?.id;
   const visibleWords = candidates.filter((word) => word.id === visibleWordId);
-  const otherWords = candidates.filter((word) => word.id !== visibleWordId);
-  const sample = visibleWords.concat(shuffleItems(otherWords, random)).slice(0, sampleSize);
+  const wordsByPriority = new Set([
+    ...visibleWords,
+    ...shuffleItems(customWords, random).slice(0, customSampleSize),
+    ...shuffleItems(candidates, random),
+  ]);
+  const otherWords = [...wordsByPriority].slice(visibleWords.length, sampleSize);
+  const sample = visibleWords.concat(shuffleItems(otherWords, random));
   return {
     exam,
     firstPeriod: currentPeriod,
