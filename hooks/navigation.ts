@@ -18,6 +18,15 @@ export function openWord(wordId: string): void {
   router.push({ pathname: '/word/[id]', params: { id: wordId } });
 }
 
+/** Opens the form for a word of the list `listId`, by default "My words". */
+export function openAddWord(listId?: string): void {
+  router.push({ pathname: '/my-words/new', params: { listId } });
+}
+
+export function openListImport(listId: string): void {
+  router.push({ pathname: '/import', params: { listId } });
+}
+
 export function openWordGroup({ type, id }: WordGroupKey): void {
   router.push({ pathname: '/group/[type]/[id]', params: { type, id } });
 }

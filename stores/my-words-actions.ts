@@ -7,6 +7,7 @@ import {
 import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
 import { selectAddedProgress } from '@/shared/progress/added-progress';
 import { joinNotes } from '@/shared/progress/note-merge';
+import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
 import { createVersionedRecord } from '@/shared/sync/field-merge';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 
@@ -36,7 +37,8 @@ export function saveWord(
   listId = MY_WORDS_LIST_ID,
 ): string {
   const wordId = 'word' in input ? input.word.id : toCustomWordId(input.headword);
-  const sentence = removeUnstorableCharacters(input.sentence.slice(0, MAX_SENTENCE_LENGTH)).trim();
+  const maxLength = 'word' in input ? MAX_STORED_NOTE_LENGTH : MAX_SENTENCE_LENGTH;
+  const sentence = removeUnstorableCharacters(input.sentence.slice(0, maxLength)).trim();
   learner.database.runTransaction(() => {
     if (!('word' in input)) saveEntry(learner, { ...input, sentence });
     else if (!input.word.examples.includes(sentence)) appendToNote(learner, wordId, sentence);

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LockedWordScreen } from '@/components/bonus/locked-word-screen';
-import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { MissingWordScreen } from '@/components/my-words/deleted-screen';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
 
@@ -13,7 +13,7 @@ export function WordDetailScreen(): ReactElement {
   const word = useCatalog().getWord(id);
   const view = useProgressView();
 
-  if (!word) return <NotFoundScreen subject="word" />;
+  if (!word) return <MissingWordScreen wordId={id} />;
   if (view.isLocked(word)) return <LockedWordScreen word={word} />;
   return <WordEntry key={word.id} word={word} />;
 }

@@ -9,7 +9,7 @@ export function BrowseRow(): ReactElement {
     <Column paddingBottom="$md">
       <ListRow
         title="Browse"
-        subtitle="Topics and roots"
+        subtitle="Lists, topics and roots"
         icon="grid-outline"
         onPress={() => router.push('/browse')}
       />

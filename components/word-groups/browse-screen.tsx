@@ -30,8 +30,8 @@ export function BrowseScreen(): ReactElement {
       <ContentColumn gap="$xs" paddingBottom="$xxs" paddingHorizontal="$lg" paddingTop="$md">
         <SearchField
           input={searchInput}
-          label="Search topics and roots"
-          placeholder="Topic or root"
+          label="Search lists, topics and roots"
+          placeholder="List, topic or root"
         />
         <ChipGroup
           label="Section"

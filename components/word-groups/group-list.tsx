@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { RowList } from '@/components/ui/row-list';
 import { Section } from '@/components/ui/section';
 import type { GroupSection } from '@/shared/words/group-sections';
@@ -16,7 +18,21 @@ interface GroupItem {
 
 function renderGroupItem({ group, sectionTitle }: GroupItem): ReactElement {
   const row = <GroupRow group={group} />;
-  return sectionTitle ? <Section title={sectionTitle}>{row}</Section> : row;
+  if (!sectionTitle) return row;
+  return (
+    <Section title={sectionTitle}>
+      {group.list && (
+        <Button
+          label="New list"
+          icon="add"
+          size="small"
+          tone="neutral"
+          onPress={() => router.push('/lists/new')}
+        />
+      )}
+      {row}
+    </Section>
+  );
 }
 
 export function GroupList({ sections }: { sections: GroupSection[] }): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getExamLabel } from '@/components/exam/exam-labels';
+import { StudyFirstRow } from '@/components/my-words/study-first-row';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Column } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -40,6 +41,7 @@ export function GroupSummary({ group, groupWords }: GroupSummaryProps): ReactEle
       </Column>
       <ProgressBar label="Words mastered" value={counts.masteredCount} max={counts.totalCount} />
       <Text variant="caption">{describeProgress(groupWords)}</Text>
+      {group.list && <StudyFirstRow list={group.list} />}
       {examOptions.length > 0 && (
         <ChipGroup
           label="Words to show"

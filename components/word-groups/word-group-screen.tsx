@@ -1,6 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { MissingGroupScreen } from '@/components/my-words/deleted-screen';
+import { EmptyListState } from '@/components/my-words/empty-list-state';
+import { ListMenu } from '@/components/my-words/list-menu';
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
@@ -21,7 +24,24 @@ import { GroupSummary } from './group-summary';
 
 export function WordGroupScreen(): ReactElement {
   const { group } = useGroupParams();
-  return group ? <GroupOverview group={group} /> : <NotFoundScreen subject="group" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  if (!group) return <MissingGroupScreen groupId={id} />;
+
+  const { list } = group;
+  return (
+    <Screen>
+      <Header
+        title={group.kindLabel}
+        left={<BackButton />}
+        right={list && <ListMenu list={list} />}
+      />
+      {list && group.words.length === 0 ? (
+        <EmptyListState list={list} />
+      ) : (
+        <GroupOverview group={group} />
+      )}
+    </Screen>
+  );
 }
 
 function GroupOverview({ group }: { group: WordGroup }): ReactElement {
@@ -30,8 +50,7 @@ function GroupOverview({ group }: { group: WordGroup }): ReactElement {
   const canQuiz = counts.totalCount >= MIN_SOURCE_WORD_COUNT;
 
   return (
-    <Screen>
-      <Header title={group.kindLabel} left={<BackButton />} />
+    <>
       <RowList
         header={<GroupSummary group={group} groupWords={groupWords} />}
         items={words}
@@ -64,6 +83,6 @@ function GroupOverview({ group }: { group: WordGroup }): ReactElement {
           </Column>
         </Row>
       </Footer>
-    </Screen>
+    </>
   );
 }

@@ -29,7 +29,7 @@ beforeEach(async () => {
 it('opens a root that a search in Browse finds', async () => {
   await renderApp(device, '/words');
   await pressControl(/^Browse/);
-  await enterText('Search topics and roots', 'corpor');
+  await enterText('Search lists, topics and roots', 'corpor');
   await advanceTime(SEARCH_DEBOUNCE_MS);
 
   await pressControl(/^corp, corpor, body/);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ExamMenu } from '@/components/exam/exam-menu';
 import { Header } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
 import { ContentColumn } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { BrowseRow } from '@/components/word-groups/browse-row';
@@ -9,6 +10,7 @@ import { FilterChips } from '@/components/word-query/filter-chips';
 import { NoMatchesState } from '@/components/word-query/no-matches-state';
 import { OtherExamsNote } from '@/components/word-query/other-exams-note';
 import { SearchField } from '@/components/word-query/search-field';
+import { openAddWord } from '@/hooks/navigation';
 import { useWordList } from '@/hooks/words/use-word-list';
 import { formatCount } from '@/shared/text/format-count';
 
@@ -21,7 +23,11 @@ export function WordListScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title="Words" right={<ExamMenu />} />
+      <Header
+        title="Words"
+        left={<IconButton label="Add a word" icon="add" onPress={() => openAddWord()} />}
+        right={<ExamMenu />}
+      />
       <ContentColumn gap="$xs" paddingBottom="$xxs" paddingHorizontal="$lg" paddingTop="$md">
         <SearchField
           input={searchInput}

@@ -41,15 +41,36 @@ const ASCII_HEADWORD_PATTERN = /^[a-z0-9][a-z0-9' -]{0,63}$/;
 
 /** Two devices give one headword the same ID, which is also the ID that the catalog would give it. */
 export function toCustomWordId(headword: string): string {
-  const text = headword.trim().toLowerCase().normalize('NFC').replace(/\s+/g, ' ').replaceAll('’', "'");
+  const text = headword
+    .trim()
+    .toLowerCase()
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .replaceAll('’', "'");
   if (ASCII_HEADWORD_PATTERN.test(text)) return toWordId(text);
   const hashes = [1, 2].map((seed) => MurmurHash3(text, seed).result().toString(36));
   return `--${hashes.join('-')}`;
 }
 
+/** The inverse of `toWord`. */
+export function toEntry({ headword, definitions, partOfSpeech, examples }: Word): CustomEntry {
+  return {
+    headword,
+    meaning: definitions[0],
+    partOfSpeech: partOfSpeech ?? null,
+    sentence: examples[0] ?? '',
+  };
+}
+
 const ALL_EXAMS = [...EXAM_CODES];
 
-export function toWord({ id, headword, meaning, partOfSpeech, sentence }: CustomEntry & { id: string }): Word {
+export function toWord({
+  id,
+  headword,
+  meaning,
+  partOfSpeech,
+  sentence,
+}: CustomEntry & { id: string }): Word {
   return {
     id,
     headword,

@@ -61,3 +61,19 @@ export interface WordList {
   /** In the order in which they were added. */
   entries: { word: Word; addedAt: Timestamp }[];
 }
+
+/** True for a custom word in "My words", which it leaves only by deletion. */
+export function isPermanentMember(listId: string, word: Word): boolean {
+  return listId === MY_WORDS_LIST_ID && word.isCustom === true;
+}
+
+/** Returns the message for a `name` that is invalid, or that one of `otherLists` has. */
+export function findListNameError(
+  name: string,
+  otherLists: readonly WordList[],
+): string | undefined {
+  const validName = listRecordSchema.shape.name.safeParse(name).data;
+  if (!validName) return 'Type a name for the list.';
+  const isUsed = otherLists.some((list) => list.name.toLowerCase() === validName.toLowerCase());
+  return isUsed ? 'You already have a list with this name.' : undefined;
+}

@@ -39,7 +39,13 @@ export function listGroupSections(catalog: Catalog, searchText: string): GroupSe
       .filter(({ forms, meaning }) => matchesSearch([...forms, meaning], searchText))
       .flatMap(({ id }) => resolveWordGroup(catalog, { type: 'root', id }) ?? []);
 
+  const listGroups = catalog
+    .listWordLists()
+    .filter(({ name }) => matchesSearch([name], searchText))
+    .flatMap(({ id }) => resolveWordGroup(catalog, { type: 'list', id }) ?? []);
+
   return [
+    { title: 'Lists', groups: listGroups },
     { title: 'Subjects', groups: listTopicGroups('topic') },
     { title: 'Meanings', groups: listTopicGroups('meaning') },
     { title: 'Roots', groups: listRootGroups('root') },

@@ -18,6 +18,8 @@ export interface WordGroup {
   description: string;
   /** The words of every exam, locked ones included, in the order in which to study them. */
   words: readonly Word[];
+  /** Set if the group is one of the learner's lists. */
+  list?: WordList;
 }
 
 const ROOT_KINDS: Record<Root['kind'], { label: string; formatForm: (form: string) => string }> = {
@@ -27,10 +29,8 @@ const ROOT_KINDS: Record<Root['kind'], { label: string; formatForm: (form: strin
 };
 
 /** "My words" has its members from the newest, then the other custom words. */
-function toListGroup(
-  catalog: Catalog,
-  { id, name, studiedFirstSince, entries }: WordList,
-): WordGroup {
+function toListGroup(catalog: Catalog, list: WordList): WordGroup {
+  const { id, name, studiedFirstSince, entries } = list;
   const members = entries.map((entry) => entry.word);
   const words =
     id === MY_WORDS_LIST_ID
@@ -43,6 +43,7 @@ function toListGroup(
     title: name,
     description: studiedFirstSince ? `${countLabel} · Studied first` : countLabel,
     words,
+    list,
   };
 }
 

@@ -1,0 +1,1 @@
+export { RenameListScreen as default } from '@/components/my-words/list-name-screens';

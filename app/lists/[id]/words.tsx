@@ -1,0 +1,1 @@
+export { ListMembersScreen as default } from '@/components/my-words/list-members-screen';

@@ -1,0 +1,1 @@
+export { NewListScreen as default } from '@/components/my-words/list-name-screens';

@@ -1,0 +1,1 @@
+export { EditWordScreen as default } from '@/components/my-words/edit-word-screen';

@@ -1,0 +1,1 @@
+export { AddWordScreen as default } from '@/components/my-words/add-word-screen';

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { WordRow } from '@/components/word-list/word-row';
+import { useListParam } from '@/hooks/my-words/use-list-param';
+import { useSaveWord } from '@/hooks/my-words/use-save-word';
+import { useWordForm } from '@/hooks/my-words/use-word-form';
+import { navigateBack } from '@/hooks/navigation';
+import type { Word } from '@/shared/catalog/word-schema';
+import { joinNotes } from '@/shared/progress/note-merge';
+import type { WordToSave } from '@/stores/my-words-actions';
+
+import { FormScreen } from './form-screen';
+import { WordFields } from './word-fields';
+
+export function AddWordScreen(): ReactElement {
+  const saveWord = useSaveWord(useListParam('listId'));
+  const form = useWordForm();
+  const { matchingWord, values } = form;
+
+  function saveAndClose(input: WordToSave): void {
+    saveWord(input);
+    form.clearDraft();
+    navigateBack();
+  }
+
+  function saveExistingWord(word: Word): void {
+    saveAndClose({ word, sentence: joinNotes(values.meaning, values.sentence) });
+  }
+
+  function submitForm(): void {
+    if (matchingWord && form.isDuplicate) return saveExistingWord(matchingWord);
+    const entry = form.validateEntry();
+    if (entry) saveAndClose(entry);
+  }
+
+  return (
+    <FormScreen title="Add a word" onSave={submitForm}>
+      <WordFields form={form}>
+        {matchingWord && (
+          <Section
+            title={matchingWord.isCustom ? 'Already one of your words' : 'Already in Wordlark'}
+          >
+            <WordRow word={matchingWord} detail={matchingWord.definitions[0]} />
+            <Button label="Add this entry" onPress={() => saveExistingWord(matchingWord)} />
+            <Text variant="caption">Anything you write below joins its note.</Text>
+          </Section>
+        )}
+      </WordFields>
+      {form.hasDraft && <TextButton label="Clear the form" onPress={form.clearDraft} />}
+    </FormScreen>
+  );
+}

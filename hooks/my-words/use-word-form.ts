@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import { useCatalog } from '@/hooks/use-catalog';
+import { useDraft } from '@/hooks/use-draft';
+import type { Word } from '@/shared/catalog/word-schema';
+import {
+  customEntrySchema,
+  toCustomWordId,
+  toEntry,
+  type CustomEntry,
+} from '@/shared/my-words/custom-word';
+import type { DictionarySense } from '@/shared/dictionary/dictionary-entry';
+import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+
+import { useDictionarySenses } from './use-dictionary-senses';
+
+const EMPTY_ENTRY: CustomEntry = { headword: '', meaning: '', partOfSpeech: null, sentence: '' };
+
+export interface WordForm {
+  values: CustomEntry;
+  /** Another word that has the typed headword, or a variant of its spelling. */
+  matchingWord: Word | undefined;
+  /** True if the typed headword has the ID of `matchingWord`, and so cannot be a separate word. */
+  isDuplicate: boolean;
+  senses: DictionarySense[];
+  hasDraft: boolean;
+  /** False for every field until `validateEntry` has been called. */
+  hasError: (field: keyof CustomEntry) => boolean;
+  setText: (field: 'headword' | 'meaning' | 'sentence', text: string) => void;
+  changeValues: (changes: Partial<CustomEntry>) => void;
+  /** Returns the entry if it is valid, and otherwise shows the errors. */
+  validateEntry: () => CustomEntry | undefined;
+  clearDraft: () => void;
+}
+
+/** The form of a new custom word, or of `editedWord`. The fields that the learner changes are kept as a draft. */
+export function useWordForm(editedWord?: Word): WordForm {
+  const catalog = useCatalog();
+  const [draftJson, setDraftJson] = useDraft(`customWord/${editedWord?.id ?? ''}`);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const draft = JSON.parse(draftJson || '{}') as Partial<CustomEntry>;
+  const savedEntry = editedWord && toEntry(editedWord);
+
+  const headword = (draft.headword ?? savedEntry?.headword ?? '').trim();
+  const wordId = toCustomWordId(headword);
+  const matchingWord = wordId === editedWord?.id ? undefined : catalog.findWord(headword);
+  const senses = useDictionarySenses(matchingWord ? '' : headword);
+  const suggestion = senses[0] && {
+    meaning: senses[0].definition,
+    partOfSpeech: senses[0].partOfSpeech,
+  };
+
+  const values = { ...EMPTY_ENTRY, ...suggestion, ...savedEntry, ...draft };
+  const { data, error } = customEntrySchema.safeParse(values);
+  const changeValues = (changes: Partial<CustomEntry>): void =>
+    setDraftJson(JSON.stringify({ ...draft, ...changes }));
+
+  return {
+    values,
+    matchingWord,
+    isDuplicate: matchingWord?.id === wordId,
+    senses,
+    hasDraft: draftJson !== '',
+    hasError: (field) => showsErrors && (error?.issues ?? []).some(({ path }) => path[0] === field),
+    setText: (field, text) => changeValues({ [field]: removeUnstorableCharacters(text) }),
+    changeValues,
+    validateEntry() {
+      setShowsErrors(true);
+      return data;
+    },
+    clearDraft() {
+      setShowsErrors(false);
+      setDraftJson('');
+    },
+  };
+}
