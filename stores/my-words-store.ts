@@ -1,5 +1,6 @@
 import { pickBy } from 'es-toolkit/object/pickBy';
 
+import { toRequestWord, type RequestWord } from '@/shared/assistant/request-words';
 import { toCustomWordId, type CustomEntry, type CustomWord } from '@/shared/my-words/custom-word';
 import {
   getListMemberId,
@@ -18,6 +19,8 @@ export interface MyWordsStore {
   /** Writes only the fields that differ, so that another device's edit of the others is kept. */
   changeCustomWord: (wordId: string, entry: CustomEntry) => void;
   setCustomWordDeleted: (wordId: string, isDeleted: boolean) => void;
+  /** Returns the custom words among `wordIds` for an AI request. A retry can name a deleted one. */
+  listRequestWords: (wordIds: readonly string[]) => RequestWord[];
   /** Returns the new list's ID. */
   createList: (fields: Omit<ListFields, 'isDeleted'>) => string;
   changeList: (listId: string, changes: Partial<ListFields>) => void;
@@ -55,6 +58,10 @@ export function createMyWordsStore({ services, collections, clock }: LearnerCont
       if (record)
         customWords.saveRecords([changeFields(record, { isDeleted }, clock.issueTimestamp())]);
     },
+    listRequestWords: (wordIds) =>
+      wordIds
+        .flatMap((wordId) => customWords.getState().records.get(wordId) ?? [])
+        .map(toRequestWord),
     createList(fields) {
       const record: ListRecord = {
         id: services.createUuid(),

@@ -2,6 +2,8 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ReportButton } from '@/components/feedback/report-button';
+import { CustomWordActions } from '@/components/my-words/custom-word-actions';
+import { WordListsRow } from '@/components/my-words/word-lists-row';
 import { BackButton } from '@/components/ui/back-button';
 import { Header } from '@/components/ui/header';
 import { Card, Row } from '@/components/ui/layout';
@@ -51,15 +53,20 @@ export function WordEntry({ word }: { word: Word }): ReactElement {
         <UsageSections word={word} />
         <RelatedWords title="Synonyms" terms={word.synonyms} />
         <RelatedWords title="Antonyms" terms={word.antonyms} />
-        <Row>
-          <Text variant="caption" flex={1} textAlign="right">
-            Found a mistake?
-          </Text>
-          <ReportButton
-            subject="word"
-            text={[word.headword, ...word.definitions, ...word.examples].join('\n')}
-          />
-        </Row>
+        {word.isCustom ? (
+          <CustomWordActions wordId={word.id} />
+        ) : (
+          <Row>
+            <Text variant="caption" flex={1} textAlign="right">
+              Found a mistake?
+            </Text>
+            <ReportButton
+              subject="word"
+              text={[word.headword, ...word.definitions, ...word.examples].join('\n')}
+            />
+          </Row>
+        )}
+        <WordListsRow word={word} />
         <SwitchRow
           title="Mastered"
           isChecked={mastered}

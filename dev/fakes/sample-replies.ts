@@ -17,7 +17,8 @@ function findTopicWords(prompt: string): readonly Word[] {
 }
 
 function describeWord(word: Word, provider: Provider): string {
-  const summary = `**${word.headword}** (${word.partOfSpeech}): ${word.definitions[0]}`;
+  const summary = `**${word.headword}** (${word.partOfSpeech ?? 'your word'}): ${word.definitions[0]}`;
+  if (word.examples.length === 0) return summary;
   if (provider === 'A') return `${summary} *${word.examples[0]}*`;
   const examples = word.examples.map((example) => `- ${example}`).join('\n');
   const synonyms =
@@ -41,7 +42,7 @@ export function createSampleQuestion(word: Word): QuestionContent {
   const distractors = selectDistractors(word, candidates, Math.random) ?? candidates.slice(0, 3);
   return {
     wordId: word.id,
-    stem: createBlankSentence(word),
+    stem: word.isCustom ? 'One of your own entries is _____.' : createBlankSentence(word),
     options: [word, ...distractors].map((option) => option.headword),
     correctIndex: 0,
     explanation: `Sample question. ${word.headword}: ${word.definitions[0]}`,

@@ -8,6 +8,7 @@ import {
   DAILY_AI_LIMITS,
   quizRequestSchema,
 } from '@/shared/assistant/ai-protocol';
+import { findRequestWord } from '@/shared/assistant/request-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { receiptRequestSchema } from '@/shared/entitlements/entitlement';
 import { createReadySession } from '@/shared/quiz/quiz-transitions';
@@ -26,6 +27,7 @@ export const SAMPLE_ROUTES: Record<string, (context: RouteContext) => unknown> =
       provider,
       prompt,
       wordId = null,
+      customWords,
       previousQueryId = null,
     } = parseInput(askRequestSchema, body);
     const query = {
@@ -33,7 +35,11 @@ export const SAMPLE_ROUTES: Record<string, (context: RouteContext) => unknown> =
       wordId,
       provider,
       prompt,
-      response: createSampleAnswer(provider, [prompt], bundledCatalog.getWord(wordId ?? '')),
+      response: createSampleAnswer(
+        provider,
+        [prompt],
+        findRequestWord(bundledCatalog, customWords, wordId ?? ''),
+      ),
       createdAt: serverTime,
       deleted: false,
       previousQueryId,
@@ -45,7 +51,9 @@ export const SAMPLE_ROUTES: Record<string, (context: RouteContext) => unknown> =
 
   'POST /ai/quiz': ({ account, body, serverTime }) => {
     const request = parseInput(quizRequestSchema, body);
-    const words = request.wordIds.flatMap((wordId) => bundledCatalog.getWord(wordId) ?? []);
+    const words = request.wordIds.flatMap(
+      (wordId) => findRequestWord(bundledCatalog, request.customWords, wordId) ?? [],
+    );
     const identity = { ...request, id: request.id ?? randomUUID(), createdAt: serverTime };
     const session = createReadySession(identity, words.map(createSampleQuestion), Math.random);
     account.mergeRecords(QUIZ_SESSION_COLLECTION, [session]);

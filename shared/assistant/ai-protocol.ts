@@ -11,6 +11,7 @@ import { timestampSchema } from '@/shared/time/timestamp';
 
 import { aiQuerySchema } from './ai-query';
 import { providerSchema, voiceSchema } from './providers';
+import { requestWordsSchema } from './request-words';
 
 export const MAX_PROMPT_LENGTH = 4000;
 export const MAX_SPEECH_CHUNK_LENGTH = 4000;
@@ -22,6 +23,7 @@ export const askRequestSchema = z.object({
   provider: providerSchema,
   prompt: createTextSchema(MAX_PROMPT_LENGTH).regex(/\S/, 'Must not be blank'),
   wordId: wordIdSchema.nullish(),
+  customWords: requestWordsSchema,
   previousQueryId: uuidSchema.nullish(),
 });
 export type AskRequest = z.infer<typeof askRequestSchema>;
@@ -43,6 +45,7 @@ export const quizRequestSchema = z.object({
     .min(MIN_SOURCE_WORD_COUNT)
     .max(MAX_QUESTION_COUNT)
     .refine((wordIds) => new Set(wordIds).size === wordIds.length, 'Must not repeat an ID'),
+  customWords: requestWordsSchema,
   /** The exam whose question style to follow. */
   exam: examCodeSchema.nullish(),
 });

@@ -12,14 +12,15 @@ export async function fetchAnswer(
   { id, prompt, context: { provider, wordId, lastQueryId } }: AskedQuestion,
   onPartialAnswer: (text: string) => void,
 ): Promise<void> {
-  const { history, collections } = account.learner;
+  const { history, collections, myWords } = account.learner;
   const { historyClearedAt } = collections;
 
   // A Clear history that reached the server after this question could delete it.
   if (getUnsentSingleton(historyClearedAt)) await sync.runSync();
   const clearedAt = getSingleton(historyClearedAt) ?? '';
   const previousQueryId = history.getState().listThread(lastQueryId).at(-1)?.id;
-  const request = { id, provider, prompt, wordId, previousQueryId };
+  const customWords = myWords.listRequestWords(wordId ? [wordId] : []);
+  const request = { id, provider, prompt, wordId, customWords, previousQueryId };
   const query = await postQuestion(account.client, request, onPartialAnswer);
 
   throwIfSessionEnded(account);

@@ -20,7 +20,7 @@ export interface QuizGenerator extends ReadonlyStore<GenerationState> {
 }
 
 export function createQuizGenerator(context: AccountContext): QuizGenerator {
-  const { client, learner, services } = context;
+  const { client, learner } = context;
   const store = createStore<GenerationState>(() => ({}));
   const { quizSessions } = learner.collections;
 
@@ -38,12 +38,15 @@ export function createQuizGenerator(context: AccountContext): QuizGenerator {
       const { id, source, wordIds } = session;
       const { defaultProvider, selectedExam } = learner.settings.getState();
       const provider = session.provider ?? defaultProvider;
-      const words = wordIds.flatMap((wordId) => services.catalog.getWord(wordId) ?? []);
+      const words = wordIds.flatMap((wordId) => learner.words.getState().getWord(wordId) ?? []);
+      const customWords = learner.myWords.listRequestWords(wordIds);
       const exam = findQuizExam(words, selectedExam);
 
       store.setState({ [id]: 'in_progress' });
       try {
-        saveSession(await postQuizRequest(client, { id, provider, source, wordIds, exam }));
+        saveSession(
+          await postQuizRequest(client, { id, provider, source, wordIds, customWords, exam }),
+        );
         store.setState({ [id]: undefined });
       } catch (error) {
         if (getRequestFailure(error) === 'ai_limit_reached') learner.quizzes.discardAiQuiz(id);

@@ -1,6 +1,7 @@
 import { ApiError } from '@/shared/api/api-error';
 import type { AskRequest } from '@/shared/assistant/ai-protocol';
 import type { AiQuery } from '@/shared/assistant/ai-query';
+import { findRequestWord } from '@/shared/assistant/request-words';
 
 import type { Database } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
@@ -31,14 +32,15 @@ async function selectContext(
 export async function buildAskMessages(
   { database, catalog }: ServerDependencies,
   userId: string,
-  { provider, prompt, wordId, previousQueryId }: AskRequest,
+  { provider, prompt, wordId, customWords, previousQueryId }: AskRequest,
 ): Promise<ChatMessage[]> {
   const instructions = [
     renderPrompt('ask', { persona: renderPrompt(`persona-${provider.toLowerCase()}`) }),
   ];
   // An unknown wordId is not an error, because the app's catalog can be newer than the server's.
-  const word = catalog.getWord(wordId ?? '');
-  if (word) instructions.push(renderPrompt('ask-word', { entry: formatCatalogEntry(word) }));
+  const word = findRequestWord(catalog, customWords, wordId ?? '');
+  if (word?.isCustom) instructions.push(renderPrompt('ask-custom-word'));
+  else if (word) instructions.push(renderPrompt('ask-word', { entry: formatCatalogEntry(word) }));
 
   const context = previousQueryId ? await selectContext(database, userId, previousQueryId) : [];
   return [
@@ -47,6 +49,7 @@ export async function buildAskMessages(
       { role: 'user', content: query.prompt },
       { role: 'assistant', content: query.response },
     ]),
-    { role: 'user', content: prompt },
+    // The learner's text stays out of the system message.
+    { role: 'user', content: word?.isCustom ? `${formatCatalogEntry(word)}\n\n${prompt}` : prompt },
   ];
 }

@@ -19,7 +19,10 @@ function findQuestionError(
   word: Word,
 ): string | undefined {
   const { stem, options, correctIndex } = question;
-  const optionIds = options.map((option) => catalog.findWord(option)?.id ?? toWordId(option));
+  const toOptionId = (option: string): string => catalog.findWord(option)?.id ?? toWordId(option);
+  const optionIds = options.map(toOptionId);
+  // The ID of a custom word can be a hash.
+  const answerId = toOptionId(word.headword);
   const isSynonym = (optionId: string): boolean => {
     const optionWord = catalog.getWord(optionId);
     return (
@@ -30,13 +33,13 @@ function findQuestionError(
   const spellings = [word.headword, word.id, ...(word.spellingVariants ?? [])];
 
   if (new Set(optionIds).size < optionIds.length) return 'options must be four different words';
-  if (optionIds[correctIndex] !== word.id)
+  if (optionIds[correctIndex] !== answerId)
     return `options[correctIndex] must be "${word.headword}"`;
   if (spellings.some((spelling) => findHeadwordRanges(stem, spelling).length > 0)) {
     return `stem must not contain "${word.headword}"`;
   }
   if (!stem.includes('___')) return 'stem must contain the blank _____';
-  const synonymId = optionIds.find((optionId) => optionId !== word.id && isSynonym(optionId));
+  const synonymId = optionIds.find((optionId) => optionId !== answerId && isSynonym(optionId));
   return synonymId && `the option "${synonymId}" is a synonym of the answer`;
 }
 

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { Router, type RequestHandler } from 'express';
 
 import { ApiError, parseInput } from '@/shared/api/api-error';
-import { quizRequestSchema } from '@/shared/assistant/ai-protocol';
+import { quizRequestSchema, type QuizRequest } from '@/shared/assistant/ai-protocol';
+import { findRequestWord } from '@/shared/assistant/request-words';
 import type { Catalog } from '@/shared/catalog/catalog';
 import type { Word } from '@/shared/catalog/word-schema';
 import { createReadySession } from '@/shared/quiz/quiz-transitions';
@@ -16,9 +17,13 @@ import type { ServerDependencies } from '../dependencies';
 import { parseJsonBody } from '../http/json-body';
 import { runMeteredCall } from '../usage/metered-call';
 
-function requireWord(catalog: Catalog, wordId: string): Word {
-  const word = catalog.getWord(wordId);
-  if (!word) throw new ApiError('invalid_request', `wordIds: "${wordId}" is not in the catalog`);
+function requireWord(catalog: Catalog, { customWords }: QuizRequest, wordId: string): Word {
+  const word = findRequestWord(catalog, customWords, wordId);
+  if (!word)
+    throw new ApiError(
+      'invalid_request',
+      `wordIds: "${wordId}" is not in the catalog or customWords`,
+    );
   return word;
 }
 
@@ -30,7 +35,7 @@ export function createQuizRoutes(
 
   return Router().post('/ai/quiz', authenticate, parseJsonBody, async (request, response) => {
     const quizRequest = parseInput(quizRequestSchema, request.body);
-    const words = quizRequest.wordIds.map((wordId) => requireWord(catalog, wordId));
+    const words = quizRequest.wordIds.map((wordId) => requireWord(catalog, quizRequest, wordId));
     const userId = getUserId(response);
     const id = quizRequest.id ?? randomUUID();
     const createdAt = toTimestamp(getCurrentTime());
