@@ -24,6 +24,7 @@ interface AnsweredExchangeProps {
 
 export function AnsweredExchange({ account, query }: AnsweredExchangeProps): ReactElement {
   const { prompt, provider, response } = query;
+  const plainAnswer = toPlainText(response);
   const { overlay } = useRuntime();
   const copyText = useCopyText();
   const [hasAiConsent] = useSetting('hasAiConsent');
@@ -35,12 +36,12 @@ export function AnsweredExchange({ account, query }: AnsweredExchangeProps): Rea
         <Row gap={0}>
           <ReportButton
             subject="answer"
-            text={`${ASSISTANT_NAMES[provider]}: ${response}\n\nQuestion: ${prompt}`}
+            text={`${ASSISTANT_NAMES[provider]}: ${plainAnswer}\n\nQuestion: ${prompt}`}
           />
           <IconButton
             label="Copy answer"
             icon="copy-outline"
-            onPress={() => copyText(toPlainText(response))}
+            onPress={() => copyText(plainAnswer)}
           />
         </Row>
       }
