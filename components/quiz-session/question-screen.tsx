@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Card } from '@/components/ui/layout';
+import { Card, Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -64,14 +64,18 @@ export function QuestionScreen({
       <Header
         title={`Question ${questionNumber} of ${questionCount}`}
         left={<IconButton label="Finish later" icon="close" onPress={navigateBack} />}
-        right={<ReportButton subject="question" text={formatQuestion(question)} />}
       />
       <ScrollContent ref={scrollViewRef}>
-        <ProgressBar
-          label="Quiz progress"
-          value={question.index + Number(isAnswered)}
-          max={questionCount}
-        />
+        <Row>
+          <Column flex={1}>
+            <ProgressBar
+              label="Quiz progress"
+              value={question.index + Number(isAnswered)}
+              max={questionCount}
+            />
+          </Column>
+          <ReportButton subject="question" text={formatQuestion(question)} />
+        </Row>
         <Text variant="heading" marginVertical="$sm" testID="question-stem">
           {question.stem}
         </Text>
