@@ -1,3 +1,4 @@
+import { respellHeadword } from '@/shared/catalog/localize-word';
 import { listSenses, type Sense } from '@/shared/catalog/senses';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { Question, QuestionPart } from '@/shared/questions/question';
@@ -6,7 +7,7 @@ import type { Accent } from '@/shared/settings/settings';
 
 import { canBeOption, listAntonymOptions, selectDistractors } from './distractors';
 import type { DrillContext } from './drill-context';
-import { describeWord, getSpelling, markHeadword } from './question-text';
+import { describeWord, markHeadword } from './question-text';
 import {
   createAnswerProfile,
   createWordProfile,
@@ -75,7 +76,7 @@ function buildSecondSenseQuestion(
     partOfSpeech,
   });
   if (!distractors) return undefined;
-  const phrase = collocation.replace(word.headword, getSpelling(word, accent));
+  const phrase = respellHeadword(collocation, word, accent);
   return {
     id: `meaning:${word.id}:2`,
     format: 'meaning',

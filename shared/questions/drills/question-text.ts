@@ -1,13 +1,10 @@
 import { findHeadwordRanges } from '@/shared/catalog/headword-match';
+import { getHeadword } from '@/shared/catalog/localize-word';
 import type { Word } from '@/shared/catalog/word-schema';
 import { BLANK } from '@/shared/questions/question';
 import type { Accent } from '@/shared/settings/settings';
 
 export const MASK = '…';
-
-export function getSpelling(word: Word, accent: Accent): string {
-  return (accent === 'en-GB' && word.spellingVariants?.[0]) || word.headword;
-}
 
 /** Replaces the markup characters of `Question.text` with Unicode look-alikes. */
 export function escapeMarkup(text: string): string {
@@ -15,11 +12,11 @@ export function escapeMarkup(text: string): string {
 }
 
 export function markHeadword(word: Word, accent: Accent): string {
-  return `**${escapeMarkup(getSpelling(word, accent))}**`;
+  return `**${escapeMarkup(getHeadword(word, accent))}**`;
 }
 
 export function describeWord(word: Word, accent: Accent, definition = word.definitions[0]): string {
-  return `${getSpelling(word, accent)}: ${definition}`;
+  return `${getHeadword(word, accent)}: ${definition}`;
 }
 
 /** Returns `text`, escaped, with `MASK` in place of `headword` and its inflections. */

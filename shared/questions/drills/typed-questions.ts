@@ -1,15 +1,10 @@
+import { getHeadword } from '@/shared/catalog/localize-word';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { Question } from '@/shared/questions/question';
 import type { Accent } from '@/shared/settings/settings';
 
 import type { DrillContext } from './drill-context';
-import {
-  createBlankSentence,
-  describeWord,
-  getSpelling,
-  MASK,
-  maskHeadword,
-} from './question-text';
+import { createBlankSentence, describeWord, MASK, maskHeadword } from './question-text';
 
 function createTypedQuestion(
   format: 'typing' | 'dictation',
@@ -17,7 +12,7 @@ function createTypedQuestion(
   text: string,
   accent: Accent,
 ): Question {
-  const spellings = [getSpelling(word, accent), word.headword, ...(word.spellingVariants ?? [])];
+  const spellings = [getHeadword(word, accent), word.headword, ...(word.spellingVariants ?? [])];
   return {
     id: `${format}:${word.id}`,
     format,

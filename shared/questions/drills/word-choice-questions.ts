@@ -1,3 +1,4 @@
+import { getHeadword } from '@/shared/catalog/localize-word';
 import { hasSynonym } from '@/shared/catalog/synonyms';
 import type { Word } from '@/shared/catalog/word-schema';
 import { BLANK, type Question, type QuestionPart } from '@/shared/questions/question';
@@ -7,7 +8,7 @@ import type { Accent } from '@/shared/settings/settings';
 import { canBeOption, isFunctionWord, listAntonymOptions, selectDistractors } from './distractors';
 import type { DrillContext } from './drill-context';
 import { mayHaveSamePolarity } from './polarity';
-import { createBlankSentence, describeWord, getSpelling, markHeadword } from './question-text';
+import { createBlankSentence, describeWord, markHeadword } from './question-text';
 import {
   createAnswerProfile,
   findWords,
@@ -24,8 +25,8 @@ const ARTICLE_PATTERN = new RegExp(`\\b(a)n? (?=${BLANK})`, 'i');
 function createHeadwordPart(answer: Word, distractors: Word[], accent: Accent): QuestionPart {
   const words = [answer, ...distractors];
   return {
-    options: words.map((word) => getSpelling(word, accent)),
-    correctAnswers: [getSpelling(answer, accent)],
+    options: words.map((word) => getHeadword(word, accent)),
+    correctAnswers: [getHeadword(answer, accent)],
     optionNotes: words.map((word) => describeWord(word, accent)),
   };
 }
