@@ -1,14 +1,23 @@
-import type { ComponentProps, ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactElement, type RefObject } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { CONTENT_WIDTH_STYLE, SPACING } from '@/constants/theme';
 
-type ScrollContentProps = ComponentProps<typeof ScrollView> & { ref?: Ref<ScrollView> };
+import { useFocusedInputScroll } from './use-focused-input-scroll';
+
+interface ScrollContentProps extends ScrollViewProps {
+  ref?: RefObject<ScrollView | null>;
+}
 
 /** The padded, scrolling body of a screen. It is at least as tall as the space it is given. */
-export function ScrollContent(props: ScrollContentProps): ReactElement {
+export function ScrollContent({ ref, ...props }: ScrollContentProps): ReactElement {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? defaultRef;
+  useFocusedInputScroll(scrollViewRef);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}
