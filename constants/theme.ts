@@ -51,6 +51,8 @@ export const DURATIONS_MS = { fast: 140, normal: 240, slow: 420 };
 export const OUTLINE_WIDTH = 2;
 export const RULE_WIDTH = 3;
 export const MIN_TOUCH_TARGET = 44;
+/** A touch that moves further is a scroll or a drag. */
+export const MAX_TAP_DISTANCE = 10;
 export const DISABLED_OPACITY = 0.45;
 
 export const MAX_CONTENT_WIDTH = 600;

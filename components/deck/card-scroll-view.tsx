@@ -3,9 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
-
-/** A touch that moves further is a scroll or a drag. */
-const MAX_TAP_DISTANCE = 10;
+import { MAX_TAP_DISTANCE } from '@/constants/theme';
 
 interface CardScrollViewProps {
   /** The card's drag. Scrolling starts only after it has failed. */

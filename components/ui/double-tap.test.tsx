@@ -53,6 +53,18 @@ it('accepts both taps of a double tap on a stepper', async () => {
   expect(screen.getByLabelText('Questions: 12')).toBeOnTheScreen();
 });
 
+it('opens a screen once if the second tap arrives before the transition', async () => {
+  await renderGuestApp('/word/mitigate');
+  const chip = screen.getByLabelText('alleviate');
+
+  await tapControl(chip);
+  await tapControl(chip, { delayMs: 120 });
+
+  expect(
+    screen.getAllByLabelText('Pronounce alleviate', { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
+
 describe('a tap that closes a sheet', () => {
   beforeEach(async () => {
     await renderGuestApp('/flashcards');

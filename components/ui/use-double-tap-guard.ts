@@ -1,13 +1,14 @@
-import { useId, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useId, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 import { isDoubleTap, type Tap } from './double-tap';
 
 let lastAccepted: { tap: Tap; controlId: string } | null = null;
 
-function acceptTap(tap: Tap, controlId: string): boolean {
-  if (lastAccepted && lastAccepted.controlId !== controlId && isDoubleTap(lastAccepted.tap, tap))
-    return false;
+function acceptTap(tap: Tap, controlId: string, isScreenFocused: boolean): boolean {
+  const canRepeat = isScreenFocused && controlId === lastAccepted?.controlId;
+  if (lastAccepted && isDoubleTap(lastAccepted.tap, tap) && !canRepeat) return false;
   lastAccepted = { tap, controlId };
   return true;
 }
@@ -19,14 +20,16 @@ interface PressHandlers<Args extends unknown[]> {
 
 /**
  * Returns handlers that call `onPress`, except for the second tap of a double tap that began on
- * another control. A change of `label` counts as another control. A press without a touch, as from
- * a keyboard, always passes.
+ * another control or has left the screen. A change of `label` counts as another control. A press
+ * without a touch, as from a keyboard, always passes.
  */
 export function useDoubleTapGuard<Args extends unknown[]>(
   onPress: (...args: Args) => void,
   label = '',
 ): PressHandlers<Args> {
   const controlId = `${useId()}${label}`;
+  // `useNavigation` would throw on the error screen, which can be outside the navigator.
+  const navigation = use(NavigationContext);
   const tapRef = useRef<Tap | null>(null);
 
   return {
@@ -37,7 +40,7 @@ export function useDoubleTapGuard<Args extends unknown[]>(
     onPress(...args) {
       const tap = tapRef.current;
       tapRef.current = null;
-      if (!tap || acceptTap(tap, controlId)) onPress(...args);
+      if (!tap || acceptTap(tap, controlId, navigation?.isFocused() ?? true)) onPress(...args);
     },
   };
 }

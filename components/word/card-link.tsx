@@ -4,8 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Touchable } from '@/components/ui/touchable';
 import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
-
-const MAX_TAP_DISTANCE = 10;
+import { MAX_TAP_DISTANCE } from '@/constants/theme';
 
 interface CardLinkProps {
   label: string;
