@@ -49,6 +49,16 @@ describe('a guest', () => {
 
     expect(screen.getByLabelText('Pronounce abate')).toBeOnTheScreen();
   });
+
+  it('keeps a question about a word after signing in and declining consent', async () => {
+    await renderGuestApp('/word/abate');
+    await askQuestion('Is it formal?');
+
+    await pressControl('Continue with Google');
+    await pressControl('Not now');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Is it formal?');
+  });
 });
 
 describe('consent', () => {
