@@ -13,6 +13,7 @@ import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DURATIONS_MS, LIMITED_FONT_SCALE, MIN_TOUCH_TARGET, RULE_WIDTH } from '@/constants/theme';
+import { useHeadword } from '@/hooks/words/use-headword';
 import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -27,6 +28,7 @@ interface FlipCardProps {
 }
 
 export function FlipCard({ word, isFlipped, panGesture, onFlip }: FlipCardProps): ReactElement {
+  const headword = useHeadword(word);
   const playPronunciation = usePronunciation(word);
   const rotation = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({
@@ -71,7 +73,7 @@ export function FlipCard({ word, isFlipped, panGesture, onFlip }: FlipCardProps)
             )}
           </Touchable>
           <IconButton
-            label={`Pronounce ${word.headword}`}
+            label={`Pronounce ${headword}`}
             icon="volume-high"
             onPress={playPronunciation}
           />

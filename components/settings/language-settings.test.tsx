@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { waitForSync } from '@/e2e/support/account-interactions';
+import { createAiDevice } from '@/e2e/support/ai-interactions';
 import { pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import {
+  accessStoredData,
   createGuestDevice,
   createSignedInDevice,
   type TestDevice,
 } from '@/e2e/support/test-device';
+import { createTestCatalog, getTestWord } from '@/e2e/support/test-words';
 
 describe('choosing IELTS on Home', () => {
   let device: TestDevice;
@@ -33,6 +37,34 @@ describe('choosing IELTS on Home', () => {
     await renderApp(device);
 
     expect(screen.queryByLabelText('Use UK English')).toBeNull();
+  });
+});
+
+describe('with UK English', () => {
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await createAiDevice({ catalog: createTestCatalog([getTestWord('candor')]) });
+    await accessStoredData(device, ({ settings }) => settings.changeSettings({ accent: 'en-GB' }));
+  });
+
+  it('a flashcard gives a screen reader the British spelling', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderApp(device, '/flashcards');
+
+    await pressControl('Flip card');
+    await pressControl('Flip card');
+
+    expect(announce).toHaveBeenLastCalledWith('candour');
+    expect(screen.getByLabelText('Pronounce candour')).toBeOnTheScreen();
+  });
+
+  it('a preset question has the British spelling', async () => {
+    await renderApp(device, '/word/candor');
+
+    await pressControl('Etymology');
+
+    expect(screen.getByText('What is the etymology of “candour”?')).toBeOnTheScreen();
   });
 });
 

@@ -12,10 +12,12 @@ import { useAiCall } from '@/hooks/assistant/use-ai-call';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSetting } from '@/hooks/use-setting';
+import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
 
 export function AskBar({ word }: { word: Word }): ReactElement {
+  const headword = useHeadword(word);
   const runAiCall = useAiCall();
   const isOnline = useIsOnline();
   const [defaultProvider] = useSetting('defaultProvider');
@@ -24,9 +26,9 @@ export function AskBar({ word }: { word: Word }): ReactElement {
   const [draft, setDraft] = useDraft(draftKey);
 
   const presets = [
-    { label: 'Use in a sentence', prompt: `Use “${word.headword}” in a sentence.` },
-    { label: 'Etymology', prompt: `What is the etymology of “${word.headword}”?` },
-    { label: 'Mnemonic', prompt: `Give me a mnemonic for “${word.headword}”.` },
+    { label: 'Use in a sentence', prompt: `Use “${headword}” in a sentence.` },
+    { label: 'Etymology', prompt: `What is the etymology of “${headword}”?` },
+    { label: 'Mnemonic', prompt: `Give me a mnemonic for “${headword}”.` },
   ];
 
   function askQuestion(prompt: string): void {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { DURATIONS_MS } from '@/constants/theme';
 import { useChangeAnnouncement } from '@/hooks/use-change-announcement';
+import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 
 export type SwipeDirection = 'left' | 'right';
@@ -38,7 +39,8 @@ export function useTopCard(currentCard: DeckCard, onAnswer: (isKnown: boolean) =
   const key = `${exitCount}:${cardIndex}:${word.id}`;
   const isRevealed = lastFlip.key === key;
   const isFlipped = isRevealed && lastFlip.isFlipped;
-  useChangeAnnouncement(isFlipped ? word.definitions[0] : word.headword);
+  const headword = useHeadword(word);
+  useChangeAnnouncement(isFlipped ? word.definitions[0] : headword);
 
   useEffect(() => {
     if (!exit) return;
