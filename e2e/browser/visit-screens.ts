@@ -4,6 +4,7 @@ import { clickControl } from './preview';
 import { visitAssistant } from './scenarios/assistant';
 import type { CaptureScreen } from './scenarios/capture';
 import { visitFlashcards, visitLongestWord } from './scenarios/flashcards';
+import { visitMyWords } from './scenarios/my-words';
 import { visitOnboarding } from './scenarios/onboarding';
 import { visitPlan, visitStudy } from './scenarios/plan';
 import { visitPractice, visitQuiz } from './scenarios/quiz';
@@ -35,6 +36,7 @@ export async function visitEveryScreen(
     visitPlan,
     visitStudy,
     visitWordGroups,
+    visitMyWords,
     visitImport,
   ]) {
     await visitScreens(page, captureScreen);

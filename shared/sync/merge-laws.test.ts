@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 
+import { createCustomWord, createListMember } from '@/e2e/support/test-custom-words';
 import {
   createProgress,
   createQuizSession,
   createReview,
   createTimestamp,
 } from '@/e2e/support/test-records';
+import { mergeCustomWords } from '@/shared/my-words/custom-word';
+import { mergeListMembers, mergeListRecords, type ListRecord } from '@/shared/my-words/word-list';
 import { mergeStudyDays } from '@/shared/plan/study-day';
 import { applyResets, mergeResets } from '@/shared/progress/resets';
 import { createEmptyProgress, mergeProgress } from '@/shared/progress/word-progress';
@@ -14,7 +17,7 @@ import { mergeReviews } from '@/shared/review/review';
 import { applyReview } from '@/shared/review/scheduler';
 import { DEFAULT_SETTINGS, mergeSettings } from '@/shared/settings/settings';
 
-import { changeFields, type VersionedRecord } from './field-merge';
+import { changeFields, createVersionedRecord, type VersionedRecord } from './field-merge';
 
 fc.configureGlobal({ seed: 20_270_107, numRuns: 300 });
 
@@ -78,6 +81,30 @@ const reviews = fc
   )
   .map((fields) => createReview('recall', '2025-01-01', { id: 'id', ...fields }));
 
+const isDeleted = fc.boolean();
+const texts = fc.constantFrom('a', 'b');
+const customWords = createEditedRecords(
+  createCustomWord('hygge'),
+  fc.record(
+    { meaning: texts, sentence: texts, partOfSpeech: fc.constantFrom('noun', null), isDeleted },
+    OPTIONAL_KEYS,
+  ),
+);
+const listRecords = createEditedRecords<ListRecord>(
+  {
+    id: 'id',
+    ...createVersionedRecord(
+      { name: 'a', isStudiedFirst: false, isDeleted: false },
+      createTimestamp(1),
+    ),
+  },
+  fc.record({ name: texts, isStudiedFirst: fc.boolean(), isDeleted }, OPTIONAL_KEYS),
+);
+const listMembers = createEditedRecords(
+  createListMember('hygge'),
+  fc.record({ addedAt: timestamps, index: fc.nat(2), isDeleted }, OPTIONAL_KEYS),
+);
+
 function describeMergeLaws<Item>(
   merge: (left: Item, right: Item) => Item,
   records: fc.Arbitrary<Item>,
@@ -114,6 +141,9 @@ describeMergeLaws(mergeReviews, reviews);
 describeMergeLaws(mergeSettings, settingsRecords);
 describeMergeLaws(mergeResets, resetRecords);
 describeMergeLaws(mergeStudyDays, studyDays);
+describeMergeLaws(mergeCustomWords, customWords);
+describeMergeLaws(mergeListRecords, listRecords);
+describeMergeLaws(mergeListMembers, listMembers);
 describeMergeLaws(mergeQuizSessions, quizSessions);
 
 it('gives the same progress whether resets are applied before or after a merge', () => {

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pressControl } from '@/e2e/support/interactions';
+import { listRenderedWordIds } from '@/e2e/support/list-queries';
+import { renderApp } from '@/e2e/support/render-app';
+import { createEntry } from '@/e2e/support/test-custom-words';
+import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
+import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
+import { saveWord } from '@/stores/my-words-actions';
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createGuestDevice();
+  await accessStoredData(device, (learner) => saveWord(learner, createEntry('hygge', 'Coziness')));
+});
+
+describe('Add a word', () => {
+  beforeEach(async () => {
+    await renderApp(device, `/group/list/${MY_WORDS_LIST_ID}`);
+    await pressControl('Add a word');
+  });
+
+  it("saves a word with the dictionary's meaning", async () => {
+    await enterText('Word or phrase', 'stevedore');
+    await screen.findByDisplayValue(/^A laborer/);
+
+    await pressControl('Save');
+
+    expect(screen.getByLabelText(/^stevedore, A laborer/)).toBeOnTheScreen();
+  });
+
+  it("offers the catalog's entry", async () => {
+    await enterText('Word or phrase', 'Abate');
+
+    await pressControl('Add this entry');
+
+    expect(listRenderedWordIds()).toEqual(['abate', 'hygge']);
+  });
+
+  it('requires a meaning', async () => {
+    await enterText('Word or phrase', '猫');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Type what it means.')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text after Back', async () => {
+    await enterText('Word or phrase', '猫');
+
+    await pressControl('Back');
+    await pressControl('Add a word');
+
+    expect(screen.getByDisplayValue('猫')).toBeOnTheScreen();
+  });
+});
+
+it('replaces Word Detail after a change of the headword', async () => {
+  await renderApp(device, `/group/list/${MY_WORDS_LIST_ID}`);
+  await pressControl(/^hygge/);
+  await pressControl('Edit');
+  await enterText('Word or phrase', 'hyggelig');
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'hyggelig' })).toBeOnTheScreen();
+  await pressControl('Back');
+  expect(listRenderedWordIds()).toEqual(['hyggelig']);
+});
+
+it('restores a deleted word with Undo', async () => {
+  await renderApp(device, '/word/hygge');
+  await pressControl('Delete');
+
+  await pressControl('Undo');
+
+  expect(screen.getByText('Coziness')).toBeOnTheScreen();
+});
+
+it('adds a word to a list that is created from Word Detail', async () => {
+  await renderApp(device, '/word/abate');
+  await pressControl('Add to a list');
+  await pressControl('New list');
+  await enterText('List name', 'Week 1');
+
+  await pressControl('Save');
+
+  expect(screen.getByRole('switch', { name: 'Week 1' })).toBeChecked();
+});
