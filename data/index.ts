@@ -1,5 +1,4 @@
 import credits from './credits.json';
-import frequencyBands from './frequency-bands.json';
 import prompts from './prompts.json';
 import CAT from './study-order/CAT.json';
 import GMAT from './study-order/GMAT.json';
@@ -40,4 +39,4 @@ const wordFiles: unknown[][] = [a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p, 
 /** Every entry, sorted by ID. */
 export const words = wordFiles.flat();
 export const studyOrders = { GRE, TOEFL, IELTS, SAT, GMAT, CAT };
-export { credits, frequencyBands, prompts };
+export { credits, prompts };

@@ -1,12 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ExamChips } from '@/components/exam/exam-chips';
 import { AccentChips, TranslationChips } from '@/components/settings/language-chips';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { DateTimeRow } from '@/components/ui/date-time-row';
-import { ListRow } from '@/components/ui/list-row';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -70,12 +68,6 @@ export function PlanForm(): ReactElement {
         />
         <Text variant="caption">{describePace(context, listStartedWords(context).length)}</Text>
       </Section>
-      <ListRow
-        title="Skip words I already know"
-        subtitle="An optional two-minute check"
-        icon="speedometer-outline"
-        onPress={() => router.push('/placement')}
-      />
     </ScrollContent>
   );
 }

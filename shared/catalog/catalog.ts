@@ -16,8 +16,6 @@ export interface CatalogData {
   words: readonly Word[];
   studyOrders: Record<ExamCode, readonly string[]>;
   prompts: readonly PromptTemplate[];
-  /** The IDs of the common words, in bands from the most common. */
-  frequencyBands: readonly string[][];
 }
 
 /** Each loads its data on first use, so launch must not call one. */
@@ -35,9 +33,7 @@ export interface FamilyMember {
 }
 
 export interface Catalog
-  extends
-    Pick<CatalogData, 'prompts' | 'frequencyBands'>,
-    Pick<CatalogLoaders, 'listRoots' | 'listTopics'> {
+  extends Pick<CatalogData, 'prompts'>, Pick<CatalogLoaders, 'listRoots' | 'listTopics'> {
   getWord: (wordId: string) => Word | undefined;
   /** Finds the entry whose headword or British spelling is `term`, ignoring case and accents. */
   findWord: (term: string) => Word | undefined;
@@ -71,7 +67,7 @@ function isCloserRelative(candidate: FamilyMember, current: FamilyMember | undef
 }
 
 export function createCatalog(
-  { words, studyOrders, prompts, frequencyBands }: CatalogData,
+  { words, studyOrders, prompts }: CatalogData,
   { listDetails, getTranslations, listRoots, listTopics }: CatalogLoaders,
 ): Catalog {
   const wordsById = new Map<string, Word>();
@@ -102,7 +98,6 @@ export function createCatalog(
 
   return {
     prompts,
-    frequencyBands,
     listRoots,
     listTopics,
     getDetails,

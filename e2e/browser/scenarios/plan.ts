@@ -8,11 +8,6 @@ export async function visitPlan(page: Page, captureScreen: CaptureScreen): Promi
   await clickControl(page, 'Set exam date');
   await clickControl(page, '8 weeks');
   await captureScreen('plan');
-  await clickControl(page, /^Skip words/);
-  await captureScreen('placement');
-  await clickControl(page, "I don't know");
-  await clickControl(page, "I don't know");
-  await captureScreen('placement-result');
 }
 
 export async function visitStudy(page: Page, captureScreen: CaptureScreen): Promise<void> {

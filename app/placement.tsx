@@ -1,1 +1,0 @@
-export { PlacementScreen as default } from '@/components/plan/placement-screen';
