@@ -11,6 +11,8 @@ const LIGHT_COLORS = {
   buttonEdge: '#3A6BC8',
   success: '#30D158',
   danger: '#E85D4C',
+  strongStage: '#A9C6FF',
+  learningStage: '#FFE08A',
   text: INK,
   mutedText: '#565C6B',
   disabledText: '#B4BAC7',

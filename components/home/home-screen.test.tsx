@@ -9,6 +9,15 @@ import { EXAM_CODES } from '@/shared/catalog/exams';
 import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
 import { formatNumber } from '@/shared/text/format-count';
 
+it('says when bookmarked words come', async () => {
+  const device = await createGuestDevice();
+  await seedProgress(device, GRE_STUDY_ORDER.slice(-5), { bookmarked: true });
+
+  await renderApp(device);
+
+  expect(screen.getByLabelText('Your bookmarks, 5 new words, coming today')).toBeOnTheScreen();
+});
+
 describe('the progress counts', () => {
   it('count only the words of the selected exam', async () => {
     const device = await createGuestDevice();

@@ -13,7 +13,7 @@ import { useIsRestoring } from '@/hooks/account/use-is-restoring';
 import { useOpenConversation } from '@/hooks/assistant/use-open-conversation';
 import { useAccount } from '@/hooks/use-runtime';
 
-import { PlanCard } from './plan-card';
+import { PlanSection } from './plan-section';
 import { PracticeRow } from './practice-row';
 import { ProgressCounts } from './progress-counts';
 import { PromptBrowser } from './prompt-browser';
@@ -42,8 +42,8 @@ export function HomeScreen(): ReactElement {
         <PlanConflictCard />
         <ExamChips isScrollable />
         <AccentSuggestion />
+        {account && isRestoring ? <RestoreCard account={account} /> : <PlanSection />}
         <WordOfTheDayCard />
-        {account && isRestoring ? <RestoreCard account={account} /> : <PlanCard />}
         <ProgressCounts />
         <PracticeRow />
         <PromptBrowser />

@@ -1,56 +1,75 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { describeDaysLeft, describePace } from '@/components/plan/plan-text';
+import { describeDaysLeft, describeTimeLeft, describeToday } from '@/components/plan/plan-text';
 import { Button } from '@/components/ui/button';
-import { Card, Row } from '@/components/ui/layout';
+import { Icon } from '@/components/ui/icon';
+import { Card, Column, Row } from '@/components/ui/layout';
+import { Mascot } from '@/components/ui/mascot';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { TextButton } from '@/components/ui/text-button';
-import { SPACING } from '@/constants/theme';
-import { usePlanContext } from '@/hooks/plan/use-plan-context';
+import { Touchable } from '@/components/ui/touchable';
 import { EXTRA_MINUTES } from '@/hooks/plan/use-study-session';
-import { useLearnerStores } from '@/hooks/use-runtime';
-import { useStoreWhileFocused } from '@/hooks/use-store-while-focused';
-import { getDailyCardCount, planRestOfDay } from '@/shared/plan/daily-plan';
+import type { PlanOverview } from '@/shared/plan/plan-overview';
+import { getDailyBudgetMs } from '@/shared/plan/study-pace';
 
-export function PlanCard(): ReactElement {
-  const context = usePlanContext();
-  const usedCardCount = useStoreWhileFocused(useLearnerStores().studyDays).countUsedPlanCards(
-    context.today,
-  );
-  const { newWords, reviewWords, startedWordCount } = planRestOfDay(context, usedCardCount);
-  const isDone = newWords.length + reviewWords.length === 0;
-  const dailyCardCount = getDailyCardCount(context);
+export function PlanCard({ overview }: { overview: PlanOverview }): ReactElement {
+  const percentage = Math.floor(100 * (1 - overview.remainingMs / getDailyBudgetMs(overview)));
+  const daysLeft = describeDaysLeft(overview);
+  const timeLeft = describeTimeLeft(overview);
 
   return (
-    <Card paddingTop="$md">
-      <Row flexWrap="wrap" justifyContent="space-between" marginBottom={-SPACING.xs} rowGap={0}>
-        <Text variant="label" role="heading" flexShrink={1}>
-          {isDone
-            ? "Today's plan is done"
-            : `Today: ${newWords.length} new, ${reviewWords.length} to review`}
-        </Text>
-        <TextButton label={describeDaysLeft(context)} onPress={() => router.push('/plan')} />
+    <Card backgroundColor="$primary" gap="$md">
+      <Row>
+        <Column flex={1}>
+          <Touchable
+            aria-label={`${daysLeft}, ${timeLeft}`}
+            accessibilityHint="Changes your plan"
+            onPress={() => router.push('/plan')}
+          >
+            {(isPressed) => (
+              <Column y={isPressed ? 2 : 0}>
+                <Row gap="$xs">
+                  <Text variant="overline" color="$textOnFill" flexShrink={1}>
+                    {daysLeft}
+                  </Text>
+                  <Icon name="pencil" size={14} color="textOnFill" />
+                </Row>
+                <Text variant="title" color="$textOnFill" fontSize={26} lineHeight={34}>
+                  {timeLeft}
+                </Text>
+              </Column>
+            )}
+          </Touchable>
+          <Text color="$textOnFill" fontSize={15} lineHeight={20}>
+            {describeToday(overview)}
+          </Text>
+        </Column>
+        <Mascot size={64} />
       </Row>
-      <ProgressBar
-        label="Today's plan"
-        value={isDone ? dailyCardCount : usedCardCount}
-        max={dailyCardCount}
-      />
-      {isDone ? (
-        <Button
-          label={`Study ${EXTRA_MINUTES} more minutes`}
-          tone="neutral"
-          onPress={() => router.push('/study?mode=extra')}
-        />
-      ) : (
-        <Button
-          label={usedCardCount > 0 ? 'Continue studying' : 'Start studying'}
-          onPress={() => router.push('/study')}
-        />
-      )}
-      <Text variant="caption">{describePace(context, startedWordCount)}</Text>
+      <ProgressBar label="Today's plan" appearance="onPrimary" value={percentage} max={100} />
+      <StudyButton overview={overview} />
     </Card>
+  );
+}
+
+function StudyButton({ overview }: { overview: PlanOverview }): ReactElement {
+  const { reviewCount, hasNewWords, remainingMs, usedMs } = overview;
+  if (reviewCount === 0 && !hasNewWords)
+    return <Button label="Take a quiz" tone="neutral" onPress={() => router.navigate('/quiz')} />;
+  if (remainingMs === 0)
+    return (
+      <Button
+        label={`Study ${EXTRA_MINUTES} more minutes`}
+        tone="neutral"
+        onPress={() => router.push('/study?mode=extra')}
+      />
+    );
+  return (
+    <Button
+      label={usedMs > 0 ? 'Continue studying' : 'Start studying'}
+      tone="neutral"
+      onPress={() => router.push('/study')}
+    />
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Card, Column, Row } from '@/components/ui/layout';
-import { Mascot } from '@/components/ui/mascot';
+import { Icon } from '@/components/ui/icon';
+import { Card, Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { Headword } from '@/components/word/headword';
-import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { openWord } from '@/hooks/navigation';
 import { useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
@@ -26,23 +25,21 @@ export function WordOfTheDayCard(): ReactElement | null {
       onPress={() => openWord(word.id)}
     >
       {(isPressed) => (
-        <Card backgroundColor="$primary" gap="$xxs" paddingTop="$md" y={isPressed ? 2 : 0}>
-          <Row>
-            <Column flex={1}>
-              <Text
-                variant="overline"
-                color="$textOnFill"
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              >
-                Word of the day
-              </Text>
-              <Headword word={word} color="textOnFill" />
-            </Column>
-            <Mascot size={64} />
-          </Row>
-          <Text color="$textOnFill" fontSize={15} lineHeight={20}>
-            {word.definitions[0]}
-          </Text>
+        <Card
+          alignItems="center"
+          backgroundColor="$tint"
+          flexDirection="row"
+          paddingVertical="$md"
+          y={isPressed ? 2 : 0}
+        >
+          <Column flex={1}>
+            <Text variant="overline">Word of the day</Text>
+            <Headword word={word} variant="title" />
+            <Text fontSize={15} lineHeight={20}>
+              {word.definitions[0]}
+            </Text>
+          </Column>
+          <Icon name="chevron-forward" />
         </Card>
       )}
     </Touchable>

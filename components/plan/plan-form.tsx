@@ -8,9 +8,8 @@ import { DateTimeRow } from '@/components/ui/date-time-row';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { usePlanContext } from '@/hooks/plan/use-plan-context';
+import { usePlanOverview } from '@/hooks/plan/use-plan-overview';
 import { useSetting } from '@/hooks/use-setting';
-import { listStartedWords } from '@/shared/plan/plan-context';
 import { formatLocalDate } from '@/shared/time/format-date';
 import { addDays, countDaysBetween, toLocalDate } from '@/shared/time/local-date';
 
@@ -22,8 +21,8 @@ const MINUTE_OPTIONS = [5, 10, 15, 20, 30, 45, 60];
 
 /** Edits the plan's settings. Each change is saved at once. */
 export function PlanForm(): ReactElement {
-  const context = usePlanContext();
-  const { today } = context;
+  const overview = usePlanOverview();
+  const { today } = overview;
   const [exam] = useSetting('selectedExam');
   const [examDate, setExamDate] = useSetting('examDate');
   const [dailyMinutes, setDailyMinutes] = useSetting('dailyMinutes');
@@ -66,7 +65,7 @@ export function PlanForm(): ReactElement {
           maxColumnCount={4}
           onChange={setDailyMinutes}
         />
-        <Text variant="caption">{describePace(context, listStartedWords(context).length)}</Text>
+        <Text variant="caption">{describePace(overview)}</Text>
       </Section>
     </ScrollContent>
   );

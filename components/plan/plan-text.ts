@@ -1,20 +1,68 @@
-import { estimateCoverage } from '@/shared/plan/coverage';
-import { countDaysLeft, FINAL_REVIEW_DAYS } from '@/shared/plan/daily-plan';
-import type { PlanContext } from '@/shared/plan/plan-context';
-import { formatCount } from '@/shared/text/format-count';
+import { DEFAULT_GOAL_WEEKS, estimateGoal } from '@/shared/plan/goal';
+import type { PickedWordForecast } from '@/shared/plan/picked-word-forecast';
+import { estimateSpareMs, type PlanOverview } from '@/shared/plan/plan-overview';
+import { isFinalReview } from '@/shared/plan/review-queue';
+import { getDailyBudgetMs, MILLISECONDS_PER_MINUTE } from '@/shared/plan/study-pace';
+import { formatCount, formatNumber } from '@/shared/text/format-count';
+import { formatLocalDate } from '@/shared/time/format-date';
+import { addDays, type LocalDate } from '@/shared/time/local-date';
 
-export function describeDaysLeft(context: PlanContext): string {
-  const daysLeft = countDaysLeft(context);
-  if (daysLeft === null) return 'Set exam date';
-  if (daysLeft === 0) return 'Exam today';
-  return daysLeft === 1 ? 'Exam tomorrow' : `${daysLeft} days left`;
+export function describeDaysLeft({ daysLeft, settings }: PlanOverview): string {
+  const exam = settings.selectedExam ?? 'exam';
+  if (daysLeft === null) return settings.examDate ? 'Exam date has passed' : 'Set exam date';
+  if (daysLeft === 0) return `Your ${exam} is today`;
+  return daysLeft === 1 ? `Your ${exam} is tomorrow` : `${daysLeft} days to your ${exam}`;
 }
 
-export function describePace(context: PlanContext, startedWordCount: number): string {
-  const daysLeft = countDaysLeft(context);
-  if (!context.settings.examDate) return "Add an exam date to see how many words you'll cover.";
-  if (daysLeft === null) return 'Your exam date has passed. The plan goes on without one.';
-  if (daysLeft <= FINAL_REVIEW_DAYS) return 'These last days go to review first. Good luck!';
-  const wordCount = estimateCoverage(context, daysLeft, startedWordCount);
-  return `At this pace you'll cover about ${formatCount(wordCount, 'word')} by your exam.`;
+export function describeTimeLeft(overview: PlanOverview): string {
+  const { remainingMs, usedMs, reviewCount, hasNewWords } = overview;
+  if (remainingMs === 0) return "Today's plan is done";
+  if (reviewCount === 0 && !hasNewWords) return 'All caught up';
+  const minutes = formatCount(Math.ceil(remainingMs / MILLISECONDS_PER_MINUTE), 'minute');
+  return `${minutes} ${usedMs > 0 ? 'left' : 'today'}`;
+}
+
+export function describeToday(overview: PlanOverview): string {
+  const { remainingMs, reviewCount, hasNewWords, daysLeft, startedWords } = overview;
+  if (reviewCount === 0 && !hasNewWords) return "You've started every word, and none is due";
+  if (remainingMs === 0) return daysLeft === 0 ? 'Good luck in your exam!' : 'See you tomorrow';
+  if (startedWords.length === 0)
+    return overview.pickedWords.length > 0
+      ? 'Start with the words you picked'
+      : 'Start with the most important words';
+  if (reviewCount === 0) return 'New words, with nothing to review';
+  if (isFinalReview(overview)) return 'A last look at your weakest words';
+
+  const reviews = `${formatNumber(reviewCount)} to review`;
+  if (estimateSpareMs(overview) <= 0) return `${reviews}. What doesn't fit can wait`;
+  return hasNewWords ? `${reviews}, then new words` : `${reviews}. You've started every word`;
+}
+
+export function describeGoalDate({ daysLeft }: PlanOverview): string {
+  return daysLeft === null ? `in ${DEFAULT_GOAL_WEEKS} weeks` : 'by exam day';
+}
+
+/** Describes the goal of a learner who studies the chosen minutes every day. */
+export function describePace(overview: PlanOverview): string {
+  if (isFinalReview(overview)) return 'The last day goes to your weakest words. Good luck!';
+  const pace = { ...overview.pace, dailyMs: getDailyBudgetMs(overview) };
+  const words = formatCount(estimateGoal({ ...overview, pace }).wordCount, 'word');
+  return `Study this long every day to cover about ${words} ${describeGoalDate(overview)}.`;
+}
+
+export function describePickedWords(
+  { wordCount, startDate, endDate }: PickedWordForecast,
+  { today, daysLeft }: PlanOverview,
+): string {
+  function describeDate(date: LocalDate): string {
+    if (date === today) return 'today';
+    return date === addDays(today, 1) ? 'tomorrow' : `around ${formatLocalDate(date, 'MMM d')}`;
+  }
+
+  const words = formatCount(wordCount, 'new word');
+  const isAfterExam = daysLeft !== null && endDate > addDays(today, daysLeft);
+  const end = describeDate(endDate) + (isAfterExam ? ', after your exam' : '');
+  return startDate === endDate
+    ? `${words}, coming ${end}`
+    : `${words}: the first ${describeDate(startDate)}, the last ${end}`;
 }

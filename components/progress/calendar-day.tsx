@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Icon } from '@/components/ui/icon';
 import { Card, Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { formatLocalDate } from '@/shared/time/format-date';
@@ -13,14 +14,21 @@ interface CalendarDayProps {
   date: LocalDate;
   isStudied: boolean;
   isToday: boolean;
+  isExamDay: boolean;
 }
 
 /** A studied day is both filled and outlined, so it does not depend on colour. */
-export function CalendarDay({ date, isStudied, isToday }: CalendarDayProps): ReactElement {
+export function CalendarDay({
+  date,
+  isStudied,
+  isToday,
+  isExamDay,
+}: CalendarDayProps): ReactElement {
+  const labels = [formatLocalDate(date, 'MMMM d'), isExamDay && 'exam day', isStudied && 'studied'];
   return (
     <Column
       accessible
-      aria-label={formatLocalDate(date, 'MMMM d') + (isStudied ? ', studied' : '')}
+      aria-label={labels.filter(Boolean).join(', ')}
       alignItems="center"
       paddingVertical={2}
       width={`${CELL_WIDTH_PERCENTAGE}%`}
@@ -28,16 +36,21 @@ export function CalendarDay({ date, isStudied, isToday }: CalendarDayProps): Rea
       <Card
         alignItems="center"
         backgroundColor={isStudied ? '$primary' : 'transparent'}
-        borderColor={isStudied ? '$outline' : 'transparent'}
-        borderRadius="$round"
+        borderColor={isStudied || isExamDay ? '$outline' : 'transparent'}
+        borderRadius={isExamDay ? '$sm' : '$round'}
+        gap={0}
         height={DIAMETER}
         justifyContent="center"
         padding={0}
         width={DIAMETER}
       >
+        {isExamDay && (
+          <Icon name="flag" size={10} color={isStudied ? 'textOnFill' : 'dangerText'} />
+        )}
         <Text
           variant="label"
           allowFontScaling={false}
+          lineHeight={18}
           color={isStudied ? '$textOnFill' : '$mutedText'}
           textDecorationLine={isToday ? 'underline' : 'none'}
         >

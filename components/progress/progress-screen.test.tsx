@@ -1,41 +1,75 @@
 import { screen } from '@testing-library/react-native';
 
 import { signInFromSettings, waitForSync } from '@/e2e/support/account-interactions';
-import { answerPlanCards, getCardHeadword } from '@/e2e/support/deck-interactions';
+import { getCardHeadword } from '@/e2e/support/deck-interactions';
 import { pressControl } from '@/e2e/support/interactions';
-import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
-import { createSignedInDevice, type TestDevice } from '@/e2e/support/test-device';
-import { getGreWord } from '@/e2e/support/test-words';
+import { renderApp } from '@/e2e/support/render-app';
+import {
+  accessStoredData,
+  createGuestDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from '@/e2e/support/test-device';
+import { findTestWord, getGreWord } from '@/e2e/support/test-words';
+
+const RECALLED_WORD = findTestWord(
+  ({ exams }) => exams.includes('GRE') && !exams.includes('IELTS'),
+);
+const MISSED_WORD = getGreWord(1);
 
 describe('after one correct answer at 23:50 and one miss at 00:10', () => {
   let device: TestDevice;
 
   beforeEach(async () => {
     jest.useFakeTimers({ now: new Date(2027, 0, 7, 23, 50) });
-    device = await renderGuestApp('/study');
-    await answerPlanCards('Got it');
-    jest.setSystemTime(new Date(2027, 0, 8, 0, 10));
-    await answerPlanCards('Again');
+    device = await createGuestDevice();
+    await accessStoredData(device, ({ recordReview, settings, studyDays }) => {
+      settings.changeSettings({ examDate: '2027-02-17' });
+      recordReview(RECALLED_WORD.id, true, 'quiz');
+      studyDays.addQuestionResult('typing', 1);
+      jest.advanceTimersByTime(20 * 60_000);
+      recordReview(MISSED_WORD.id, false, 'quiz');
+      studyDays.addQuestionResult('typing', 0);
+    });
+  });
+
+  describe('Progress', () => {
+    beforeEach(() => renderApp(device, '/progress'));
+
+    it('counts two study days', () => {
+      expect(screen.getByLabelText('Day streak: 2')).toBeOnTheScreen();
+      expect(screen.getAllByLabelText(/^January [78], studied$/)).toHaveLength(2);
+    });
+
+    it('reflects the miss in the ready words, the accuracy and the reviews ahead', () => {
+      expect(screen.getByLabelText('Ready today: 1')).toBeOnTheScreen();
+      expect(screen.getByText('50% of 2 questions')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Friday: 1 review')).toBeOnTheScreen();
+    });
+
+    it('pages the calendar forward as far as exam day', async () => {
+      await pressControl('Next month');
+
+      expect(screen.getByLabelText('February 17, exam day')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Next month')).toBeDisabled();
+    });
+
+    it('studies the missed word', async () => {
+      await pressControl('Study these words');
+
+      expect(getCardHeadword()).toBe(MISSED_WORD.headword);
+    });
+  });
+
+  it('names the exam after a switch, and the words that it leaves out', async () => {
+    await accessStoredData(device, ({ settings }) =>
+      settings.changeSettings({ selectedExam: 'IELTS' }),
+    );
+
     await renderApp(device, '/progress');
-  });
 
-  it('counts two study days', () => {
-    expect(screen.getByLabelText('Day streak: 2')).toBeOnTheScreen();
-    expect(screen.getAllByLabelText(/^January [78], studied$/)).toHaveLength(2);
-  });
-
-  it('shows the expected recall', () => {
-    expect(screen.getByLabelText('Expected recall: 97%')).toBeOnTheScreen();
-  });
-
-  it('shows the reviews ahead', () => {
-    expect(screen.getAllByLabelText(/^(Friday|Saturday): 1 review$/)).toHaveLength(2);
-  });
-
-  it('studies the missed word', async () => {
-    await pressControl('Study these words');
-
-    expect(getCardHeadword()).toBe(getGreWord(1).headword);
+    expect(screen.getByText('Your IELTS words')).toBeOnTheScreen();
+    expect(screen.getByText(/you started for other exams/)).toBeOnTheScreen();
   });
 
   it('shows the same on another device once the guest has signed in', async () => {

@@ -10,43 +10,42 @@ import { Section } from '@/components/ui/section';
 import { StatisticGrid } from '@/components/ui/statistic-grid';
 import { Text } from '@/components/ui/text';
 import { DefinitionRow } from '@/components/word/definition-row';
-import { usePlanContext } from '@/hooks/plan/use-plan-context';
+import { usePlanOverview } from '@/hooks/plan/use-plan-overview';
 import { useStreakDayCount } from '@/hooks/plan/use-streak';
-import { listStartedWords } from '@/shared/plan/plan-context';
-import { forecastReviews, listMostMissedWords, sumExpectedRecall } from '@/shared/plan/statistics';
+import { forecastReviews, listMostMissedWords } from '@/shared/plan/statistics';
 import { formatNumber } from '@/shared/text/format-count';
 
+import { FormatAccuracy } from './format-accuracy';
+import { ReadinessSection } from './readiness-section';
 import { ReviewForecast } from './review-forecast';
 import { StudyCalendar } from './study-calendar';
 
 export function ProgressScreen(): ReactElement {
-  const context = usePlanContext();
+  const overview = usePlanOverview();
   const streakDayCount = useStreakDayCount();
-  const startedWords = listStartedWords(context);
+  const { startedWords, settings, today } = overview;
   const missedWords = listMostMissedWords(startedWords);
-  const recallPercentage = Math.round(
-    (100 * sumExpectedRecall(startedWords, context.today)) / startedWords.length,
-  );
 
   return (
     <Screen>
       <Header title="Progress" left={<BackButton />} />
       <ScrollContent>
-        <StatisticGrid
-          statistics={[
-            { label: 'Day streak', value: formatNumber(streakDayCount) },
-            { label: 'Words started', value: formatNumber(startedWords.length) },
-            {
-              label: 'Expected recall',
-              value: startedWords.length > 0 ? `${recallPercentage}%` : '–',
-            },
-          ]}
-        />
+        <ReadinessSection overview={overview} />
+        <Section title="Accuracy by question">
+          <FormatAccuracy />
+        </Section>
         <Section title="Study days">
-          <StudyCalendar today={context.today} />
+          <StatisticGrid
+            statistics={[
+              { label: 'Day streak', value: formatNumber(streakDayCount) },
+              { label: 'Words started', value: formatNumber(startedWords.length) },
+            ]}
+          />
+          <StudyCalendar today={today} examDate={settings.examDate} />
+          <Text variant="caption">One rest day a week keeps your streak.</Text>
         </Section>
         <Section title="Reviews ahead">
-          <ReviewForecast days={forecastReviews(startedWords, context.today)} />
+          <ReviewForecast days={forecastReviews(startedWords, today)} />
         </Section>
         <Section title="Most missed">
           {missedWords.length > 0 ? (

@@ -6,18 +6,25 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState, type ReactElement } from 'react';
 
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Card, Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import { useStoreWhileFocused } from '@/hooks/use-store-while-focused';
+import { formatLocalDate } from '@/shared/time/format-date';
 import { toLocalDate, type LocalDate } from '@/shared/time/local-date';
 
 import { CalendarDay, CELL_WIDTH_PERCENTAGE } from './calendar-day';
 
 const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 
-export function StudyCalendar({ today }: { today: LocalDate }): ReactElement {
+interface StudyCalendarProps {
+  today: LocalDate;
+  examDate: LocalDate | null;
+}
+
+export function StudyCalendar({ today, examDate }: StudyCalendarProps): ReactElement {
   const studyDays = useStoreWhileFocused(useLearnerStores().studyDays).listStudyDays();
   const [monthOffset, setMonthOffset] = useState(0);
 
@@ -26,6 +33,7 @@ export function StudyCalendar({ today }: { today: LocalDate }): ReactElement {
   const dates = eachDayOfInterval({ start, end: endOfMonth(start) }).map((day) =>
     toLocalDate(day.getTime()),
   );
+  const isExamLater = examDate !== null && parseISO(examDate) > endOfMonth(start);
 
   return (
     <Card gap="$xxs" padding="$sm">
@@ -41,7 +49,7 @@ export function StudyCalendar({ today }: { today: LocalDate }): ReactElement {
         <IconButton
           label="Next month"
           icon="chevron-forward"
-          isDisabled={monthOffset === 0}
+          isDisabled={monthOffset >= 0 && !isExamLater}
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
       </Row>
@@ -60,9 +68,18 @@ export function StudyCalendar({ today }: { today: LocalDate }): ReactElement {
             date={date}
             isStudied={studyDates.has(date)}
             isToday={date === today}
+            isExamDay={date === examDate}
           />
         ))}
       </Row>
+      {examDate && (
+        <Row gap="$xxs" justifyContent="center">
+          <Icon name="flag" size={14} color="mutedText" />
+          <Text variant="caption" flexShrink={1}>
+            Exam day: {formatLocalDate(examDate)}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }

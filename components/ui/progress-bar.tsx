@@ -6,6 +6,7 @@ import { Card, Column } from './layout';
 
 const APPEARANCES = {
   outlined: { height: 12, borderWidth: OUTLINE_WIDTH, trackColor: '$tint', fillColor: '$primary' },
+  onPrimary: { height: 12, borderWidth: OUTLINE_WIDTH, trackColor: '$surface', fillColor: '$text' },
   deck: { height: 4, borderWidth: 0, trackColor: 'rgba(255,255,255,0.45)', fillColor: '$text' },
 } as const;
 

@@ -1,19 +1,42 @@
-import { CARDS_PER_NEW_WORD, getDailyCardCount } from './daily-plan';
-import type { PlanContext } from './plan-context';
+import type { StudyPace } from './study-pace';
 
-/** Estimates how many words the learner will have started after `daysLeft` more days. */
-export function estimateCoverage(
-  context: PlanContext,
-  daysLeft: number,
-  startedWordCount: number,
+// These are fitted to the words that the DHP learner sees in bench/learning.bench.ts.
+const ANSWERS_PER_KNOWN_WORD = 1.25;
+export const FIRST_DAY_ANSWERS_PER_WORD = 2.15;
+/** Reviews accumulate, so the mean answers per unknown word grow as this power of the days studied. */
+const REVIEW_GROWTH_EXPONENT = 0.315;
+/** Each iteration cuts the error to less than a third. */
+const ITERATION_COUNT = 10;
+
+function estimateAnswersPerWord({ knownShare }: StudyPace, dayCount: number): number {
+  const unknownWordAnswers =
+    FIRST_DAY_ANSWERS_PER_WORD * Math.max(1, dayCount) ** REVIEW_GROWTH_EXPONENT;
+  return knownShare * ANSWERS_PER_KNOWN_WORD + (1 - knownShare) * unknownWordAnswers;
+}
+
+/** Estimates the words that a new learner starts in `dayCount` days. */
+function estimateWordCount(pace: StudyPace, dayCount: number): number {
+  return (dayCount * pace.dailyMs) / pace.answerMs / estimateAnswersPerWord(pace, dayCount);
+}
+
+/** Inverts `estimateWordCount` by fixed-point iteration. */
+function estimateDayCount(pace: StudyPace, wordCount: number): number {
+  let dayCount = 1;
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1)
+    dayCount = (wordCount * estimateAnswersPerWord(pace, dayCount) * pace.answerMs) / pace.dailyMs;
+  return dayCount;
+}
+
+/** Estimates how many words a learner with `startedCount` will have started after `dayCount` more days. */
+export function estimateCoverage(pace: StudyPace, startedCount: number, dayCount: number): number {
+  return estimateWordCount(pace, estimateDayCount(pace, startedCount) + dayCount);
+}
+
+/** Estimates the days in which a learner with `startedCount` words starts `newCount` more. */
+export function estimateDaysToStart(
+  pace: StudyPace,
+  startedCount: number,
+  newCount: number,
 ): number {
-  const cardCount = daysLeft * getDailyCardCount(context);
-  // Intervals grow geometrically, so a word's reviews grow with the logarithm of the time left.
-  // The factor matches the words seen in bench/learning.bench.ts.
-  const reviewsPerWord = 1.25 * Math.log2(Math.max(1, daysLeft));
-  const cardsForStartedWords = (startedWordCount * reviewsPerWord) / 2;
-  const newWordCount =
-    Math.max(0, cardCount - cardsForStartedWords) / (CARDS_PER_NEW_WORD + reviewsPerWord);
-  const examWordCount = context.catalog.listStudyOrder(context.settings.selectedExam).length;
-  return Math.min(examWordCount, 10 * Math.round((startedWordCount + newWordCount) / 10));
+  return estimateDayCount(pace, startedCount + newCount) - estimateDayCount(pace, startedCount);
 }

@@ -1,8 +1,13 @@
+import { countBy } from 'es-toolkit/array/countBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import type { Word } from '@/shared/catalog/word-schema';
+import { QUESTION_FORMATS, type QuestionFormat } from '@/shared/questions/question-formats';
 import { isReviewDue, predictRecall } from '@/shared/review/scheduler';
 import { addDays, type LocalDate } from '@/shared/time/local-date';
 
 import type { StartedWord } from './plan-context';
+import type { StudyDay } from './study-day';
 
 const FORECAST_DAY_COUNT = 7;
 const MOST_MISSED_WORD_COUNT = 10;
@@ -23,6 +28,46 @@ export function forecastReviews(
   return Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex) => {
     const date = addDays(today, dayIndex);
     return { date, dueCount: dueDates.filter((dueDate) => dueDate === date).length };
+  });
+}
+
+export interface CurvePoint {
+  date: LocalDate;
+  wordCount: number;
+}
+
+/**
+ * Returns the cumulative count of words recalled at least once, from the day before the first until
+ * today. The first point counts the words that were recalled in version 1.0, which kept no date.
+ */
+export function buildLearningCurve(startedWords: StartedWord[], today: LocalDate): CurvePoint[] {
+  const recallDates = startedWords.map(({ review }) => review.firstRecallDate);
+  const countsByDate = countBy(
+    recallDates.filter((date) => typeof date === 'string'),
+    (date) => (date < today ? date : today),
+  );
+  const dates = Object.keys({ ...countsByDate, [today]: 0 }).sort();
+  let wordCount = recallDates.filter((date) => date === undefined).length;
+  return [addDays(dates[0] ?? today, -1), ...dates].map((date) => {
+    wordCount += countsByDate[date] ?? 0;
+    return { date, wordCount };
+  });
+}
+
+export interface FormatAccuracy {
+  format: QuestionFormat;
+  answerCount: number;
+  percentage: number;
+}
+
+/** Covers the formats that have an answer. */
+export function computeFormatAccuracies(studyDays: StudyDay[]): FormatAccuracy[] {
+  return QUESTION_FORMATS.flatMap((format) => {
+    const dailyCounts = studyDays.flatMap((day) => day.formatCounts?.[format] ?? []);
+    const answerCount = sumBy(dailyCounts, (counts) => counts.answerCount);
+    if (answerCount === 0) return [];
+    const credit = sumBy(dailyCounts, (counts) => counts.credit);
+    return { format, answerCount, percentage: Math.round((100 * credit) / answerCount) };
   });
 }
 

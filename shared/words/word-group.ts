@@ -3,6 +3,7 @@ import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Root } from '@/shared/catalog/word-group-schema';
 import type { Word } from '@/shared/catalog/word-schema';
 import { MY_WORDS_LIST_ID, type WordList } from '@/shared/my-words/word-list';
+import { findLevel } from '@/shared/plan/levels';
 import { MIN_SOURCE_WORD_COUNT } from '@/shared/quiz/quiz-limits';
 import { formatCount } from '@/shared/text/format-count';
 
@@ -53,6 +54,13 @@ export function resolveWordGroup(catalog: Catalog, key: WordGroupKey): WordGroup
     wordIds.flatMap((wordId) => catalog.getWord(wordId) ?? []);
 
   switch (key.type) {
+    case 'level': {
+      const level = findLevel(catalog, key.id);
+      if (!level) return undefined;
+      const { levelNumber, exam, words } = level;
+      const description = exam ?? 'All exams';
+      return { key, kindLabel: 'Level', title: `Level ${levelNumber}`, description, words };
+    }
     case 'list': {
       const list = catalog.listWordLists().find(({ id }) => id === key.id);
       return list && toListGroup(catalog, list);

@@ -14,7 +14,7 @@ export const WORD_FILTERS = [
 export type WordFilter = (typeof WORD_FILTERS)[number];
 
 export const wordGroupKeySchema = z.object({
-  type: z.enum(['list', 'topic', 'root']),
+  type: z.enum(['level', 'list', 'topic', 'root']),
   id: z.string(),
 });
 export type WordGroupKey = z.infer<typeof wordGroupKeySchema>;

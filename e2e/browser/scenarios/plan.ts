@@ -5,9 +5,13 @@ import type { CaptureScreen } from './capture';
 
 export async function visitPlan(page: Page, captureScreen: CaptureScreen): Promise<void> {
   await clickControl(page, 'Home');
-  await clickControl(page, 'Set exam date');
+  await clickControl(page, /^Set exam date/);
   await clickControl(page, '8 weeks');
   await captureScreen('plan');
+  await page.goto('/levels');
+  await captureScreen('levels');
+  await clickControl(page, /You are here/);
+  await captureScreen('level');
 }
 
 export async function visitStudy(page: Page, captureScreen: CaptureScreen): Promise<void> {

@@ -1,0 +1,25 @@
+import type { Word } from '@/shared/catalog/word-schema';
+import type { ProgressView } from '@/shared/progress/progress-view';
+import { wasLastMissed } from '@/shared/review/scheduler';
+
+export const WORD_STAGES = ['mastered', 'strong', 'learning', 'new'] as const;
+export type WordStage = (typeof WORD_STAGES)[number];
+export type StageCounts = Record<WordStage, number>;
+
+/** In days. A word with this stability next comes due in about a week. */
+const MIN_STRONG_STABILITY = 4;
+
+/** A word that was last missed is `learning`, even if it is marked as mastered. */
+export function getWordStage({ id }: Word, view: ProgressView): WordStage {
+  const review = view.getReviewState(id);
+  if (review && wasLastMissed(review)) return 'learning';
+  if (view.getProgress(id).mastered) return 'mastered';
+  if (!review) return 'new';
+  return review.stability >= MIN_STRONG_STABILITY ? 'strong' : 'learning';
+}
+
+export function countStages(words: readonly Word[], view: ProgressView): StageCounts {
+  const counts = { mastered: 0, strong: 0, learning: 0, new: 0 };
+  for (const word of words) counts[getWordStage(word, view)] += 1;
+  return counts;
+}
