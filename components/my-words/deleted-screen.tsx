@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { navigateBack } from '@/hooks/navigation';
 import { useLearnerStores } from '@/hooks/use-runtime';
 

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useDraft } from '@/hooks/use-draft';
 import type { Word } from '@/shared/catalog/word-schema';
+import type { DictionarySense } from '@/shared/dictionary/dictionary-entry';
 import {
   customEntrySchema,
   toCustomWordId,
   toEntry,
   type CustomEntry,
 } from '@/shared/my-words/custom-word';
-import type { DictionarySense } from '@/shared/dictionary/dictionary-entry';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 
 import { useDictionarySenses } from './use-dictionary-senses';
