@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { ReportButton } from '@/components/feedback/report-button';
 import { Icon } from '@/components/ui/icon';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -8,6 +9,7 @@ import { TextButton } from '@/components/ui/text-button';
 import { useCatalog } from '@/hooks/use-catalog';
 import {
   createFeedback,
+  formatQuestionReport,
   formatTermNote,
   listUnlinkedWords,
 } from '@/shared/questions/answer-feedback';
@@ -31,7 +33,7 @@ export function FeedbackCard({
 }: FeedbackCardProps): ReactElement {
   const catalog = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { isCorrect, verdict, clue, notes } = createFeedback(question, answer);
+  const { isCorrect, verdict, clue, notes } = createFeedback(catalog, question, answer);
   const mainNotes = notes.filter(({ status }) => status !== 'unchosen');
   const otherNotes = notes.filter(({ status }) => status === 'unchosen');
   const color = isCorrect ? 'successText' : 'dangerText';
@@ -49,6 +51,7 @@ export function FeedbackCard({
         <Text variant="label" color={`$${color}`} flex={1}>
           {verdict}
         </Text>
+        <ReportButton subject="question" text={formatQuestionReport(question)} />
       </Row>
       {isMissRecorded && isCorrect && (
         <Text variant="caption">Your first spelling counts, so this word will come back.</Text>

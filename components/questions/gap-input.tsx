@@ -58,8 +58,7 @@ export function GapInput({ gap, value, gapFocus, onChange }: GapInputProps): Rea
         ref={(input) => gapFocus.registerInput(partIndex, input)}
         aria-label={`Gap ${partIndex + 1}, ${formatCount(letterCount, 'letter')} after “${prefix}”`}
         keyboardAppearance={themeName}
-        // One more letter admits a British spelling, such as "colour".
-        maxLength={letterCount + 1}
+        maxLength={letterCount}
         returnKeyType="next"
         style={[styles.input, { color: colors.text }]}
         submitBehavior="submit"

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { setTypedText } from '@/shared/questions/edit-answer';
 import { gradeAnswer } from '@/shared/questions/grade-answer';
 import { parseGapTokens, type Gap } from '@/shared/questions/text-segments';
@@ -18,6 +19,7 @@ function describeToken(token: string | Gap): string {
 
 /** Lays the passage out word by word, because a `Text` cannot wrap around inputs. */
 export function GapPassage({ question, answer, editor }: AnswerProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const tokens = parseGapTokens(question.text);
   const { partResults } = gradeAnswer(question, answer);
 
@@ -46,7 +48,7 @@ export function GapPassage({ question, answer, editor }: AnswerProps): ReactElem
   }
 
   return (
-    <Row columnGap="$xs" flexWrap="wrap" rowGap={0} testID="question-stem">
+    <Row columnGap={SPACING.xs * fontScale} flexWrap="wrap" rowGap={0} testID="question-stem">
       {/* A screen reader reads the passage as one element, and then each gap. */}
       <View
         accessible

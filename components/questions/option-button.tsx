@@ -16,6 +16,12 @@ const APPEARANCES = {
     icon: 'checkmark',
     labelSuffix: ', correct answer',
   },
+  missed: {
+    color: 'success',
+    textColor: 'textOnFill',
+    icon: 'arrow-back',
+    labelSuffix: ', correct answer',
+  },
   incorrect: {
     color: 'danger',
     textColor: 'textOnFill',

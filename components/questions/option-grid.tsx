@@ -24,7 +24,7 @@ const GridColumn = styled(Column, {
 
 function getOptionState(isChosen: boolean, isCorrect: boolean, isGraded: boolean): OptionState {
   if (!isGraded) return isChosen ? 'chosen' : 'unchosen';
-  if (isCorrect) return 'correct';
+  if (isCorrect) return isChosen ? 'correct' : 'missed';
   return isChosen ? 'incorrect' : 'unchosen';
 }
 

@@ -28,6 +28,13 @@ export function formatTermNote({ term, note }: Pick<TermNote, 'term' | 'note'>):
   return note ? `${term}: ${note}` : term;
 }
 
+export function formatQuestionReport({ id, text, parts, explanation }: Question): string {
+  const partLines = parts.map(({ options = [], correctAnswers }) =>
+    [...options, `Key: ${correctAnswers.join(', ')}`].join(' | '),
+  );
+  return [id, text, ...partLines, explanation].join('\n');
+}
+
 /** Finds the entry that a term of the feedback opens. */
 export function findTermWord(
   catalog: Catalog,
@@ -68,9 +75,9 @@ function listMissedGapNotes(question: Question, answer: Answer): TermNote[] {
       const typedText = answer[partIndex]?.[0];
       return {
         term: prefix + (part?.correctAnswers[0] ?? ''),
-        note: typedText ? `You wrote “${prefix}${typedText}”.` : undefined,
+        note: typedText ? `You wrote “${prefix}${typedText}”.` : 'Left empty.',
         wordId: part?.wordIds?.[0],
-        status: 'correct',
+        status: 'incorrect',
       };
     });
 }
@@ -95,8 +102,19 @@ function getVerdict(question: Question, answer: Answer): string {
   return correctCount > 0 ? `${correctCount} of ${results.length} right` : 'Not quite';
 }
 
-export function createFeedback(question: Question, answer: Answer): AnswerFeedback {
-  const notes = listNotes(question, answer);
+/** An AI quiz has no option notes, so a distractor gets its definition. A bonus word's may be locked. */
+function addMissingNote(catalog: Catalog, termNote: TermNote): TermNote {
+  if (termNote.note || termNote.status === 'correct') return termNote;
+  const word = findTermWord(catalog, termNote);
+  return word && !word.isBonus ? { ...termNote, note: word.definitions[0] } : termNote;
+}
+
+export function createFeedback(
+  catalog: Catalog,
+  question: Question,
+  answer: Answer,
+): AnswerFeedback {
+  const notes = listNotes(question, answer).map((note) => addMissingNote(catalog, note));
   const noteTexts = notes.filter(({ note }) => note).map(formatTermNote);
   return {
     isCorrect: gradeAnswer(question, answer).isCorrect,

@@ -1,3 +1,5 @@
+import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+
 import type { Answer, Question } from './question';
 
 type InputType = 'single-choice' | 'several-choices' | 'word' | 'gaps';
@@ -37,7 +39,7 @@ export function setTypedText(
   partIndex: number,
   text: string,
 ): Answer {
-  const typed = text.trim() ? [text] : [];
+  const typed = text.trim() ? [removeUnstorableCharacters(text)] : [];
   return parts.map((_part, index) => (index === partIndex ? typed : (answer[index] ?? [])));
 }
 

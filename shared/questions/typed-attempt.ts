@@ -11,11 +11,14 @@ import type { Answer, Question } from './question';
 export type RetryReason =
   { type: 'synonym' | 'word-form'; typedText: string } | ({ type: 'near-miss' } & NearMiss);
 
+/** An entry lists few synonyms, so the entries that list `word` count too, with their own synonyms. */
 function isSynonym(catalog: Catalog, word: Word, term: string): boolean {
-  const entry = catalog.findWord(term);
-  return (
-    hasSynonym(word, term) ||
-    (!!entry && (hasSynonym(word, entry.headword) || hasSynonym(entry, word.headword)))
+  const headword = catalog.findWord(term)?.headword ?? term;
+  const listingEntries = catalog
+    .listWords(null)
+    .filter(({ synonyms }) => synonyms.includes(word.headword));
+  return [word, ...listingEntries].some(
+    (entry) => entry.headword === headword || hasSynonym(entry, headword),
   );
 }
 
