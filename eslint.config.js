@@ -37,7 +37,7 @@ const PROPERTIES_MISSING_IN_HERMES = [
 ].map((entry) => ({ ...entry, message: 'React Native on Hermes does not implement it.' }));
 
 module.exports = defineConfig([
-  { ignores: ['**/.expo/', '**/dist/', 'android/', 'ios/', 'expo-env.d.ts'] },
+  { ignores: ['**/.expo/', '**/dist/', 'android/', 'ios/', 'expo-env.d.ts', 'bench/hermes/v1/'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
