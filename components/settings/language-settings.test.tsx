@@ -31,6 +31,14 @@ describe('choosing IELTS on Home', () => {
     expect(screen.getByText('/ˈleɪbə/ · noun')).toBeOnTheScreen();
   });
 
+  it('makes the word family British if the suggestion is accepted', async () => {
+    await pressControl('Use UK English');
+
+    await renderApp(device, '/word/labor');
+
+    expect(screen.getByText('labourer (noun)')).toBeOnTheScreen();
+  });
+
   it('does not repeat a declined suggestion', async () => {
     await pressControl('Keep US English');
 

@@ -4,7 +4,9 @@ import { Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import { ExampleSentence } from '@/components/word/example-sentence';
 import { useServices } from '@/hooks/use-runtime';
+import { useSetting } from '@/hooks/use-setting';
 import { useWordDetails } from '@/hooks/words/use-word-details';
+import { respellHeadword } from '@/shared/catalog/localize-word';
 import type { WordForm } from '@/shared/catalog/word-details-schema';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -13,6 +15,7 @@ import { TermChip } from './term-chip';
 /** The collocations and the word family. */
 export function UsageSections({ word }: { word: Word }): ReactElement {
   const { catalog } = useServices();
+  const [accent] = useSetting('accent');
   const { collocations, wordForms } = useWordDetails(word);
 
   /** An entry that is spelled like an inflection, as "bore" is, has an unrelated meaning. */
@@ -34,7 +37,8 @@ export function UsageSections({ word }: { word: Word }): ReactElement {
         <Section title="Word family">
           <Row flexWrap="wrap" rowGap={0}>
             {wordForms.map((wordForm) => {
-              const label = `${wordForm.form} (${wordForm.inflection ?? wordForm.partOfSpeech})`;
+              const form = respellHeadword(wordForm.form, word, accent);
+              const label = `${form} (${wordForm.inflection ?? wordForm.partOfSpeech})`;
               return <TermChip key={label} label={label} entry={findEntry(wordForm)} />;
             })}
           </Row>

@@ -21,6 +21,18 @@ describe('respellHeadword', () => {
   ])('respells %j as %j', (text, expectedText) => {
     expect(respellHeadword(text, LABOR, 'en-GB')).toBe(expectedText);
   });
+
+  it.each([
+    ['analyze', 'analyzed', 'analysed'],
+    ['urbanization', 'urbanize', 'urbanise'],
+    ['labor', 'laborer', 'labourer'],
+    ['catalog', 'cataloged', 'catalogued'],
+    ['meager', 'meagerly', 'meagrely'],
+    ['enroll', 'enrolled', 'enrolled'],
+    ['humor', 'humorous', 'humorous'],
+  ])('spells the form of %s, %s, as %s', (wordId, form, expectedForm) => {
+    expect(respellHeadword(form, getTestWord(wordId), 'en-GB')).toBe(expectedForm);
+  });
 });
 
 describe('formatPhonetic', () => {
