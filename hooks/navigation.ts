@@ -41,6 +41,10 @@ export function openGroupQuiz({ type, id }: WordGroupKey, exam: ExamSelection): 
   router.push({ pathname: '/group/[type]/[id]/quiz', params });
 }
 
+export function openQuizReview(quizId: string, questionIndex: number): void {
+  router.push({ pathname: '/quizzes/[id]/review', params: { id: quizId, index: questionIndex } });
+}
+
 export function getQuizHref(sessionId: string): Href {
   return { pathname: '/quizzes/[id]', params: { id: sessionId } };
 }

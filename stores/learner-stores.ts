@@ -22,6 +22,7 @@ import {
 } from './persistence/synced-collections';
 import { createValueStore, type ValueStore } from './persistence/value-store';
 import { createProgressStore, type ProgressStore } from './progress-store';
+import { createQuestionResultStore, type QuestionResultStore } from './question-result-store';
 import { createQuizStore, type QuizStore } from './quiz-store';
 import { createDerivedStore } from './readonly-store';
 import { createReviewRecorder, type ReviewRecorder } from './review-recorder';
@@ -51,6 +52,7 @@ export interface LearnerStores extends LearnerContext {
   /** The deck of the word group that was studied last. */
   groupFlashcards: FlashcardStore;
   history: HistoryStore;
+  questionResults: QuestionResultStore;
   quizzes: QuizStore;
   queryCache: QueryCache;
   ownership: OwnershipStore;
@@ -117,6 +119,8 @@ export async function loadLearnerStores(
 
   const ownership = createOwnershipStore(queryCache.queryClient);
   const progress = createProgressStore(context, reviews, ownership);
+  const settings = createSettingsStore(context);
+  const questionResults = createQuestionResultStore(context);
   const studyDays = createStudyDayStore(context);
   const recordReview = createReviewRecorder(context, reviews, progress, studyDays);
   const flashcards = createFlashcardStore(context, deck, progress, recordReview);
@@ -132,7 +136,7 @@ export async function loadLearnerStores(
     myWords: createMyWordsStore(context),
     progress,
     reviews,
-    settings: createSettingsStore(context),
+    settings,
     planConflict,
     studyDays,
     recordReview,
@@ -140,7 +144,8 @@ export async function loadLearnerStores(
     searchFlashcards,
     groupFlashcards,
     history: createHistoryStore(context),
-    quizzes: createQuizStore(context, progress, recordReview),
+    questionResults,
+    quizzes: createQuizStore(context, { progress, settings, questionResults, recordReview }),
     queryCache,
     ownership,
     drafts,

@@ -1,130 +1,161 @@
 import type { RecordFilter } from '@/services/storage/record-queries';
 import type { Provider } from '@/shared/assistant/providers';
 import type { Word } from '@/shared/catalog/word-schema';
-import { buildPracticeQuestion } from '@/shared/quiz/practice-questions';
-import type { QuestionContent, QuizSession, QuizSource } from '@/shared/quiz/quiz-session';
+import type { DrillContext } from '@/shared/questions/drills/drill-context';
 import {
-  createGeneratingSession,
-  createReadySession,
-  recordAnswer,
-  type SessionIdentity,
-} from '@/shared/quiz/quiz-transitions';
+  buildDictationReplacement,
+  listPracticeFormats,
+  selectPracticeQuestions,
+  type PracticeFormat,
+} from '@/shared/quiz/practice-questions';
+import type { PracticeMode } from '@/shared/quiz/practice-session';
+import { convertPracticeSession, convertQuizSession, type Quiz } from '@/shared/quiz/quiz';
+import type { QuizSession } from '@/shared/quiz/quiz-session';
 import { rankQuizWords, type QuizSelection } from '@/shared/quiz/quiz-words';
-import { shuffleItems } from '@/shared/random/shuffle';
 import { compareNewestFirst } from '@/shared/time/timestamp';
 
+import { createAiQuizActions } from './ai-quiz-actions';
 import type { LearnerContext } from './learner-context';
+import { listRecords } from './persistence/record-store';
+import { createPracticeActions, type PracticeActions } from './practice-actions';
 import type { ProgressStore } from './progress-store';
+import type { QuestionResultStore } from './question-result-store';
 import { createDerivedStore, type ReadonlyStore } from './readonly-store';
 import type { ReviewRecorder } from './review-recorder';
+import type { SettingsStore } from './settings-store';
 
 export interface QuizSetup extends QuizSelection {
   questionCount: number;
 }
 
+export interface PracticeSetup extends QuizSetup {
+  mode: PracticeMode;
+  /** The default is a mix of the formats that `mode` has for `exam`. */
+  format?: PracticeFormat;
+}
+
 /** The next quiz avoids this session's words, and Quiz setup offers to resume it. */
 export const LATEST_SESSION_FILTER: RecordFilter = { type: 'latest', count: 1 };
 
-/** Covers the sessions that `loadSessions` has read, and those created or pulled since launch. */
+/** Covers the quizzes that `loadQuizzes` has read, and those created or pulled since launch. */
 interface QuizView {
-  getSession: (sessionId: string) => QuizSession | undefined;
-  /** Returns the sessions, newest first. */
-  listSessions: () => QuizSession[];
+  getQuiz: (quizId: string) => Quiz | undefined;
+  /** Returns the quizzes, newest first. */
+  listQuizzes: () => Quiz[];
 }
 
-export interface QuizStore extends ReadonlyStore<QuizView> {
-  loadSessions: (filter: RecordFilter) => Promise<void>;
+export interface QuizStore
+  extends
+    ReadonlyStore<QuizView>,
+    Pick<PracticeActions, 'answerQuestion' | 'addElapsedTime' | 'finishTimedSet'> {
+  /** Applies `filter` to each of the two collections. */
+  loadQuizzes: (filter: RecordFilter) => Promise<void>;
   /** Stores, on this device only, a session that has words and awaits its questions. */
   createAiQuiz: (setup: QuizSetup, provider: Provider) => QuizSession;
-  /** Deletes the session if its status is `generating`. `getSession` keeps it for its open screen. */
-  discardAiQuiz: (sessionId: string) => void;
-  /** Stores a session whose questions come from the catalog. */
-  createPractice: (setup: QuizSetup) => QuizSession;
-  /** Stores a new session with the questions of `session`, reshuffled. */
-  createRetry: (session: QuizSession) => QuizSession;
-  /** Does nothing if the question already has an answer. */
-  answerQuestion: (sessionId: string, questionIndex: number, chosenIndex: number) => void;
+  /** Returns an AI quiz in the shape that its generation needs. */
+  getAiSession: (quizId: string) => QuizSession | undefined;
+  /** Deletes the quiz if its status is `generating`. `getQuiz` keeps it for its open screen. */
+  discardAiQuiz: (quizId: string) => void;
+  /** Stores a session of bank questions or drills, and resolves with its ID. */
+  createPractice: (setup: PracticeSetup) => Promise<string>;
+  /** Stores a new session with the questions of `quiz`, reshuffled, and returns its ID. */
+  createRetry: (quiz: Quiz) => string;
+  /** Replaces the unanswered dictations with questions that need no audio. */
+  replaceDictations: (quizId: string) => void;
+}
+
+interface QuizDependencies {
+  progress: ProgressStore;
+  settings: SettingsStore;
+  questionResults: QuestionResultStore;
+  recordReview: ReviewRecorder;
 }
 
 export function createQuizStore(
-  { services, database, collections: { quizSessions }, clock }: LearnerContext,
-  progress: ProgressStore,
-  recordReview: ReviewRecorder,
+  context: LearnerContext,
+  { progress, settings, questionResults, recordReview }: QuizDependencies,
 ): QuizStore {
-  const { catalog, createUuid, random } = services;
-  const discardedSessions = new Map<string, QuizSession>();
-  const store = createDerivedStore([quizSessions], (): QuizView => {
-    const { records } = quizSessions.getState();
-    return {
-      getSession: (sessionId) => records.get(sessionId) ?? discardedSessions.get(sessionId),
-      listSessions: () => records.listValues().sort(compareNewestFirst),
-    };
-  });
+  const { services, collections, clock, words } = context;
+  const { quizSessions, practiceSessions } = collections;
+  const aiQuiz = createAiQuizActions(context, recordReview);
+  const practice = createPracticeActions(context, recordReview, questionResults);
 
-  function createIdentity(provider: Provider | null, source: QuizSource): SessionIdentity {
-    return { id: createUuid(), provider, source, createdAt: clock.issueTimestamp() };
+  const store = createDerivedStore<QuizView>([quizSessions, practiceSessions], () => ({
+    getQuiz(quizId) {
+      const aiSession = aiQuiz.getSession(quizId);
+      if (aiSession) return convertQuizSession(aiSession);
+      const practiceSession = practiceSessions.getState().records.get(quizId);
+      return practiceSession && convertPracticeSession(practiceSession);
+    },
+    listQuizzes: () =>
+      listRecords(quizSessions)
+        // Version 1.0 could store a practice without questions.
+        .filter(({ questionCount }) => questionCount > 0)
+        .map(convertQuizSession)
+        .concat(listRecords(practiceSessions).map(convertPracticeSession))
+        .sort(compareNewestFirst),
+  }));
+
+  async function loadQuizzes(filter: RecordFilter): Promise<void> {
+    await Promise.all([quizSessions.loadRecords(filter), practiceSessions.loadRecords(filter)]);
   }
 
   function rankWords(selection: QuizSelection): Word[] {
     const lastQuiz = store
       .getState()
-      .listSessions()
-      .find((session) => session.questions.length > 0);
-    return rankQuizWords(catalog, progress.getState(), {
+      .listQuizzes()
+      .find(({ items }) => items.length > 0);
+    return rankQuizWords(words.getState(), progress.getState(), {
       selection,
-      lastQuizWordIds: lastQuiz?.wordIds ?? [],
+      lastQuizWordIds: lastQuiz?.items.flatMap(({ question }) => question.wordIds) ?? [],
       today: clock.getToday(),
     });
   }
 
-  function saveSession(session: QuizSession): QuizSession {
-    quizSessions.saveRecords([session]);
-    return session;
-  }
-
-  function saveReadySession(identity: SessionIdentity, questions: QuestionContent[]): QuizSession {
-    return saveSession(createReadySession(identity, shuffleItems(questions, random), random));
+  function createDrillContext(): DrillContext {
+    const { selectedExam, accent } = settings.getState();
+    return { catalog: words.getState(), exam: selectedExam, accent, random: services.random };
   }
 
   return {
     ...store,
-    loadSessions: quizSessions.loadRecords,
+    loadQuizzes,
     createAiQuiz(setup, provider) {
       const wordIds = rankWords(setup)
         .slice(0, setup.questionCount)
         .map((word) => word.id);
-      const identity = createIdentity(provider, setup.filter);
-      const session = createGeneratingSession(identity, shuffleItems(wordIds, random));
-      // Not marked as unsent, because a session that has been pushed cannot be discarded.
-      quizSessions.applyServerRecords([session]);
-      return session;
+      return aiQuiz.createSession(provider, setup.filter, wordIds);
     },
-    discardAiQuiz(sessionId) {
-      const session = store.getState().getSession(sessionId);
-      if (session?.status !== 'generating') return;
-      discardedSessions.set(sessionId, session);
-      quizSessions.deleteRecords([session]);
+    getAiSession: aiQuiz.getSession,
+    discardAiQuiz: aiQuiz.discardSession,
+    async createPractice({ mode, format, questionCount, ...selection }) {
+      await Promise.all([loadQuizzes(LATEST_SESSION_FILTER), questionResults.loadResults()]);
+      const { exam } = selection;
+      const { getResult } = questionResults;
+      const questions = selectPracticeQuestions(
+        rankWords(selection),
+        { formats: format ? [format] : listPracticeFormats(mode, exam), questionCount },
+        { ...createDrillContext(), exam, view: progress.getState(), getResult },
+      );
+      return practice.createSession(mode, questions);
     },
-    createPractice(setup) {
-      const questions: QuestionContent[] = [];
-      for (const word of rankWords(setup)) {
-        const question = buildPracticeQuestion(catalog, setup.exam, word, random);
-        if (question) questions.push(question);
-        if (questions.length === setup.questionCount) break;
-      }
-      return saveReadySession(createIdentity(null, setup.filter), questions);
+    createRetry({ id, mode, items }) {
+      const questions = items.map(({ question }) => question);
+      if (mode !== 'ai') return practice.createSession(mode, questions);
+      const aiSession = aiQuiz.getSession(id);
+      if (!aiSession) throw new Error(`quizSessions has no loaded record with the ID ${id}`);
+      return aiQuiz.createRetry(aiSession);
     },
-    createRetry({ provider, source, questions }) {
-      return saveReadySession(createIdentity(provider, source), questions);
+    answerQuestion(quizId, questionIndex, answer) {
+      const actions = aiQuiz.getSession(quizId) ? aiQuiz : practice;
+      actions.answerQuestion(quizId, questionIndex, answer);
     },
-    answerQuestion(sessionId, questionIndex, chosenIndex) {
-      const session = store.getState().getSession(sessionId);
-      const question = session?.questions[questionIndex];
-      if (!session || question?.chosenIndex !== null) return;
-      database.runTransaction(() => {
-        saveSession(recordAnswer(session, questionIndex, chosenIndex, clock.issueTimestamp()));
-        recordReview(question.wordId, chosenIndex === question.correctIndex, 'quiz');
-      });
+    addElapsedTime: practice.addElapsedTime,
+    finishTimedSet: practice.finishTimedSet,
+    replaceDictations(quizId) {
+      practice.replaceDictations(quizId, (dictation) =>
+        buildDictationReplacement(dictation, createDrillContext()),
+      );
     },
   };
 }

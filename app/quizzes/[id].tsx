@@ -1,1 +1,1 @@
-export { QuizSessionScreen as default } from '@/components/quiz-session/quiz-session-screen';
+export { QuizScreen as default } from '@/components/quiz/quiz-screen';

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
 import { pressControl, setOnline } from '@/e2e/support/interactions';
+import { startPractice } from '@/e2e/support/quiz-interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
 import { interceptRoute } from '@/e2e/support/server-faults';
 import type { TestDevice } from '@/e2e/support/test-device';
@@ -25,7 +26,7 @@ it('reports an answer with its question', async () => {
 
 it('reports a quiz question with its options', async () => {
   const device = await renderGuestApp('/quiz');
-  await pressControl('Start practice');
+  await startPractice('Exam practice');
 
   expect(await sendReport(device, 'Report question')).toMatch(/Reported question(.+•){4}/);
 });

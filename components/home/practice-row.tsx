@@ -11,9 +11,9 @@ export function PracticeRow(): ReactElement {
   return (
     <ListRow
       title="Practice"
-      subtitle={`${questionCount} quick questions, even offline`}
+      subtitle={`${questionCount} exam-style questions, even offline`}
       icon="barbell-outline"
-      onPress={() => startPractice({ exam, filter: 'all', questionCount })}
+      onPress={() => startPractice({ mode: 'exam', exam, filter: 'all', questionCount })}
     />
   );
 }

@@ -7,17 +7,21 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { RowList } from '@/components/ui/row-list';
 import { Screen } from '@/components/ui/screen';
-import { useQuizSessions } from '@/hooks/quiz/use-quiz-sessions';
+import { usePastQuizzes } from '@/hooks/quiz/use-quizzes';
 
-import { QuizSessionRow } from './quiz-session-row';
+import { QuizRow } from './quiz-row';
 
 export function PastQuizzesScreen(): ReactElement {
-  const { sessions, isLoaded } = useQuizSessions();
+  const { quizzes, isLoaded, loadNextPage } = usePastQuizzes();
   return (
     <Screen>
       <Header title="Past quizzes" left={<BackButton />} />
-      {sessions.length > 0 || !isLoaded ? (
-        <RowList items={sessions} renderRow={(session) => <QuizSessionRow session={session} />} />
+      {quizzes.length > 0 || !isLoaded ? (
+        <RowList
+          items={quizzes}
+          renderRow={(quiz) => <QuizRow quiz={quiz} />}
+          onEndReached={loadNextPage}
+        />
       ) : (
         <EmptyState title="No quizzes yet" hint="Your scores will be kept here.">
           <Button label="Set up a quiz" onPress={() => router.dismissTo('/quiz')} />

@@ -29,7 +29,8 @@ import { formatCount } from '@/shared/text/format-count';
 import type { WordGroup } from '@/shared/words/word-group';
 
 import { AiQuizCard } from './ai-quiz-card';
-import { PracticeCard } from './practice-card';
+import { PracticeSection } from './practice-section';
+import { TOO_FEW_WORDS_MESSAGE } from './quiz-text';
 import { UnfinishedQuiz } from './unfinished-quiz';
 
 export function QuizSetupScreen(): ReactElement {
@@ -95,7 +96,7 @@ function QuizSetupForm({ exam, group }: { exam: ExamSelection; group?: WordGroup
             {formatCount(sourceWordCount, 'word')}
           </Text>
         ) : (
-          <Notice message={`Add at least ${MIN_SOURCE_WORD_COUNT} words to this list`} />
+          <Notice message={TOO_FEW_WORDS_MESSAGE} />
         )}
         <OtherExamsNote words={otherExamWords} />
       </Section>
@@ -107,7 +108,7 @@ function QuizSetupForm({ exam, group }: { exam: ExamSelection; group?: WordGroup
         onChange={setQuestionCount}
       />
       <AiQuizCard setup={setup} isDisabled={!hasEnoughWords} />
-      <PracticeCard setup={setup} isDisabled={!hasEnoughWords} />
+      <PracticeSection setup={setup} />
     </>
   );
 }

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/ui/section';
-import { useQuizSessions } from '@/hooks/quiz/use-quiz-sessions';
+import { useQuizzes } from '@/hooks/quiz/use-quizzes';
 import { LATEST_SESSION_FILTER } from '@/stores/quiz-store';
 
-import { QuizSessionRow } from './quiz-session-row';
+import { QuizRow } from './quiz-row';
 
 /** Offers the latest quiz if it is not completed. */
 export function UnfinishedQuiz(): ReactElement | null {
-  const [latestSession] = useQuizSessions(LATEST_SESSION_FILTER).sessions;
-  if (!latestSession || latestSession.status === 'completed') return null;
+  const [latestQuiz] = useQuizzes(LATEST_SESSION_FILTER).quizzes;
+  if (!latestQuiz || latestQuiz.status === 'completed') return null;
   return (
     <Section title="Pick up where you left off">
-      <QuizSessionRow session={latestSession} />
+      <QuizRow quiz={latestQuiz} />
     </Section>
   );
 }

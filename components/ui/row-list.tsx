@@ -10,6 +10,7 @@ interface RowListProps<Item> {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;
   header?: ReactElement;
+  onEndReached?: () => void;
 }
 
 /** The body of a screen that lists any number of rows. Only the visible ones are rendered. */
@@ -17,6 +18,7 @@ export function RowList<Item extends { id: string }>({
   items,
   renderRow,
   header,
+  onEndReached,
 }: RowListProps<Item>): ReactElement {
   return (
     <ContentColumn flex={1}>
@@ -29,6 +31,7 @@ export function RowList<Item extends { id: string }>({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={onEndReached}
       />
     </ContentColumn>
   );

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { getCardHeadword, swipeCard } from '@/e2e/support/deck-interactions';
 import { advanceTime, enterText, openTab, pressControl } from '@/e2e/support/interactions';
 import { listRenderedWordIds } from '@/e2e/support/list-queries';
+import { readLatestQuiz, startPractice } from '@/e2e/support/quiz-interactions';
 import { renderApp } from '@/e2e/support/render-app';
-import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
+import { createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
 import { findTestWord, getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { SEARCH_DEBOUNCE_MS } from '@/hooks/words/use-search-input';
 import { bundledCatalogData } from '@/shared/catalog/bundled-catalog';
@@ -75,13 +76,10 @@ it("asks only the group's words in a quiz", async () => {
   await renderApp(device, GROUP_URL);
   await pressControl('Quiz');
 
-  await pressControl('Start practice');
+  await startPractice('Word drills');
 
-  const [session] = await accessStoredData(device, async ({ quizzes }) => {
-    await quizzes.loadSessions({ type: 'all' });
-    return quizzes.getState().listSessions();
-  });
-  expect(new Set(session?.wordIds)).toEqual(new Set(greWordIds));
+  const { items } = await readLatestQuiz(device);
+  expect(new Set(items.flatMap(({ question }) => question.wordIds))).toEqual(new Set(greWordIds));
 });
 
 it.each(['/group/topic/unknown', '/group/unknown/law/quiz'])(

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@/dev/memory-server/memory-server';
-import { answerQuestions, askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
+import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
 import { openTab, pressControl, setOnline } from '@/e2e/support/interactions';
+import { answerQuestions } from '@/e2e/support/quiz-interactions';
 import { setUpRealServer } from '@/e2e/support/real-server';
 import { renderApp } from '@/e2e/support/render-app';
 import { seedProgress } from '@/e2e/support/test-device';

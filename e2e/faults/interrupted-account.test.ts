@@ -22,7 +22,7 @@ import {
   type TestDevice,
 } from '@/e2e/support/test-device';
 import { createQuizSession } from '@/e2e/support/test-records';
-import { countAnswers } from '@/shared/quiz/quiz-session';
+import { countAnsweredItems } from '@/shared/quiz/quiz';
 import { loadAppRuntime } from '@/stores/app-runtime';
 import { GUEST_OWNER_ID } from '@/stores/learner-stores';
 
@@ -71,7 +71,7 @@ describe("a guest's sign-in", () => {
       note: learner.progress.getState().getProgress('candor').note,
       missCount: learner.progress.getState().getReviewState('candor')?.missCount,
       answerCount: countStudyAnswers(learner),
-      quizAnswerCounts: learner.quizzes.getState().listSessions().map(countAnswers),
+      quizAnswerCounts: learner.quizzes.getState().listQuizzes().map(countAnsweredItems),
     }));
 
   it.each(FAULTS)("moves the guest's data exactly once despite %s", async (_name, injectFault) => {

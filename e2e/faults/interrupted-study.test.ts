@@ -20,12 +20,14 @@ import {
   syncDevice,
   type TestDevice,
 } from '@/e2e/support/test-device';
+import { createTestSession, findTestQuestion } from '@/e2e/support/test-questions';
 import { createManyProgressRecords, createQuizSession } from '@/e2e/support/test-records';
 import { putChanges } from '@/services/api/sync-api';
-import { countAnswers } from '@/shared/quiz/quiz-session';
+import { countAnsweredItems } from '@/shared/quiz/quiz';
 import { MAX_RECORDS_PER_REQUEST } from '@/shared/sync/sync-protocol';
 import type { LearnerStores } from '@/stores/learner-stores';
 import { listRecords } from '@/stores/persistence/record-store';
+import { getRecordStore } from '@/stores/persistence/synced-collections';
 
 const NO_ANSWER = { reviewCount: 0, scheduledWordCount: 0, dayAnswerCount: 0 };
 const ONE_ANSWER = { reviewCount: 1, scheduledWordCount: 1, dayAnswerCount: 1 };
@@ -41,27 +43,29 @@ function countAnswerEffects(learner: LearnerStores): typeof NO_ANSWER {
   };
 }
 
-describe('a quiz answer', () => {
-  const quiz = createQuizSession(0);
+describe.each([
+  ['quizSessions', createQuizSession(0)],
+  ['practiceSessions', createTestSession('exam', [findTestQuestion('toefl-vocabulary')])],
+] as const)('an answer in %s', (collectionName, quiz) => {
   const scenario: FaultScenario = {
     async createDevice() {
       const device = await createSignedInDevice();
       await accessStoredData(device, ({ collections }) =>
-        collections.quizSessions.saveRecords([quiz]),
+        getRecordStore(collections, collectionName).saveRecords([quiz]),
       );
       return device;
     },
     async runActions(runtime) {
       const { learner, sync } = requireAccount(runtime);
-      await learner.quizzes.loadSessions({ type: 'ids', ids: [quiz.id] });
-      learner.quizzes.answerQuestion(quiz.id, 0, 0);
+      await learner.quizzes.loadQuizzes({ type: 'ids', ids: [quiz.id] });
+      learner.quizzes.answerQuestion(quiz.id, 0, [['abate']]);
       await sync.runSync();
     },
   };
   const readAnswer = (device: TestDevice): Promise<object> =>
     accessStoredData(device, (learner) => ({
       ...countAnswerEffects(learner),
-      quizAnswerCounts: learner.quizzes.getState().listSessions().map(countAnswers),
+      quizAnswerCounts: learner.quizzes.getState().listQuizzes().map(countAnsweredItems),
     }));
   const readSyncedAnswer = (device: TestDevice): Promise<object> =>
     readSyncedData(device, readAnswer);
@@ -75,7 +79,9 @@ describe('a quiz answer', () => {
 
   it('counts exactly once if the learner gives it again after a kill', async () => {
     const outcomes = await listOutcomes(await killAtEveryOperation(scenario), async (device) => {
-      await accessStoredData(device, ({ quizzes }) => quizzes.answerQuestion(quiz.id, 0, 0));
+      await accessStoredData(device, ({ quizzes }) =>
+        quizzes.answerQuestion(quiz.id, 0, [['abate']]),
+      );
       return readSyncedAnswer(device);
     });
 

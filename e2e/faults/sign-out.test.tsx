@@ -56,9 +56,9 @@ describe('sign-out on a device with synced data', () => {
   beforeEach(async () => {
     await answerWord(device, 'abate', 'miss');
     await changeWord(device, 'laconic', { note: NOTE });
-    await runAfterLaunch(device, ({ flashcards, quizzes, settings }) => {
+    await runAfterLaunch(device, async ({ flashcards, quizzes, settings }) => {
       flashcards.startDeck({ exam: 'GRE' });
-      quizzes.createPractice({ exam: 'GRE', filter: 'all', questionCount: 5 });
+      await quizzes.createPractice({ mode: 'drill', exam: 'GRE', filter: 'all', questionCount: 5 });
       settings.changeSettings({ theme: 'dark' });
     });
     await seedHistory(device, [PROMPT]);

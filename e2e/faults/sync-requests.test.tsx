@@ -3,9 +3,9 @@ import { ZodError } from 'zod';
 
 import { createSecondDevice, listStoredMarks } from '@/e2e/support/account-data';
 import { waitForSync } from '@/e2e/support/account-interactions';
-import { answerQuestions } from '@/e2e/support/ai-interactions';
 import { answerPlanCards } from '@/e2e/support/deck-interactions';
-import { advanceTime, pressControl } from '@/e2e/support/interactions';
+import { advanceTime, openTab, pressControl } from '@/e2e/support/interactions';
+import { answerQuestions, startPractice } from '@/e2e/support/quiz-interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import { interceptRoute, respondWith, respondWithError } from '@/e2e/support/server-faults';
 import { changeWord, runAfterLaunch } from '@/e2e/support/study-data';
@@ -45,20 +45,23 @@ function listReviewCountsOfPushes(): number[] {
 describe.each([
   {
     name: 'a study session',
-    startLabel: /^Start studying/,
+    startSession: () => pressControl(/^Start studying/),
     answerCount: 3,
     giveAnswers: (count: number) => answerPlanCards('Got it', count),
   },
   {
     name: 'a quiz',
-    startLabel: /^Practice/,
+    async startSession() {
+      await openTab('Quiz');
+      await startPractice('Word drills');
+    },
     answerCount: 5,
     giveAnswers: (count: number) => answerQuestions(device, count),
   },
-])('the answers in $name', ({ startLabel, answerCount, giveAnswers }) => {
+])('the answers in $name', ({ startSession, answerCount, giveAnswers }) => {
   beforeEach(async () => {
     await renderApp(device);
-    await pressControl(startLabel);
+    await startSession();
   });
 
   it('sync together, a minute after the first', async () => {

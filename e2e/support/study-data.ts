@@ -14,10 +14,10 @@ import { accessStoredData, type TestDevice } from './test-device';
 /** Like `accessStoredData`, but `action` sees only what a launch reads. */
 export async function runAfterLaunch<Result>(
   device: TestDevice,
-  action: (learner: LearnerStores) => Result,
+  action: (learner: LearnerStores) => Result | Promise<Result>,
 ): Promise<Result> {
   const { session, database } = await loadAppRuntime(device);
-  const result = action(session.getState().learner);
+  const result = await action(session.getState().learner);
   await database.flushWrites();
   return result;
 }

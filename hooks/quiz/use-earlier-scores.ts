@@ -2,25 +2,25 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo } from 'react';
 
 import type { RecordFilter } from '@/services/storage/record-queries';
-import type { QuizSession } from '@/shared/quiz/quiz-session';
-import { getScorePercentage } from '@/shared/quiz/quiz-transitions';
+import type { Quiz } from '@/shared/quiz/quiz';
+import { getScorePercentage } from '@/shared/quiz/quiz-results';
 
-import { useQuizSessions } from './use-quiz-sessions';
+import { useQuizzes } from './use-quizzes';
 
 const EARLIER_SCORE_COUNT = 9;
 
-/** Returns the percentages of the last sessions that were completed before `session`, oldest first. */
-export function useEarlierScores(session: QuizSession): number[] {
-  const maxCompletedAt = session.completedAt ?? session.createdAt;
-  // The filter also matches `session`.
+/** Returns the percentages of the last quizzes that were completed before `quiz`, oldest first. */
+export function useEarlierScores(quiz: Quiz): number[] {
+  const maxCompletedAt = quiz.completedAt ?? quiz.createdAt;
+  // The filter also matches `quiz`.
   const filter = useMemo<RecordFilter>(
     () => ({ type: 'latest_completed', count: EARLIER_SCORE_COUNT + 1, maxCompletedAt }),
     [maxCompletedAt],
   );
-  const earlierSessions = useQuizSessions(filter).sessions.filter(
-    ({ id, completedAt }) => id !== session.id && completedAt && completedAt <= maxCompletedAt,
+  const earlierQuizzes = useQuizzes(filter).quizzes.filter(
+    ({ id, completedAt }) => id !== quiz.id && completedAt && completedAt <= maxCompletedAt,
   );
-  return sortBy(earlierSessions, ['completedAt'])
+  return sortBy(earlierQuizzes, ['completedAt'])
     .slice(-EARLIER_SCORE_COUNT)
     .map(getScorePercentage);
 }

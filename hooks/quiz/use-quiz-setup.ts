@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
-import { useServices } from '@/hooks/use-runtime';
 import { useSettingOverride } from '@/hooks/use-setting';
 import { useOtherExamWords } from '@/hooks/words/use-other-exam-words';
 import type { Word } from '@/shared/catalog/word-schema';
@@ -19,7 +19,7 @@ interface QuizSetupForm {
 }
 
 export function useQuizSetup({ exam, group }: Omit<WordSelection, 'filter'>): QuizSetupForm {
-  const { catalog } = useServices();
+  const catalog = useCatalog();
   const view = useProgressView();
   const [filter, setFilter] = useState<QuizSource>('all');
   const [questionCount, setQuestionCount] = useSettingOverride('defaultQuizCount');

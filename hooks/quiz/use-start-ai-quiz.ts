@@ -11,14 +11,14 @@ import type { QuizSetup } from '@/stores/quiz-store';
 
 /** Returns `null` if the source has too few words, which Quiz setup then says. */
 function openNewQuiz(
-  { services, learner }: Account,
+  { learner }: Account,
   formSetup: QuizSetup,
   provider: Provider,
 ): QuizSession | null {
   // Signing in can have changed the exam since `formSetup` was rendered. A group's is set by its route.
   const exam = formSetup.group ? formSetup.exam : learner.settings.getState().selectedExam;
   const setup = { ...formSetup, exam };
-  const sourceWords = listSourceWords(services.catalog, learner.progress.getState(), setup);
+  const sourceWords = listSourceWords(learner.words.getState(), learner.progress.getState(), setup);
   if (sourceWords.length < MIN_SOURCE_WORD_COUNT) return null;
 
   const session = learner.quizzes.createAiQuiz(setup, provider);

@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 import { getQuizHref } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLearnerStores } from '@/hooks/use-runtime';
-import { LATEST_SESSION_FILTER, type QuizSetup } from '@/stores/quiz-store';
+import type { PracticeSetup } from '@/stores/quiz-store';
 
-export function useStartPractice(): (setup: QuizSetup) => void {
+export function useStartPractice(): (setup: PracticeSetup) => void {
   const { quizzes } = useLearnerStores();
-  return useAsyncAction("Couldn't start the practice.", async (setup: QuizSetup) => {
-    await quizzes.loadSessions(LATEST_SESSION_FILTER);
-    router.push(getQuizHref(quizzes.createPractice(setup).id));
+  return useAsyncAction("Couldn't start the practice.", async (setup: PracticeSetup) => {
+    router.push(getQuizHref(await quizzes.createPractice(setup)));
   }).runAction;
 }

@@ -1,63 +1,75 @@
-import type { Catalog } from '@/shared/catalog/catalog';
+import { partition } from 'es-toolkit/array/partition';
+
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
-import { shuffleItems, type RandomGenerator } from '@/shared/random/shuffle';
+import { buildDrillQuestion } from '@/shared/questions/drills/build-drill-question';
+import type { DrillContext } from '@/shared/questions/drills/drill-context';
+import { buildTypingQuestion } from '@/shared/questions/drills/typed-questions';
+import type { Question } from '@/shared/questions/question';
+import { listBankQuestions } from '@/shared/questions/question-bank';
+import {
+  DRILL_FORMATS,
+  EXAM_FORMATS,
+  EXAMS_BY_FORMAT,
+  type DrillFormat,
+  type ExamFormat,
+} from '@/shared/questions/question-formats';
+import { rankBankQuestions, type RankingContext } from '@/shared/questions/rank-bank-questions';
 
-import { createBlankSentence } from './blank-sentence';
-import { haveSameRoot, selectDistractors } from './distractors';
-import type { QuestionContent } from './quiz-session';
+import type { PracticeMode } from './practice-session';
 
-/** Returns `undefined` if `word` does not allow this kind of question. The answer is the first option. */
-type QuestionBuilder = (
-  word: Word,
-  distractors: Word[],
-  catalog: Catalog,
-) => Pick<QuestionContent, 'stem' | 'options'> | undefined;
+export type PracticeFormat = ExamFormat | DrillFormat;
 
-const listHeadwords = (words: Word[]): string[] => words.map((word) => word.headword);
+/** The drills that fill a set for which the bank has too few questions. */
+const FILLER_FORMATS: DrillFormat[] = ['meaning', 'blank', 'synonym'];
 
-const buildMeaningQuestion: QuestionBuilder = (word, distractors) => ({
-  stem: `What does “${word.headword}” mean?`,
-  options: [word, ...distractors].map(({ definitions }) => definitions[0]),
-});
-
-const buildBlankQuestion: QuestionBuilder = (word, distractors) => ({
-  stem: createBlankSentence(word),
-  options: listHeadwords([word, ...distractors]),
-});
-
-/** The answer is a catalog word, so that it does not stand out as the only easy option. */
-const buildSynonymQuestion: QuestionBuilder = (word, distractors, catalog) => {
-  const synonym = word.synonyms
-    .flatMap((term) => catalog.findWord(term) ?? [])
-    .find(
-      (candidate) =>
-        candidate.partOfSpeech === word.partOfSpeech &&
-        !candidate.isBonus &&
-        !haveSameRoot(candidate, word),
-    );
-  return (
-    synonym && {
-      stem: `Which word is closest in meaning to “${word.headword}”?`,
-      options: listHeadwords([synonym, ...distractors]),
-    }
-  );
-};
-
-const QUESTION_BUILDERS = [buildMeaningQuestion, buildBlankQuestion, buildSynonymQuestion];
-
-/** Builds a question of a random kind, or returns `undefined` if `word` has too few distractors. */
-export function buildPracticeQuestion(
-  catalog: Catalog,
+export function listPracticeFormats(
+  mode: PracticeMode,
   exam: ExamSelection,
-  word: Word,
-  random: RandomGenerator,
-): QuestionContent | undefined {
-  const distractors = selectDistractors(word, catalog.listStudyOrder(exam), random);
-  if (!distractors) return undefined;
-  const [question] = shuffleItems(QUESTION_BUILDERS, random).flatMap(
-    (build) => build(word, distractors, catalog) ?? [],
-  );
-  const explanation = `${word.headword}: ${word.definitions[0]}`;
-  return question && { ...question, wordId: word.id, correctIndex: 0, explanation };
+): readonly PracticeFormat[] {
+  if (mode === 'drill') return DRILL_FORMATS;
+  return EXAM_FORMATS.filter((format) => exam === null || EXAMS_BY_FORMAT[format] === exam);
+}
+
+/** Returns the bank's questions in `formats` that test at least one of `words`. */
+export function findBankQuestions(
+  words: readonly Word[],
+  formats: readonly PracticeFormat[],
+): Question[] {
+  const sourceWordIds = new Set(words.map((word) => word.id));
+  return EXAM_FORMATS.filter((format) => formats.includes(format))
+    .flatMap(listBankQuestions)
+    .filter(({ wordIds }) => wordIds.some((wordId) => sourceWordIds.has(wordId)));
+}
+
+/**
+ * Returns `questionCount` questions, or as many as there are `rankedWords`. Drills on the first
+ * words make up what the bank lacks.
+ */
+export function selectPracticeQuestions(
+  rankedWords: readonly Word[],
+  { formats, questionCount }: { formats: readonly PracticeFormat[]; questionCount: number },
+  context: DrillContext & RankingContext,
+): Question[] {
+  const totalCount = Math.min(questionCount, rankedWords.length);
+  const candidates = findBankQuestions(rankedWords, formats);
+  const bankQuestions = rankBankQuestions(candidates, context).slice(0, totalCount);
+
+  const testedWordIds = new Set(bankQuestions.flatMap((question) => question.wordIds));
+  const [testedWords, untestedWords] = partition(rankedWords, ({ id }) => testedWordIds.has(id));
+  const drillFormats = DRILL_FORMATS.filter((format) => formats.includes(format));
+  const drillContext = {
+    ...context,
+    formats: drillFormats.length > 0 ? drillFormats : FILLER_FORMATS,
+  };
+  const drills = [...untestedWords, ...testedWords]
+    .slice(0, totalCount - bankQuestions.length)
+    .map((word) => buildDrillQuestion(word, drillContext));
+  return [...bankQuestions, ...drills];
+}
+
+/** Asks for the same spelling without audio. A deleted word is asked from the dictation's own text. */
+export function buildDictationReplacement(dictation: Question, context: DrillContext): Question {
+  const [word] = dictation.wordIds.map(context.catalog.getWord);
+  return (word && buildTypingQuestion(word, context)) ?? { ...dictation, format: 'typing' };
 }

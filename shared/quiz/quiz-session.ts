@@ -43,7 +43,7 @@ export type QuizQuestion = z.infer<typeof quizQuestionSchema>;
 export const quizSessionSchema = z
   .object({
     id: uuidSchema,
-    /** `null` for practice, whose questions come from the catalog. */
+    /** `null` for a practice that version 1.0 stored. */
     provider: providerSchema.nullable(),
     source: z.enum(QUIZ_SOURCES),
     questionCount: countSchema,
@@ -61,7 +61,7 @@ export const quizSessionSchema = z
   });
 export type QuizSession = z.infer<typeof quizSessionSchema>;
 
-export function countAnswers(session: QuizSession): number {
+function countAnswers(session: QuizSession): number {
   return session.questions.filter((question) => question.chosenIndex !== null).length;
 }
 

@@ -47,7 +47,7 @@ export function createReadySession(
   return { ...createGeneratingSession(identity, wordIds), status: 'ready', questions };
 }
 
-export function isAnsweredCorrectly(question: QuizQuestion): boolean {
+function isAnsweredCorrectly(question: QuizQuestion): boolean {
   return question.chosenIndex === question.correctIndex;
 }
 
@@ -68,8 +68,4 @@ export function recordAnswer(
     status: isCompleted ? 'completed' : 'in_progress',
     completedAt: isCompleted ? answeredAt : null,
   };
-}
-
-export function getScorePercentage({ score, questionCount }: QuizSession): number {
-  return Math.round((100 * score) / Math.max(questionCount, 1));
 }

@@ -18,6 +18,17 @@ import {
   wordProgressSchema,
   type WordProgress,
 } from '@/shared/progress/word-progress';
+import {
+  mergeQuestionResults,
+  questionResultSchema,
+  type QuestionResult,
+} from '@/shared/questions/question-result';
+import {
+  mapPracticeTimestamps,
+  mergePracticeSessions,
+  practiceSessionSchema,
+  type PracticeSession,
+} from '@/shared/quiz/practice-session';
 import { mergeQuizSessions, quizSessionSchema, type QuizSession } from '@/shared/quiz/quiz-session';
 import {
   mapReviewTimestamps,
@@ -99,6 +110,27 @@ export const QUIZ_SESSION_COLLECTION: CollectionDefinition<QuizSession, 'quizSes
   isLazy: true,
 };
 
+const PRACTICE_SESSION_COLLECTION: CollectionDefinition<PracticeSession, 'practiceSessions'> = {
+  name: 'practiceSessions',
+  schema: z.compile(practiceSessionSchema),
+  getId: (session) => session.id,
+  mergeRecords: mergePracticeSessions,
+  mapTimestamps: mapPracticeTimestamps,
+  isLazy: true,
+};
+
+const QUESTION_RESULT_COLLECTION: CollectionDefinition<QuestionResult, 'questionResults'> = {
+  name: 'questionResults',
+  schema: z.compile(questionResultSchema),
+  getId: (result) => result.questionId,
+  mergeRecords: mergeQuestionResults,
+  mapTimestamps: (result, mapTimestamp) => ({
+    ...result,
+    answeredAt: mapTimestamp(result.answeredAt),
+  }),
+  isLazy: true,
+};
+
 export const STUDY_DAY_COLLECTION: CollectionDefinition<StudyDay, 'studyDays'> = {
   name: 'studyDays',
   schema: studyDaySchema,
@@ -124,6 +156,8 @@ const REGISTRY = [
   REVIEW_COLLECTION,
   STUDY_DAY_COLLECTION,
   QUIZ_SESSION_COLLECTION,
+  PRACTICE_SESSION_COLLECTION,
+  QUESTION_RESULT_COLLECTION,
   AI_QUERY_COLLECTION,
 ] as const;
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createCustomWord, createListMember } from '@/e2e/support/test-custom-words';
+import { createTestSession, findTestQuestion } from '@/e2e/support/test-questions';
 import {
   createProgress,
   createQuizSession,
@@ -12,6 +13,8 @@ import { mergeListMembers, mergeListRecords, type ListRecord } from '@/shared/my
 import { mergeStudyDays } from '@/shared/plan/study-day';
 import { applyResets, mergeResets } from '@/shared/progress/resets';
 import { createEmptyProgress, mergeProgress } from '@/shared/progress/word-progress';
+import { mergeQuestionResults } from '@/shared/questions/question-result';
+import { mergePracticeSessions, replaceItems } from '@/shared/quiz/practice-session';
 import { mergeQuizSessions } from '@/shared/quiz/quiz-session';
 import { mergeReviews } from '@/shared/review/review';
 import { applyReview } from '@/shared/review/scheduler';
@@ -67,6 +70,27 @@ const resetRecords = fc.record({ favorite: timestamps, seenAt: timestamps }, OPT
 const quizSessions = fc
   .tuple(fc.integer({ min: 0, max: 5 }), timestamps)
   .map(([answerCount, answeredAt]) => createQuizSession(answerCount, answeredAt, 'id'));
+const question = findTestQuestion('ielts-collocation');
+const quizItems = fc.record({
+  question: fc.constantFrom(question, { ...question, format: 'dictation' as const }),
+  answer: fc.option(fc.constantFrom('a', 'b').map((text) => [[text]])),
+  answeredAt: fc.option(timestamps),
+  elapsedMs: fc.nat(2),
+});
+const practiceSessions = fc
+  .tuple(
+    fc.constantFrom('drill', 'timed'),
+    fc.record({ createdAt: timestamps, completedAt: fc.option(timestamps, { freq: 2 }) }),
+    fc.array(quizItems, { minLength: 1, maxLength: 2 }),
+  )
+  .map(([mode, fields, items]) =>
+    replaceItems({ ...createTestSession(mode, [question]), ...fields, id: 'id' }, items),
+  );
+const questionResults = fc.record({
+  questionId: fc.constant('id'),
+  isCorrect: fc.boolean(),
+  answeredAt: timestamps,
+});
 const studyDays = fc.record({ answerCount: fc.nat(2), version: fc.nat(2) }).map((counts) => ({
   id: 'id',
   date: '2025-01-01',
@@ -145,6 +169,8 @@ describeMergeLaws(mergeCustomWords, customWords);
 describeMergeLaws(mergeListRecords, listRecords);
 describeMergeLaws(mergeListMembers, listMembers);
 describeMergeLaws(mergeQuizSessions, quizSessions);
+describeMergeLaws(mergePracticeSessions, practiceSessions);
+describeMergeLaws(mergeQuestionResults, questionResults);
 
 it('gives the same progress whether resets are applied before or after a merge', () => {
   fc.assert(

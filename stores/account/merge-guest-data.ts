@@ -6,6 +6,7 @@ import { hasRecords } from '@/services/storage/record-queries';
 import { buildOwnerDeletion } from '@/services/storage/record-statements';
 import { getPlanSettings, hasChosenPlan, PLAN_FIELDS } from '@/shared/plan/plan-settings';
 import { selectAddedProgress } from '@/shared/progress/added-progress';
+import { mergeQuestionResults } from '@/shared/questions/question-result';
 import { backdateReviews } from '@/shared/review/backdate-reviews';
 import { isReviewActive } from '@/shared/review/review';
 import type { SettingsFields } from '@/shared/settings/settings';
@@ -42,6 +43,14 @@ const mergeReviews: Merger = (guest, account) => {
   account.collections.reviews.saveRecords(backdateReviews(reviews, mergedAt));
 };
 
+const mergeResults: Merger = (guest, account) => {
+  account.collections.questionResults.saveRecords(
+    listRecords(guest.collections.questionResults).map((result) =>
+      mergeQuestionResults(account.questionResults.getResult(result.questionId) ?? result, result),
+    ),
+  );
+};
+
 /** Suits a collection with random IDs, where the account cannot have the same record. */
 const copyRecords: Merger = (guest, account, { name }) => {
   getRecordStore(account.collections, name).saveRecords(
@@ -54,6 +63,7 @@ const CUSTOM_MERGERS: Partial<Record<AnyCollection['name'], Merger>> = {
   reviews: mergeReviews,
   customWords: mergeGuestCustomWords,
   listMembers: mergeGuestListMembers,
+  questionResults: mergeResults,
 };
 
 /** Studying on the default plan accepts it. */
@@ -99,6 +109,7 @@ export async function mergeGuestData(context: AccountContext): Promise<void> {
   const reviewStates = guest.progress.getState().listReviewStates();
   const reviewedWordIds = reviewStates.map((state) => state.wordId);
   await account.reviews.loadLogs(reviewedWordIds);
+  await account.questionResults.loadResults();
 
   throwIfSessionEnded(context);
   database.runTransaction(() => {

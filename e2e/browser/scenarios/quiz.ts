@@ -40,7 +40,25 @@ export async function visitQuiz(page: Page, captureScreen: CaptureScreen): Promi
 }
 
 export async function visitPractice(page: Page, captureScreen: CaptureScreen): Promise<void> {
-  await clickControl(page, 'Start practice');
+  await clickControl(page, /^Timed set,/);
+  await captureScreen('practice-formats');
+  await clickControl(page, 'Start');
+  await clickLocator(page.getByTestId('answer-option').first());
+  await captureScreen('timed-question');
+  for (let questionIndex = 1; questionIndex < 10; questionIndex += 1)
+    await clickControl(page, 'Next');
+  await clickControl(page, 'Finish');
+  await captureScreen('timed-confirmation');
+  await clickControl(page, 'Finish anyway');
+  await captureScreen('timed-results');
+  await clickControl(page, /^Review question 1,/);
+  await captureScreen('quiz-review');
+  await clickControl(page, 'Close review');
+  await captureScreen('quiz-question-list');
+  await clickControl(page, 'Done');
+
+  await clickControl(page, /^Exam practice,/);
+  await clickControl(page, 'Start');
   await page.getByTestId('answer-option').first().waitFor();
   await captureScreen('practice-question');
 }

@@ -7,25 +7,29 @@ import { Spinner } from '@/components/ui/spinner';
 import { useAiCall } from '@/hooks/assistant/use-ai-call';
 import { describeAiFailure, OFFLINE_MESSAGE } from '@/hooks/failure-messages';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { QuizSession } from '@/shared/quiz/quiz-session';
+import type { Quiz } from '@/shared/quiz/quiz';
 import type { Account } from '@/stores/account/account';
 
 interface GenerationStatusProps {
   account: Account;
-  session: QuizSession;
+  quiz: Quiz;
 }
 
-export function GenerationStatus({ account, session }: GenerationStatusProps): ReactElement {
-  const generation = useStore(account.quizGenerator, (state) => state[session.id]);
+export function GenerationStatus({ account, quiz }: GenerationStatusProps): ReactElement {
+  const generation = useStore(account.quizGenerator, (state) => state[quiz.id]);
   const isOnline = useIsOnline();
   const runAiCall = useAiCall();
-  const generateQuestions = (): Promise<void> => account.quizGenerator.generateQuestions(session);
+
+  async function generateQuestions(): Promise<void> {
+    const session = account.learner.quizzes.getAiSession(quiz.id);
+    if (session) await account.quizGenerator.generateQuestions(session);
+  }
 
   if (generation === 'in_progress') {
     return (
       <EmptyState
         title="Writing your quiz"
-        hint={`${session.questionCount} questions are on their way.`}
+        hint={`${quiz.questionCount} questions are on their way.`}
       >
         <Spinner label="Generating questions" size="large" />
       </EmptyState>

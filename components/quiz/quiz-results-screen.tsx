@@ -12,10 +12,13 @@ import { Text } from '@/components/ui/text';
 import { DefinitionRow } from '@/components/word/definition-row';
 import { getQuizHref, navigateBack } from '@/hooks/navigation';
 import { useEarlierScores } from '@/hooks/quiz/use-earlier-scores';
-import { useLearnerStores, useServices } from '@/hooks/use-runtime';
-import type { QuizSession } from '@/shared/quiz/quiz-session';
-import { getScorePercentage, isAnsweredCorrectly } from '@/shared/quiz/quiz-transitions';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLearnerStores } from '@/hooks/use-runtime';
+import type { Quiz } from '@/shared/quiz/quiz';
+import { getScorePercentage, listMissedWordIds } from '@/shared/quiz/quiz-results';
 
+import { FormatResults } from './format-results';
+import { QuestionList } from './question-list';
 import { ScoreChart } from './score-chart';
 import { ScoreRing } from './score-ring';
 
@@ -26,15 +29,13 @@ function describeScore(percentage: number, earlierPercentages: number[]): string
   return percentage >= 70 ? 'Nicely done' : 'Keep at it';
 }
 
-export function QuizResultsScreen({ session }: { session: QuizSession }): ReactElement {
-  const { catalog } = useServices();
+export function QuizResultsScreen({ quiz }: { quiz: Quiz }): ReactElement {
+  const catalog = useCatalog();
   const { quizzes } = useLearnerStores();
-  const earlierPercentages = useEarlierScores(session);
+  const earlierPercentages = useEarlierScores(quiz);
 
-  const percentage = getScorePercentage(session);
-  const missedWords = session.questions
-    .filter((question) => !isAnsweredCorrectly(question))
-    .flatMap((question) => catalog.getWord(question.wordId) ?? []);
+  const percentage = getScorePercentage(quiz);
+  const missedWords = listMissedWordIds(quiz.items).flatMap((id) => catalog.getWord(id) ?? []);
 
   return (
     <Screen>
@@ -43,15 +44,13 @@ export function QuizResultsScreen({ session }: { session: QuizSession }): ReactE
         <Row flexWrap="wrap" gap="$xl" justifyContent="center">
           <ScoreRing percentage={percentage} />
           <Column>
-            <Text
-              variant="display"
-              aria-label={`${session.score} of ${session.questionCount} correct`}
-            >
-              {session.score} / {session.questionCount}
+            <Text variant="display" aria-label={`${quiz.score} of ${quiz.questionCount} correct`}>
+              {quiz.score} / {quiz.questionCount}
             </Text>
             <Text>{describeScore(percentage, earlierPercentages)}</Text>
           </Column>
         </Row>
+        <FormatResults items={quiz.items} />
         <Section title="Past scores">
           <ScoreChart percentages={[...earlierPercentages, percentage]} />
         </Section>
@@ -62,6 +61,7 @@ export function QuizResultsScreen({ session }: { session: QuizSession }): ReactE
             ))}
           </Section>
         )}
+        <QuestionList quiz={quiz} />
       </ScrollContent>
       <Footer>
         <Row>
@@ -69,7 +69,8 @@ export function QuizResultsScreen({ session }: { session: QuizSession }): ReactE
             label="Retry"
             tone="neutral"
             isFlexible
-            onPress={() => router.replace(getQuizHref(quizzes.createRetry(session).id))}
+            isDisabled={quiz.items.length === 0}
+            onPress={() => router.replace(getQuizHref(quizzes.createRetry(quiz)))}
           />
           <Button label="Done" isFlexible onPress={navigateBack} />
         </Row>

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { waitForSync } from '@/e2e/support/account-interactions';
-import { answerQuestions, chooseAnswer, createAiDevice } from '@/e2e/support/ai-interactions';
+import { createAiDevice } from '@/e2e/support/ai-interactions';
 import { pressControl, setOnline } from '@/e2e/support/interactions';
+import { answerQuestions, chooseAnswer } from '@/e2e/support/quiz-interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
 import { interceptRoute, respondWithError, withholdResponse } from '@/e2e/support/server-faults';
 import { seedProgress, type TestDevice } from '@/e2e/support/test-device';

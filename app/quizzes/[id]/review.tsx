@@ -1,0 +1,1 @@
+export { QuizReviewScreen as default } from '@/components/quiz/quiz-review-screen';

@@ -1,0 +1,53 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
+import { gradeAnswer, type Grade } from '@/shared/questions/grade-answer';
+import { QUESTION_FORMATS, type QuestionFormat } from '@/shared/questions/question-formats';
+
+import type { QuizItem } from './practice-session';
+
+interface Score {
+  score: number;
+  questionCount: number;
+}
+
+export interface FormatResult extends Score {
+  format: QuestionFormat;
+  /** The mean over the questions that were shown, or `null` if no time was recorded. */
+  meanElapsedMs: number | null;
+}
+
+export function gradeItem({ question, answer }: QuizItem): Grade {
+  return gradeAnswer(question, answer ?? []);
+}
+
+/** Counts the correct answers. A paragraph of typed gaps counts by its share of correct gaps. */
+export function computeScore(items: readonly QuizItem[]): number {
+  const totalCredit = sumBy(items, (item) => gradeItem(item).credit);
+  return round(totalCredit, 1);
+}
+
+export function getScorePercentage({ score, questionCount }: Score): number {
+  return Math.round((100 * score) / Math.max(questionCount, 1));
+}
+
+/** Includes the words of unanswered questions, which also cost a point. */
+export function listMissedWordIds(items: readonly QuizItem[]): string[] {
+  const wordResults = items.flatMap((item) => gradeItem(item).wordResults);
+  return uniq(wordResults.filter(({ isCorrect }) => !isCorrect).map(({ wordId }) => wordId));
+}
+
+export function listFormatResults(items: readonly QuizItem[]): FormatResult[] {
+  return QUESTION_FORMATS.map((format) => {
+    const formatItems = items.filter(({ question }) => question.format === format);
+    const shownItems = formatItems.filter(({ elapsedMs }) => elapsedMs > 0);
+    const totalElapsedMs = sumBy(shownItems, ({ elapsedMs }) => elapsedMs);
+    return {
+      format,
+      questionCount: formatItems.length,
+      score: computeScore(formatItems),
+      meanElapsedMs: shownItems.length > 0 ? totalElapsedMs / shownItems.length : null,
+    };
+  }).filter(({ questionCount }) => questionCount > 0);
+}

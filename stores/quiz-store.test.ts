@@ -1,0 +1,111 @@
+import { signInAndSync } from '@/e2e/support/device-sync';
+import { listStoredReviews, runAfterLaunch } from '@/e2e/support/study-data';
+import {
+  accessStoredData,
+  createGuestDevice,
+  createSignedInDevice,
+  syncDevice,
+  type TestDevice,
+} from '@/e2e/support/test-device';
+import { createAnswer, createTestSession, findTestQuestion } from '@/e2e/support/test-questions';
+import type { Answer } from '@/shared/questions/question';
+import type { PracticeMode } from '@/shared/quiz/practice-session';
+
+const TWO_BLANKS = findTestQuestion(
+  'gre-text-completion',
+  ({ parts, wordIds }) => parts.length === 2 && wordIds.length === 2,
+);
+const [FIRST_WORD_ID = '', SECOND_WORD_ID = ''] = TWO_BLANKS.wordIds;
+const [FIRST_CORRECT = []] = createAnswer(TWO_BLANKS, 'correct');
+const [, SECOND_INCORRECT = []] = createAnswer(TWO_BLANKS, 'incorrect');
+let device: TestDevice;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  device = await createGuestDevice();
+});
+
+/** Answers `TWO_BLANKS`, the first of a new session's two questions, and returns the session's ID. */
+function answerFirstQuestion(mode: PracticeMode, answer: Answer): Promise<string> {
+  const session = createTestSession(mode, [TWO_BLANKS, findTestQuestion('cat-reading')]);
+  return runAfterLaunch(device, ({ collections, quizzes }) => {
+    collections.practiceSessions.saveRecords([session]);
+    quizzes.answerQuestion(session.id, 0, answer);
+    return session.id;
+  });
+}
+
+async function readRatingsByWordId(): Promise<Record<string, string>> {
+  const reviews = await listStoredReviews(device);
+  return Object.fromEntries(reviews.map(({ wordId, rating }) => [wordId, rating]));
+}
+
+it('reviews each tested word by its own part, and no distractor', async () => {
+  await answerFirstQuestion('exam', [FIRST_CORRECT, SECOND_INCORRECT]);
+
+  expect(await readRatingsByWordId()).toEqual({
+    [FIRST_WORD_ID]: 'recall',
+    [SECOND_WORD_ID]: 'miss',
+  });
+});
+
+describe('a timed set', () => {
+  it('records no review before it ends', async () => {
+    await answerFirstQuestion('timed', [FIRST_CORRECT, SECOND_INCORRECT]);
+
+    expect(await listStoredReviews(device)).toEqual([]);
+  });
+
+  it('records no review for an unanswered question or blank', async () => {
+    const quizId = await answerFirstQuestion('timed', [FIRST_CORRECT, []]);
+
+    await accessStoredData(device, ({ quizzes }) => quizzes.finishTimedSet(quizId));
+
+    expect(await readRatingsByWordId()).toEqual({ [FIRST_WORD_ID]: 'recall' });
+  });
+
+  it('records its reviews once if it is finished twice', async () => {
+    const quizId = await answerFirstQuestion('timed', [FIRST_CORRECT, SECOND_INCORRECT]);
+
+    await accessStoredData(device, ({ quizzes }) => quizzes.finishTimedSet(quizId));
+    await accessStoredData(device, ({ quizzes }) => quizzes.finishTimedSet(quizId));
+
+    expect(await listStoredReviews(device)).toHaveLength(2);
+  });
+});
+
+it('asks all 100 questions of a format in four launches of 25', async () => {
+  const setup = { mode: 'exam', exam: 'CAT', filter: 'all', questionCount: 25 } as const;
+  const askedIds = new Set<string>();
+
+  for (let launchIndex = 0; launchIndex < 4; launchIndex += 1) {
+    await runAfterLaunch(device, async ({ quizzes }) => {
+      const quizId = await quizzes.createPractice(setup);
+      const items = quizzes.getState().getQuiz(quizId)?.items ?? [];
+      items.forEach(({ question }, index) => {
+        askedIds.add(question.id);
+        quizzes.answerQuestion(quizId, index, createAnswer(question, 'incorrect'));
+      });
+    });
+  }
+
+  expect(askedIds.size).toBe(100);
+});
+
+it("keeps an account's later result of a question that the guest also answered", async () => {
+  await answerFirstQuestion('exam', [FIRST_CORRECT, SECOND_INCORRECT]);
+  jest.advanceTimersByTime(1000);
+  const accountDevice = await createSignedInDevice({ server: device.server });
+  await runAfterLaunch(accountDevice, ({ questionResults }) =>
+    questionResults.recordResult(TWO_BLANKS, true),
+  );
+  await syncDevice(accountDevice);
+
+  await signInAndSync(device);
+
+  expect(
+    await accessStoredData(device, ({ questionResults }) =>
+      questionResults.getResult(TWO_BLANKS.id),
+    ),
+  ).toMatchObject({ isCorrect: true });
+});
