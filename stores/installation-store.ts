@@ -7,6 +7,7 @@ export const INSTALLATION_OWNER_ID = 'installation';
 
 interface Installation {
   hasCompletedOnboarding: boolean;
+  hasOfferedReminder: boolean;
   isReminderEnabled: boolean;
   /** The local time of the daily reminder, as `HH:mm`. */
   reminderTime: string;
@@ -25,6 +26,7 @@ export async function loadInstallationStore(database: DeviceDatabase): Promise<I
     { ownerId: INSTALLATION_OWNER_ID, collection: 'installation' },
     {
       hasCompletedOnboarding: false,
+      hasOfferedReminder: false,
       isReminderEnabled: false,
       reminderTime: '19:00',
       reportedUnreadableKeys: [],

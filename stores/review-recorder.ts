@@ -6,16 +6,17 @@ import type { ProgressChanges, ProgressStore } from './progress-store';
 import type { ReviewStore } from './review-store';
 import type { StudyDayStore } from './study-day-store';
 
-/** In `flashcards` the answer sets `mastered`, in `plan` the interval does, and `quiz` leaves it. */
-type ReviewSource = 'flashcards' | 'plan' | 'quiz';
+/**
+ * In `flashcards` and `classification` the answer sets `mastered`, and a correct one on an unstarted
+ * word means that it was already known. In `plan` the interval sets `mastered`, and `quiz` leaves it.
+ */
+type ReviewSource = 'flashcards' | 'classification' | 'plan' | 'quiz';
 
 /** Records an answer in one transaction, and returns a function that undoes it in another. */
 export type ReviewRecorder = (
   wordId: string,
   isCorrect: boolean,
   source: ReviewSource,
-  /** The cards of today's plan that the answer uses. */
-  planCardCount?: number,
 ) => () => void;
 
 export function createReviewRecorder(
@@ -31,20 +32,25 @@ export function createReviewRecorder(
     if (Object.keys(changes).length > 0) progress.changeManyWords([[wordId, changes]], changedAt);
   }
 
-  return (wordId, isCorrect, source, planCardCount = 0) =>
+  return (wordId, isCorrect, source) =>
     database.runTransaction(() => {
       const previous = progress.getState().getProgress(wordId);
       const previousReviewedAt = getLastReviewedAt(wordId);
       const previousVisitCount = progress.getVisitCount(wordId);
+      const isSelfAssessed = source === 'flashcards' || source === 'classification';
+      const passRating =
+        isSelfAssessed && !progress.getState().getReviewState(wordId) ? 'known' : 'recall';
       const { reviewedAt, state, undoReview } = reviews.addReview(
         wordId,
-        isCorrect ? 'recall' : 'miss',
+        isCorrect ? passRating : 'miss',
       );
-      const removeAnswer = studyDays.addAnswer(planCardCount);
+      const removeAnswer = studyDays.addAnswer(
+        source === 'plan' || source === 'classification' ? 1 : 0,
+      );
 
       const changes: ProgressChanges = {};
       if (!previous.seenAt) changes.seenAt = reviewedAt;
-      if (source === 'flashcards') changes.mastered = isCorrect;
+      if (isSelfAssessed) changes.mastered = isCorrect;
       if (source === 'plan' && (!isCorrect || hasMasteryInterval(state)))
         changes.mastered = isCorrect;
       // A mark with the review's own timestamp follows from its interval. See `clearDisprovedMastery`.

@@ -1,54 +1,48 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { CardStack } from '@/components/deck/card-stack';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/hooks/navigation';
-import { useStudySession, type StudyMode } from '@/hooks/plan/use-study-session';
+import { useStudySession } from '@/hooks/plan/use-study-session';
 import { useLearnerStores } from '@/hooks/use-runtime';
+import { useStoredData } from '@/hooks/use-stored-data';
+import type { StudyMode } from '@/stores/study-session';
 
-import { StudySummary } from './study-summary';
-
-const ANSWER_LABELS = { left: 'Again', right: 'Got it' };
+import { StudyExercise } from './study-exercise';
 
 export function StudyScreen(): ReactElement {
   const { mode = 'today' } = useLocalSearchParams<{ mode?: StudyMode }>();
-  return <StudySession key={useLearnerStores().ownerId} mode={mode} />;
+  const { ownerId, questionResults } = useLearnerStores();
+  const isLoaded = useStoredData(questionResults.loadResults);
+  return (
+    <Screen>
+      {isLoaded ? <StudySession key={ownerId} mode={mode} /> : <StudyHeader mode={mode} />}
+    </Screen>
+  );
+}
+
+function StudyHeader({ mode, children }: { mode: StudyMode; children?: ReactNode }): ReactElement {
+  return (
+    <Header
+      title={mode === 'missed' ? 'Most missed' : 'Today'}
+      left={<IconButton label="Finish later" icon="close" onPress={navigateBack} />}
+      right={children}
+    />
+  );
 }
 
 function StudySession({ mode }: { mode: StudyMode }): ReactElement {
-  const { queue, answerCard, undoAnswer } = useStudySession(mode);
-  const card = queue.cards[queue.cardIndex];
-
+  const controls = useStudySession(mode);
   return (
-    <Screen>
-      <Header
-        title={mode === 'missed' ? 'Most missed' : 'Today'}
-        left={<IconButton label="Finish later" icon="close" onPress={navigateBack} />}
-        right={
-          <IconButton
-            label="Undo"
-            icon="arrow-undo"
-            isDisabled={!undoAnswer}
-            onPress={() => undoAnswer?.()}
-          />
-        }
-      />
-      {card ? (
-        <CardStack
-          word={card.word}
-          cardIndex={queue.cardIndex}
-          cardCount={queue.cards.length}
-          caption={card.isRetry ? 'One more try' : 'Do you know this word?'}
-          labels={ANSWER_LABELS}
-          requiresFlip
-          onAnswer={answerCard}
-        />
-      ) : (
-        <StudySummary queue={queue} />
-      )}
-    </Screen>
+    <>
+      <StudyHeader mode={mode}>
+        {controls.step.canUndo && (
+          <IconButton label="Undo" icon="arrow-undo" onPress={controls.undoStep} />
+        )}
+      </StudyHeader>
+      <StudyExercise controls={controls} />
+    </>
   );
 }

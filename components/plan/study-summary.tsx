@@ -2,31 +2,51 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Footer } from '@/components/ui/footer';
 import { StatisticGrid } from '@/components/ui/statistic-grid';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
 import { useStreakDayCount } from '@/hooks/plan/use-streak';
-import type { StudyQueue } from '@/shared/plan/study-queue';
-import { formatNumber } from '@/shared/text/format-count';
+import { listStartedWords, type PlanContext } from '@/shared/plan/plan-context';
+import { isReviewDue } from '@/shared/review/scheduler';
+import { formatCount, formatNumber } from '@/shared/text/format-count';
+import { addDays } from '@/shared/time/local-date';
 
-export function StudySummary({ queue: { cards } }: { queue: StudyQueue }): ReactElement {
+import { ReminderOffer } from './reminder-offer';
+
+/** Sums up the whole day, however many sessions it has had. */
+export function StudySummary({ context }: { context: PlanContext }): ReactElement {
+  const { today } = context;
   const streakDayCount = useStreakDayCount();
-  const wordCount = cards.filter((card) => !card.isRetry).length;
-  const missedWordCount = new Set(cards.filter((card) => card.isRetry).map((card) => card.word))
-    .size;
+  const states = listStartedWords(context).map(({ review }) => review);
+  const studiedCount = states.filter((state) => state.lastReviewDate === today).length;
+  const learnedCount = states.filter(
+    (state) => state.firstRecallDate === today && state.missCount > 0,
+  ).length;
+  const dueCount = states.filter((state) => isReviewDue(state, addDays(today, 1))).length;
 
   return (
-    <EmptyState
-      title={wordCount > 0 ? 'Well done' : 'Nothing to study right now'}
-      hint="Each word comes back just before you'd forget it."
-    >
-      <StatisticGrid
-        statistics={[
-          { label: 'Words', value: formatNumber(wordCount) },
-          { label: 'First try', value: formatNumber(wordCount - missedWordCount) },
-          { label: 'Day streak', value: formatNumber(streakDayCount) },
-        ]}
-      />
-      <Button label="Done" onPress={navigateBack} />
-    </EmptyState>
+    <>
+      <EmptyState
+        title={studiedCount > 0 ? 'Well done' : 'Nothing to study right now'}
+        hint={
+          dueCount > 0
+            ? `Tomorrow starts with ${formatCount(dueCount, 'word')} to review.`
+            : "Each word comes back just before you'd forget it."
+        }
+      >
+        <StatisticGrid
+          statistics={[
+            { label: 'Words today', value: formatNumber(studiedCount) },
+            { label: 'Newly learned', value: formatNumber(learnedCount) },
+            { label: 'Day streak', value: formatNumber(streakDayCount) },
+          ]}
+        />
+        <ReminderOffer />
+      </EmptyState>
+      <Footer>
+        <Button label="Done" maxFontScale={LIMITED_FONT_SCALE} onPress={navigateBack} />
+      </Footer>
+    </>
   );
 }

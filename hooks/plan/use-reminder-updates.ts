@@ -3,9 +3,7 @@ import { useEffect } from 'react';
 import { startDeferredUpdates } from '@/hooks/deferred-updates';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import { useToday } from '@/hooks/use-today';
-import { listPlanWords, planCards } from '@/shared/plan/daily-plan';
 import { listReminderTimes } from '@/shared/plan/reminder-times';
-import { readPlanState } from '@/stores/plan-state';
 
 /** Keeps the scheduled reminders consistent with the reminder settings and today's plan. */
 export function useReminderUpdates(): void {
@@ -19,8 +17,8 @@ export function useReminderUpdates(): void {
     function updateReminders(): Promise<void> {
       const { isReminderEnabled, reminderTime } = installation.getState();
       if (!isReminderEnabled) return reminders.replaceReminders([]);
-      const { context, remainingCardCount } = readPlanState(learner);
-      const isTodayDone = listPlanWords(planCards(context, remainingCardCount)).length === 0;
+      const studiedMinutes = learner.studyDays.getState().sumPlanMs(today) / 60_000;
+      const isTodayDone = studiedMinutes >= learner.settings.getState().dailyMinutes;
       return reminders.replaceReminders(
         listReminderTimes(getCurrentTime(), reminderTime, isTodayDone),
       );

@@ -1,60 +1,67 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useAnswerBatching } from '@/hooks/account/use-answer-batching';
-import { useLearnerStores } from '@/hooks/use-runtime';
-import { CARDS_PER_MINUTE, listPlanWords, planCards } from '@/shared/plan/daily-plan';
-import { listStartedWords } from '@/shared/plan/plan-context';
-import { listMostMissedWords } from '@/shared/plan/statistics';
-import { advanceQueue, createStudyQueue, type StudyQueue } from '@/shared/plan/study-queue';
-import { readPlanState } from '@/stores/plan-state';
+import { useLearnerStores, useServices } from '@/hooks/use-runtime';
+import type { Answer } from '@/shared/questions/question';
+import { createStopwatch, type Stopwatch } from '@/shared/time/stopwatch';
+import { createStudySession, type StudyMode, type StudyStep } from '@/stores/study-session';
 
-export const EXTRA_MINUTES = 5;
-
-/** What a session studies: the rest of today's plan, extra minutes of it, or the most missed words. */
-export type StudyMode = 'today' | 'extra' | 'missed';
-
-interface StudySession {
-  queue: StudyQueue;
-  answerCard: (isCorrect: boolean) => void;
-  /** `undefined` before the first answer. */
-  undoAnswer: (() => void) | undefined;
+export interface StudyControls {
+  step: StudyStep;
+  completeStep: (correctWordIds: string[]) => void;
+  answerQuestion: (answer: Answer) => void;
+  leaveQuestion: () => void;
+  stopDictation: () => void;
+  undoStep: () => void;
 }
 
-export function useStudySession(mode: StudyMode): StudySession {
-  const learner = useLearnerStores();
+/** Returns a function that gives the time since its last call, while focused and in the foreground. */
+function useActiveTime(): () => number {
+  const { getCurrentTime } = useServices();
+  const isFocused = useIsFocused();
+  const elapsedMsRef = useRef(0);
+  const stopwatchRef = useRef<Stopwatch>(null);
 
-  function createQueue(): StudyQueue {
-    const { context, remainingCardCount } = readPlanState(learner);
-    if (mode === 'missed')
-      return createStudyQueue(listMostMissedWords(listStartedWords(context)), Infinity);
-
-    const cardCount = mode === 'extra' ? EXTRA_MINUTES * CARDS_PER_MINUTE : remainingCardCount;
-    return createStudyQueue(listPlanWords(planCards(context, cardCount)), cardCount);
-  }
-
-  const [state, setState] = useState<Omit<StudySession, 'answerCard'>>(() => ({
-    queue: createQueue(),
-    undoAnswer: undefined,
-  }));
-
-  useAnswerBatching(state.queue.cardIndex < state.queue.cards.length);
-
-  function answerCard(isCorrect: boolean): void {
-    const card = state.queue.cards[state.queue.cardIndex];
-    if (!card) return;
-    const queue = advanceQueue(state.queue, isCorrect);
-    // The last answer also uses the cards that were reserved for misses, so the day ends with its session.
-    const completesDay = mode === 'today' && queue.cardIndex === queue.cards.length;
-    const unusedCardCount = completesDay ? Math.max(0, queue.maxCardCount - queue.cardIndex) : 0;
-    const undoReview = learner.recordReview(card.word.id, isCorrect, 'plan', 1 + unusedCardCount);
-    setState({
-      queue,
-      undoAnswer() {
-        undoReview();
-        setState(state);
-      },
+  useEffect(() => {
+    if (!isFocused) return;
+    const stopwatch = createStopwatch(getCurrentTime, (durationMs) => {
+      elapsedMsRef.current += durationMs;
     });
-  }
+    stopwatchRef.current = stopwatch;
+    stopwatch.setRunning(true);
+    const subscription = AppState.addEventListener('change', (state) =>
+      stopwatch.setRunning(state === 'active'),
+    );
+    return () => {
+      subscription.remove();
+      stopwatch.setRunning(false);
+    };
+  }, [getCurrentTime, isFocused]);
 
-  return { ...state, answerCard };
+  return () => {
+    stopwatchRef.current?.flushTime();
+    const elapsedMs = elapsedMsRef.current;
+    elapsedMsRef.current = 0;
+    return elapsedMs;
+  };
+}
+
+export function useStudySession(mode: StudyMode): StudyControls {
+  const learner = useLearnerStores();
+  const [session] = useState(() => createStudySession(learner, mode));
+  const step = useStore(session);
+  const takeElapsedMs = useActiveTime();
+  useAnswerBatching(step.exercise !== undefined);
+
+  return {
+    step,
+    completeStep: (correctWordIds) => session.completeStep(correctWordIds, takeElapsedMs()),
+    answerQuestion: (answer) => session.answerQuestion(answer, takeElapsedMs()),
+    leaveQuestion: () => session.leaveQuestion(takeElapsedMs()),
+    stopDictation: session.stopDictation,
+    undoStep: session.undoStep,
+  };
 }

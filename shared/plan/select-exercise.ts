@@ -26,6 +26,8 @@ export interface ExerciseContext extends PlanContext {
   session: PlanSession;
   /** From `buildReviewQueue`. The words that have been answered since are skipped. */
   reviewQueue: readonly Word[];
+  /** True to ask every word of `reviewQueue`, even one answered today, and no new word. */
+  isReviewOnly: boolean;
   /** What is left of the day's time. At zero, only the words already begun are finished. */
   remainingMs: number;
   isCardsOnly: boolean;
@@ -95,13 +97,20 @@ function selectPickedWords(context: ExerciseContext): Exercise | undefined {
   return words.length > 0 ? { type: 'classification', words } : undefined;
 }
 
-function listNextReviews({ catalog, view, session, reviewQueue, today }: ExerciseContext): Word[] {
+function listNextReviews({
+  catalog,
+  view,
+  session,
+  reviewQueue,
+  isReviewOnly,
+  today,
+}: ExerciseContext): Word[] {
   const words: Word[] = [];
   for (const { id } of reviewQueue) {
     const word = catalog.getWord(id);
     const state = view.getReviewState(id);
     if (!word || !state) continue;
-    const isAnswered = state.lastReviewDate === today && !wasLastMissed(state);
+    const isAnswered = !isReviewOnly && state.lastReviewDate === today && !wasLastMissed(state);
     if (!isAnswered && !session.retries.some((retry) => retry.wordId === id)) words.push(word);
     if (words.length === EXAM_QUESTION_LOOKAHEAD) break;
   }
@@ -138,6 +147,7 @@ function selectNextWord(context: ExerciseContext): Exercise | undefined {
   if (context.remainingMs <= 0) return undefined;
   const dueWords = listNextReviews(context);
   const [firstDueWord] = dueWords;
+  if (context.isReviewOnly) return firstDueWord && createTest(context, firstDueWord);
   if (!firstDueWord) return selectClassification(context);
   return (
     selectPickedWords(context) ??

@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { Card, Column, Row } from '@/components/ui/layout';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
+import { CardSection } from '@/components/word/card-section';
+import { ExampleSentence } from '@/components/word/example-sentence';
+import { PronounceButton } from '@/components/word/pronounce-button';
+import { WordLesson } from '@/components/word/word-lesson';
+import { LIMITED_FONT_SCALE, RULE_WIDTH } from '@/constants/theme';
+import { useWordProgress } from '@/hooks/use-progress';
+import { usePronunciation } from '@/hooks/words/use-pronunciation';
+import { useWordDetails } from '@/hooks/words/use-word-details';
+import type { Exercise } from '@/shared/plan/exercise';
+import { selectLessonSupplement } from '@/shared/plan/lesson-supplement';
+import type { StudyStep } from '@/stores/study-session';
+
+import { describeRound } from './study-progress';
+
+interface StudyLessonProps {
+  step: StudyStep;
+  lesson: Extract<Exercise, { type: 'lesson' }>;
+  onNext: () => void;
+}
+
+export function StudyLesson({
+  step,
+  lesson: { word, missCount, isNew },
+  onNext,
+}: StudyLessonProps): ReactElement {
+  const details = useWordDetails(word);
+  const { note } = useWordProgress(word);
+  const playPronunciation = usePronunciation(word);
+  const wasSentenceShown = ['typing', 'dictation'].includes(step.previousQuestion?.format ?? '');
+  const supplement = isNew
+    ? undefined
+    : selectLessonSupplement(word, details, { missCount, wasSentenceShown });
+
+  const pronounceIfEnabled = useEffectEvent(() => {
+    if (step.context.isSoundEnabled) playPronunciation();
+  });
+  useEffect(() => pronounceIfEnabled(), []);
+
+  return (
+    <>
+      <Column backgroundColor="$deckBackground" flex={1}>
+        <ScrollContent>
+          <Row flexWrap="wrap" justifyContent="space-between" rowGap={0}>
+            <Text variant="label">{isNew ? 'New word' : 'Once more'}</Text>
+            <Text variant="label">{describeRound(step)}</Text>
+          </Row>
+          <Card borderRadius="$lg" borderWidth={RULE_WIDTH} flexGrow={1}>
+            <WordLesson word={word} accessory={<PronounceButton word={word} />} />
+            {supplement && (
+              <CardSection title={supplement.title}>
+                {supplement.lines.map((line) => (
+                  <ExampleSentence key={line} sentence={line} word={word} />
+                ))}
+              </CardSection>
+            )}
+            {note !== '' && (
+              <CardSection title="My note">
+                <Text>{note}</Text>
+              </CardSection>
+            )}
+          </Card>
+        </ScrollContent>
+      </Column>
+      <Footer>
+        <Button label="Next" maxFontScale={LIMITED_FONT_SCALE} onPress={onNext} />
+      </Footer>
+    </>
+  );
+}

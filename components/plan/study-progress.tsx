@@ -1,0 +1,30 @@
+import { clamp } from 'es-toolkit/math/clamp';
+import type { ReactElement } from 'react';
+
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { formatCount } from '@/shared/text/format-count';
+import type { StudyStep } from '@/stores/study-session';
+
+/** Returns `null` for a session without a time limit. */
+export function describeTimeLeft({ context: { remainingMs } }: StudyStep): string | null {
+  if (remainingMs === Infinity) return null;
+  return remainingMs > 0
+    ? `${formatCount(Math.ceil(remainingMs / 60_000), 'minute')} left`
+    : 'Almost done';
+}
+
+export function describeRound(step: StudyStep): string {
+  return [`Round ${step.context.session.roundNumber}`, describeTimeLeft(step)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function StudyProgressBar({
+  step: { totalMs, context },
+}: {
+  step: StudyStep;
+}): ReactElement | null {
+  if (totalMs === Infinity) return null;
+  const percentage = Math.round(100 * clamp(1 - context.remainingMs / totalMs, 0, 1));
+  return <ProgressBar label="Time studied" value={percentage} max={100} />;
+}
