@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import { createWordSource } from '@/shared/my-words/word-source';
+import { INITIAL_PLAN_SESSION, type PlanSession } from '@/shared/plan/plan-session';
 import type { PlanSettings } from '@/shared/plan/plan-settings';
 
 import { createChangeClock } from './change-clock';
@@ -44,6 +45,7 @@ export interface LearnerStores extends LearnerContext {
   reviews: ReviewStore;
   settings: SettingsStore;
   planConflict: ValueStore<PlanConflict>;
+  planSession: ValueStore<PlanSession>;
   studyDays: StudyDayStore;
   recordReview: ReviewRecorder;
   flashcards: FlashcardStore;
@@ -101,12 +103,18 @@ export async function loadLearnerStores(
     { ownerId, collection: 'planConflict' },
     { guestPlan: null },
   );
+  const planSession = createValueStore(
+    database,
+    { ownerId, collection: 'planSession' },
+    INITIAL_PLAN_SESSION,
+  );
 
   const [queryCache] = await Promise.all([
     loadQueryCache(services, ownerId),
     syncState.loadValue(),
     planConflict.loadValue(),
     drafts.loadDrafts(),
+    planSession.loadValue(),
     reviews.loadStates(),
     deck.loadDeck(),
     searchDeck.loadDeck(),
@@ -138,6 +146,7 @@ export async function loadLearnerStores(
     reviews,
     settings,
     planConflict,
+    planSession,
     studyDays,
     recordReview,
     flashcards,

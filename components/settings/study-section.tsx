@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/section';
 import { useSetting } from '@/hooks/use-setting';
 import { useWordExport } from '@/hooks/import-export/use-word-export';
 
+import { ExerciseRows } from './exercise-rows';
 import { ReminderRows } from './reminder-rows';
 
 export function StudySection(): ReactElement {
@@ -22,6 +23,7 @@ export function StudySection(): ReactElement {
         icon="calendar-outline"
         onPress={() => router.push('/plan')}
       />
+      <ExerciseRows />
       <ReminderRows />
       <ListRow
         title="Import a word list"

@@ -36,6 +36,10 @@ export interface SettingsFields {
   translationLanguage: TranslationLanguage | null;
   /** True once the learner has agreed to send questions to the AI services. */
   hasAiConsent: boolean;
+  /** True to study the plan with flip cards, and no lessons or questions. */
+  isCardsOnly: boolean;
+  /** False to pronounce no word automatically, and to give no dictation, in the plan. */
+  isSoundEnabled: boolean;
   examDate: LocalDate | null;
   dailyMinutes: number;
   /** The placement check's result: the number of frequency bands that the plan defers. */
@@ -56,6 +60,8 @@ const DEFAULT_SETTINGS_FIELDS: SettingsFields = {
   accent: 'en-US',
   translationLanguage: null,
   hasAiConsent: false,
+  isCardsOnly: false,
+  isSoundEnabled: true,
   examDate: null,
   dailyMinutes: 15,
   knownBandCount: 0,
@@ -79,6 +85,8 @@ export const settingsSchema = z
     accent: z.enum(ACCENTS).optional(),
     translationLanguage: z.enum(TRANSLATION_LANGUAGES).nullish(),
     hasAiConsent: z.boolean().optional(),
+    isCardsOnly: z.boolean().optional(),
+    isSoundEnabled: z.boolean().optional(),
     examDate: z.iso.date().nullish(),
     dailyMinutes: z.int().min(1).max(240).optional(),
     knownBandCount: z.int().min(0).max(100).optional(),
