@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerPlanCards } from '@/e2e/support/deck-interactions';
 import { changeAppState, pickDateTime, pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
+import { completeStudySession } from '@/e2e/support/study-interactions';
 import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
 
 let device: TestDevice;
@@ -55,7 +55,7 @@ it("skips today once the day's plan is done", async () => {
   await pressControl(/^Daily reminder/);
   await renderApp(device, '/study');
 
-  await answerPlanCards('Got it', 3);
+  await completeStudySession();
 
   expect(await listNextReminders()).toEqual([new Date(2027, 0, 8, 19), new Date(2027, 0, 9, 19)]);
 });

@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { advanceTime } from '@/e2e/support/interactions';
-import { renderGuestApp } from '@/e2e/support/render-app';
+import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
+import { seedDueWords } from '@/e2e/support/study-interactions';
+import { createGuestDevice } from '@/e2e/support/test-device';
 
 import { DOUBLE_TAP_TIMEOUT_MS } from './double-tap';
 import { CLOSE_DURATION_MS } from './sheet-view';
@@ -24,7 +26,9 @@ async function tapControl(
 
 describe('a tap on a control that has replaced the tapped one', () => {
   beforeEach(async () => {
-    await renderGuestApp('/study');
+    const device = await createGuestDevice();
+    await seedDueWords(device, 2, { isCardsOnly: true });
+    await renderApp(device, '/study');
     await tapControl(screen.getByLabelText('Show meaning'));
   });
 

@@ -136,7 +136,8 @@ describe('a guest on Home', () => {
   });
 
   it('does not answer a card on a double tap on Show meaning', async () => {
-    await clickControl(page, 'Start studying');
+    for (const name of ['Settings', /^Cards only/, 'Home', 'Start studying', 'Learn all 12'])
+      await clickControl(page, name);
 
     await tapTwice(page.getByLabel('Show meaning'), 60);
 

@@ -9,6 +9,7 @@ import { answerQuestions, startPractice } from '@/e2e/support/quiz-interactions'
 import { renderApp } from '@/e2e/support/render-app';
 import { interceptRoute, respondWith, respondWithError } from '@/e2e/support/server-faults';
 import { changeWord, runAfterLaunch } from '@/e2e/support/study-data';
+import { seedDueWords } from '@/e2e/support/study-interactions';
 import {
   createSignedInDevice,
   seedProgress,
@@ -24,10 +25,7 @@ let pushBodies: string[];
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 12) });
   device = await createSignedInDevice();
-  // A session then has three cards, and practice has five questions.
-  await runAfterLaunch(device, ({ settings }) =>
-    settings.changeSettings({ dailyMinutes: 1, defaultQuizCount: 5 }),
-  );
+  await seedDueWords(device, 5, { isCardsOnly: true, defaultQuizCount: 5 });
   await syncDevice(device);
 
   const { server } = device;
@@ -48,6 +46,7 @@ describe.each([
     startSession: () => pressControl(/^Start studying/),
     answerCount: 3,
     giveAnswers: (count: number) => answerPlanCards('Got it', count),
+    endSession: () => pressControl('Finish later'),
   },
   {
     name: 'a quiz',
@@ -58,7 +57,7 @@ describe.each([
     answerCount: 5,
     giveAnswers: (count: number) => answerQuestions(device, count),
   },
-])('the answers in $name', ({ startSession, answerCount, giveAnswers }) => {
+])('the answers in $name', ({ startSession, answerCount, giveAnswers, endSession }) => {
   beforeEach(async () => {
     await renderApp(device);
     await startSession();
@@ -77,6 +76,7 @@ describe.each([
 
   it('sync when it ends', async () => {
     await giveAnswers(answerCount);
+    await endSession?.();
 
     await waitForSync();
 
