@@ -128,8 +128,8 @@ export async function loadLearnerStores(
   const ownership = createOwnershipStore(queryCache.queryClient);
   const progress = createProgressStore(context, reviews, ownership);
   const settings = createSettingsStore(context);
-  const questionResults = createQuestionResultStore(context);
   const studyDays = createStudyDayStore(context);
+  const questionResults = createQuestionResultStore(context, studyDays);
   const recordReview = createReviewRecorder(context, reviews, progress, studyDays);
   const flashcards = createFlashcardStore(context, deck, progress, recordReview);
   const searchFlashcards = createFlashcardStore(context, searchDeck, progress, recordReview);

@@ -37,7 +37,7 @@ export function createPracticeActions(
 
   function recordGrade(question: Question, answer: Answer, reviewedWordIds: string[]): void {
     const grade = gradeAnswer(question, answer);
-    questionResults.recordResult(question, grade.isCorrect);
+    questionResults.recordResult(question, grade);
     for (const { wordId, isCorrect } of grade.wordResults) {
       if (reviewedWordIds.includes(wordId)) recordReview(wordId, isCorrect, 'quiz');
     }

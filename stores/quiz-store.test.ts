@@ -97,7 +97,7 @@ it("keeps an account's later result of a question that the guest also answered",
   jest.advanceTimersByTime(1000);
   const accountDevice = await createSignedInDevice({ server: device.server });
   await runAfterLaunch(accountDevice, ({ questionResults }) =>
-    questionResults.recordResult(TWO_BLANKS, true),
+    questionResults.recordResult(TWO_BLANKS, { isCorrect: true, credit: 1 }),
   );
   await syncDevice(accountDevice);
 

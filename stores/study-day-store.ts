@@ -12,8 +12,6 @@ interface StudyDayView {
   listStudyDays: () => StudyDay[];
   /** Sums the active time in the plan on `date`, over every device. */
   sumPlanMs: (date: LocalDate) => number;
-  /** Sums `planCardCount` on `date`, over every device. */
-  countUsedPlanCards: (date: LocalDate) => number;
 }
 
 export interface StudyDayStore extends ReadonlyStore<StudyDayView> {
@@ -38,7 +36,6 @@ export function createStudyDayStore({
     return {
       listStudyDays: () => records.listValues().filter((day) => day.answerCount > 0),
       sumPlanMs: (date) => sumBy(listRecordsOn(date), getPlanMs),
-      countUsedPlanCards: (date) => sumBy(listRecordsOn(date), (day) => day.planCardCount),
     };
   });
 

@@ -15,6 +15,7 @@ import type { Answer, Question } from '@/shared/questions/question';
 import { listWordQuestions } from '@/shared/questions/questions-by-word';
 
 import type { LearnerStores } from './learner-stores';
+import { readPlanContext } from './plan-context';
 import type { ReadonlyStore } from './readonly-store';
 
 export const EXTRA_MINUTES = 5;
@@ -84,13 +85,8 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
 
   function createStep(previous?: StudyStep): StudyStep {
     const settings = learner.settings.getState();
-    const today = clock.getToday();
-    const planContext = {
-      catalog: learner.words.getState(),
-      view: learner.progress.getState(),
-      settings,
-      today,
-    };
+    const planContext = readPlanContext(learner);
+    const { today } = planContext;
     if (queue.date !== today) {
       const words =
         mode === 'missed'
@@ -177,8 +173,7 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
           correctResults.map((result) => result.wordId),
           elapsedMs,
         );
-        questionResults.recordResult(question, grade.isCorrect);
-        studyDays.addQuestionResult(question.format, grade.credit);
+        questionResults.recordResult(question, grade);
       });
       // The learner has seen the key, so neither this answer nor those before it can be given again.
       undoActions = [];

@@ -9,7 +9,7 @@ import { Mascot } from '@/components/ui/mascot';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { EXTRA_MINUTES } from '@/hooks/plan/use-study-session';
+import { EXTRA_MINUTES } from '@/stores/study-session';
 import type { PlanOverview } from '@/shared/plan/plan-overview';
 import { getDailyBudgetMs } from '@/shared/plan/study-pace';
 

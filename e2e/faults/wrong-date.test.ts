@@ -14,10 +14,10 @@ import {
   type TestDevice,
 } from '@/e2e/support/test-device';
 import { getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
-import { planCards } from '@/shared/plan/daily-plan';
+import { buildReviewQueue } from '@/shared/plan/review-queue';
 import { countStreakDays } from '@/shared/plan/streak';
 import { getUtcOffsetMinutes, MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
-import { readPlanState } from '@/stores/plan-state';
+import { readPlanContext } from '@/stores/plan-context';
 
 const YEAR_MS = 365 * MILLISECONDS_PER_DAY;
 const MISSED_WORD_IDS = GRE_STUDY_ORDER.slice(0, 45).map((word) => word.id);
@@ -34,10 +34,9 @@ beforeEach(() => {
 });
 
 function listDueWordIds(): Promise<string[]> {
-  return runAfterLaunch(device, (learner) => {
-    const { context, remainingCardCount } = readPlanState(learner);
-    return planCards(context, remainingCardCount).reviewWords.map((word) => word.id);
-  });
+  return runAfterLaunch(device, (learner) =>
+    buildReviewQueue(readPlanContext(learner)).map((word) => word.id),
+  );
 }
 
 function readStreakDays(): Promise<number> {
