@@ -3,6 +3,8 @@ const PHONE_BEHAVIOUR_CSS = `
   [style*='display: none'] { display: flex !important; visibility: hidden; }
   /* A multiline field on a phone grows with its text. */
   textarea { field-sizing: content; }
+  /* On a phone, React Native's Text inherits from Tamagui's Text around it. */
+  .is_Text [dir='auto'] { color: inherit !important; font: inherit !important; }
 `;
 
 export function installBrowserStyles(): void {

@@ -1,10 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { TermInContext } from '@/shared/dictionary/text-terms';
+
 import type { ReadonlyStore } from './readonly-store';
 
 /** A sheet that any screen can open. */
 type GlobalSheet =
-  { type: 'ai_consent'; onAgree?: () => void } | { type: 'ai_limit'; onLimitRaised: () => void };
+  | { type: 'ai_consent'; onAgree?: () => void }
+  | { type: 'ai_limit'; onLimitRaised: () => void }
+  | ({ type: 'look_up' } & TermInContext);
 
 interface OverlayState {
   globalSheet: GlobalSheet | null;

@@ -4,7 +4,6 @@ import { ReportButton } from '@/components/feedback/report-button';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
-import { MarkdownText } from '@/components/ui/markdown-text';
 import { Text } from '@/components/ui/text';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -15,6 +14,7 @@ import { toPlainText } from '@/shared/text/markdown';
 import type { Account } from '@/stores/account/account';
 
 import { Exchange } from './exchange';
+import { MarkdownText } from './markdown-text';
 import { ReciteControls } from './recite-controls';
 
 interface AnsweredExchangeProps {
@@ -46,7 +46,7 @@ export function AnsweredExchange({ account, query }: AnsweredExchangeProps): Rea
         </Row>
       }
     >
-      <MarkdownText markdown={response} />
+      <MarkdownText markdown={response} canLookUp />
       {query.isTruncated && (
         <Text variant="caption" color="$dangerText">
           This answer was cut off. Ask a follow-up for the rest.

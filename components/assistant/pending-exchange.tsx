@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { MarkdownText } from '@/components/ui/markdown-text';
 import { Notice } from '@/components/ui/notice';
 import { Spinner } from '@/components/ui/spinner';
 import { describeAiFailure } from '@/hooks/failure-messages';
@@ -10,6 +9,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import type { PendingQuestion } from '@/stores/account/conversation-state';
 
 import { Exchange } from './exchange';
+import { MarkdownText } from './markdown-text';
 
 interface PendingExchangeProps {
   question: PendingQuestion;

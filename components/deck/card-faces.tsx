@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LookUpTerms } from '@/components/look-up/look-up-words';
 import { Text } from '@/components/ui/text';
 import { CardSection } from '@/components/word/card-section';
 import { Headword } from '@/components/word/headword';
@@ -29,7 +30,9 @@ export function CardBack({ word }: { word: Word }): ReactElement {
       <WordLesson word={word} headwordVariant="title" />
       {!mnemonic && word.synonyms.length > 0 && (
         <CardSection title="Synonyms">
-          <Text>{word.synonyms.join(', ')}</Text>
+          <Text>
+            <LookUpTerms terms={word.synonyms} />
+          </Text>
         </CardSection>
       )}
       {note !== '' && (

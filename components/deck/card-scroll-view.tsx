@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
+import { TapLookUpContext } from '@/components/look-up/look-up-words';
 import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
 import { MAX_TAP_DISTANCE } from '@/constants/theme';
 
@@ -32,7 +33,7 @@ export function CardScrollView({ panGesture, onTap, children }: CardScrollViewPr
       >
         <GestureDetector gesture={tapGesture} touchAction="pan-y">
           <View collapsable={false} style={styles.content} onTouchStart={onPressIn}>
-            {children}
+            <TapLookUpContext value={false}>{children}</TapLookUpContext>
           </View>
         </GestureDetector>
       </ScrollView>

@@ -67,8 +67,9 @@ export function FlipCard({ word, isFlipped, panGesture, onFlip }: FlipCardProps)
                 variant="caption"
                 color={isPressed ? '$linkText' : '$mutedText'}
                 maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                textAlign="center"
               >
-                Tap to flip
+                {isFlipped ? 'Tap to flip. Hold a word to look it up.' : 'Tap to flip'}
               </Text>
             )}
           </Touchable>

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { ReportButton } from '@/components/feedback/report-button';
+import { LookUpWords } from '@/components/look-up/look-up-words';
 import { Icon } from '@/components/ui/icon';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -56,7 +57,11 @@ export function FeedbackCard({
       {isMissRecorded && isCorrect && (
         <Text variant="caption">Your first spelling counts, so this word will come back.</Text>
       )}
-      {clue !== '' && <Text>{clue}</Text>}
+      {clue !== '' && (
+        <Text>
+          <LookUpWords text={clue} />
+        </Text>
+      )}
       {mainNotes.map((note, index) => (
         <TermRow key={index} {...note} />
       ))}

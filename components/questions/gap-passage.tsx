@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
+import { LookUpWords } from '@/components/look-up/look-up-words';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -22,9 +23,21 @@ export function GapPassage({ question, answer, editor }: AnswerProps): ReactElem
   const { fontScale } = useWindowDimensions();
   const tokens = parseGapTokens(question.text);
   const { partResults } = gradeAnswer(question, answer);
+  const solvedTokens = tokens.map((token) =>
+    typeof token === 'string'
+      ? token
+      : token.prefix + question.parts[token.partIndex]?.correctAnswers[0] + token.suffix,
+  );
+
+  function renderWord(word: string, index: number): ReactNode {
+    if (editor) return word;
+    const end = solvedTokens.slice(0, index + 1).join(' ').length;
+    return <LookUpWords text={solvedTokens.join(' ')} start={end - word.length} end={end} />;
+  }
 
   function renderToken(token: string | Gap, index: number): ReactElement {
-    if (typeof token === 'string') return <PassageText key={index} text={token} />;
+    if (typeof token === 'string')
+      return <PassageText key={index} text={renderWord(token, index)} />;
     const { partIndex } = token;
     const value = answer[partIndex]?.[0] ?? '';
     return (
@@ -61,7 +74,7 @@ export function GapPassage({ question, answer, editor }: AnswerProps): ReactElem
   );
 }
 
-function PassageText({ text }: { text: string }): ReactElement {
+function PassageText({ text }: { text: ReactNode }): ReactElement {
   return (
     <Text {...GAP_FONT} aria-hidden>
       {text}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LookUpWords } from '@/components/look-up/look-up-words';
 import { Text } from '@/components/ui/text';
 import { formatBlankNumber } from '@/shared/questions/format-labels';
 import { BLANK, type Answer, type Question } from '@/shared/questions/question';
@@ -10,7 +11,7 @@ const PASSAGE_FONT = { fontSize: 17, lineHeight: 26 };
 interface QuestionTextProps {
   question: Question;
   answer: Answer;
-  /** Fills the blanks with the correct options in place of the chosen ones. */
+  /** Fills the blanks with the correct options in place of the chosen ones, and enables look-up. */
   isGraded: boolean;
 }
 
@@ -20,7 +21,7 @@ export function QuestionText({ question, answer, isGraded }: QuestionTextProps):
   if (format === 'multiple-choice') {
     return (
       <Text variant="heading" testID="question-stem">
-        {text}
+        {isGraded ? <LookUpWords text={text} /> : text}
       </Text>
     );
   }
@@ -38,13 +39,26 @@ export function QuestionText({ question, answer, isGraded }: QuestionTextProps):
   }
 
   const segments = parseTextSegments(text);
-  const spokenText = segments.map(formatSegment).join('').replaceAll(BLANK, 'blank');
+  const segmentTexts = segments.map(formatSegment);
+  const fullText = segmentTexts.join('');
+  const spokenText = fullText.replaceAll(BLANK, 'blank');
+  const getOffset = (index: number): number => segmentTexts.slice(0, index).join('').length;
 
   return (
     <Text {...PASSAGE_FONT} aria-label={spokenText} testID="question-stem">
       {segments.map((segment, index) => {
         const isFilledBlank = segment.type === 'blank' && getBlankValue(segment.partIndex);
-        if (!isFilledBlank && segment.type !== 'marked') return formatSegment(segment);
+        const content = isGraded ? (
+          <LookUpWords
+            key={index}
+            text={fullText}
+            start={getOffset(index)}
+            end={getOffset(index + 1)}
+          />
+        ) : (
+          segmentTexts[index]
+        );
+        if (!isFilledBlank && segment.type !== 'marked') return content;
         return (
           <Text
             key={index}
@@ -53,7 +67,7 @@ export function QuestionText({ question, answer, isGraded }: QuestionTextProps):
             fontFamily="$heavy"
             textDecorationLine={isFilledBlank ? 'none' : 'underline'}
           >
-            {formatSegment(segment)}
+            {content}
           </Text>
         );
       })}

@@ -4,8 +4,10 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useOpenLookUp } from '@/hooks/look-up/use-open-look-up';
 import { openWord } from '@/hooks/navigation';
 import { useCatalog } from '@/hooks/use-catalog';
+import { isWordOrPhrase } from '@/shared/dictionary/text-terms';
 import { findTermWord, formatTermNote, type TermNote } from '@/shared/questions/answer-feedback';
 
 const ICONS = {
@@ -19,9 +21,11 @@ interface TermRowProps extends Omit<TermNote, 'status'> {
   status: keyof typeof ICONS;
 }
 
-/** A term and its note. It opens the term's entry, if there is one. */
+/** A term and its note. It opens the term's entry, or else looks it up, unless it is a whole definition. */
 export function TermRow({ term, note, wordId, status }: TermRowProps): ReactElement {
   const word = findTermWord(useCatalog(), { term, wordId });
+  const openLookUp = useOpenLookUp();
+  const isPressable = word !== undefined || isWordOrPhrase(term);
 
   function renderContent(isPressed: boolean): ReactElement {
     return (
@@ -31,16 +35,16 @@ export function TermRow({ term, note, wordId, status }: TermRowProps): ReactElem
           <Text fontFamily="$heavy">{note ? `${term}: ` : term}</Text>
           {note}
         </Text>
-        {word && <Icon name="chevron-forward" size={16} />}
+        {isPressable && <Icon name={word ? 'chevron-forward' : 'search'} size={16} />}
       </Row>
     );
   }
 
-  if (!word) return renderContent(false);
+  if (!isPressable) return renderContent(false);
   return (
     <Touchable
-      aria-label={`Open ${formatTermNote({ term, note })}`}
-      onPress={() => openWord(word.id)}
+      aria-label={`${word ? 'Open' : 'Look up'} ${formatTermNote({ term, note })}`}
+      onPress={() => (word ? openWord(word.id) : openLookUp(term))}
     >
       {renderContent}
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AiConsentSheet } from '@/components/assistant/ai-consent-sheet';
+import { LookUpSheet } from '@/components/look-up/look-up-sheet';
 import { AiLimitSheet } from '@/components/upgrades/ai-limit-sheet';
 import { useAccount, useRuntime } from '@/hooks/use-runtime';
 
@@ -22,6 +23,8 @@ export function GlobalSheets(): ReactElement | null {
           <AiLimitSheet account={account} onLimitRaised={sheet.onLimitRaised} onClose={onClose} />
         )
       );
+    case 'look_up':
+      return <LookUpSheet term={sheet.term} sentence={sheet.sentence} onClose={onClose} />;
     case undefined:
       return null;
   }

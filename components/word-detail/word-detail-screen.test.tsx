@@ -5,6 +5,7 @@ import { advanceTime, pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import { createGuestDevice, readStoredProgress, type TestDevice } from '@/e2e/support/test-device';
 import { createTestCatalog, getTestWord } from '@/e2e/support/test-words';
+import { getEnclosingText } from '@/e2e/support/text-queries';
 import type { Word } from '@/shared/catalog/word-schema';
 
 const MITIGATE: Word = {
@@ -48,7 +49,7 @@ describe('the entry', () => {
   });
 
   it('shows an inflected headword in bold', () => {
-    expect(screen.getByText('mitigated')).toHaveStyle({ fontFamily: FONT_FAMILIES.heavy });
+    expect(getEnclosingText('mitigated')).toHaveStyle({ fontFamily: FONT_FAMILIES.heavy });
   });
 
   it.each(['alleviate', 'exacerbate'])('opens the related word %s', async (wordId) => {

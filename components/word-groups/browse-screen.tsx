@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ExamMenu } from '@/components/exam/exam-menu';
+import { PassageRow } from '@/components/look-up/passage-row';
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
@@ -44,7 +45,11 @@ export function BrowseScreen(): ReactElement {
       </ContentColumn>
       {sections.length > 0 ? (
         // A new key scrolls the list to the top.
-        <GroupList key={`${selectedTitle}/${searchText}`} sections={sections} />
+        <GroupList
+          key={`${selectedTitle}/${searchText}`}
+          sections={sections}
+          header={selectedTitle || searchText ? undefined : <PassageRow />}
+        />
       ) : (
         <EmptyState
           title="Nothing here matches"

@@ -35,7 +35,12 @@ function renderGroupItem({ group, sectionTitle }: GroupItem): ReactElement {
   );
 }
 
-export function GroupList({ sections }: { sections: GroupSection[] }): ReactElement {
+interface GroupListProps {
+  sections: GroupSection[];
+  header?: ReactElement;
+}
+
+export function GroupList({ sections, header }: GroupListProps): ReactElement {
   const items = sections.flatMap(({ title, groups }) =>
     groups.map((group, index) => ({
       id: `${group.key.type}/${group.key.id}`,
@@ -43,5 +48,5 @@ export function GroupList({ sections }: { sections: GroupSection[] }): ReactElem
       sectionTitle: index === 0 ? title : undefined,
     })),
   );
-  return <RowList items={items} renderRow={renderGroupItem} />;
+  return <RowList items={items} renderRow={renderGroupItem} header={header} />;
 }

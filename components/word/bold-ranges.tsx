@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 
+import { LookUpWords } from '@/components/look-up/look-up-words';
 import { Text } from '@/components/ui/text';
 import type { TextRange } from '@/shared/catalog/headword-match';
 
@@ -11,17 +12,17 @@ interface BoldRangesProps {
   ranges: TextRange[];
 }
 
-/** Shows `text` with its `ranges` in bold. */
+/** Shows `text` with its `ranges` in bold. Its words can be looked up. */
 export function BoldRanges({ text, ranges }: BoldRangesProps): ReactElement {
   return (
     <Text {...TEXT_SIZE} flexShrink={1}>
-      {text.slice(0, ranges[0]?.start)}
+      <LookUpWords text={text} end={ranges[0]?.start} />
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
           <Text {...TEXT_SIZE} fontFamily="$heavy">
-            {text.slice(start, end)}
+            <LookUpWords text={text} start={start} end={end} />
           </Text>
-          {text.slice(end, ranges[index + 1]?.start)}
+          <LookUpWords text={text} start={end} end={ranges[index + 1]?.start} />
         </Fragment>
       ))}
     </Text>

@@ -5,6 +5,7 @@ import { pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import { createGuestDevice } from '@/e2e/support/test-device';
 import { createTestCatalog, getTestWord } from '@/e2e/support/test-words';
+import { getEnclosingText } from '@/e2e/support/text-queries';
 import type { WordDetails } from '@/shared/catalog/word-details-schema';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -51,7 +52,7 @@ describe('the back of a card', () => {
   });
 
   it("shows the mnemonic's hook in bold", () => {
-    expect(screen.getByText('DUR')).toHaveStyle({ fontFamily: FONT_FAMILIES.heavy });
+    expect(getEnclosingText('DUR')).toHaveStyle({ fontFamily: FONT_FAMILIES.heavy });
   });
 
   it("opens a morpheme's root", async () => {

@@ -4,6 +4,7 @@ import { clickControl } from './preview';
 import { visitAssistant } from './scenarios/assistant';
 import type { CaptureScreen } from './scenarios/capture';
 import { visitFlashcards, visitLongestWord } from './scenarios/flashcards';
+import { visitLookUp } from './scenarios/look-up';
 import { visitMyWords } from './scenarios/my-words';
 import { visitOnboarding } from './scenarios/onboarding';
 import { visitPlan, visitStudy } from './scenarios/plan';
@@ -37,6 +38,7 @@ export async function visitEveryScreen(
     visitStudy,
     visitWordGroups,
     visitMyWords,
+    visitLookUp,
     visitImport,
   ]) {
     await visitScreens(page, captureScreen);
