@@ -1,4 +1,6 @@
-const NODE_DIRECTORIES = ['data', 'scripts', 'server', 'shared'];
+/** Tests of the services that wrap a native module. They render nothing, but need a phone preset. */
+const NATIVE_SERVICE_TESTS = '**/services/*/{expo,native,file-audio,browser-identity}-*.test.ts';
+const BROWSER_TESTS = '**/e2e/browser/**/*.test.ts';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 function createPhoneProject(platform) {
@@ -14,10 +16,7 @@ function createPhoneProject(platform) {
       ],
     },
     setupFilesAfterEnv: ['<rootDir>/e2e/support/jest-setup.ts'],
-    testPathIgnorePatterns: [
-      '/node_modules/',
-      `<rootDir>/(${NODE_DIRECTORIES.join('|')}|e2e/browser)/`,
-    ],
+    testMatch: ['**/*.test.tsx', `**/*.test.${platform}.ts`, NATIVE_SERVICE_TESTS],
     transformIgnorePatterns: [
       '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@tamagui|@shopify/flash-list|standard-navigation))',
     ],
@@ -29,7 +28,7 @@ const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   moduleNameMapper,
-  testMatch: [`<rootDir>/{${NODE_DIRECTORIES.join(',')}}/**/*.test.ts`],
+  testMatch: ['**/*.test.ts', `!${NATIVE_SERVICE_TESTS}`, `!${BROWSER_TESTS}`],
   transformIgnorePatterns: [
     '/node_modules/(?!(jose|oauth2-mock-server|is-plain-obj|cmu-pronouncing-dictionary)/)',
   ],
@@ -38,7 +37,7 @@ const nodeProject = {
 const browserProject = {
   ...nodeProject,
   displayName: 'browser',
-  testMatch: ['<rootDir>/e2e/browser/**/*.test.ts'],
+  testMatch: [BROWSER_TESTS],
 };
 
 module.exports = {
