@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { changeAppState, pressControl } from '@/e2e/support/interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
-import { createGuestDevice, seedProgress } from '@/e2e/support/test-device';
+import {
+  accessStoredData,
+  createGuestDevice,
+  seedProgress,
+  type TestDevice,
+} from '@/e2e/support/test-device';
 import { findTestWord, getTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { EXAM_CODES } from '@/shared/catalog/exams';
@@ -16,6 +21,32 @@ it('says when bookmarked words come', async () => {
   await renderApp(device);
 
   expect(screen.getByLabelText('Your bookmarks, 5 new words, coming today')).toBeOnTheScreen();
+});
+
+describe("today's timed set", () => {
+  async function renderWithExamDate(examDate: string): Promise<TestDevice> {
+    jest.useFakeTimers({ now: new Date(2027, 0, 7, 12) });
+    const device = await createGuestDevice();
+    await accessStoredData(device, ({ settings }) => settings.changeSettings({ examDate }));
+    await renderApp(device);
+    return device;
+  }
+
+  it('is not offered eight days before the exam', async () => {
+    await renderWithExamDate('2027-01-15');
+
+    expect(screen.queryByText("Today's timed set")).toBeNull();
+  });
+
+  it('starts seven days before the exam, and can be continued after a restart', async () => {
+    const device = await renderWithExamDate('2027-01-14');
+    await pressControl(/^Today's timed set/);
+    await screen.findByTestId('question-stem');
+
+    await renderApp(device);
+
+    expect(await screen.findByText('Continue where you left off')).toBeOnTheScreen();
+  });
 });
 
 describe('the progress counts', () => {

@@ -9,9 +9,9 @@ import { Mascot } from '@/components/ui/mascot';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { EXTRA_MINUTES } from '@/stores/study-session';
 import type { PlanOverview } from '@/shared/plan/plan-overview';
 import { getDailyBudgetMs } from '@/shared/plan/study-pace';
+import { EXTRA_MINUTES } from '@/stores/study-session';
 
 export function PlanCard({ overview }: { overview: PlanOverview }): ReactElement {
   const percentage = Math.floor(100 * (1 - overview.remainingMs / getDailyBudgetMs(overview)));
@@ -33,9 +33,9 @@ export function PlanCard({ overview }: { overview: PlanOverview }): ReactElement
                   <Text variant="overline" color="$textOnFill" flexShrink={1}>
                     {daysLeft}
                   </Text>
-                  <Icon name="pencil" size={14} color="textOnFill" />
+                  <Icon name="create-outline" size={16} color="textOnFill" />
                 </Row>
-                <Text variant="title" color="$textOnFill" fontSize={26} lineHeight={34}>
+                <Text variant="display" color="$textOnFill" fontSize={26} lineHeight={34}>
                   {timeLeft}
                 </Text>
               </Column>

@@ -1,5 +1,5 @@
-import { addDays, type LocalDate } from '@/shared/time/local-date';
 import { TARGET_RECALL } from '@/shared/review/scheduler';
+import { addDays, type LocalDate } from '@/shared/time/local-date';
 
 import { estimateCoverage, FIRST_DAY_ANSWERS_PER_WORD } from './coverage';
 import { getLevelNumber, LEVEL_SIZE } from './levels';

@@ -42,7 +42,7 @@ export interface SettingsFields {
   isSoundEnabled: boolean;
   examDate: LocalDate | null;
   dailyMinutes: number;
-  /** The placement check's result: the number of frequency bands that the plan defers. */
+  /** Only version 1.0 reads this. It is kept so that such a device's settings sync whole. */
   knownBandCount: number;
 }
 
