@@ -91,17 +91,12 @@ export async function clickLocator(locator: Locator): Promise<void> {
   lastTapByPage.set(page, { pageX, pageY, timestamp: Date.now() });
 }
 
+const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab'] as const;
+
 /** Clicks the frontmost control whose accessible name is `name`. */
 export async function clickControl(page: Page, name: string | RegExp): Promise<void> {
-  const findByRole = (role: 'button' | 'radio' | 'switch' | 'tab'): ReturnType<Page['getByRole']> =>
-    page.getByRole(role, { name, exact: true });
-  await clickLocator(
-    findByRole('button')
-      .or(findByRole('radio'))
-      .or(findByRole('switch'))
-      .or(findByRole('tab'))
-      .last(),
-  );
+  const locators = CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }));
+  await clickLocator(locators.reduce((union, locator) => union.or(locator)).last());
 }
 
 /** Presses the mouse in the middle of the page and moves it, without releasing it. */
