@@ -48,12 +48,11 @@ export function createReviewStore({
   clock,
 }: LearnerContext): ReviewStore {
   const scope = { ownerId, collection: 'reviewStates' };
-  const store = createStore(() => ({ states: new ImmutableMap<WordReviewState>() }));
+  const store = createStore(() => ({
+    states: new ImmutableMap((state: WordReviewState) => state.wordId),
+  }));
   /** The reviews added since launch or since their word's last replay, so that an undo needs no read. */
   const recentLogs = new Map<string, WordLog>();
-
-  const toEntries = (states: WordReviewState[]): [string, WordReviewState][] =>
-    states.map((state) => [state.wordId, state]);
 
   function listWordIds(): string[] {
     const states = store.getState().states.listValues();
@@ -62,8 +61,9 @@ export function createReviewStore({
 
   function saveStates(newStates: WordReviewState[]): void {
     if (newStates.length === 0) return;
-    database.writeStatement(buildUpsert(scope, toEntries(newStates), false));
-    store.setState(({ states }) => ({ states: states.withEntries(toEntries(newStates)) }));
+    const entries = newStates.map((state): [string, WordReviewState] => [state.wordId, state]);
+    database.writeStatement(buildUpsert(scope, entries, false));
+    store.setState(({ states }) => ({ states: states.withValues(newStates) }));
   }
 
   function deleteStates(wordIds: string[]): void {
@@ -149,7 +149,7 @@ export function createReviewStore({
     listWordIds,
     async loadStates() {
       const { sent } = await selectRecords<WordReviewState>(database, scope, { type: 'all' });
-      store.setState(({ states }) => ({ states: states.withEntries(toEntries(sent)) }));
+      store.setState(({ states }) => ({ states: states.withValues(sent) }));
     },
     async loadLogs(wordIds) {
       if (wordIds.length > 0)

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array/compact';
+import { zip } from 'es-toolkit/array/zip';
 import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
 
@@ -54,10 +56,8 @@ export interface Catalog
 
 /** Orders the words of all exams by their best rank in any exam. */
 function interleaveStudyOrders(studyOrders: CatalogData['studyOrders']): string[] {
-  const rankedIds = EXAM_CODES.flatMap((exam) =>
-    studyOrders[exam].map((wordId, rank) => ({ wordId, rank })),
-  ).sort((left, right) => left.rank - right.rank || (left.wordId < right.wordId ? -1 : 1));
-  return [...new Set(rankedIds.map(({ wordId }) => wordId))];
+  const wordIdsByRank = zip(...EXAM_CODES.map((exam) => studyOrders[exam]));
+  return [...new Set(wordIdsByRank.flatMap((wordIds) => compact(wordIds).sort()))];
 }
 
 /** Of several entries that list one form, an inflection's own comes first, and then the shortest headword. */
@@ -71,11 +71,14 @@ export function createCatalog(
   { listDetails, getTranslations, listRoots, listTopics }: CatalogLoaders,
 ): Catalog {
   const wordsById = new Map<string, Word>();
-  const wordsByVariantId = new Map<string, Word>();
-  for (const word of words) {
-    wordsById.set(word.id, word);
-    word.spellingVariants?.forEach((variant) => wordsByVariantId.set(toWordId(variant), word));
-  }
+  for (const word of words) wordsById.set(word.id, word);
+
+  const indexVariants = once(() => {
+    const wordsByVariantId = new Map<string, Word>();
+    for (const word of words)
+      word.spellingVariants?.forEach((variant) => wordsByVariantId.set(toWordId(variant), word));
+    return wordsByVariantId;
+  });
 
   const indexDetails = memoize(
     (letter: string) => new Map(listDetails(letter).map((details) => [details.id, details])),
@@ -106,7 +109,7 @@ export function createCatalog(
     getWord: (wordId) => wordsById.get(wordId),
     findWord(term) {
       const termId = toWordId(term);
-      return wordsById.get(termId) ?? wordsByVariantId.get(termId);
+      return wordsById.get(termId) ?? indexVariants().get(termId);
     },
     findFamilyMember: (term) => indexFamilyMembers().get(toWordId(term)),
     listWords: memoize((exam: ExamSelection) =>

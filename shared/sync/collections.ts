@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { z } from 'zod';
 
 import { aiQuerySchema, type AiQuery } from '@/shared/assistant/ai-query';
@@ -57,11 +58,14 @@ export interface CollectionDefinition<Item, Name extends string = string> {
   isLazy?: boolean;
 }
 
-// A pull validates thousands of records, and a compiled schema is several times as fast on Hermes.
+/** For validating records in bulk. On Hermes, compiling takes about 10 ms and makes a schema several times as fast. */
+export const getCompiledSchema = memoize(({ schema }: CollectionDefinition<object>) =>
+  z.compile(schema),
+);
 
 export const PROGRESS_COLLECTION: CollectionDefinition<WordProgress, 'progress'> = {
   name: 'progress',
-  schema: z.compile(wordProgressSchema),
+  schema: wordProgressSchema,
   getId: (record) => record.wordId,
   mergeRecords: mergeProgressChange,
   rebaseChange: rebaseProgressChange,
@@ -95,7 +99,7 @@ const LIST_MEMBER_COLLECTION: CollectionDefinition<ListMember, 'listMembers'> = 
 
 export const REVIEW_COLLECTION: CollectionDefinition<Review, 'reviews'> = {
   name: 'reviews',
-  schema: z.compile(reviewSchema),
+  schema: reviewSchema,
   getId: (review) => review.id,
   mergeRecords: mergeReviews,
   mapTimestamps: mapReviewTimestamps,
@@ -104,7 +108,7 @@ export const REVIEW_COLLECTION: CollectionDefinition<Review, 'reviews'> = {
 
 export const QUIZ_SESSION_COLLECTION: CollectionDefinition<QuizSession, 'quizSessions'> = {
   name: 'quizSessions',
-  schema: z.compile(quizSessionSchema),
+  schema: quizSessionSchema,
   getId: (session) => session.id,
   mergeRecords: mergeQuizSessions,
   isLazy: true,
@@ -112,7 +116,7 @@ export const QUIZ_SESSION_COLLECTION: CollectionDefinition<QuizSession, 'quizSes
 
 const PRACTICE_SESSION_COLLECTION: CollectionDefinition<PracticeSession, 'practiceSessions'> = {
   name: 'practiceSessions',
-  schema: z.compile(practiceSessionSchema),
+  schema: practiceSessionSchema,
   getId: (session) => session.id,
   mergeRecords: mergePracticeSessions,
   mapTimestamps: mapPracticeTimestamps,
@@ -121,7 +125,7 @@ const PRACTICE_SESSION_COLLECTION: CollectionDefinition<PracticeSession, 'practi
 
 const QUESTION_RESULT_COLLECTION: CollectionDefinition<QuestionResult, 'questionResults'> = {
   name: 'questionResults',
-  schema: z.compile(questionResultSchema),
+  schema: questionResultSchema,
   getId: (result) => result.questionId,
   mergeRecords: mergeQuestionResults,
   mapTimestamps: (result, mapTimestamp) => ({

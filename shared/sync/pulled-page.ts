@@ -4,7 +4,12 @@ import { resetsSchema } from '@/shared/progress/resets';
 import { settingsSchema } from '@/shared/settings/settings';
 import { timestampSchema } from '@/shared/time/timestamp';
 
-import { mapCollections, type AnyCollection, type RecordLists } from './collections';
+import {
+  getCompiledSchema,
+  mapCollections,
+  type AnyCollection,
+  type RecordLists,
+} from './collections';
 import type { PullResponse } from './sync-protocol';
 
 /** What this version of the app can read of a page. */
@@ -35,7 +40,7 @@ function readPage(envelope: z.infer<typeof pageEnvelopeSchema>): PulledPage {
       return [];
     }
     return values.flatMap((value: object | null) => {
-      const { data: record } = collection.schema.safeParse(value);
+      const { data: record } = getCompiledSchema(collection).safeParse(value);
       if (!record) unreadableKeys.push(getRecordKey(collection, value ?? {}));
       return record ?? [];
     });

@@ -4,7 +4,12 @@ import { resetsSchema, type Resets } from '@/shared/progress/resets';
 import { settingsSchema, type Settings } from '@/shared/settings/settings';
 import { timestampSchema, type Timestamp } from '@/shared/time/timestamp';
 
-import { mapCollections, PUSHED_COLLECTIONS, type RecordLists } from './collections';
+import {
+  getCompiledSchema,
+  mapCollections,
+  PUSHED_COLLECTIONS,
+  type RecordLists,
+} from './collections';
 
 /** The most records in one push, and in one page of a pull. */
 export const MAX_RECORDS_PER_REQUEST = 1000;
@@ -23,7 +28,10 @@ export function createEmptyChangeSet(): ChangeSet {
 const changeSetSchema = z
   .object({
     ...Object.fromEntries(
-      PUSHED_COLLECTIONS.map(({ name, schema }) => [name, z.array(schema).default([])]),
+      PUSHED_COLLECTIONS.map((collection) => [
+        collection.name,
+        z.array(z.lazy(() => getCompiledSchema(collection))).default([]),
+      ]),
     ),
     settings: settingsSchema.nullish(),
     resets: resetsSchema.nullish(),

@@ -2,24 +2,33 @@ import fc from 'fast-check';
 
 import { ImmutableMap } from './immutable-map';
 
-const ORIGINAL = new ImmutableMap<number>().withEntries([
-  ['a', 1],
-  ['b', 2],
+interface Item {
+  key: string;
+  count: number;
+}
+
+const EMPTY_MAP = new ImmutableMap((item: Item) => item.key);
+const ORIGINAL = EMPTY_MAP.withValues([
+  { key: 'a', count: 1 },
+  { key: 'b', count: 2 },
 ]);
 
-it('withEntries replaces and adds values, and leaves the original unchanged', () => {
-  const map = ORIGINAL.withEntries([
-    ['a', 0],
-    ['c', 3],
+const listCounts = (map: ImmutableMap<Item>): number[] =>
+  map.listValues().map(({ count }) => count);
+
+it('withValues replaces and adds values, and leaves the original unchanged', () => {
+  const map = ORIGINAL.withValues([
+    { key: 'a', count: 0 },
+    { key: 'c', count: 3 },
   ]);
 
-  expect(map.listValues()).toEqual([0, 2, 3]);
-  expect(ORIGINAL.listValues()).toEqual([1, 2]);
+  expect(listCounts(map)).toEqual([0, 2, 3]);
+  expect(listCounts(ORIGINAL)).toEqual([1, 2]);
 });
 
 it('withoutKeys removes values, and leaves the original unchanged', () => {
-  expect(ORIGINAL.withoutKeys(['a', 'c']).listValues()).toEqual([2]);
-  expect(ORIGINAL.listValues()).toEqual([1, 2]);
+  expect(listCounts(ORIGINAL.withoutKeys(['a', 'c']))).toEqual([2]);
+  expect(listCounts(ORIGINAL)).toEqual([1, 2]);
 });
 
 it('withoutKeys returns the same map if it has none of the keys', () => {
@@ -28,19 +37,19 @@ it('withoutKeys returns the same map if it has none of the keys', () => {
 
 it('has in every version the content of a Map that got the same changes', () => {
   const keys = fc.nat(400).map(String);
-  // Some changes fit the recent entries, and others make a new base.
+  // Some changes fit the recent values, and others make a new base.
   const changes = fc.record({
-    entries: fc.array(fc.tuple(keys, fc.nat()), { maxLength: 250, size: 'max' }),
+    items: fc.array(fc.record({ key: keys, count: fc.nat() }), { maxLength: 250, size: 'max' }),
     removedKeys: fc.array(keys, { maxLength: 1 }),
   });
 
   fc.assert(
     fc.property(fc.array(changes, { maxLength: 8 }), (steps) => {
-      let map = new ImmutableMap<number>();
-      const model = new Map<string, number>();
-      const versions = steps.map(({ entries, removedKeys }) => {
-        map = map.withEntries(entries).withoutKeys(removedKeys);
-        entries.forEach(([key, value]) => model.set(key, value));
+      let map = EMPTY_MAP;
+      const model = new Map<string, Item>();
+      const versions = steps.map(({ items, removedKeys }) => {
+        map = map.withValues(items).withoutKeys(removedKeys);
+        items.forEach((item) => model.set(item.key, item));
         removedKeys.forEach((key) => model.delete(key));
         return { actual: map, expected: new Map(model) };
       });

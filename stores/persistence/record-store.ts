@@ -38,12 +38,10 @@ export function createRecordStore<Item>(
 ): RecordStore<Item> {
   const scope = { ownerId, collection: name };
   const store = createStore<RecordState<Item>>(() => ({
-    records: new ImmutableMap(),
-    unsentRecords: new ImmutableMap(),
+    records: new ImmutableMap(getId),
+    unsentRecords: new ImmutableMap(getId),
   }));
 
-  const toEntries = (records: Item[]): [string, Item][] =>
-    records.map((record) => [getId(record), record]);
   const getLoadedCopy = (record: Item): Item | undefined =>
     store.getState().records.get(getId(record));
   const getUnsentCopy = (record: Item): Item | undefined =>
@@ -51,12 +49,12 @@ export function createRecordStore<Item>(
 
   function writeRecords(changedRecords: Item[], isUnsent: boolean): void {
     if (changedRecords.length === 0) return;
-    const entries = toEntries(changedRecords);
+    const entries = changedRecords.map((record): [string, Item] => [getId(record), record]);
     database.writeStatement(buildUpsert(scope, entries, isUnsent));
     store.setState(({ records, unsentRecords }) => ({
-      records: records.withEntries(entries),
+      records: records.withValues(changedRecords),
       unsentRecords: isUnsent
-        ? unsentRecords.withEntries(entries)
+        ? unsentRecords.withValues(changedRecords)
         : unsentRecords.withoutKeys(changedRecords.map(getId)),
     }));
   }
@@ -66,14 +64,14 @@ export function createRecordStore<Item>(
     async loadRecords(filter) {
       const { sent, unsent } = await selectRecords<Item>(database, scope, filter);
       const { records, unsentRecords } = store.getState();
-      const listNewEntries = (storedRecords: Item[]): [string, Item][] =>
-        toEntries(storedRecords).filter(([id]) => !records.get(id));
-      const unsentEntries = listNewEntries(unsent);
-      const entries = listNewEntries(sent).concat(unsentEntries);
-      if (entries.length === 0) return;
+      const omitLoadedRecords = (stored: Item[]): Item[] =>
+        records.size === 0 ? stored : stored.filter((record) => !getLoadedCopy(record));
+      const newUnsentRecords = omitLoadedRecords(unsent);
+      const newRecords = omitLoadedRecords(sent).concat(newUnsentRecords);
+      if (newRecords.length === 0) return;
       store.setState({
-        records: records.withEntries(entries),
-        unsentRecords: unsentRecords.withEntries(unsentEntries),
+        records: records.withValues(newRecords),
+        unsentRecords: unsentRecords.withValues(newUnsentRecords),
       });
     },
     saveRecords(records) {

@@ -3,7 +3,11 @@ import { z } from 'zod';
 
 import { deckQuerySchema } from '@/shared/deck/deck';
 import type { WordProgress } from '@/shared/progress/word-progress';
-import { PROGRESS_COLLECTION, type CollectionDefinition } from '@/shared/sync/collections';
+import {
+  getCompiledSchema,
+  PROGRESS_COLLECTION,
+  type CollectionDefinition,
+} from '@/shared/sync/collections';
 import { timestampSchema } from '@/shared/time/timestamp';
 
 import { DEVICE_COLLECTIONS } from './synced-collections';
@@ -82,7 +86,8 @@ export function parseShard(collection: string, text: string): ShardEntry[] {
   const valueSchema = VALUE_SCHEMAS[collection];
   if (valueSchema) return [{ record: valueSchema.parse(data), isUnsent: false }];
 
-  const schema = findDefinition(collection)?.schema ?? z.never();
+  const definition = findDefinition(collection);
+  const schema = definition ? getCompiledSchema(definition) : z.never();
   return z.array(z.object({ record: schema, isUnsent: z.boolean() })).parse(data);
 }
 
