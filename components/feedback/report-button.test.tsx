@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
 import { pressControl, setOnline } from '@/e2e/support/interactions';
-import { startPractice } from '@/e2e/support/quiz-interactions';
+import { chooseAnswer, startPractice } from '@/e2e/support/quiz-interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
 import { interceptRoute } from '@/e2e/support/server-faults';
 import type { TestDevice } from '@/e2e/support/test-device';
@@ -24,11 +24,14 @@ it('reports an answer with its question', async () => {
   expect(await sendReport(device, 'Report answer')).toMatch(/sample answer.*Question: Hello/);
 });
 
-it('reports a quiz question with its options', async () => {
+it('reports a quiz question with its options and key', async () => {
   const device = await renderGuestApp('/quiz');
   await startPractice('Exam practice');
+  await chooseAnswer(device, 'correct');
 
-  expect(await sendReport(device, 'Report question')).toMatch(/Reported question(.+•){4}/);
+  expect(await sendReport(device, 'Report question')).toMatch(
+    /Reported question([^|]+\|){5,} Key: /,
+  );
 });
 
 it('reports a word entry', async () => {

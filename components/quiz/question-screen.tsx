@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { QuestionView } from '@/components/questions/question-view';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/hooks/navigation';
 import { useQuestionTimer } from '@/hooks/quiz/use-question-timer';
@@ -10,8 +11,6 @@ import { useLearnerStores } from '@/hooks/use-runtime';
 import type { Answer } from '@/shared/questions/question';
 import type { QuizItem } from '@/shared/quiz/practice-session';
 import { countAnsweredItems, type Quiz } from '@/shared/quiz/quiz';
-
-import { QuestionToolbar } from './question-toolbar';
 
 interface QuestionScreenProps {
   quiz: Quiz;
@@ -52,12 +51,7 @@ export function QuestionScreen({
         mode="practice"
         question={item.question}
         header={
-          <QuestionToolbar
-            question={item.question}
-            isGraded={item.answer !== null}
-            completedCount={countAnsweredItems(quiz)}
-            questionCount={questionCount}
-          />
+          <ProgressBar label="Quiz progress" value={countAnsweredItems(quiz)} max={questionCount} />
         }
         continueLabel={questionNumber < questionCount ? 'Next question' : 'See results'}
         onAnswer={submitAnswer}

@@ -5,13 +5,13 @@ import { QuestionView } from '@/components/questions/question-view';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/hooks/navigation';
 import { useQuiz } from '@/hooks/quiz/use-quizzes';
 import { useChangeAnnouncement } from '@/hooks/use-change-announcement';
 
 import { QuestionPager } from './question-pager';
-import { QuestionToolbar } from './question-toolbar';
 
 /** The questions of a completed quiz, each with the learner's answer and its explanation. */
 export function QuizReviewScreen(): ReactElement {
@@ -36,14 +36,7 @@ export function QuizReviewScreen(): ReactElement {
         mode="review"
         question={item.question}
         answer={item.answer ?? []}
-        header={
-          <QuestionToolbar
-            question={item.question}
-            isGraded
-            completedCount={questionIndex + 1}
-            questionCount={items.length}
-          />
-        }
+        header={<ProgressBar label="Quiz progress" value={questionIndex + 1} max={items.length} />}
         footer={
           <QuestionPager
             questionIndex={questionIndex}

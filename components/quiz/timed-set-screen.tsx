@@ -4,6 +4,7 @@ import { QuestionView } from '@/components/questions/question-view';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/hooks/navigation';
 import { useQuestionTimer } from '@/hooks/quiz/use-question-timer';
@@ -14,7 +15,6 @@ import { formatCount } from '@/shared/text/format-count';
 
 import { Countdown } from './countdown';
 import { QuestionPager } from './question-pager';
-import { QuestionToolbar } from './question-toolbar';
 
 export function TimedSetScreen({ quiz }: { quiz: Quiz }): ReactElement {
   const { id, items, questionCount } = quiz;
@@ -51,14 +51,7 @@ export function TimedSetScreen({ quiz }: { quiz: Quiz }): ReactElement {
           mode="timed"
           question={item.question}
           answer={item.answer ?? []}
-          header={
-            <QuestionToolbar
-              question={item.question}
-              isGraded={false}
-              completedCount={completedCount}
-              questionCount={questionCount}
-            />
-          }
+          header={<ProgressBar label="Quiz progress" value={completedCount} max={questionCount} />}
           footer={
             <QuestionPager
               questionIndex={questionIndex}

@@ -5,12 +5,14 @@ import {
   signInTestUser,
   type TestClient,
 } from '@/e2e/support/test-client';
+import { createTestSession, findTestQuestion } from '@/e2e/support/test-questions';
 import {
   createManyProgressRecords,
   createProgress,
   createQuizSession,
   createTimestamp,
 } from '@/e2e/support/test-records';
+import { setAnswer } from '@/shared/quiz/practice-transitions';
 import { DEFAULT_SETTINGS } from '@/shared/settings/settings';
 import { changeFields } from '@/shared/sync/field-merge';
 
@@ -112,6 +114,20 @@ describe.each(setUpBothServers())('/sync on %s', (_name, createClient) => {
     });
 
     expect((await pullPage(client)).quizSessions).toMatchObject([session]);
+  });
+
+  it('merges the answers of a practice session question by question', async () => {
+    const question = findTestQuestion('toefl-complete-the-words');
+    const session = createTestSession('exam', [question, question]);
+
+    for (const index of [0, 1]) {
+      const copy = setAnswer(session, index, [[`text ${index}`]], createTimestamp(index));
+      await client.put('/sync', { practiceSessions: [copy] });
+    }
+
+    expect((await pullPage(client)).practiceSessions).toMatchObject([
+      { items: [{ answer: [['text 0']] }, { answer: [['text 1']] }] },
+    ]);
   });
 
   it('returns only the records changed after the cursor', async () => {
