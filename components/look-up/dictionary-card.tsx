@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card, Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import { Headword } from '@/components/word/headword';
 import { PronounceButton } from '@/components/word/pronounce-button';
 import { useSaveWord } from '@/hooks/my-words/use-save-word';
 import type { DictionaryEntry } from '@/shared/dictionary/dictionary-entry';
 import { toCustomWordId, toWord, type CustomEntry } from '@/shared/my-words/custom-word';
 
+import { DictionaryCredit } from './dictionary-credit';
 import { SenseList } from './sense-list';
 
 interface DictionaryCardProps {
@@ -39,9 +39,7 @@ export function DictionaryCard({ entry, sentence }: DictionaryCardProps): ReactE
       </Row>
       <SenseList senses={entry.senses} selectedSense={sense} onSelect={setSense} />
       <Button label="Add to my words" icon="add" onPress={() => saveWord(customEntry)} />
-      <Text variant="caption" textAlign="center">
-        WordNet 3.1 © Princeton University
-      </Text>
+      <DictionaryCredit />
     </Card>
   );
 }

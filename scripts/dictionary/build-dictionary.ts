@@ -15,7 +15,8 @@ const OUTPUT_PATH = 'assets/dictionary.db';
 
 const EXCEPTION_LISTS = [
   ['noun', nounExceptions],
-  ['verb', verbExceptions],
+  // Without the added form, "does" is the plural of "doe".
+  ['verb', { ...verbExceptions, does: 'do' }],
   ['adjective', adjectiveExceptions],
 ] as const;
 

@@ -22,7 +22,10 @@ const FILE_EXTENSIONS: [PartOfSpeech, string][] = [
 const OFFENSIVE_POINTER_PATTERN = / ;u (06730109|06731706|07139048) n /;
 /** Some synsets have the label only in their definition. */
 const OFFENSIVE_LABEL_PATTERN =
-  /\((ethnic|racial) slur\)|\b(offensive|obscene|vulgar|derogatory|disparaging|insulting) (\w+ )?(terms?|names?|words?|slang) (for|of|used)\b/i;
+  /\((ethnic|racial) slur\)|\b(offensive|obscene|vulgar|derogatory|disparaging|pejorative|insulting)\)? (\w+ )?(terms?|names?|words?|slang) (for|of|used)\b/i;
+
+/** WordNet has no grammar words, only rare nouns with their spelling, such as the unit "are". */
+const MISLEADING_NOUNS = new Set(['a', 'are', 'at', 'he', 'i', 'in', 'or', 'so']);
 
 interface Synset extends Gloss {
   words: string[];
@@ -80,6 +83,7 @@ function readIndex(partOfSpeech: PartOfSpeech, fileExtension: string): Lemma[] {
       .flatMap((offset) => synsetsByOffset.get(offset) ?? [])
       // `headword` is in lower case, so this omits proper nouns.
       .filter(({ words }) => partOfSpeech !== 'noun' || words.includes(headword))
+      .filter(() => partOfSpeech !== 'noun' || !MISLEADING_NOUNS.has(headword))
       .slice(0, MAX_SENSE_COUNT)
       .map((synset) => toSense(headword, partOfSpeech, synset));
     return { headword, senses, taggedSenseCount: Number(taggedSenseCount) };

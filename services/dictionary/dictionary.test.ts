@@ -20,6 +20,8 @@ describe('lookUpTerms', () => {
   it.each([
     [' Stevedores', 'stevedore'],
     ['geese', 'goose'],
+    ['are', 'be'],
+    ['does', 'do'],
     ['took off', 'take off'],
     ['carbon dioxide', 'carbon dioxide'],
     ['procrustean', 'procrustean'],
@@ -30,9 +32,12 @@ describe('lookUpTerms', () => {
     expect((await lookUpTerm(term))?.headword).toBe(expectedHeadword);
   });
 
-  it('returns only the part of speech that has the inflection', async () => {
-    const entry = await lookUpTerm('ran');
-    expect(entry?.senses.map((sense) => sense.partOfSpeech)).toEqual(['verb', 'verb', 'verb']);
+  it.each([
+    ['ran', ['verb']],
+    ['runs', ['verb', 'noun']],
+  ])('returns only the parts of speech that have the form %s', async (term, expected) => {
+    const entry = await lookUpTerm(term);
+    expect(new Set(entry?.senses.map((sense) => sense.partOfSpeech))).toEqual(new Set(expected));
   });
 
   it.each(['', 'his', 'Chicago', '猫', '%', `"'); DROP TABLE entries; --`])(

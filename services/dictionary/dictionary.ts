@@ -1,13 +1,13 @@
 import type { SqlFileConnection } from '@/services/storage/sqlite';
 import { listBaseForms, type BaseForm, type IrregularForms } from '@/shared/catalog/base-forms';
 import { toWordId } from '@/shared/catalog/word-id';
-import type { PartOfSpeech } from '@/shared/catalog/word-schema';
+import { PARTS_OF_SPEECH, type PartOfSpeech } from '@/shared/catalog/word-schema';
 import type { DictionaryEntry, SenseTuple } from '@/shared/dictionary/dictionary-entry';
 
 export interface Dictionary {
   /**
    * Maps each of `terms` that the dictionary has, as it was passed, to its entry. An inflection that is
-   * not a headword gets its base form, with the senses of the part of speech that inflects that way.
+   * not a headword gets its base form, with the senses of the parts of speech that inflect that way.
    */
   lookUpTerms: (terms: readonly string[]) => Promise<Map<string, DictionaryEntry>>;
 }
@@ -42,14 +42,29 @@ async function selectIrregularForms(
 }
 
 function toEntry(
-  row: EntryRow | undefined,
-  requiredPartOfSpeech?: PartOfSpeech,
+  row: EntryRow,
+  partsOfSpeech: readonly PartOfSpeech[] = PARTS_OF_SPEECH,
 ): DictionaryEntry | undefined {
-  if (!row) return undefined;
   const [firstSense, ...otherSenses] = (JSON.parse(row.senses) as SenseTuple[])
-    .map(([partOfSpeech, definition, example]) => ({ partOfSpeech, definition, example }))
-    .filter((sense) => !requiredPartOfSpeech || sense.partOfSpeech === requiredPartOfSpeech);
+    .filter(([partOfSpeech]) => partsOfSpeech.includes(partOfSpeech))
+    .map(([partOfSpeech, definition, example]) => ({ partOfSpeech, definition, example }));
   return firstSense && { headword: row.headword, senses: [firstSense, ...otherSenses] };
+}
+
+/** Returns the entry of the first of `baseForms` that exists. "Walks" keeps both the noun and the verb. */
+function findBaseEntry(
+  rowsById: Map<string, EntryRow>,
+  baseForms: BaseForm[],
+): DictionaryEntry | undefined {
+  return baseForms
+    .flatMap(({ id }) => rowsById.get(id) ?? [])
+    .map((row) => {
+      const partsOfSpeech = baseForms
+        .filter(({ id }) => id === row.id)
+        .map(({ partOfSpeech }) => partOfSpeech);
+      return toEntry(row, partsOfSpeech);
+    })
+    .find(Boolean);
 }
 
 async function findEntries(
@@ -69,12 +84,8 @@ async function findEntries(
 
   const entries = new Map<string, DictionaryEntry>();
   for (const [term, termId] of termIds) {
-    const entry =
-      toEntry(headwordRows.get(termId)) ??
-      baseForms
-        .get(termId)
-        ?.map(({ id, partOfSpeech }) => toEntry(baseRows.get(id), partOfSpeech))
-        .find(Boolean);
+    const row = headwordRows.get(termId);
+    const entry = row ? toEntry(row) : findBaseEntry(baseRows, baseForms.get(termId) ?? []);
     if (entry) entries.set(term, entry);
   }
   return entries;

@@ -61,15 +61,23 @@ function applyRules(word: string, rules: Rule[]): string[] {
  */
 export function listBaseForms(termId: string, irregularForms?: IrregularForms): BaseForm[] {
   const words = termId.split('-');
-  return INFLECTION_RULES.flatMap(([partOfSpeech, rules]) => {
-    const inflectedIndex = partOfSpeech === 'verb' ? 0 : words.length - 1;
-    const inflectedWord = words[inflectedIndex] ?? '';
-    const irregularBases = (irregularForms?.get(inflectedWord) ?? [])
+  const listCandidates = (
+    listBaseWords: (word: string, partOfSpeech: PartOfSpeech, rules: Rule[]) => string[],
+  ): BaseForm[] =>
+    INFLECTION_RULES.flatMap(([partOfSpeech, rules]) => {
+      const inflectedIndex = partOfSpeech === 'verb' ? 0 : words.length - 1;
+      return listBaseWords(words[inflectedIndex] ?? '', partOfSpeech, rules).map((baseWord) => ({
+        id: words.map((word, index) => (index === inflectedIndex ? baseWord : word)).join('-'),
+        partOfSpeech,
+      }));
+    });
+
+  const regularCandidates = listCandidates((word, _, rules) => applyRules(word, rules));
+  if (!irregularForms) return regularCandidates;
+  const irregularCandidates = listCandidates((word, partOfSpeech) =>
+    (irregularForms.get(word) ?? [])
       .filter((baseForm) => baseForm.partOfSpeech === partOfSpeech)
-      .map(({ id }) => id);
-    return [...irregularBases, ...applyRules(inflectedWord, rules)].map((baseWord) => ({
-      id: words.map((word, index) => (index === inflectedIndex ? baseWord : word)).join('-'),
-      partOfSpeech,
-    }));
-  });
+      .map(({ id }) => id),
+  );
+  return [...irregularCandidates, ...regularCandidates];
 }
