@@ -1,4 +1,4 @@
-import { toLocalDate, type LocalDate } from '@/shared/time/local-date';
+import { MILLISECONDS_PER_DAY, toLocalDate, type LocalDate } from '@/shared/time/local-date';
 import {
   EPOCH_TIMESTAMP,
   getLaterTimestamp,
@@ -13,6 +13,8 @@ export interface ChangeClock {
   /** Returns milliseconds since the epoch. */
   getTime: () => number;
   getToday: () => LocalDate;
+  /** True if the device clock is days behind the last pull, so that `getToday` is only a lower bound. */
+  isDateUncertain: () => boolean;
   /** Returns a timestamp that is later than every earlier one, even if the clock was set back. */
   issueTimestamp: () => Timestamp;
   /** Makes every timestamp issued from now on later than `timestamp`. */
@@ -42,6 +44,10 @@ export function createChangeClock(
   return {
     getTime,
     getToday: () => toLocalDate(getTime()),
+    isDateUncertain() {
+      const latestReading = getCurrentTime() + Math.max(0, syncState.getState().serverOffsetMs);
+      return getTime() - latestReading > MILLISECONDS_PER_DAY;
+    },
     issueTimestamp() {
       latestTimestamp = toTimestamp(Math.max(getTime(), Date.parse(latestTimestamp) + 1));
       return latestTimestamp;

@@ -126,6 +126,7 @@ export function createReviewStore({
       wordId,
       reviewedAt: clock.issueTimestamp(),
       localDate: clock.getToday(),
+      ...(clock.isDateUncertain() && { isDateUncertain: true }),
       rating,
       isUndone: false,
     };

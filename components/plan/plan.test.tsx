@@ -17,7 +17,7 @@ import {
   seedProgress,
   type TestDevice,
 } from '@/e2e/support/test-device';
-import { getGreWord } from '@/e2e/support/test-words';
+import { getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { EMPTY_PROGRESS_FIELDS } from '@/shared/progress/word-progress';
 import type { SettingsFields } from '@/shared/settings/settings';
 
@@ -180,7 +180,7 @@ describe('a review', () => {
     ['masters a word whose interval reaches 21 days', 'Got it', true],
     ['clears mastered on a miss', 'Again', false],
   ] as const)('%s', async (_description, answer, mastered) => {
-    await seedProgress(device, [WORD], { mastered: !mastered });
+    await seedProgress(device, GRE_STUDY_ORDER.slice(0, 10), { mastered: !mastered });
     await renderApp(device, '/study');
 
     await answerPlanCards(answer);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { signInFromSettings, waitForSync } from '@/e2e/support/account-interactions';
-import { getCardHeadword } from '@/e2e/support/deck-interactions';
 import { pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import {
@@ -57,7 +56,7 @@ describe('after one correct answer at 23:50 and one miss at 00:10', () => {
     it('studies the missed word', async () => {
       await pressControl('Study these words');
 
-      expect(getCardHeadword()).toBe(MISSED_WORD.headword);
+      expect(screen.getByText(`What does “${MISSED_WORD.headword}” mean?`)).toBeOnTheScreen();
     });
   });
 

@@ -21,6 +21,8 @@ export interface ReviewState extends InitialReviewState {
   firstRecallDate?: LocalDate | null;
   /** The `reviewedAt` of the last review. */
   lastReviewedAt?: Timestamp;
+  /** The `isDateUncertain` of the last review. */
+  isDateUncertain?: true;
   /** The stability before the reviews of `lastReviewDate`, if the word was started earlier. */
   priorStability?: number;
 }

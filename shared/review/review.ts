@@ -18,6 +18,8 @@ export const reviewSchema = z.object({
   reviewedAt: timestampSchema,
   /** The date on the corrected clock, in the learner's time zone. */
   localDate: z.iso.date(),
+  /** Set if the clock was known to be wrong, so that the true date can be later than `localDate`. */
+  isDateUncertain: z.literal(true).optional(),
   rating: z.enum(REVIEW_RATINGS),
   isUndone: z.boolean().default(false),
   /** When a guest's or a backdated review was added to the account. A reset compares with this. */

@@ -22,7 +22,7 @@ const FSRS_GRADES = { known: Rating.Easy, miss: Rating.Again, recall: Rating.Goo
 const scheduler = fsrs({ request_retention: TARGET_RECALL, maximum_interval: 365 });
 const KNOWN_STABILITY = KNOWN_INTERVAL_DAYS / scheduler.interval_modifier;
 
-export type RatedReview = Pick<Review, 'rating' | 'localDate' | 'reviewedAt'>;
+export type RatedReview = Pick<Review, 'rating' | 'localDate' | 'isDateUncertain' | 'reviewedAt'>;
 
 /** Never negative, although a flight west can move `date` before the last review. */
 function countElapsedDays(state: ReviewState, date: LocalDate): number {
@@ -34,6 +34,7 @@ function countElapsedDays(state: ReviewState, date: LocalDate): number {
  * Its timestamp, which never goes back, is then later than its date, and `date` has caught up with it.
  */
 function countTrustedDays(state: ReviewState, date: LocalDate): number {
+  if (state.isDateUncertain) return 0;
   if (!state.lastReviewedAt) return countElapsedDays(state, date);
   const timestampDate = toUtcDate(Date.parse(state.lastReviewedAt));
   const wasClockSetBack =
@@ -73,6 +74,7 @@ export function applyReview(previous: ReviewState | null, review: RatedReview): 
     dueDate: addDays(localDate, intervalDays),
     missCount: (previous?.missCount ?? 0) + Number(rating === 'miss'),
     lastReviewedAt: reviewedAt,
+    isDateUncertain: review.isDateUncertain,
     priorStability: elapsedDays > 0 ? memory?.stability : previous?.priorStability,
   };
 }
