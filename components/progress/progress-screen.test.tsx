@@ -56,7 +56,7 @@ describe('after one correct answer at 23:50 and one miss at 00:10', () => {
     it('studies the missed word', async () => {
       await pressControl('Study these words');
 
-      expect(screen.getByText(`What does “${MISSED_WORD.headword}” mean?`)).toBeOnTheScreen();
+      expect(screen.getByLabelText(MISSED_WORD.definitions[0])).toBeOnTheScreen();
     });
   });
 
