@@ -10,7 +10,7 @@ import type { PlanContext } from './plan-context';
 import type { PlanSession } from './plan-session';
 
 export const ROUND_LENGTH = 10;
-export const CLASSIFICATION_SIZE = 12;
+const CLASSIFICATION_SIZE = 12;
 /** Near the end of the day a classification shrinks, so that its words can still be taught. */
 const MIN_CLASSIFICATION_SIZE = 4;
 const NEW_WORD_DURATION_MS = 20_000;
