@@ -2,8 +2,9 @@ import type { Provider } from '@/shared/assistant/providers';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { EXAM_CODES } from '@/shared/catalog/exams';
 import type { Word } from '@/shared/catalog/word-schema';
-import { createBlankSentence } from '@/shared/quiz/blank-sentence';
-import { selectDistractors } from '@/shared/quiz/distractors';
+import { selectDistractors } from '@/shared/questions/drills/distractors';
+import { createBlankSentence } from '@/shared/questions/drills/question-text';
+import { createWordProfile } from '@/shared/questions/drills/word-profile';
 import type { QuestionContent } from '@/shared/quiz/quiz-session';
 
 /** Returns the first words of an exam that `prompt` names, or else its longest catalog word. */
@@ -38,11 +39,14 @@ export function createSampleAnswer(provider: Provider, prompts: string[], word?:
 
 /** Like many models, it always puts the answer first. */
 export function createSampleQuestion(word: Word): QuestionContent {
-  const candidates = bundledCatalog.listStudyOrder(null);
-  const distractors = selectDistractors(word, candidates, Math.random) ?? candidates.slice(0, 3);
+  const source = { catalog: bundledCatalog, exam: null, random: Math.random };
+  const distractors =
+    selectDistractors(createWordProfile(bundledCatalog, word), source) ??
+    bundledCatalog.listStudyOrder(null).slice(0, 3);
+  const sentence = word.isCustom ? undefined : createBlankSentence(word);
   return {
     wordId: word.id,
-    stem: word.isCustom ? 'One of your own entries is _____.' : createBlankSentence(word),
+    stem: sentence ?? 'One of your own entries is _____.',
     options: [word, ...distractors].map((option) => option.headword),
     correctIndex: 0,
     explanation: `Sample question. ${word.headword}: ${word.definitions[0]}`,
