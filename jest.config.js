@@ -18,7 +18,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/e2e/support/jest-setup.ts'],
     testMatch: ['**/*.test.tsx', `**/*.test.${platform}.ts`, NATIVE_SERVICE_TESTS],
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@tamagui|@shopify/flash-list|standard-navigation))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@tamagui|@shopify/flash-list|standard-navigation|@exodus/bytes|saxen))',
     ],
   };
 }
@@ -30,7 +30,7 @@ const nodeProject = {
   moduleNameMapper,
   testMatch: ['**/*.test.ts', `!${NATIVE_SERVICE_TESTS}`, `!${BROWSER_TESTS}`],
   transformIgnorePatterns: [
-    '/node_modules/(?!(jose|oauth2-mock-server|is-plain-obj|cmu-pronouncing-dictionary)/)',
+    '/node_modules/(?!(jose|oauth2-mock-server|is-plain-obj|cmu-pronouncing-dictionary|@exodus/bytes|saxen)/)',
   ],
 };
 

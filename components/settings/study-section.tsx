@@ -32,7 +32,7 @@ export function StudySection(): ReactElement {
       />
       <ListRow
         title="Export my words"
-        subtitle="Marks and notes, as a CSV file"
+        subtitle="Words, lists, marks and notes, as a CSV file"
         icon="share-outline"
         onPress={exportWords}
       />

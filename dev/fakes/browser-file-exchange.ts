@@ -7,6 +7,7 @@ export const browserFileExchange: FileExchange = {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     if (!file) return null;
     return {
+      name: file.name,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     };

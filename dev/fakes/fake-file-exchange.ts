@@ -11,6 +11,7 @@ export function createFakeFileExchange(): FakeFileExchange {
     pickedBytes: new Uint8Array(),
     sharedTexts: [],
     pickFile: async () => ({
+      name: 'Week 4.csv',
       byteCount: files.pickedBytes.length,
       readBytes: async () => files.pickedBytes,
     }),

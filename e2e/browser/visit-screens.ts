@@ -6,13 +6,14 @@ import type { CaptureScreen } from './scenarios/capture';
 import { visitFlashcards, visitLongestWord } from './scenarios/flashcards';
 import { visitLookUp } from './scenarios/look-up';
 import { visitMyWords } from './scenarios/my-words';
+import { visitImport } from './scenarios/import';
 import { visitOnboarding } from './scenarios/onboarding';
 import { visitPlan, visitStudy } from './scenarios/plan';
 import { visitPractice, visitQuiz } from './scenarios/quiz';
 import { visitAccountDeletion, visitSettings, visitStorageWarning } from './scenarios/settings';
 import { visitUpgrades } from './scenarios/upgrades';
 import { visitWordGroups } from './scenarios/word-groups';
-import { visitImport, visitWords } from './scenarios/words';
+import { visitWords } from './scenarios/words';
 
 /**
  * Uses the app from a fresh install, and calls `onScreen` once each screen is laid out. `page` needs

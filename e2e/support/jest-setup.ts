@@ -43,6 +43,15 @@ jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
 
+// If Buffer exists, the library takes Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual<object>('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
+
 // Compiling WebAssembly takes real time, which a test with fake timers does not wait for.
 beforeAll(() => initSqlJs());
 

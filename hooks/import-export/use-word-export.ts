@@ -1,16 +1,22 @@
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
-import { formatExportCsv, listExportRows } from '@/shared/import-export/export-csv';
+import {
+  formatExportCsv,
+  selectAllContent,
+  selectListContent,
+} from '@/shared/import-export/export/write-export';
 
-/** Returns a function that shares the learner's marks and notes as a CSV file. */
-export function useWordExport(): () => void {
+/** Returns a function that shares one list, or else all of the learner's words, as a CSV file. */
+export function useWordExport(listId?: string): () => void {
   const { services, overlay } = useRuntime();
-  const { progress } = useLearnerStores();
+  const { progress, words } = useLearnerStores();
 
   return useAsyncAction("Couldn't export your words.", async () => {
-    const rows = listExportRows(services.catalog, progress.getState());
-    if (rows.length === 0)
-      return overlay.showToast('Nothing to export yet. Study or mark some words first.');
-    await services.files.shareCsv('wordlark-words.csv', formatExportCsv(rows));
+    const [catalog, view] = [words.getState(), progress.getState()];
+    const content = listId ? selectListContent(catalog, listId) : selectAllContent(catalog, view);
+    if (content.words.length === 0)
+      return overlay.showToast('Nothing to export yet. Add, study or mark some words first.');
+    const fileName = listId ? 'wordlark-list.csv' : 'wordlark-words.csv';
+    await services.files.shareCsv(fileName, formatExportCsv(content, view));
   }).runAction;
 }

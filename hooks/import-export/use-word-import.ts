@@ -1,44 +1,114 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { useServices } from '@/hooks/use-runtime';
-import { ImportError } from '@/shared/import-export/import-error';
-import { matchWordList, type WordListMatch } from '@/shared/import-export/match-word-list';
-import { readListFile } from '@/shared/import-export/read-list-file';
+import { navigateBack } from '@/hooks/navigation';
+import { useDraft } from '@/hooks/use-draft';
+import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
+import { readImportFile } from '@/shared/import-export/files/read-import-file';
+import { toListName, type ImportSettings } from '@/shared/import-export/import-changes';
+import {
+  buildImportPreview,
+  correctItems,
+  countItems,
+  leaveOutItem,
+  type ImportPreview,
+} from '@/shared/import-export/import-preview';
+import type { ImportOptions, ImportSource } from '@/shared/import-export/import-source';
+import type { ImportCandidate, ImportItem } from '@/shared/import-export/match-entries';
+import { formatCount } from '@/shared/text/format-count';
+import { saveImport } from '@/stores/save-import';
 
-interface WordImport {
-  result: WordListMatch | ImportError | null;
-  isReading: boolean;
-  matchPickedFile: () => void;
-  matchText: (text: string) => void;
-  clearResult: () => void;
+import { useImportTask, type ImportContext, type ImportTaskState } from './use-import-task';
+
+/** A list that has been read, and not yet stored. */
+export interface PendingImport {
+  source: ImportSource;
+  options: ImportOptions;
+  settings: ImportSettings;
+  preview: ImportPreview;
+}
+
+export interface WordImport extends ImportTaskState {
+  pendingImport: PendingImport | null;
+  pastedText: string;
+  setPastedText: (text: string) => void;
+  previewPickedFile: () => void;
+  previewPastedText: () => void;
+  /** Reads the source again, which discards the corrections. */
+  changeOptions: (options: ImportOptions) => void;
+  changeSettings: (settings: ImportSettings) => void;
+  applyCorrections: (corrections: ImportCandidate[]) => void;
+  removeItem: (item: ImportItem) => void;
+  confirmImport: () => void;
+  discardImport: () => void;
 }
 
 export function useWordImport(): WordImport {
-  const { catalog, files } = useServices();
-  const [result, setResult] = useState<WordImport['result']>(null);
+  const { services, overlay } = useRuntime();
+  const learner = useLearnerStores();
+  const { runTask, ...taskState } = useImportTask();
+  const [pastedText, setPastedText] = useDraft('import');
+  const [pendingImport, setPendingImport] = useState<PendingImport | null>(null);
 
-  async function readPickedFile(): Promise<string | null> {
-    const file = await files.pickFile();
-    return file && readListFile(file);
+  function updateImport(changes: Partial<PendingImport>): void {
+    setPendingImport((current) => current && { ...current, ...changes });
   }
 
-  const { runAction, pending } = useAsyncAction(
-    "Couldn't read the list.",
-    (readText: () => Promise<string | null>) =>
-      readText()
-        .then((text) => setResult(text === null ? null : matchWordList(catalog, text)))
-        .catch((error: unknown) => {
-          if (!(error instanceof ImportError)) throw error;
-          setResult(error);
-        }),
-  );
+  function runImportTask(
+    task: (current: PendingImport, context: ImportContext) => Promise<void>,
+  ): void {
+    if (pendingImport) runTask((context) => task(pendingImport, context));
+  }
+
+  async function previewSource(source: ImportSource, context: ImportContext): Promise<void> {
+    const preview = await buildImportPreview(source, {}, context);
+    const list = { name: toListName(source.name), isStudiedFirst: true };
+    setPendingImport({ source, options: {}, settings: { list, shouldKeepNotes: true }, preview });
+  }
+
+  async function previewPickedFile(context: ImportContext): Promise<void> {
+    const file = await services.files.pickFile();
+    if (file) await previewSource(await readImportFile(file, context), context);
+  }
+
+  async function storeImport(
+    { source, preview, settings }: PendingImport,
+    context: ImportContext,
+  ): Promise<void> {
+    // The transaction is synchronous, so the screen must render its busy state first.
+    await context.reportProgress(1);
+    const listIds = saveImport(learner, preview, settings);
+    if ('text' in source && source.text === pastedText) setPastedText('');
+
+    const { catalogWordCount, customWordCount } = countItems(preview);
+    overlay.showToast(`Added ${formatCount(catalogWordCount + customWordCount, 'word')}.`);
+    const [id] = listIds;
+    if (id && preview.format.type === 'list')
+      router.replace({ pathname: '/group/[type]/[id]', params: { type: 'list', id } });
+    else navigateBack();
+  }
 
   return {
-    result,
-    isReading: pending !== null,
-    matchPickedFile: () => runAction(readPickedFile),
-    matchText: (text) => runAction(() => Promise.resolve(text)),
-    clearResult: () => setResult(null),
+    ...taskState,
+    pendingImport,
+    pastedText,
+    setPastedText,
+    previewPickedFile: () => runTask(previewPickedFile),
+    previewPastedText: () =>
+      runTask((context) => previewSource({ name: '', text: pastedText }, context)),
+    changeOptions: (options) =>
+      runImportTask(async ({ source }, context) =>
+        updateImport({ options, preview: await buildImportPreview(source, options, context) }),
+      ),
+    changeSettings: (settings) => updateImport({ settings }),
+    applyCorrections: (corrections) =>
+      runImportTask(async ({ preview }, context) =>
+        updateImport({ preview: await correctItems(preview, corrections, context) }),
+      ),
+    removeItem(item) {
+      if (pendingImport) updateImport({ preview: leaveOutItem(pendingImport.preview, item) });
+    },
+    confirmImport: () => runImportTask(storeImport),
+    discardImport: () => setPendingImport(null),
   };
 }

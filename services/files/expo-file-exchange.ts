@@ -10,7 +10,7 @@ export const expoFileExchange: FileExchange = {
     const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { byteCount: file.size, readBytes: () => file.bytes() };
+    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
   },
 
   async shareCsv(fileName, text) {

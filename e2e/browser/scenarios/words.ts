@@ -27,11 +27,3 @@ export async function visitWords(page: Page, captureScreen: CaptureScreen): Prom
   await captureScreen('words-other-exams');
   await clickControl(page, 'Clear filters');
 }
-
-export async function visitImport(page: Page, captureScreen: CaptureScreen): Promise<void> {
-  await page.goto('/import');
-  await page.getByLabel('Word list').fill('1. Abate (v)\n2. candour\n3. blorft');
-  await captureScreen('import');
-  await clickControl(page, 'Find these words');
-  await captureScreen('import-result');
-}

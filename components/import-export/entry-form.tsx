@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { NoticeLine } from '@/components/ui/notice';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { TextButton } from '@/components/ui/text-button';
+import { TextField } from '@/components/ui/text-field';
+import type { ImportEntry } from '@/shared/import-export/import-entry';
+import type { ImportItem } from '@/shared/import-export/match-entries';
+import { MAX_HEADWORD_LENGTH } from '@/shared/my-words/custom-word';
+
+import { StepHeader } from './step-header';
+
+interface EntryFormProps {
+  item: ImportItem;
+  onSave: (entry: ImportEntry) => void;
+  onLeaveOut: () => void;
+  onClose: () => void;
+}
+
+export function EntryForm({ item, onSave, onLeaveOut, onClose }: EntryFormProps): ReactElement {
+  const { entry } = item;
+  const customEntry = item.status === 'custom' ? item.customEntry : undefined;
+  const initialTerm = customEntry?.headword ?? entry.term;
+  const initialMeaning = entry.meaning || (customEntry?.meaning ?? '');
+  const [term, setTerm] = useState(initialTerm);
+  const [meaning, setMeaning] = useState(initialMeaning);
+  const isTermTooLong = term.trim().length > MAX_HEADWORD_LENGTH;
+
+  function saveEntry(): void {
+    onSave({ ...entry, term: term.trim(), meaning: meaning.trim() });
+    onClose();
+  }
+
+  function leaveOutEntry(): void {
+    onLeaveOut();
+    onClose();
+  }
+
+  return (
+    <>
+      <StepHeader
+        title="Edit entry"
+        hasEdits={term !== initialTerm || meaning !== initialMeaning}
+        onBack={onClose}
+      />
+      <ScrollContent>
+        <Section title="Word or phrase">
+          <TextField
+            label="Word or phrase"
+            value={term}
+            autoCapitalize="none"
+            autoCorrect={false}
+            onChangeText={setTerm}
+          />
+          {isTermTooLong && (
+            <NoticeLine
+              icon="warning"
+              color="dangerText"
+              message={`Use at most ${MAX_HEADWORD_LENGTH} characters.`}
+            />
+          )}
+        </Section>
+        <Section title="Meaning">
+          <TextField
+            label="Meaning"
+            placeholder="In any language"
+            value={meaning}
+            minHeight={88}
+            multiline
+            onChangeText={setMeaning}
+          />
+        </Section>
+        <TextButton label="Leave this out" size="large" onPress={leaveOutEntry} />
+      </ScrollContent>
+      <Footer>
+        <Button label="Save" isDisabled={term.trim() === '' || isTermTooLong} onPress={saveEntry} />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  MAX_HEADWORD_LENGTH,
+  MAX_MEANING_LENGTH,
+  MAX_SENTENCE_LENGTH,
+} from '@/shared/my-words/custom-word';
+import type { ProgressView } from '@/shared/progress/progress-view';
+import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
+
+import { appendToNote, listNoteTexts, type ReadyItem } from './import-changes';
+import type { ImportProblem } from './import-problem';
+import type { ImportItem } from './match-entries';
+import { shortenText } from './shorten-text';
+
+export const MAX_ROW_TEXT_LENGTH = 120;
+
+type NoteView = Pick<ProgressView, 'getProgress' | 'isLocked'>;
+
+function describeProblem(problem: ImportProblem): string {
+  switch (problem.type) {
+    case 'misspelling':
+      return `Did you mean ${problem.suggestion.term}?`;
+    case 'unseparated_meaning':
+      return `Is the word “${problem.suggestion.term}”, and the rest its meaning?`;
+    case 'possible_title':
+      return 'Looks like a title. Edit it to add it.';
+    case 'no_meaning':
+      return 'Add a meaning';
+    case 'term_too_long':
+      return `Shorten it to ${MAX_HEADWORD_LENGTH} characters`;
+  }
+}
+
+function isShortened(item: ReadyItem, view: NoteView, shouldKeepNotes: boolean): boolean {
+  const { meaning, sentence } = item.entry;
+  const note = appendToNote(
+    view.getProgress(item.wordId).note,
+    listNoteTexts(item, shouldKeepNotes),
+  );
+  const hasLongField = meaning.length > MAX_MEANING_LENGTH || sentence.length > MAX_SENTENCE_LENGTH;
+  return note.length > MAX_STORED_NOTE_LENGTH || (item.status === 'custom' && hasLongField);
+}
+
+function describeOrigin(item: ReadyItem, view: NoteView): string {
+  if (item.status === 'custom') return item.entry.meaning ? 'Your own' : 'From the dictionary';
+  if (item.word.isCustom) return 'Already yours';
+  return view.isLocked(item.word) ? 'Locked bonus word' : '';
+}
+
+/** Returns the text of a preview row. Of a catalog entry, it shows only the headword. */
+export function describeItem(
+  item: ImportItem,
+  view: NoteView,
+  shouldKeepNotes: boolean,
+): { title: string; subtitle: string } {
+  const { term, meaning } = item.entry;
+  if (item.status === 'toCheck') {
+    return {
+      title: shortenText(term, MAX_ROW_TEXT_LENGTH),
+      subtitle: shortenText(describeProblem(item.problem), MAX_ROW_TEXT_LENGTH),
+    };
+  }
+
+  const { headword } = item.status === 'custom' ? item.customEntry : item.word;
+  const parts = [
+    headword.toLowerCase() === term.toLowerCase() ? '' : `From “${term}”`,
+    describeOrigin(item, view),
+    isShortened(item, view, shouldKeepNotes) ? 'Shortened to fit' : '',
+    shortenText(item.status === 'custom' ? item.customEntry.meaning : meaning, MAX_ROW_TEXT_LENGTH),
+  ];
+  return { title: headword, subtitle: parts.filter(Boolean).join(' · ').replace(/\s+/g, ' ') };
+}

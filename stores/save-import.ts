@@ -1,0 +1,27 @@
+import { buildImportChanges, type ImportSettings } from '@/shared/import-export/import-changes';
+import type { ImportPreview } from '@/shared/import-export/import-preview';
+
+import type { LearnerStores } from './learner-stores';
+
+/** Stores an import in one transaction, and returns its lists' IDs. A list with the same name is extended. */
+export function saveImport(
+  { database, clock, words, myWords, progress }: LearnerStores,
+  preview: ImportPreview,
+  settings: ImportSettings,
+): string[] {
+  const timestamp = clock.issueTimestamp();
+  const learnerState = { ...progress.getState(), getWord: words.getState().getWord };
+  const changes = buildImportChanges(preview, settings, learnerState, timestamp);
+  const existingLists = words.getState().listWordLists();
+
+  return database.runTransaction(() => {
+    myWords.saveCustomWords(changes.customEntries);
+    progress.changeManyWords(changes.progressChanges, timestamp);
+    return changes.lists.map(({ name, isStudiedFirst, wordIds }) => {
+      const existingList = existingLists.find((list) => list.name === name);
+      const listId = existingList?.id ?? myWords.createList({ name, isStudiedFirst });
+      myWords.addToList(listId, wordIds);
+      return listId;
+    });
+  });
+}
