@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useId } from 'react';
 
 import { describeFailure } from './failure-messages';
 import { useRuntime } from './use-runtime';
@@ -15,25 +16,25 @@ export function useAsyncAction<Input = void>(
   failureMessage: string,
   action: (input: Input) => Promise<void>,
 ): AsyncAction<Input> {
-  const { overlay, services } = useRuntime();
-  const [pending, setPending] = useState<{ input: Input } | null>(null);
-  // Unlike `pending`, the ref also blocks a second tap that arrives before the next render.
-  const isRunningRef = useRef(false);
-
-  function runAction(input: Input): void {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setPending({ input });
-    action(input)
-      .catch((error: unknown) => {
+  const { mutationClient, overlay, services } = useRuntime();
+  const mutationKey = [useId()];
+  const mutation = useMutation(
+    {
+      mutationKey,
+      mutationFn: (input: Input) => action(input),
+      onError(error) {
         services.logger.logError(failureMessage, error);
         overlay.showToast(`${failureMessage} ${describeFailure(error)}`);
-      })
-      .finally(() => {
-        isRunningRef.current = false;
-        setPending(null);
-      });
-  }
+      },
+    },
+    mutationClient,
+  );
 
-  return { runAction, pending };
+  return {
+    runAction(input) {
+      // Unlike `isPending`, this also blocks a second tap that arrives before the next render.
+      if (mutationClient.isMutating({ mutationKey }) === 0) mutation.mutate(input);
+    },
+    pending: mutation.isPending ? { input: mutation.variables } : null,
+  };
 }

@@ -1,3 +1,5 @@
+import { QueryClient } from '@tanstack/react-query';
+
 import { createSoundChannel, type SoundChannel } from '@/services/audio/sound-channel';
 import type { Services } from '@/services/services';
 import { openDeviceDatabase, type DeviceDatabase } from '@/services/storage/device-database';
@@ -14,6 +16,8 @@ export interface AppRuntime {
   /** The shards of version 1.0 that could not be imported. */
   unreadableShardKeys: string[];
   soundChannel: SoundChannel;
+  /** Runs the buttons' actions, online or not. Unlike a learner's query cache, it outlives a session. */
+  mutationClient: QueryClient;
   overlay: OverlayStore;
   installation: InstallationStore;
   session: SessionStore;
@@ -45,6 +49,7 @@ export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
     database,
     unreadableShardKeys,
     soundChannel: createSoundChannel(),
+    mutationClient: new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } }),
     overlay,
     installation,
     session,

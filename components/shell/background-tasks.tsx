@@ -1,8 +1,9 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useAutomaticSync } from '@/hooks/account/use-automatic-sync';
 import { useExpiryRedirect } from '@/hooks/account/use-expiry-redirect';
-import { useQueryRefresh } from '@/hooks/account/use-query-refresh';
+import { useQueryManagers } from '@/hooks/account/use-query-managers';
 import { useSessionRevocation } from '@/hooks/account/use-session-revocation';
 import { useReminderUpdates } from '@/hooks/plan/use-reminder-updates';
 import { useEntitlementUpdates } from '@/hooks/upgrades/use-entitlement-updates';
@@ -17,12 +18,19 @@ export function BackgroundTasks(): ReactElement | null {
   useSessionRevocation();
   useWidgetUpdates();
   useReminderUpdates();
-  return account && <AccountTasks account={account} />;
+  if (!account) return null;
+
+  // A client refetches on foreground and reconnect only while a provider has it mounted.
+  return (
+    <QueryClientProvider client={account.learner.queryCache.queryClient}>
+      <AccountTasks account={account} />
+    </QueryClientProvider>
+  );
 }
 
 function AccountTasks({ account }: { account: Account }): null {
   useAutomaticSync(account.sync);
-  useQueryRefresh(account.learner.queryCache.queryClient);
+  useQueryManagers();
   useEntitlementUpdates(account);
   return null;
 }

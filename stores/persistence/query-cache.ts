@@ -31,7 +31,17 @@ export async function loadQueryCache(
   ownerId: string,
 ): Promise<QueryCache> {
   const queryClient = new QueryClient({
-    defaultOptions: { queries: { gcTime: Infinity, networkMode: 'always', retry: false } },
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        networkMode: 'always',
+        retry: false,
+        // With `true`, a value would count as fresh after the device clock has been set back.
+        refetchOnMount: 'always',
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+      },
+    },
   });
   const options = {
     queryClient,
