@@ -29,7 +29,9 @@ export function Conversation({ account }: { account: Account }): ReactElement {
         <QuestionInput
           text={draft}
           placeholder={thread.length > 0 ? 'Ask a follow-up' : `Ask ${ASSISTANT_NAMES[provider]}`}
-          isBusy={pendingQuestions.some(({ id, error }) => id === activeQuestionId && !error)}
+          isBusy={pendingQuestions.some(
+            ({ id, attempt }) => id === activeQuestionId && attempt.status === 'in_progress',
+          )}
           onChangeText={(text) => conversation.editInput({ draft: text })}
           onSend={sendDraft}
         />

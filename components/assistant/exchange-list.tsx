@@ -25,7 +25,9 @@ interface ExchangeListProps {
 export function ExchangeList({ account, thread }: ExchangeListProps): ReactElement {
   const { conversation } = account;
   const { provider, lastQueryId, pendingQuestions, activeQuestionId } = useStore(conversation);
-  const questions = pendingQuestions.filter(({ id, error }) => error || id === activeQuestionId);
+  const questions = pendingQuestions.filter(
+    ({ id, attempt }) => attempt.status === 'failed' || id === activeQuestionId,
+  );
   const exchangeCount = thread.length + questions.length;
   const lastQuestionId = activeQuestionId ?? lastQueryId;
   const runAiCall = useAiCall();

@@ -22,16 +22,16 @@ export function PendingExchange({
   onRetry,
   onDiscard,
 }: PendingExchangeProps): ReactElement {
-  const { prompt, context, partialAnswer, error } = question;
+  const { prompt, context, partialAnswer, attempt } = question;
   const isOnline = useIsOnline();
   const hasText = partialAnswer !== '';
   return (
     <Exchange prompt={prompt} provider={context.provider}>
       {hasText && <MarkdownText markdown={partialAnswer} />}
-      {error ? (
+      {attempt.status === 'failed' ? (
         <Notice
           icon="warning"
-          message={hasText ? 'This answer was cut off.' : describeAiFailure(error)}
+          message={hasText ? 'This answer was cut off.' : describeAiFailure(attempt.error)}
         >
           <Row flexWrap="wrap">
             <Button label="Retry" size="small" isDisabled={!isOnline} onPress={onRetry} />

@@ -25,8 +25,7 @@ export interface AskedQuestion {
 /** A question that has no stored answer yet. */
 export interface PendingQuestion extends AskedQuestion {
   partialAnswer: string;
-  /** `null` while the request is in progress. */
-  error: Error | null;
+  attempt: { status: 'in_progress' } | { status: 'failed'; error: unknown };
 }
 
 export interface ConversationState extends QuestionContext {
@@ -69,7 +68,11 @@ export async function loadConversationState({
     ...createDefaultContext(learner),
     conversationIndex: 0,
     draft: '',
-    pendingQuestions: questions.map((question) => ({ ...question, partialAnswer: '', error })),
+    pendingQuestions: questions.map((question) => ({
+      ...question,
+      partialAnswer: '',
+      attempt: { status: 'failed', error },
+    })),
     activeQuestionId: null,
     ...input,
   }));
@@ -78,7 +81,7 @@ export async function loadConversationState({
     if (signal.aborted) return;
     unsentText.updateValue({
       input: draft === '' ? null : { provider, wordId, lastQueryId, draft },
-      questions: pendingQuestions.map((question) => omit(question, ['partialAnswer', 'error'])),
+      questions: pendingQuestions.map((question) => omit(question, ['partialAnswer', 'attempt'])),
     });
   });
   return store;

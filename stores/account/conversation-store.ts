@@ -75,7 +75,9 @@ export async function loadConversationStore(
     const { id, prompt } = question;
     const otherQuestions = store
       .getState()
-      .pendingQuestions.filter((other) => !other.error || other.prompt !== prompt);
+      .pendingQuestions.filter(
+        (other) => other.attempt.status === 'in_progress' || other.prompt !== prompt,
+      );
     store.setState({ activeQuestionId: id, pendingQuestions: [...otherQuestions, question] });
     try {
       await fetchAnswer(account, sync, question, (partialAnswer) => {
@@ -84,7 +86,7 @@ export async function loadConversationStore(
       });
       discardQuestion(id);
     } catch (error) {
-      updateQuestion(id, { error: error as Error });
+      updateQuestion(id, { attempt: { status: 'failed', error } });
       // The server may have stored the answer, or another device may have cleared the entry before it.
       sync.syncInBackground();
       throw error;
@@ -123,18 +125,18 @@ export async function loadConversationStore(
           prompt: removeUnstorableCharacters(prompt).trim(),
           context: { provider, wordId, lastQueryId },
           partialAnswer: '',
-          error: null,
+          attempt: { status: 'in_progress' },
         });
       });
     },
     async retryQuestion(id) {
       const { activeQuestionId } = store.getState();
       const question = findQuestion(id ?? activeQuestionId);
-      if (!question?.error) return;
+      if (question?.attempt.status !== 'failed') return;
       if (question.id !== activeQuestionId) startConversation(question.context);
       // The learner may have chosen the other assistant since the failure.
       const context = { ...question.context, provider: store.getState().provider };
-      await sendQuestion({ ...question, context, error: null });
+      await sendQuestion({ ...question, context, attempt: { status: 'in_progress' } });
     },
   };
 }
