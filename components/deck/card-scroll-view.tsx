@@ -25,13 +25,13 @@ export function CardScrollView({ panGesture, onTap, children }: CardScrollViewPr
     .onStart(onPress);
 
   return (
-    <GestureDetector gesture={scrollGesture} touchAction="pan-y">
+    <GestureDetector gesture={scrollGesture}>
       <ScrollView
         testID="card-face"
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        <GestureDetector gesture={tapGesture} touchAction="pan-y">
+        <GestureDetector gesture={tapGesture}>
           <View collapsable={false} style={styles.content} onTouchStart={onPressIn}>
             <TapLookUpContext value={false}>{children}</TapLookUpContext>
           </View>

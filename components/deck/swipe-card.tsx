@@ -100,7 +100,7 @@ export function SwipeCard({
   });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <Animated.View style={[styles.card, dragStyle]}>
         {children(panGesture)}
         <SwipeLabel direction="left" text={labels.left} offsetX={offsetX} />

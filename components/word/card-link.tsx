@@ -27,8 +27,13 @@ export function CardLink({ label, onPress, children }: CardLinkProps): ReactElem
     .onFinalize(() => setIsTouched(false));
 
   return (
-    <GestureDetector gesture={tapGesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.target} onTouchStart={guardedHandlers.onPressIn}>
+    <GestureDetector gesture={tapGesture}>
+      <View
+        testID="card-link"
+        collapsable={false}
+        style={styles.target}
+        onTouchStart={guardedHandlers.onPressIn}
+      >
         <Touchable aria-label={label} onPress={onPress}>
           {(isPressed) => children(isPressed || isTouched)}
         </Touchable>
