@@ -20,24 +20,33 @@ function materializeResets(changes: ChangeSet, resets: Resets): ChangeSet {
   };
 }
 
-/**
- * Moves the timestamps in `changes` that are later than `now` back to it. A future reset is applied
- * first. The values that remain are newer than the reset, so they get the timestamp after `now`.
- */
-export function clampChanges(changes: ChangeSet, now: Timestamp): ChangeSet {
-  const { settings, resets } = changes;
-  const futureResets = pickBy(resets ?? {}, (resetAt = '') => resetAt > now);
-  const records = materializeResets(changes, futureResets);
+function createClamp(maxTimestamp: Timestamp): TimestampMapper {
+  return (timestamp) => getEarlierTimestamp(timestamp, maxTimestamp);
+}
 
-  const valueLimit = Object.keys(futureResets).length > 0 ? getNextTimestamp(now) : now;
-  const clampValue: TimestampMapper = (timestamp) => getEarlierTimestamp(timestamp, valueLimit);
-  const clampReset: TimestampMapper = (timestamp) => getEarlierTimestamp(timestamp, now);
-
+/** Clamps the timestamps of the records and settings, but not those of the resets. */
+function clampValues(changes: ChangeSet, maxTimestamp: Timestamp): ChangeSet {
+  const clampTimestamp = createClamp(maxTimestamp);
   return {
     ...mapCollections<RecordLists>(({ name, mapTimestamps }) =>
-      records[name].map((record) => mapTimestamps?.(record, clampValue) ?? record),
+      changes[name].map((record) => mapTimestamps?.(record, clampTimestamp) ?? record),
     ),
-    settings: settings && mapVersionTimestamps(settings, clampValue),
-    resets: resets && mapFieldTimestamps(resets, clampReset),
+    settings: changes.settings && mapVersionTimestamps(changes.settings, clampTimestamp),
+    resets: changes.resets,
+  };
+}
+
+/** Moves the future timestamps in `changes` back to `now`, so that they cannot win every later merge. */
+export function clampChanges(changes: ChangeSet, now: Timestamp): ChangeSet {
+  const resets = changes.resets ?? {};
+  const futureResets = pickBy(resets, (resetAt = '') => resetAt > now);
+  if (Object.keys(futureResets).length === 0) return clampValues(changes, now);
+
+  // Clamping loses the order of a future reset and a future value, so the reset is applied first.
+  // The values that remain are newer than the reset, and must stay later than its clamped timestamp.
+  const remainingChanges = materializeResets(changes, futureResets);
+  return {
+    ...clampValues(remainingChanges, getNextTimestamp(now)),
+    resets: mapFieldTimestamps(resets, createClamp(now)),
   };
 }

@@ -12,6 +12,7 @@ export function toLocalDate(time: number): LocalDate {
 
 /** Returns how far the device's time zone is ahead of UTC at `time`. */
 export function getUtcOffsetMinutes(time: number): number {
+  // A unary minus would return -0 in UTC.
   return 0 - new Date(time).getTimezoneOffset();
 }
 

@@ -13,6 +13,15 @@ export function getLaterTimestamp(left: Timestamp, right: Timestamp): Timestamp 
   return left > right ? left : right;
 }
 
+export function getEarlierTimestamp(left: Timestamp, right: Timestamp): Timestamp {
+  return left < right ? left : right;
+}
+
+/** Returns the latest timestamp that is earlier than `timestamp`. */
+export function getPreviousTimestamp(timestamp: Timestamp): Timestamp {
+  return toTimestamp(Date.parse(timestamp) - 1);
+}
+
 /** Returns the earliest timestamp that is later than `timestamp`. */
 export function getNextTimestamp(timestamp: Timestamp): Timestamp {
   return toTimestamp(Date.parse(timestamp) + 1);
@@ -29,10 +38,6 @@ export const timestampSchema = z.iso
   .transform((value) => (isNormalized(value) ? value : toTimestamp(value)))
   // A year above 9999 is formatted with a leading "+", which also sorts before the epoch.
   .refine((timestamp) => timestamp >= EPOCH_TIMESTAMP, 'Year must be between 1970 and 9999');
-
-export function getEarlierTimestamp(left: Timestamp, right: Timestamp): Timestamp {
-  return left < right ? left : right;
-}
 
 export function compareNewestFirst(
   left: { createdAt: Timestamp },
