@@ -4,7 +4,7 @@ import { createMemorySqlite } from '@/dev/fakes/memory-sqlite';
 import { signInFromSettings, signOutFromSettings } from '@/e2e/support/account-interactions';
 import { advanceTime, changeAppState, pressControl, setOnline } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
-import { interceptRoute, respondWithError } from '@/e2e/support/server-faults';
+import { dropRequest, interceptRoute, respondWithError } from '@/e2e/support/server-faults';
 import {
   createGuestDevice,
   createSignedInDevice,
@@ -36,9 +36,7 @@ describe('sign-in', () => {
 
   it("keeps the guest's progress if the learner signs out before the first pull succeeds", async () => {
     const device = await createGuestDevice();
-    const { server } = device;
-    device.server = (request) =>
-      request.url === '/sync' ? Promise.reject(new Error('Network Error')) : server(request);
+    interceptRoute(device, '/sync', dropRequest);
     await seedProgress(device, [getTestWord('abate')], { mastered: true });
     await renderApp(device);
 
@@ -109,13 +107,16 @@ describe('the sync status in Settings', () => {
   });
 
   it('retries a failed sync after 4, 8 and 16 seconds', async () => {
-    const syncRoute = jest.fn().mockRejectedValue(new Error('Network Error'));
+    const syncRoute = jest.fn(dropRequest);
     interceptRoute(device, '/sync', syncRoute);
     await renderApp(device, '/settings');
 
-    await advanceTime(27_999);
-    expect(syncRoute).toHaveBeenCalledTimes(3);
-    await advanceTime(1);
-    expect(syncRoute).toHaveBeenCalledTimes(4);
+    for (const expectedDelayMs of [4000, 8000, 16_000]) {
+      syncRoute.mockClear();
+      await advanceTime(expectedDelayMs - 1);
+      expect(syncRoute).not.toHaveBeenCalled();
+      await advanceTime(1);
+      expect(syncRoute).toHaveBeenCalledTimes(1);
+    }
   });
 });

@@ -210,17 +210,17 @@ describe('two swipes within 100 ms', () => {
 });
 
 // Jest does not recognize gestures, so e2e/browser also makes a real vertical drag.
-describe('scrolling the back of a card', () => {
+describe('the back of a card', () => {
   beforeEach(async () => {
     await renderDeckAtCard(1);
     await pressControl('Flip card');
   });
 
-  it('does not flip the card, because a tap is limited to 10 points of movement', () => {
+  it('has a tap gesture that fails after 10 points of movement', () => {
     expect(getByGestureTestId('card-tap')).toMatchObject({ config: { maxDist: 10 } });
   });
 
-  it('does not swipe the card when the scroll view cancels the drag', async () => {
+  it('is not swiped when its scroll view cancels the drag', async () => {
     act(() =>
       fireGestureHandler(getByGestureTestId('card-pan'), [
         { state: State.BEGAN },

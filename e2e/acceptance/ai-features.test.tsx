@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryServer } from '@/dev/memory-server/memory-server';
+import { dumpStorage } from '@/e2e/support/account-data';
 import { askQuestion, createAiDevice } from '@/e2e/support/ai-interactions';
 import { openTab, pressControl, setOnline } from '@/e2e/support/interactions';
 import { answerQuestions } from '@/e2e/support/quiz-interactions';
@@ -81,7 +82,7 @@ describe('acceptance check 9: cleared history stays cleared', () => {
       for (const device of [phone, tablet]) {
         await renderApp(device, '/history');
         expect(screen.getByText('No questions yet')).toBeOnTheScreen();
-        expect([...device.storage.values.values()].join()).not.toContain('Teach me');
+        expect(await dumpStorage(device)).not.toContain('Teach me');
       }
     },
   );

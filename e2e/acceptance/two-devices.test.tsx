@@ -10,6 +10,7 @@ import {
 import { advanceTime, openTab, pressControl, setOnline } from '@/e2e/support/interactions';
 import { setUpRealServer } from '@/e2e/support/real-server';
 import { renderApp } from '@/e2e/support/render-app';
+import { listLearnerRows } from '@/e2e/support/stored-rows';
 import {
   accessStoredData,
   createGuestDevice,
@@ -21,6 +22,7 @@ import {
 } from '@/e2e/support/test-device';
 import { getTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
+import { GUEST_OWNER_ID } from '@/stores/learner-stores';
 
 const server = setUpRealServer();
 let phone: TestDevice;
@@ -105,8 +107,10 @@ describe('a guest resets mastered, masters 200 words and signs in to an account 
     expect(screen.getByLabelText('Voice 2')).toBeChecked();
   });
 
-  it("empties the guest's storage", () => {
-    expect([...guest.storage.values.keys()].filter((key) => key.startsWith('guest/'))).toEqual([]);
+  it("empties the guest's storage", async () => {
+    const rows = await listLearnerRows(guest);
+
+    expect(rows.filter(({ ownerId }) => ownerId === GUEST_OWNER_ID)).toEqual([]);
   });
 });
 
@@ -140,16 +144,16 @@ describe.each([
 
 describe('a mark made while an earlier change to the word is uploading', () => {
   it('is uploaded too', async () => {
-    let releaseUpload = (): void => undefined;
-    const uploadGate = new Promise<void>((resolve) => (releaseUpload = resolve));
+    let resumeUpload = (): void => undefined;
+    const uploadResumption = new Promise<void>((resolve) => (resumeUpload = resolve));
     phone.server = async (request) => {
-      if (request.method === 'put') await uploadGate;
+      if (request.method === 'put') await uploadResumption;
       return server(request);
     };
     await toggleMark(phone, 'abate', 'Favorite');
 
     await pressControl('Mastered');
-    releaseUpload();
+    resumeUpload();
     await advanceTime(0);
     await waitForSync();
 

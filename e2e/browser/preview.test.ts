@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 
 import { findTestWord, getGreWord } from '@/e2e/support/test-words';
 
@@ -184,7 +184,7 @@ describe('a guest on Home', () => {
 
     await startDrag(page, 100, -300);
     await page.mouse.up();
-    await page.waitForTimeout(500);
+    await waitForStableLayout();
 
     expect(await getCardText()).toContain(getGreWord(0).definitions[0]);
   });
@@ -199,23 +199,42 @@ describe('a guest on Home', () => {
 
     const row = page.getByTestId(`word-row-${expectedWord.id}`);
     await row.waitFor();
-    await page.waitForTimeout(500);
+    await waitForStableLayout();
     const rowBox = await row.boundingBox();
     const listBox = await page.getByTestId('word-list').boundingBox();
     expect(rowBox?.y).toBeCloseTo(listBox?.y ?? NaN, -1);
   });
 
-  it('opens Word Detail and a sheet in the dark theme', async () => {
-    await clickControl(page, 'Settings');
-    await clickControl(page, 'Dark');
-    await clickControl(page, 'Home');
-    await clickControl(page, /^Word of the day/);
-    await clickControl(page, 'Back');
-    await clickControl(page, 'Flashcards');
+  describe('who chooses the dark theme', () => {
+    /** `THEME_COLORS.dark.text`, as a browser reports it. */
+    const EXPECTED_TEXT_COLOR = 'rgb(240, 246, 255)';
 
-    await clickControl(page, 'Deck options');
+    function getTextColor(text: Locator): Promise<string> {
+      return text.evaluate((element) => getComputedStyle(element).color);
+    }
 
-    expect(await page.getByRole('dialog').innerText()).toContain('Most important first');
+    beforeEach(async () => {
+      await clickControl(page, 'Settings');
+      await clickControl(page, 'Dark');
+    });
+
+    it('sees Word Detail in that theme', async () => {
+      await clickControl(page, 'Words');
+
+      await clickControl(page, 'abate, verb');
+
+      const headword = page.getByRole('heading', { name: 'abate', exact: true });
+      expect(await getTextColor(headword)).toBe(EXPECTED_TEXT_COLOR);
+    });
+
+    it('sees a sheet in that theme', async () => {
+      await clickControl(page, 'Flashcards');
+
+      await clickControl(page, 'Deck options');
+
+      const title = page.getByRole('dialog').getByRole('heading').first();
+      expect(await getTextColor(title)).toBe(EXPECTED_TEXT_COLOR);
+    });
   });
 
   it('shows part of an answer while the rest is still being written', async () => {

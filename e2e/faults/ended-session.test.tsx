@@ -4,7 +4,7 @@ import type { AxiosAdapter } from 'axios';
 import { dumpStorage, listStoredPrompts, seedHistory } from '@/e2e/support/account-data';
 import { changeAppState, pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
-import { interceptRoute, respondWithError } from '@/e2e/support/server-faults';
+import { dropRequest, interceptRoute, respondWithError } from '@/e2e/support/server-faults';
 import { listLearnerRows } from '@/e2e/support/stored-rows';
 import { changeWord } from '@/e2e/support/study-data';
 import { createSignedInDevice, type TestDevice } from '@/e2e/support/test-device';
@@ -12,8 +12,6 @@ import { loadAppRuntime } from '@/stores/app-runtime';
 
 const NOTE = 'A private note';
 const PROMPT = 'A private question';
-const dropRequest: AxiosAdapter = () => Promise.reject(new Error('Network Error'));
-
 let device: TestDevice;
 let server: AxiosAdapter;
 
@@ -89,7 +87,7 @@ describe('a keychain that is unreadable for one launch', () => {
 
 describe('Delete account', () => {
   /** The server deletes the account and its reply is lost. `laterServer` gets the requests after that. */
-  function loseDeletionReply(laterServer: AxiosAdapter): void {
+  function dropDeletionResponse(laterServer: AxiosAdapter): void {
     interceptRoute(device, '/account', async (request) => {
       await server(request);
       device.server = laterServer;
@@ -104,7 +102,7 @@ describe('Delete account', () => {
   }
 
   it('says that the account is deleted if only the reply is lost', async () => {
-    loseDeletionReply(server);
+    dropDeletionResponse(server);
 
     await deleteAccountFromSettings();
 
@@ -116,7 +114,7 @@ describe('Delete account', () => {
     ['the connection is lost', dropRequest],
     ['the server goes down', respondWithError('service_unavailable')],
   ])('says so at the next sync if %s with the reply', async (_description, laterServer) => {
-    loseDeletionReply(laterServer);
+    dropDeletionResponse(laterServer);
     await deleteAccountFromSettings();
     expect(screen.getByText(/can't tell yet whether your account was deleted/)).toBeOnTheScreen();
 

@@ -36,7 +36,7 @@ const FAULTS = [
 beforeEach(() => jest.useFakeTimers());
 
 /** Creates a signed-in device with a synced note, a history entry, its audio and an unsent mark. */
-async function createUsedDevice(): Promise<TestDevice> {
+async function createDeviceWithData(): Promise<TestDevice> {
   const device = await createSignedInDevice();
   await changeWord(device, 'candor', { note: NOTE });
   await seedHistory(device, [PROMPT]);
@@ -48,7 +48,7 @@ async function createUsedDevice(): Promise<TestDevice> {
 describe("a guest's sign-in", () => {
   const scenario: FaultScenario = {
     async createDevice() {
-      const tablet = await createUsedDevice();
+      const tablet = await createDeviceWithData();
       await syncDevice(tablet);
       const device = await createGuestDevice({ server: tablet.server });
       await runAfterLaunch(device, ({ progress, recordReview, collections }) => {
@@ -96,7 +96,7 @@ describe("a guest's sign-in", () => {
 
 describe('Clear history', () => {
   const scenario: FaultScenario = {
-    createDevice: createUsedDevice,
+    createDevice: createDeviceWithData,
     async runActions(runtime) {
       const { learner, sync } = requireAccount(runtime);
       learner.history.clearHistory();
@@ -124,7 +124,7 @@ describe('Clear history', () => {
 
 describe('sign-out', () => {
   const scenario: FaultScenario = {
-    createDevice: createUsedDevice,
+    createDevice: createDeviceWithData,
     runActions: ({ session }) => session.signOut(),
   };
   const SIGNED_IN = { isSignedIn: true, hasPrivateText: true, audioCount: 1 };
@@ -162,7 +162,7 @@ describe('sign-out', () => {
 
 describe('Delete account', () => {
   const scenario: FaultScenario = {
-    createDevice: createUsedDevice,
+    createDevice: createDeviceWithData,
     runActions: ({ session }) => session.deleteAccount(),
   };
   const DELETED = { marks: [], prompts: [], hasRows: false };

@@ -10,7 +10,7 @@ import { spawnServer } from './server-process';
 import { createTestDatabaseUrl } from './test-database';
 
 const POLL_INTERVAL_MS = 10;
-const OTHER_CONNECTIONS = `pg_stat_activity
+const OTHER_CONNECTIONS_SQL = `pg_stat_activity
   where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`;
 
 /** A dev server process with a database of its own, into both of which a test injects faults. */
@@ -59,7 +59,7 @@ export async function startRestartableServer(
     },
     async dropConnections() {
       const { rows } = await client.query<{ pid: number }>(
-        `select pid, pg_terminate_backend(pid) from ${OTHER_CONNECTIONS}`,
+        `select pid, pg_terminate_backend(pid) from ${OTHER_CONNECTIONS_SQL}`,
       );
       await waitForRow(
         'select where not exists (select from pg_stat_activity where pid = any($1))',
@@ -72,7 +72,7 @@ export async function startRestartableServer(
       // This lock blocks only the last statement of a push, which updates the user's row.
       await client.query('begin; lock table users in share mode');
       const result = sendPush();
-      await waitForRow(`select from ${OTHER_CONNECTIONS} and wait_event_type = 'Lock'`);
+      await waitForRow(`select from ${OTHER_CONNECTIONS_SQL} and wait_event_type = 'Lock'`);
       await injectFault();
       await client.query('rollback');
       return result;

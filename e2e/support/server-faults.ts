@@ -22,4 +22,6 @@ export function respondWithError(code: ErrorCode): AxiosAdapter {
   return respondWith(error.status, error.toResponse());
 }
 
+export const dropRequest: AxiosAdapter = () => Promise.reject(new Error('Network Error'));
+
 export const withholdResponse: AxiosAdapter = () => new Promise(() => undefined);

@@ -5,6 +5,8 @@ import { devNull } from 'node:os';
 export interface ServerProcess {
   url: string;
   pid: number;
+  /** Resolves to the next match of `pattern` in the server's output. Rejects if the server exits first. */
+  waitForOutput: (pattern: RegExp) => Promise<RegExpExecArray>;
   /** Sends `signal` and resolves to the exit code. */
   stopServer: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
@@ -28,17 +30,21 @@ export async function spawnServer(
   let errorOutput = '';
   child.stderr.on('data', (chunk: Buffer) => (errorOutput += chunk.toString()));
 
-  const port = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', (chunk: Buffer) => {
-      const loggedPort = /"port":(\d+)/.exec(chunk.toString())?.[1];
-      if (loggedPort) resolve(loggedPort);
+  function waitForOutput(pattern: RegExp): Promise<RegExpExecArray> {
+    return new Promise((resolve, reject) => {
+      child.stdout.on('data', (chunk: Buffer) => {
+        const match = pattern.exec(chunk.toString());
+        if (match) resolve(match);
+      });
+      child.on('close', () => reject(new Error(`${entryPoint} exited: ${errorOutput}`)));
     });
-    child.on('close', () => reject(new Error(`${entryPoint} exited: ${errorOutput}`)));
-  });
+  }
 
+  const [, port] = await waitForOutput(/"port":(\d+)/);
   return {
     url: `http://127.0.0.1:${port}`,
     pid: child.pid ?? NaN,
+    waitForOutput,
     async stopServer(signal = 'SIGTERM') {
       child.kill(signal);
       await exit;

@@ -90,7 +90,8 @@ async function createSimulatedDevice(
     switch (edit.type) {
       case 'mark':
         progress.changeProgress(edit.wordId, { [edit.field]: edit.value });
-        expected.marks[edit.value ? 'add' : 'delete'](`${edit.wordId}.${edit.field}`);
+        if (edit.value) expected.marks.add(`${edit.wordId}.${edit.field}`);
+        else expected.marks.delete(`${edit.wordId}.${edit.field}`);
         break;
       case 'reset':
         progress.resetField(edit.field);

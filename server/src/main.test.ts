@@ -1,5 +1,5 @@
-import { PassThrough } from 'node:stream';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { once } from 'node:events';
+import http, { type IncomingMessage } from 'node:http';
 
 import { createDatabaseIfMissing, dropDatabase } from '@/dev/server/dev-database';
 import { spawnServer, type ServerProcess } from '@/e2e/support/server-process';
@@ -46,19 +46,33 @@ describe('the production server', () => {
     expectErrorResponse(response, 404);
   });
 
-  it('finishes a request in progress after SIGTERM, and exits with code 0', async () => {
-    const body = new PassThrough();
-    body.write('{"message":"Hello",');
-    const headers = { 'Content-Type': 'application/json' };
-    const response = createTestClient(servers[1].url).post('/feedback', body, { headers });
-    await sleep(500);
+  describe('after SIGTERM during a request', () => {
+    let response: IncomingMessage;
+    let exitCode: Promise<number | null>;
 
-    const exitCode = servers[1].stopServer('SIGTERM');
-    await sleep(200);
-    body.end('"appVersion":"1.0.0"}');
+    beforeAll(async () => {
+      const [, server] = servers;
+      const request = http.request(`${server.url}/feedback`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json', Expect: '100-continue' },
+      });
+      // The server sends "100 Continue" when it has read the headers and waits for the body.
+      await once(request, 'continue');
 
-    expect((await response).status).toBe(204);
-    expect(await exitCode).toBe(0);
+      const shutdownLog = server.waitForOutput(/Shutting down/);
+      exitCode = server.stopServer('SIGTERM');
+      await shutdownLog;
+      request.end(JSON.stringify({ message: 'Hello', appVersion: '1.0.0' }));
+      [response] = (await once(request, 'response')) as [IncomingMessage];
+    });
+
+    it('finishes the request', () => {
+      expect(response.statusCode).toBe(204);
+    });
+
+    it('exits with code 0', async () => {
+      expect(await exitCode).toBe(0);
+    });
   });
 
   it('refuses to start and names each missing variable', async () => {
