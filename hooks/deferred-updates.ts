@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function/debounce';
 import { AppState } from 'react-native';
 
 import type { Logger } from '@/services/logging/logger';
@@ -15,7 +16,7 @@ export function startDeferredUpdates(
   runUpdate: () => Promise<void>,
   sources: ReadonlyStore<unknown>[] = [],
 ): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const debouncedFlush = debounce(flushUpdate, UPDATE_DEBOUNCE_MS);
   let isStale = false;
 
   function flushUpdate(): void {
@@ -29,8 +30,7 @@ export function startDeferredUpdates(
 
   function scheduleUpdate(): void {
     isStale = true;
-    clearTimeout(timer);
-    timer = setTimeout(flushUpdate, UPDATE_DEBOUNCE_MS);
+    debouncedFlush();
   }
 
   const unsubscribers = sources.map((source) => source.subscribe(scheduleUpdate));
@@ -40,7 +40,7 @@ export function startDeferredUpdates(
   scheduleUpdate();
 
   return () => {
-    clearTimeout(timer);
+    debouncedFlush.cancel();
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     appStateSubscription.remove();
   };

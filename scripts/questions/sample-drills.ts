@@ -35,8 +35,8 @@ sample.forEach(({ exam, word }, index) => {
     random,
   });
   const printedOptions = parts.flatMap(({ options = [], correctAnswers }) =>
-    options.flatMap((option, optionIndex) =>
-      keyArgument && !correctAnswers.includes(option) ? [] : `${'ABCD'[optionIndex]}) ${option}`,
+    (keyArgument ? correctAnswers : options).map(
+      (option) => `${'ABCD'[options.indexOf(option)]}) ${option}`,
     ),
   );
   const heading = keyArgument ? '' : `[${exam}] ${text}\n  `;

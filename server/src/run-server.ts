@@ -7,6 +7,7 @@ import type { ServerDependencies } from './dependencies';
 import { pollPlayRefunds } from './entitlements/poll-play-refunds';
 
 const JOB_INTERVAL_MS = 3_600_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 /** Longer than the slowest request, an AI answer. */
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 /** Longer than a load balancer's usual 60 s, so that the balancer closes an idle connection first. */
@@ -37,7 +38,8 @@ export async function runServer(
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info('Shutting down');
   server.close();
-  setInterval(() => server.closeIdleConnections(), 100).unref();
+  // `close` ends only the connections that are idle now, and the others would stay alive after their response.
+  setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   await once(server, 'close');
   await database.$client.end();

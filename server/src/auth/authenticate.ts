@@ -13,14 +13,16 @@ export function getUserId(response: Response): string {
   return response.locals.userId as string;
 }
 
+/** Limits each user's requests. It must follow the middleware that verifies the session token. */
+export function createUserRateLimiter(requestsPerMinute: number): RequestHandler {
+  return createRateLimiter(requestsPerMinute, (_request, response) => getUserId(response));
+}
+
 /** Creates middleware that requires a session token and applies the user's rate limit. */
 export function createAuthenticator(dependencies: ServerDependencies): RequestHandler {
-  return Router().use(
-    async (request, response, next) => {
-      const sessionToken = readBearerToken(request) ?? '';
-      response.locals.userId = await verifySessionToken(dependencies, sessionToken);
-      next();
-    },
-    createRateLimiter(dependencies.rateLimits.perUser, (_request, response) => getUserId(response)),
-  );
+  return Router().use(async (request, response, next) => {
+    const sessionToken = readBearerToken(request) ?? '';
+    response.locals.userId = await verifySessionToken(dependencies, sessionToken);
+    next();
+  }, createUserRateLimiter(dependencies.rateLimits.perUser));
 }

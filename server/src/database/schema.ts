@@ -84,7 +84,10 @@ export const syncedRecords = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.collection, table.recordId] }),
-    // Always true. Without it, a lookup by ID scans this index if the statistics predate the user.
+    // Every revision is positive, so the predicate excludes no row. It excludes queries: PostgreSQL
+    // uses a partial index only if the query implies its predicate, as a pull's `revision > cursor` does.
+    // For a user newer than the statistics, the planner expects one row from any index on user_id, and
+    // would scan this one for each lookup by ID: 143 ms for 200 lookups, against 0.9 ms by primary key.
     index()
       .on(table.userId, table.revision)
       .where(sql`${table.revision} > 0`),

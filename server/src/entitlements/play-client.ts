@@ -15,6 +15,7 @@ import type { PlayConfig } from '../config/server-config';
 
 /** The Play Developer API's values. The billing library on the phone numbers them differently. */
 const PURCHASE_STATES = { purchased: 0, cancelled: 1, pending: 2 } as const;
+const ACKNOWLEDGED_STATE = 1;
 const INVALID_TOKEN_STATUSES = [400, 404, 410, 413, 414];
 
 const dateSchema = z
@@ -79,7 +80,7 @@ export function createPlayClient(config: PlayConfig, transport: HttpTransport): 
         // The response has no cancellation time.
         return { ...verifiedPurchase, refundedAt: verifiedPurchase.purchasedAt };
       }
-      if (purchase.acknowledgementState === 1) return verifiedPurchase;
+      if (purchase.acknowledgementState === ACKNOWLEDGED_STATE) return verifiedPurchase;
       return { ...verifiedPurchase, acknowledgePurchase: () => acknowledgePurchase(path) };
     },
 

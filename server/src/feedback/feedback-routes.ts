@@ -3,7 +3,7 @@ import { Router, type RequestHandler } from 'express';
 import { parseInput } from '@/shared/api/api-error';
 import { feedbackRequestSchema } from '@/shared/api/feedback-protocol';
 
-import { getUserId, readBearerToken } from '../auth/authenticate';
+import { createUserRateLimiter, getUserId, readBearerToken } from '../auth/authenticate';
 import { feedback } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
 import { parseJsonBody } from '../http/json-body';
@@ -15,10 +15,7 @@ export function createFeedbackRoutes(
 ): Router {
   const checkGuest = createRateLimiter(rateLimits.feedbackPerSender);
   // A school's learners share one address, so each account has its own limit.
-  const checkUser = Router().use(
-    authenticate,
-    createRateLimiter(rateLimits.feedbackPerSender, (_request, response) => getUserId(response)),
-  );
+  const checkUser = Router().use(authenticate, createUserRateLimiter(rateLimits.feedbackPerSender));
   const checkSender: RequestHandler = (request, response, next) =>
     readBearerToken(request)
       ? checkUser(request, response, next)

@@ -32,9 +32,8 @@ export function createHttpChatModel(config: ChatConfig): ChatModel {
 
     let content = '';
     let text = '';
-    for await (const {
-      choices: [choice],
-    } of stream) {
+    for await (const chunk of stream) {
+      const [choice] = chunk.choices;
       content += choice?.delta?.content ?? '';
       const newText = getVisibleText(content).slice(text.length);
       text += newText;

@@ -1,7 +1,8 @@
 import { setMaxListeners } from 'node:events';
 
+import { chunk } from 'es-toolkit/array/chunk';
+
 import { ApiError } from '@/shared/api/api-error';
-import { splitIntoChunks } from '@/shared/arrays/chunk';
 import type { QuizRequest } from '@/shared/assistant/ai-protocol';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { QuestionContent } from '@/shared/quiz/quiz-session';
@@ -52,7 +53,7 @@ export async function generateQuestions(
   }
 
   try {
-    return (await Promise.all(splitIntoChunks(words, BATCH_SIZE).map(generateBatch))).flat();
+    return (await Promise.all(chunk(words, BATCH_SIZE).map(generateBatch))).flat();
   } finally {
     // Stops the other batches if one has failed.
     controller.abort();

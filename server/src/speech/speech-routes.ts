@@ -5,12 +5,11 @@ import { speakRequestSchema } from '@/shared/assistant/ai-protocol';
 import { joinSentences, splitIntoSentences } from '@/shared/assistant/speech-text';
 import { toUtcDate } from '@/shared/time/local-date';
 
-import { getUserId } from '../auth/authenticate';
+import { createUserRateLimiter, getUserId } from '../auth/authenticate';
 import type { ServerDependencies } from '../dependencies';
 import { selectQuery } from '../history/history-queries';
 import { parseJsonBody } from '../http/json-body';
-import { createRateLimiter } from '../http/rate-limiter';
-import { countSpeechCharacters } from '../usage/daily-costs';
+import { addSpeechCharacterCount } from '../usage/daily-costs';
 
 function isPartOfAnswer(text: string, markdown: string): boolean {
   return markdown.includes(text) || joinSentences(splitIntoSentences(markdown)).includes(text);
@@ -20,14 +19,12 @@ export function createSpeechRoutes(
   { database, speechModel, aiTimeoutMs, rateLimits, getCurrentTime }: ServerDependencies,
   authenticate: RequestHandler,
 ): Router {
-  const limitRate = createRateLimiter(rateLimits.speechPerUser, (_request, response) =>
-    getUserId(response),
-  );
+  const speechRateLimiter = createUserRateLimiter(rateLimits.speechPerUser);
 
   return Router().post(
     '/ai/speak',
     authenticate,
-    limitRate,
+    speechRateLimiter,
     parseJsonBody,
     async (request, response) => {
       const { queryId, voice, text } = parseInput(speakRequestSchema, request.body);
@@ -41,7 +38,7 @@ export function createSpeechRoutes(
 
       // Counted first, because the service can charge for a request that then fails.
       const date = toUtcDate(getCurrentTime());
-      await countSpeechCharacters(database, { userId, date }, text.length);
+      await addSpeechCharacterCount(database, { userId, date }, text.length);
       const { audio, contentType } = await speechModel.synthesizeSpeech(
         text,
         voice,

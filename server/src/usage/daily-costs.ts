@@ -28,7 +28,10 @@ export async function selectFailedCallCount(
   return row?.failedCallCount ?? 0;
 }
 
-export async function countFailedCall(executor: QueryExecutor, day: UserDay): Promise<void> {
+export async function incrementFailedCallCount(
+  executor: QueryExecutor,
+  day: UserDay,
+): Promise<void> {
   await executor
     .insert(dailyCosts)
     .values({ ...day, failedCallCount: 1 })
@@ -39,7 +42,7 @@ export async function countFailedCall(executor: QueryExecutor, day: UserDay): Pr
 }
 
 /** Adds `characterCount` to the day's total, or throws a 429 error if that would exceed the limit. */
-export async function countSpeechCharacters(
+export async function addSpeechCharacterCount(
   executor: QueryExecutor,
   day: UserDay,
   characterCount: number,

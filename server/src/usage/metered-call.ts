@@ -5,7 +5,7 @@ import { ApiError, hasErrorCode } from '@/shared/api/api-error';
 import type { CollectionDefinition } from '@/shared/sync/collections';
 import { toUtcDate } from '@/shared/time/local-date';
 
-import { countFailedCall } from './daily-costs';
+import { incrementFailedCallCount } from './daily-costs';
 import {
   completeCall,
   releaseCall,
@@ -92,7 +92,7 @@ export async function runMeteredCall<Item>(
     return withUserLock(database, userId, async (transaction) => {
       await releaseCall(transaction, call);
       if (hasErrorCode(error, ['upstream_failed', 'upstream_timeout']))
-        await countFailedCall(transaction, { userId, date });
+        await incrementFailedCallCount(transaction, { userId, date });
     });
   }
 
