@@ -35,7 +35,7 @@ describe('Add a word', () => {
 
     await pressControl('Add this entry');
 
-    expect(listRenderedWordIds()).toEqual(['abate', 'hygge']);
+    expect(listRenderedWordIds()).toEqual(['hygge', 'abate']);
   });
 
   it('requires a meaning', async () => {

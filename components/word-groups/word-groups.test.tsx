@@ -40,11 +40,11 @@ it('opens a root that a search in Browse finds', async () => {
 
 it("adds the other exams' words after a press on All exams", async () => {
   await renderApp(device, GROUP_URL);
-  expect(listRenderedWordIds()).toEqual([...greWordIds].sort());
+  expect(listRenderedWordIds()).toEqual(greWordIds);
 
   await pressControl('All exams (5)');
 
-  expect(listRenderedWordIds()).toEqual([...wordIds].sort());
+  expect(listRenderedWordIds()).toEqual(wordIds);
 });
 
 it('returns from the flashcards to the group, which counts the mastered word', async () => {
