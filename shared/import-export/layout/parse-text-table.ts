@@ -1,7 +1,7 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 import Papa from 'papaparse';
 
-import { splitIntoChunks } from '@/shared/arrays/chunk';
 import type { Catalog } from '@/shared/catalog/catalog';
 
 import { checkRowCount, ImportError, MAX_TEXT_BYTES } from '../import-error';
@@ -80,7 +80,7 @@ function parseLineGroups(text: string): string[][] {
     .trim()
     .split('\n')
     .map((line) => line.trim());
-  if (!lines.includes('')) return splitIntoChunks(lines, 2);
+  if (!lines.includes('')) return chunk(lines, 2);
   return lines
     .join('\n')
     .split(/\n{2,}/)
