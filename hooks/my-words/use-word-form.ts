@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useCatalog } from '@/hooks/use-catalog';
+import { useTermResult } from '@/hooks/look-up/use-term-result';
 import { useDraft } from '@/hooks/use-draft';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { DictionarySense } from '@/shared/dictionary/dictionary-entry';
@@ -12,13 +12,11 @@ import {
 } from '@/shared/my-words/custom-word';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 
-import { useDictionarySenses } from './use-dictionary-senses';
-
 const EMPTY_ENTRY: CustomEntry = { headword: '', meaning: '', partOfSpeech: null, sentence: '' };
 
 export interface WordForm {
   values: CustomEntry;
-  /** Another word that has the typed headword, or a variant of its spelling. */
+  /** Another word that the typed headword resolves to. */
   matchingWord: Word | undefined;
   /** True if the typed headword has the ID of `matchingWord`, and so cannot be a separate word. */
   isDuplicate: boolean;
@@ -35,7 +33,6 @@ export interface WordForm {
 
 /** The form of a new custom word, or of `editedWord`. The fields that the learner changes are kept as a draft. */
 export function useWordForm(editedWord?: Word): WordForm {
-  const catalog = useCatalog();
   const [draftJson, setDraftJson] = useDraft(`customWord/${editedWord?.id ?? ''}`);
   const [showsErrors, setShowsErrors] = useState(false);
   const draft = JSON.parse(draftJson || '{}') as Partial<CustomEntry>;
@@ -43,8 +40,10 @@ export function useWordForm(editedWord?: Word): WordForm {
 
   const headword = (draft.headword ?? savedEntry?.headword ?? '').trim();
   const wordId = toCustomWordId(headword);
-  const matchingWord = wordId === editedWord?.id ? undefined : catalog.findWord(headword);
-  const senses = useDictionarySenses(matchingWord ? '' : headword);
+  const result = useTermResult(headword);
+  const matchingWord =
+    result.type === 'word' && result.word.id !== editedWord?.id ? result.word : undefined;
+  const senses = result.type === 'dictionary' ? result.entry.senses : [];
   const suggestion = senses[0] && {
     meaning: senses[0].definition,
     partOfSpeech: senses[0].partOfSpeech,
