@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
+import { useWordExport } from '@/hooks/import-export/use-word-export';
 import { openAddWord, openListImport } from '@/hooks/navigation';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import { MY_WORDS_LIST_ID, type WordList } from '@/shared/my-words/word-list';
@@ -12,6 +13,7 @@ import { MY_WORDS_LIST_ID, type WordList } from '@/shared/my-words/word-list';
 export function ListMenu({ list }: { list: WordList }): ReactElement {
   const { id } = list;
   const { myWords } = useLearnerStores();
+  const exportList = useWordExport(id);
   const [isOpen, setIsOpen] = useState(false);
 
   const closeAndRun = (action: () => void) => (): void => {
@@ -30,6 +32,7 @@ export function ListMenu({ list }: { list: WordList }): ReactElement {
             icon="download-outline"
             onPress={closeAndRun(() => openListImport(id))}
           />
+          <ListRow title="Export list" icon="share-outline" onPress={closeAndRun(exportList)} />
           {list.entries.length > 0 && (
             <ListRow
               title="Remove words"

@@ -88,3 +88,13 @@ it('adds a word to a list that is created from Word Detail', async () => {
 
   expect(screen.getByRole('switch', { name: 'Week 1' })).toBeChecked();
 });
+
+it('exports a list from its menu', async () => {
+  const shareCsv = jest.spyOn(device.files, 'shareCsv');
+  await renderApp(device, `/group/list/${MY_WORDS_LIST_ID}`);
+  await pressControl('List options');
+
+  await pressControl('Export list');
+
+  expect(shareCsv).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('Coziness'));
+});
