@@ -17,7 +17,14 @@ const COLLECTION_NAMES = Object.keys(ACCOUNT_RECORDS) as (keyof typeof ACCOUNT_R
 /** A setting that release 1.0.0 lacks gets its default. */
 const EXPECTED_RECORDS = {
   ...ACCOUNT_RECORDS,
-  settings: [{ ...(ACCOUNT_RECORDS.settings[0] as object), translationLanguage: null }],
+  settings: [
+    {
+      ...(ACCOUNT_RECORDS.settings[0] as object),
+      translationLanguage: null,
+      isCardsOnly: false,
+      isSoundEnabled: true,
+    },
+  ],
 };
 
 describe('a signed-in device of release 1.0.0', () => {
