@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { getExamLabel } from '@/components/exam/exam-labels';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { useSetting } from '@/hooks/use-setting';
 import { useWordExport } from '@/hooks/import-export/use-word-export';
+import { useSetting } from '@/hooks/use-setting';
 
 import { ExerciseRows } from './exercise-rows';
 import { ReminderRows } from './reminder-rows';

@@ -1,7 +1,5 @@
 import { skipRow, type ExportedState, type ListSettings, type ParsedLine } from '../import-entry';
 import type { Table } from '../import-source';
-import { isCommentRow } from '../layout/header';
-import { parsePartOfSpeech } from '../layout/split-cell';
 import {
   COLUMNS_PREFIX,
   FORMULA_START,
@@ -9,6 +7,8 @@ import {
   STUDY_FIRST_FLAG,
   type ExportColumn,
 } from './export-format';
+import { isCommentRow } from '../layout/header';
+import { parsePartOfSpeech } from '../layout/split-cell';
 
 const REQUIRED_COLUMNS: ExportColumn[] = ['Front', 'favorite', 'bookmarked', 'mastered', 'seen'];
 const COLUMNS_BY_V1_LABEL = new Map<string, ExportColumn>([

@@ -58,9 +58,12 @@ function isHeaderRow(catalog: Catalog, cells: string[], nextCells: string[]): bo
   const catalogWordCount = countCatalogWords(catalog, otherCells);
 
   if (roles.includes('word')) {
+    if (roles.length > 1) return true;
+    // Alone, `Unit 3` is a title.
+    if (cells.some((cell) => GROUP_LABEL.test(cell))) return false;
     // In `abate, term, zeal` and `term, a period of time`, the label is an entry.
     const isAmongWords = catalogWordCount > 1 && countCatalogWords(catalog, nextCells) !== 1;
-    return roles.length > 1 || (otherCells.every(isShortText) && !isAmongWords);
+    return otherCells.every(isShortText) && !isAmongWords;
   }
   if (roles.filter((role) => role === 'side').length > 1) return true;
   return roles.includes('meaning') && catalogWordCount < roles.length;
@@ -77,7 +80,10 @@ export function findHeaderIndex(catalog: Catalog, rows: string[][]): number {
       laterRows.filter((row) => countFilledCells(row) > 1).length >=
         Math.max(1, laterRows.length / 2);
     if (!isTableTitle) {
-      if (laterRows[0] && isHeaderRow(catalog, cells, laterRows[0])) return index;
+      // With no row below them, a few labels among other cells are entries.
+      const canBeHeader =
+        laterRows.length > 0 || cells.filter(getColumnRole).length > Math.max(1, cells.length / 2);
+      if (canBeHeader && isHeaderRow(catalog, cells, laterRows[0] ?? [])) return index;
       // `Source:` labels a line of metadata, and is no entry.
       const isMetadata = cells.some((cell) => cell.endsWith(':'));
       if (!isMetadata && countCatalogWords(catalog, cells) > 0) break;

@@ -182,6 +182,14 @@ it.each([
   ]);
 });
 
+it('finds no entry in a header without rows', async () => {
+  expect((await summarizeText('Word,Meaning,Example\n')).entries).toEqual([]);
+});
+
+it('reads one line that holds two header words as entries', async () => {
+  expect((await summarizeText('abate, term, candor, context, zeal')).entries).toHaveLength(5);
+});
+
 it('reads UTF-16 with a byte order mark', async () => {
   const bytes = Buffer.from('\ufeffWord\tMeaning\r\nabate\t减弱\r\nzeal\t热情', 'utf16le');
 
