@@ -31,6 +31,15 @@ export async function signInTestUser(
   return { ...session, client: addBearerToken(client, session.sessionToken) };
 }
 
+/** Returns a client with a new session token for `refreshToken`. */
+export async function refreshTestSession(
+  client: TestClient,
+  refreshToken: string,
+): Promise<TestClient> {
+  const { data } = await client.post<Session>('/auth/refresh', { refreshToken });
+  return addBearerToken(client, data.sessionToken);
+}
+
 export async function pullPage(client: TestClient, cursor?: string): Promise<PullResponse> {
   return (await client.get<PullResponse>('/sync', { params: { cursor } })).data;
 }

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { sql } from 'drizzle-orm';
 
 import { listenOnLoopback, type LoopbackServer } from '@/dev/loopback-server';
@@ -18,6 +20,8 @@ export interface TestServer {
   startInstance: (overrides?: Partial<ServerDependencies>) => Promise<TestClient>;
   /** Returns the content of every table, as text. */
   dumpDatabase: () => Promise<string>;
+  /** Replaces the database's schema and rows with those of an SQL file, and migrates it. */
+  restoreDatabase: (filePath: string) => Promise<void>;
 }
 
 /** Gives the enclosing suite a migrated database of its own and in-process servers on it. */
@@ -48,6 +52,12 @@ export function setUpTestServer(): TestServer {
       const instance = await listenOnLoopback(createDevApp({ ...dependencies, ...overrides }));
       instances.push(instance);
       return createTestClient(instance.url);
+    },
+    async restoreDatabase(filePath) {
+      const pool = dependencies.database.$client;
+      await pool.query('drop schema public, drizzle cascade; create schema public');
+      await pool.query(readFileSync(filePath, 'utf8'));
+      await migrateDatabase(databaseUrl);
     },
     async dumpDatabase() {
       const query = sql`select schema_to_xml('public', false, false, '')::text as dump`;

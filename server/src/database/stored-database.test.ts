@@ -1,5 +1,4 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
 import { sql } from 'drizzle-orm';
 import express from 'express';
@@ -10,23 +9,20 @@ import { ACCOUNT_RECORDS, SESSION, USER_ID } from '@/e2e/stored-data/v1/account-
 import { fetchAiCallCount } from '@/e2e/support/ai-server';
 import { fetchActiveProductIds } from '@/e2e/support/entitlement-requests';
 import {
-  addBearerToken,
   expectErrorResponse,
   pullPage,
+  refreshTestSession,
   signInTestUser,
   type TestClient,
 } from '@/e2e/support/test-client';
 import { createProgress } from '@/e2e/support/test-records';
 import { setUpTestServer } from '@/e2e/support/test-server';
-import type { Session } from '@/shared/api/auth-protocol';
 
-import { migrateDatabase } from './migrate';
 import { feedback, syncedRecords, users } from './schema';
 import { createAppleTokenClient } from '../auth/apple-token-client';
 import { computeSha256 } from '../auth/sha256';
 import type { ServerDependencies } from '../dependencies';
 
-const FIXTURE_SQL = readFileSync('e2e/stored-data/v1/database.sql', 'utf8');
 const CURRENT_TIMESTAMP = '2027-01-06T12:00:00.000Z';
 const getCurrentTime = (): number => Date.parse(CURRENT_TIMESTAMP);
 
@@ -35,18 +31,11 @@ const server = setUpTestServer();
 /** Returns a client that has resumed the stored session with its refresh token. */
 async function resumeSession(overrides?: Partial<ServerDependencies>): Promise<TestClient> {
   const client = await server.startInstance({ getCurrentTime, ...overrides });
-  const { refreshToken } = SESSION;
-  const { data } = await client.post<Session>('/auth/refresh', { refreshToken });
-  return addBearerToken(client, data.sessionToken);
+  return refreshTestSession(client, SESSION.refreshToken);
 }
 
 describe('a migrated database of release 1.0.0', () => {
-  beforeEach(async () => {
-    const pool = server.dependencies.database.$client;
-    await pool.query('drop schema public, drizzle cascade; create schema public');
-    await pool.query(FIXTURE_SQL);
-    await migrateDatabase(server.databaseUrl);
-  });
+  beforeEach(() => server.restoreDatabase('e2e/stored-data/v1/database.sql'));
 
   it('signs the learner in to the same account', async () => {
     const { user } = await signInTestUser(await server.startInstance(), 'ada', 'apple');
