@@ -25,7 +25,9 @@ beforeEach(async () => {
 
 describe('a word reviewed four times on a phone and then once on an unsynced tablet', () => {
   beforeEach(async () => {
-    await recallOnSchedule(phone, 'abate', 4);
+    // Four recalls would reach the maximum interval, which a fifth review cannot extend.
+    await answerWord(phone, 'abate', 'miss');
+    await recallOnSchedule(phone, 'abate', 3);
     await answerWord(tablet, 'abate', 'recall');
   });
 
