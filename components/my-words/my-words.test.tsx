@@ -35,7 +35,7 @@ describe('Add a word', () => {
 
     await pressControl('Add this entry');
 
-    expect(listRenderedWordIds()).toEqual(['hygge', 'abate']);
+    expect(listRenderedWordIds()).toEqual(['abate', 'hygge']);
   });
 
   it('requires a meaning', async () => {
