@@ -1,13 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Word } from '@/shared/catalog/word-schema';
-import { capDuration, completeExercise } from '@/shared/plan/complete-exercise';
+import { addDuration, capDuration, completeExercise } from '@/shared/plan/complete-exercise';
 import type { Exercise } from '@/shared/plan/exercise';
 import { listStartedWords, type PlanContext } from '@/shared/plan/plan-context';
 import { getSessionForDay } from '@/shared/plan/plan-session';
 import { buildReviewQueue } from '@/shared/plan/review-queue';
 import { selectExercise, type ExerciseContext } from '@/shared/plan/select-exercise';
 import { listMostMissedWords } from '@/shared/plan/statistics';
+import { getDailyBudgetMs, MILLISECONDS_PER_MINUTE } from '@/shared/plan/study-pace';
 import { buildDrillQuestion } from '@/shared/questions/drills/build-drill-question';
 import { shuffleOptions } from '@/shared/questions/drills/shuffle-options';
 import { gradeAnswer } from '@/shared/questions/grade-answer';
@@ -19,8 +20,6 @@ import { readPlanContext } from './plan-context';
 import type { ReadonlyStore } from './readonly-store';
 
 export const EXTRA_MINUTES = 5;
-const MILLISECONDS_PER_MINUTE = 60_000;
-
 /** What a session studies: the rest of today's plan, extra minutes of it, or the most missed words. */
 export type StudyMode = 'today' | 'extra' | 'missed';
 
@@ -57,11 +56,15 @@ function buildQuestion(
   if (exercise?.type === 'exam_question') return shuffleOptions(exercise.question, random);
   if (exercise?.type !== 'test' || exercise.format === 'card') return undefined;
   const { selectedExam: exam, accent } = settings.getState();
+  const catalog = words.getState();
   return buildDrillQuestion(exercise.word, {
-    catalog: words.getState(),
+    catalog,
     exam,
     accent,
     formats: [exercise.format],
+    // The second sense of "tax" or "court" is the familiar one, so knowing it proves nothing.
+    isFirstSenseOnly:
+      exercise.purpose === 'check' || catalog.getDetails(exercise.word.id).hasFamiliarSense,
     random,
   });
 }
@@ -69,18 +72,22 @@ function buildQuestion(
 /** `learner.questionResults` must have been loaded. */
 export function createStudySession(learner: LearnerStores, mode: StudyMode): StudySession {
   const { database, clock, planSession, studyDays, questionResults, recordReview } = learner;
-  const extraEndMs =
-    studyDays.getState().sumPlanMs(clock.getToday()) + EXTRA_MINUTES * MILLISECONDS_PER_MINUTE;
+  let sessionMs = 0;
   let queue: { date: string; words: Word[] } = { date: '', words: [] };
   let undoActions: (() => void)[] = [];
   let canListen = true;
 
-  function getBudget({ settings, today }: PlanContext): { totalMs: number; remainingMs: number } {
+  function addPlanTime(durationMs: number): void {
+    sessionMs += durationMs;
+    studyDays.addPlanTime(durationMs);
+  }
+
+  function getBudget(context: PlanContext): { totalMs: number; remainingMs: number } {
     if (mode === 'missed') return { totalMs: Infinity, remainingMs: Infinity };
-    const totalMs =
-      (mode === 'extra' ? EXTRA_MINUTES : settings.dailyMinutes) * MILLISECONDS_PER_MINUTE;
-    const endMs = mode === 'extra' ? extraEndMs : totalMs;
-    return { totalMs, remainingMs: endMs - studyDays.getState().sumPlanMs(today) };
+    const isExtra = mode === 'extra';
+    const totalMs = isExtra ? EXTRA_MINUTES * MILLISECONDS_PER_MINUTE : getDailyBudgetMs(context);
+    const usedMs = isExtra ? sessionMs : studyDays.getState().sumPlanMs(context.today);
+    return { totalMs, remainingMs: totalMs - usedMs };
   }
 
   function createStep(previous?: StudyStep): StudyStep {
@@ -142,7 +149,7 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
       const undoReviews = reviews.map(({ wordId, rating }) =>
         recordReview(wordId, rating !== 'miss', rating === 'known' ? 'classification' : 'plan'),
       );
-      studyDays.addPlanTime(durationMs);
+      addPlanTime(durationMs);
       planSession.updateValue(session);
       return () => {
         undoReviews.forEach((undoReview) => undoReview());
@@ -181,7 +188,12 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
     },
     leaveQuestion(elapsedMs) {
       const { exercise } = store.getState();
-      if (exercise) studyDays.addPlanTime(capDuration(exercise, elapsedMs));
+      if (!exercise) return;
+      const durationMs = capDuration(exercise, elapsedMs);
+      database.runTransaction(() => {
+        addPlanTime(durationMs);
+        planSession.updateValue(addDuration(planSession.getState(), exercise, durationMs));
+      });
       showNextStep();
     },
     stopDictation() {

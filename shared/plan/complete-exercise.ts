@@ -22,6 +22,18 @@ export function capDuration({ type }: Exercise, elapsedMs: number): number {
   return Math.round(clamp(elapsedMs, 0, MAX_DURATIONS_MS[type]));
 }
 
+export function addDuration(
+  session: PlanSession,
+  { type }: Exercise,
+  durationMs: number,
+): PlanSession {
+  return {
+    ...session,
+    durationMs: session.durationMs + durationMs,
+    examQuestionMs: session.examQuestionMs + (type === 'exam_question' ? durationMs : 0),
+  };
+}
+
 export interface ExerciseResult {
   /** The words that were answered correctly, or in a classification, tapped as known. */
   correctWordIds: readonly string[];
@@ -123,6 +135,16 @@ function completeCheck(context: ExerciseContext, word: Word, isCorrect: boolean)
   };
 }
 
+/** The round's summary has shown the meanings of its missed words, so their retry gaps start again. */
+function startNextRound(session: PlanSession): PlanSession {
+  const { exerciseCount, roundNumber, roundResults } = session;
+  const missedIds = roundResults.filter(({ isCorrect }) => !isCorrect).map(({ wordId }) => wordId);
+  const retries = session.retries.map((retry) =>
+    missedIds.includes(retry.wordId) ? { ...retry, taughtAtCount: exerciseCount } : retry,
+  );
+  return { ...session, retries, roundNumber: roundNumber + 1, roundResults: [] };
+}
+
 /** Returns the session after `exercise`, and the reviews that it gives. */
 export function completeExercise(
   previousContext: ExerciseContext,
@@ -131,10 +153,8 @@ export function completeExercise(
 ): Completion {
   const previous = previousContext.session;
   const session: PlanSession = {
-    ...previous,
+    ...addDuration(previous, exercise, durationMs),
     exerciseCount: previous.exerciseCount + 1,
-    durationMs: previous.durationMs + durationMs,
-    examQuestionMs: previous.examQuestionMs + (exercise.type === 'exam_question' ? durationMs : 0),
   };
   const context = { ...previousContext, session };
 
@@ -158,9 +178,6 @@ export function completeExercise(
       return { session: needsTest ? addRetry(taught, wordId) : taught, reviews: [] };
     }
     case 'round_summary':
-      return {
-        session: { ...session, roundNumber: session.roundNumber + 1, roundResults: [] },
-        reviews: [],
-      };
+      return { session: startNextRound(session), reviews: [] };
   }
 }

@@ -7,12 +7,19 @@ export type TestPurpose = 'check' | 'recognition' | 'recall';
 
 export type TestFormat = 'card' | DrillFormat;
 
+/** Teaches `word`, which has been missed `missCount` times. */
+export interface Lesson {
+  type: 'lesson';
+  word: Word;
+  missCount: number;
+  isNew: boolean;
+}
+
 /** One screen of a study session. */
 export type Exercise =
   /** The learner taps the `words` that they know. */
   | { type: 'classification'; words: Word[] }
-  /** Teaches `word`, which has been missed `missCount` times. */
-  | { type: 'lesson'; word: Word; missCount: number; isNew: boolean }
+  | Lesson
   | { type: 'test'; word: Word; purpose: TestPurpose; format: TestFormat }
   /** Takes the place of the reviews of `words`, those of its tested words that are due. */
   | { type: 'exam_question'; question: Question; words: Word[] }

@@ -160,6 +160,26 @@ it('shows a summary after ten answers', () => {
   expect(runExercises(11, ALL_WORD_IDS).at(-1)).toEqual({ type: 'round_summary' });
 });
 
+it('does not ask a word right after the summary that shows its meaning', () => {
+  startDay(20);
+  runExercises(7, ALL_WORD_IDS);
+  runExercises(1, []);
+
+  expect(runExercises(5, ALL_WORD_IDS).slice(-2)).toMatchObject([
+    { type: 'round_summary' },
+    { word: getGreWord(10) },
+  ]);
+});
+
+it.each([5, 10, 15])('ends a first day of %i minutes less than a minute late', (minutes) => {
+  startDay(0, { remainingMs: minutes * 60_000 });
+
+  while (selectExercise(context))
+    runExercises(1, selectExercise(context)?.type === 'classification' ? [] : ALL_WORD_IDS);
+
+  expect(context.remainingMs).toBeGreaterThan(-60_000);
+});
+
 it('ends the day for a learner who misses everything', () => {
   startDay(5, { remainingMs: 60_000 });
 

@@ -4,7 +4,7 @@ import type { Word } from '@/shared/catalog/word-schema';
 import type { Question } from '@/shared/questions/question';
 import { wasLastMissed } from '@/shared/review/scheduler';
 
-import type { Exercise, TestFormat, TestPurpose } from './exercise';
+import type { Exercise, Lesson, TestFormat, TestPurpose } from './exercise';
 import { isUnstarted, listPickedWords, selectNewWords } from './new-words';
 import type { PlanContext } from './plan-context';
 import type { PlanSession } from './plan-session';
@@ -12,8 +12,9 @@ import type { PlanSession } from './plan-session';
 export const ROUND_LENGTH = 10;
 const CLASSIFICATION_SIZE = 12;
 /** Near the end of the day a classification shrinks, so that its words can still be taught. */
-const MIN_CLASSIFICATION_SIZE = 4;
-const NEW_WORD_DURATION_MS = 20_000;
+const MIN_CLASSIFICATION_SIZE = 2;
+const LESSON_DURATION_MS = 15_000;
+const TEST_DURATION_MS = 10_000;
 /** This many of the learner's own picks come before the reviews, however many of those are due. */
 export const DAILY_PICKED_WORD_COUNT = 6;
 /** The number of exercises between a lesson and its test. */
@@ -32,7 +33,7 @@ export interface ExerciseContext extends PlanContext {
   remainingMs: number;
   isCardsOnly: boolean;
   isSoundEnabled: boolean;
-  /** Returns a question of the exam that tests `word` and that the learner has not yet solved. */
+  /** Returns a question of the exam that tests `word` and that the learner has not yet answered. */
   findExamQuestion: (word: Word) => Question | undefined;
 }
 
@@ -62,12 +63,26 @@ function listMissedWords({ catalog, view }: ExerciseContext, wordIds: string[]):
   });
 }
 
+function createLesson({ view }: ExerciseContext, word: Word): Lesson {
+  const state = view.getReviewState(word.id);
+  const missCount = state?.missCount ?? 0;
+  return {
+    type: 'lesson',
+    word,
+    missCount,
+    isNew: state?.firstRecallDate === null && missCount === 1,
+  };
+}
+
+/** A word whose only answer is a miss on another device or screen is taught before it is asked. */
+function createReview(context: ExerciseContext, word: Word): Exercise {
+  const lesson = createLesson(context, word);
+  return lesson.isNew && !context.isCardsOnly ? lesson : createTest(context, word);
+}
+
 function selectLesson(context: ExerciseContext): Exercise | undefined {
   const [word] = listMissedWords(context, context.session.lessonWordIds);
-  const state = word && context.view.getReviewState(word.id);
-  if (!state) return undefined;
-  const { missCount, firstRecallDate } = state;
-  return { type: 'lesson', word, missCount, isNew: firstRecallDate === null && missCount === 1 };
+  return word && createLesson(context, word);
 }
 
 function selectCheck(context: ExerciseContext): Exercise | undefined {
@@ -135,7 +150,9 @@ function selectExamQuestion(context: ExerciseContext, dueWords: Word[]): Exercis
 }
 
 function selectClassification(context: ExerciseContext): Exercise | undefined {
-  const affordableCount = Math.floor(context.remainingMs / NEW_WORD_DURATION_MS);
+  const spareMs = context.remainingMs - context.session.retries.length * TEST_DURATION_MS;
+  if (spareMs <= 0) return undefined;
+  const affordableCount = Math.floor(spareMs / (LESSON_DURATION_MS + TEST_DURATION_MS));
   const words = selectNewWords(
     context,
     clamp(affordableCount, MIN_CLASSIFICATION_SIZE, CLASSIFICATION_SIZE),
@@ -147,12 +164,12 @@ function selectNextWord(context: ExerciseContext): Exercise | undefined {
   if (context.remainingMs <= 0) return undefined;
   const dueWords = listNextReviews(context);
   const [firstDueWord] = dueWords;
-  if (context.isReviewOnly) return firstDueWord && createTest(context, firstDueWord);
+  if (context.isReviewOnly) return firstDueWord && createReview(context, firstDueWord);
   if (!firstDueWord) return selectClassification(context);
   return (
     selectPickedWords(context) ??
     selectExamQuestion(context, dueWords) ??
-    createTest(context, firstDueWord)
+    createReview(context, firstDueWord)
   );
 }
 

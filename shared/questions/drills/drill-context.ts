@@ -8,4 +8,6 @@ export interface DrillContext {
   exam: ExamSelection;
   accent: Accent;
   random: RandomGenerator;
+  /** True to ask only for a word's first sense, which is the one that the exam tests. */
+  isFirstSenseOnly?: boolean;
 }

@@ -88,6 +88,7 @@ function buildSecondSenseQuestion(
 }
 
 export function buildMeaningQuestion(word: Word, context: DrillContext): Question | undefined {
+  if (context.isFirstSenseOnly) return buildFirstSenseQuestion(word, context);
   const collocation = context.catalog.getDetails(word.id).secondSenseCollocation;
   const [, secondSense] = listSenses(word);
   return collocation && secondSense && context.random() < SECOND_SENSE_PROBABILITY
