@@ -8,6 +8,8 @@ import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useSetting } from '@/hooks/use-setting';
+import { getHeadword } from '@/shared/catalog/localize-word';
 import {
   createFeedback,
   formatQuestionReport,
@@ -33,6 +35,7 @@ export function FeedbackCard({
   isAnnounced = false,
 }: FeedbackCardProps): ReactElement {
   const catalog = useCatalog();
+  const [accent] = useSetting('accent');
   const [isExpanded, setIsExpanded] = useState(false);
   const { isCorrect, verdict, clue, notes } = createFeedback(catalog, question, answer);
   const mainNotes = notes.filter(({ status }) => status !== 'unchosen');
@@ -65,8 +68,8 @@ export function FeedbackCard({
       {mainNotes.map((note, index) => (
         <TermRow key={index} {...note} />
       ))}
-      {listUnlinkedWords(catalog, question, mainNotes).map(({ id, headword }) => (
-        <TermRow key={id} term={headword} wordId={id} status="tested" />
+      {listUnlinkedWords(catalog, question, mainNotes).map((word) => (
+        <TermRow key={word.id} term={getHeadword(word, accent)} wordId={word.id} status="tested" />
       ))}
       {otherNotes.length > 0 && (
         <Row>

@@ -1,12 +1,5 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Keyboard,
-  StyleSheet,
-  TextInput,
-  View,
-  type LayoutChangeEvent,
-  type ScrollView,
-} from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SPACING } from '@/constants/theme';
@@ -19,14 +12,13 @@ interface QuestionScrollViewProps {
   resultKey?: string;
 }
 
-/** Keeps the focused input above the keyboard, and scrolls to `result`. */
+/** A `ScrollContent` that scrolls to `result`. */
 export function QuestionScrollView({
   children,
   result,
   resultKey,
 }: QuestionScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
   const viewportHeightRef = useRef(0);
 
   /** Shows the whole range of the content, or its start if it is taller than the viewport. */
@@ -35,18 +27,6 @@ export function QuestionScrollView({
     scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(top, bottomOffset)) });
   }
 
-  const scrollToFocusedInput = useEffectEvent(() => {
-    if (!contentRef.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      contentRef.current,
-      (_left, top, _width, height) => scrollToRange(top, height),
-    );
-  });
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToFocusedInput());
-    return () => subscription.remove();
-  }, []);
-
   return (
     <ScrollContent
       ref={scrollViewRef}
@@ -54,7 +34,7 @@ export function QuestionScrollView({
         viewportHeightRef.current = nativeEvent.layout.height;
       }}
     >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
+      <View style={styles.content}>
         {children}
         {result && (
           <FirstLayoutView key={resultKey} onLayout={scrollToRange}>
