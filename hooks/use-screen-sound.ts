@@ -19,6 +19,11 @@ function describeSoundFailure(error: unknown): string {
 
 type SoundTask = (signal: AbortSignal) => Promise<void>;
 
+export interface SoundOptions {
+  /** True for a sound that the learner did not request. Its failure is logged without a toast. */
+  isAutoplay?: boolean;
+}
+
 interface ScreenSound {
   /** Stops any other sound and runs `task`. A toast reports a failure. */
   playSound: (task: SoundTask) => void;
@@ -26,7 +31,7 @@ interface ScreenSound {
 }
 
 /** Plays sounds that stop when the screen loses focus or the component unmounts. */
-export function useScreenSound(): ScreenSound {
+export function useScreenSound({ isAutoplay }: SoundOptions = {}): ScreenSound {
   const { soundChannel, overlay } = useRuntime();
   const { audio, logger } = useServices();
   const soundRef = useRef<AbortController>(null);
@@ -36,7 +41,7 @@ export function useScreenSound(): ScreenSound {
 
   function reportFailure(error: unknown): void {
     logger.logError('A sound failed', error);
-    overlay.showToast(describeSoundFailure(error));
+    if (!isAutoplay) overlay.showToast(describeSoundFailure(error));
   }
 
   return {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Card, Column, ContentColumn } from '@/components/ui/layout';
@@ -21,6 +21,8 @@ interface CardStackProps {
   cardIndex: number;
   cardCount: number;
   caption: string;
+  /** Replaces the bar that shows `cardIndex` out of `cardCount`. */
+  progressBar?: ReactNode;
   labels: SwipeLabels;
   /** Accepts an answer only after the back has been shown. */
   requiresFlip?: boolean;
@@ -33,6 +35,7 @@ export function CardStack({
   cardIndex,
   cardCount,
   caption,
+  progressBar,
   labels,
   requiresFlip = false,
   onAnswer,
@@ -50,7 +53,12 @@ export function CardStack({
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       <ContentColumn flex={1} gap="$lg" maxHeight={MAX_DECK_HEIGHT} padding="$lg">
-        <DeckCounter cardIndex={cardIndex} cardCount={cardCount} caption={caption} />
+        <DeckCounter
+          cardIndex={cardIndex}
+          cardCount={cardCount}
+          caption={caption}
+          progressBar={progressBar}
+        />
         <Column flex={1} marginBottom="$md" marginHorizontal="$sm">
           {cardIndex + 1 < cardCount && (
             <Card

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -10,9 +10,15 @@ interface DeckCounterProps {
   cardIndex: number;
   cardCount: number;
   caption: string;
+  progressBar?: ReactNode;
 }
 
-export function DeckCounter({ cardIndex, cardCount, caption }: DeckCounterProps): ReactElement {
+export function DeckCounter({
+  cardIndex,
+  cardCount,
+  caption,
+  progressBar,
+}: DeckCounterProps): ReactElement {
   return (
     <Column gap="$sm">
       <Row>
@@ -27,7 +33,9 @@ export function DeckCounter({ cardIndex, cardCount, caption }: DeckCounterProps)
           {formatNumber(cardIndex + 1)} / {formatNumber(cardCount)}
         </Text>
       </Row>
-      <ProgressBar label="Deck progress" appearance="deck" value={cardIndex} max={cardCount} />
+      {progressBar ?? (
+        <ProgressBar label="Deck progress" appearance="deck" value={cardIndex} max={cardCount} />
+      )}
     </Column>
   );
 }

@@ -131,7 +131,7 @@ describe('a classification', () => {
   it('masters a known word for two months', async () => {
     await pressControl(WORD.headword);
 
-    await pressControl('Learn the other 3');
+    await pressControl('Learn the other 1');
 
     expect(await readStoredProgress(device, WORD)).toMatchObject({
       mastered: true,
@@ -140,13 +140,21 @@ describe('a classification', () => {
   });
 
   it('is followed by a lesson that pronounces its word', async () => {
-    await pressControl('Learn all 4');
+    await pressControl('Learn all 2');
 
     expect(device.speech.utterances).toMatchObject([{ text: WORD.headword }]);
   });
 
+  it('is followed by a lesson without a toast if the device has no English voice', async () => {
+    device.speech.voices = [{ identifier: 'hindi', language: 'hi-IN' }];
+
+    await pressControl('Learn all 2');
+
+    expect(screen.queryByText(/no English voice/)).toBeNull();
+  });
+
   it('is reverted by Undo', async () => {
-    await pressControl('Learn all 4');
+    await pressControl('Learn all 2');
 
     await pressControl('Undo');
 
@@ -154,7 +162,7 @@ describe('a classification', () => {
   });
 
   it('continues with the same lesson after a restart', async () => {
-    await pressControl('Learn all 4');
+    await pressControl('Learn all 2');
     await pressControl('Next');
 
     await renderApp(device, '/study');

@@ -9,7 +9,7 @@ import { Card, Column, Row } from '@/components/ui/layout';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { LIMITED_FONT_SCALE } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { StudyStep } from '@/stores/study-session';
@@ -42,9 +42,9 @@ export function StudyClassification({
           <Text variant="title" role="heading">
             {words.length === 1 ? 'Do you know this word?' : 'Which of these do you know?'}
           </Text>
-          <Text color="$mutedText">{"Tap what you know and we'll skip it. We check a few."}</Text>
+          <Text variant="caption">{"Tap what you know and we'll skip it. We check a few."}</Text>
         </Column>
-        <Row alignItems="stretch" flexWrap="wrap">
+        <Row alignItems="stretch" flexWrap="wrap" gap={0} margin={-SPACING.xxs}>
           {words.map((word) => (
             <WordToggle
               key={word.id}
@@ -108,4 +108,6 @@ function WordToggle({ word, isChecked, onToggle }: WordToggleProps): ReactElemen
 }
 
 // Two words share a row unless one is too long for half of it.
-const styles = StyleSheet.create({ cell: { flexGrow: 1, maxWidth: '100%', minWidth: '48%' } });
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, maxWidth: '100%', minWidth: '49.9%', padding: SPACING.xxs },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CardStack } from '@/components/deck/card-stack';
 import { QuestionView } from '@/components/questions/question-view';
+import { Text } from '@/components/ui/text';
 import type { StudyControls } from '@/hooks/plan/use-study-session';
 import { ROUND_LENGTH } from '@/shared/plan/select-exercise';
 
@@ -20,12 +21,18 @@ export function StudyExercise({ controls }: { controls: StudyControls }): ReactE
   const showNext = (): void => completeStep([]);
 
   if (question) {
+    const isCheck = exercise?.type === 'test' && exercise.purpose === 'check';
     return (
       <QuestionView
         key={stepNumber}
         mode="practice"
         question={question}
-        header={<StudyProgressBar step={step} />}
+        header={
+          <>
+            <StudyProgressBar step={step} />
+            {isCheck && <Text variant="caption">A quick check before we skip it.</Text>}
+          </>
+        }
         allowsUnknown
         continueLabel="Next"
         onAnswer={controls.answerQuestion}
@@ -56,6 +63,7 @@ export function StudyExercise({ controls }: { controls: StudyControls }): ReactE
           cardIndex={context.session.roundResults.length}
           cardCount={ROUND_LENGTH}
           caption={describeRound(step)}
+          progressBar={<StudyProgressBar step={step} appearance="deck" />}
           labels={ANSWER_LABELS}
           requiresFlip
           onAnswer={(isRecalled) => completeStep(isRecalled ? [exercise.word.id] : [])}

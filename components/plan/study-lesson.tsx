@@ -13,15 +13,15 @@ import { LIMITED_FONT_SCALE, RULE_WIDTH } from '@/constants/theme';
 import { useWordProgress } from '@/hooks/use-progress';
 import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import { useWordDetails } from '@/hooks/words/use-word-details';
-import type { Exercise } from '@/shared/plan/exercise';
+import type { Lesson } from '@/shared/plan/exercise';
 import { selectLessonSupplement } from '@/shared/plan/lesson-supplement';
 import type { StudyStep } from '@/stores/study-session';
 
-import { describeRound } from './study-progress';
+import { describeRound, StudyProgressBar } from './study-progress';
 
 interface StudyLessonProps {
   step: StudyStep;
-  lesson: Extract<Exercise, { type: 'lesson' }>;
+  lesson: Lesson;
   onNext: () => void;
 }
 
@@ -32,7 +32,7 @@ export function StudyLesson({
 }: StudyLessonProps): ReactElement {
   const details = useWordDetails(word);
   const { note } = useWordProgress(word);
-  const playPronunciation = usePronunciation(word);
+  const playPronunciation = usePronunciation(word, { isAutoplay: true });
   const wasSentenceShown = ['typing', 'dictation'].includes(step.previousQuestion?.format ?? '');
   const supplement = isNew
     ? undefined
@@ -48,18 +48,26 @@ export function StudyLesson({
       <Column backgroundColor="$deckBackground" flex={1}>
         <ScrollContent>
           <Row flexWrap="wrap" justifyContent="space-between" rowGap={0}>
-            <Text variant="label">{isNew ? 'New word' : 'Once more'}</Text>
-            <Text variant="label">{describeRound(step)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+              {isNew ? 'New word' : 'Once more'}
+            </Text>
+            <Text variant="caption" color="$text" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+              {describeRound(step)}
+            </Text>
           </Row>
+          <StudyProgressBar step={step} appearance="deck" />
           <Card borderRadius="$lg" borderWidth={RULE_WIDTH} flexGrow={1}>
-            <WordLesson word={word} accessory={<PronounceButton word={word} />} />
-            {supplement && (
-              <CardSection title={supplement.title}>
-                {supplement.lines.map((line) => (
-                  <ExampleSentence key={line} sentence={line} word={word} />
-                ))}
-              </CardSection>
-            )}
+            <WordLesson word={word} accessory={<PronounceButton word={word} />}>
+              {supplement && (
+                <Card backgroundColor="$tint" padding="$sm">
+                  <CardSection title={supplement.title}>
+                    {supplement.lines.map((line) => (
+                      <ExampleSentence key={line} sentence={line} word={word} />
+                    ))}
+                  </CardSection>
+                </Card>
+              )}
+            </WordLesson>
             {note !== '' && (
               <CardSection title="My note">
                 <Text>{note}</Text>

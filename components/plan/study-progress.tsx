@@ -19,12 +19,16 @@ export function describeRound(step: StudyStep): string {
     .join(' · ');
 }
 
+interface StudyProgressBarProps {
+  step: StudyStep;
+  appearance?: 'deck';
+}
+
 export function StudyProgressBar({
   step: { totalMs, context },
-}: {
-  step: StudyStep;
-}): ReactElement | null {
+  appearance,
+}: StudyProgressBarProps): ReactElement | null {
   if (totalMs === Infinity) return null;
   const percentage = Math.round(100 * clamp(1 - context.remainingMs / totalMs, 0, 1));
-  return <ProgressBar label="Time studied" value={percentage} max={100} />;
+  return <ProgressBar label="Time studied" appearance={appearance} value={percentage} max={100} />;
 }

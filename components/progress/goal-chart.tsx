@@ -30,7 +30,7 @@ export function GoalChart({ curve, goal }: { curve: CurvePoint[]; goal: Goal }):
   const formatPoints = (points: CurvePoint[]): string =>
     points.map((point) => `${getX(point)},${getY(point)}`).join(' ');
 
-  const learned = `${formatCount(latest.wordCount, 'word')} learned`;
+  const learned = `${formatCount(latest.wordCount, 'word')} known or learned`;
   const goalCount = formatNumber(goal.wordCount);
   const goalDate = formatLocalDate(goal.date, 'MMM d');
   const outline = { stroke: colors.outline, strokeWidth: OUTLINE_WIDTH };

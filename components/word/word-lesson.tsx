@@ -13,10 +13,17 @@ interface WordLessonProps {
   headwordVariant?: 'display' | 'title';
   /** Shown beside the headword, such as a `PronounceButton`. */
   accessory?: ReactNode;
+  /** Shown between the headword and the meaning. */
+  children?: ReactNode;
 }
 
 /** The content of a card that teaches `word`: its meaning first, then its memory aids. */
-export function WordLesson({ word, headwordVariant, accessory }: WordLessonProps): ReactElement {
+export function WordLesson({
+  word,
+  headwordVariant,
+  accessory,
+  children,
+}: WordLessonProps): ReactElement {
   return (
     <Column gap="$md">
       <Row>
@@ -26,6 +33,7 @@ export function WordLesson({ word, headwordVariant, accessory }: WordLessonProps
         </Column>
         {accessory}
       </Row>
+      {children}
       <DefinitionList word={word} isCompact />
       <MemoryAids word={word} />
     </Column>

@@ -1,13 +1,13 @@
 import { useServices } from '@/hooks/use-runtime';
-import { useScreenSound } from '@/hooks/use-screen-sound';
+import { useScreenSound, type SoundOptions } from '@/hooks/use-screen-sound';
 import { useSetting } from '@/hooks/use-setting';
 import { pronounceWord } from '@/services/speech/pronounce-word';
 import type { Word } from '@/shared/catalog/word-schema';
 
 /** Returns a function that plays the pronunciation of `word`. */
-export function usePronunciation(word: Word): () => void {
+export function usePronunciation(word: Word, options?: SoundOptions): () => void {
   const services = useServices();
-  const { playSound } = useScreenSound();
+  const { playSound } = useScreenSound(options);
   const [accent] = useSetting('accent');
   return () => playSound((signal) => pronounceWord(services, word, accent, signal));
 }
