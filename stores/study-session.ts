@@ -71,7 +71,7 @@ function buildQuestion(
 
 /** `learner.questionResults` must have been loaded. */
 export function createStudySession(learner: LearnerStores, mode: StudyMode): StudySession {
-  const { database, clock, planSession, studyDays, questionResults, recordReview } = learner;
+  const { database, planSession, studyDays, questionResults, recordReview } = learner;
   let sessionMs = 0;
   let queue: { date: string; words: Word[] } = { date: '', words: [] };
   let undoActions: (() => void)[] = [];

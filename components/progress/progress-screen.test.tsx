@@ -53,10 +53,10 @@ describe('after one correct answer at 23:50 and one miss at 00:10', () => {
       expect(screen.getByLabelText('Next month')).toBeDisabled();
     });
 
-    it('studies the missed word', async () => {
+    it('teaches the missed word', async () => {
       await pressControl('Study these words');
 
-      expect(screen.getByLabelText(MISSED_WORD.definitions[0])).toBeOnTheScreen();
+      expect(screen.getByText(MISSED_WORD.definitions[0])).toBeOnTheScreen();
     });
   });
 

@@ -235,3 +235,11 @@ it('shows feedback and disables the options in review mode', async () => {
   expect(screen.getByText(AI_QUESTION.explanation)).toBeOnTheScreen();
   expect(screen.getByLabelText('tacit')).toBeDisabled();
 });
+
+it('links the tested word in its British spelling under UK English', async () => {
+  const question = { ...MARKED_WORD_QUESTION, wordIds: ['candor'] };
+
+  await renderQuestion({ mode: 'review', question, answer: [[]], footer: null }, 'en-GB');
+
+  expect(screen.getByLabelText('Open candour')).toBeOnTheScreen();
+});

@@ -7,9 +7,10 @@ import type { PracticeQuestionProps } from '@/components/questions/practice-ques
 import { QuestionView } from '@/components/questions/question-view';
 import { AppProvider } from '@/components/shell/app-provider';
 import type { Question } from '@/shared/questions/question';
+import type { Accent } from '@/shared/settings/settings';
 
 import { advanceTime } from './interactions';
-import { createGuestDevice, type TestDevice } from './test-device';
+import { accessStoredData, createGuestDevice, type TestDevice } from './test-device';
 
 function PathnameScreen(): ReactElement {
   return <Text>{usePathname()}</Text>;
@@ -18,8 +19,10 @@ function PathnameScreen(): ReactElement {
 /** Renders `QuestionView` alone. The word route shows only its pathname. */
 export async function renderQuestion(
   props: ComponentProps<typeof QuestionView>,
+  accent?: Accent,
 ): Promise<TestDevice> {
   const device = await createGuestDevice();
+  if (accent) await accessStoredData(device, ({ settings }) => settings.changeSettings({ accent }));
   renderRouter(
     { index: () => <QuestionView {...props} />, 'word/[id]': PathnameScreen },
     {
