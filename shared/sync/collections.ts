@@ -58,10 +58,12 @@ export interface CollectionDefinition<Item, Name extends string = string> {
   isLazy?: boolean;
 }
 
+const compileSchema = memoize((schema: z.ZodType) => z.compile(schema));
+
 /** For validating records in bulk. On Hermes, compiling takes about 10 ms and makes a schema several times as fast. */
-export const getCompiledSchema = memoize(({ schema }: CollectionDefinition<object>) =>
-  z.compile(schema),
-);
+export function getCompiledSchema<Item>({ schema }: CollectionDefinition<Item>): z.ZodType<Item> {
+  return compileSchema(schema) as z.ZodType<Item>;
+}
 
 export const PROGRESS_COLLECTION: CollectionDefinition<WordProgress, 'progress'> = {
   name: 'progress',

@@ -5,10 +5,13 @@ import { createStore } from 'zustand/vanilla';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import { selectRecords, type RecordFilter } from '@/services/storage/record-queries';
 import { buildRecordDeletion, buildUpsert } from '@/services/storage/record-statements';
-import type { CollectionDefinition } from '@/shared/sync/collections';
+import { getCompiledSchema, type CollectionDefinition } from '@/shared/sync/collections';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 
 import { ImmutableMap } from './immutable-map';
+
+/** From this many records, as in an import, validating saves more time than compiling the schema takes. */
+const MIN_BULK_RECORD_COUNT = 500;
 
 export interface RecordState<Item> {
   /** The records that have been loaded or saved since launch. */
@@ -34,8 +37,9 @@ export interface RecordStore<Item> extends ReadonlyStore<RecordState<Item>> {
 export function createRecordStore<Item>(
   database: DeviceDatabase,
   ownerId: string,
-  { name, schema, getId, mergeRecords, rebaseChange = mergeRecords }: CollectionDefinition<Item>,
+  definition: CollectionDefinition<Item>,
 ): RecordStore<Item> {
+  const { name, getId, mergeRecords, rebaseChange = mergeRecords } = definition;
   const scope = { ownerId, collection: name };
   const store = createStore<RecordState<Item>>(() => ({
     records: new ImmutableMap(getId),
@@ -75,6 +79,8 @@ export function createRecordStore<Item>(
       });
     },
     saveRecords(records) {
+      const schema =
+        records.length < MIN_BULK_RECORD_COUNT ? definition.schema : getCompiledSchema(definition);
       const changedRecords = records
         .filter((record) => !dequal(record, getLoadedCopy(record)))
         .map((record) => schema.parse(record));
