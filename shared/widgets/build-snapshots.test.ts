@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 
 import { createSeededRandom } from '@/dev/fakes/seeded-random';
+import { createCustomWord } from '@/e2e/support/test-custom-words';
 import { createProgressView } from '@/e2e/support/test-progress-view';
 import { findTestWord } from '@/e2e/support/test-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { EXAM_CODES } from '@/shared/catalog/exams';
 import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
+import type { CustomWord } from '@/shared/my-words/custom-word';
+import { createWordSource } from '@/shared/my-words/word-source';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { EMPTY_PROGRESS_FIELDS } from '@/shared/progress/word-progress';
 import { toLocalDate } from '@/shared/time/local-date';
@@ -175,5 +178,32 @@ describe('with accent en-GB', () => {
     const { words } = buildSample({ view, previousSnapshot, accent: 'en-GB' });
 
     expect(words).toMatchObject([{ headword: 'candour' }]);
+  });
+});
+
+describe('buildStudySnapshot with a custom word', () => {
+  const customWord = createCustomWord('hygge', 'Coziness');
+
+  function rebuildSample(previousSnapshot: WidgetSnapshot, record: CustomWord): WidgetSnapshot {
+    const records = { customWords: [record], lists: [], listMembers: [] };
+    return buildSample({ catalog: createWordSource(bundledCatalog, records), previousSnapshot });
+  }
+
+  const snapshot = rebuildSample(buildSample(), customWord);
+
+  test('adds it to a sample that was otherwise valid', () => {
+    expect(listWordIds(snapshot)).toContain('hygge');
+  });
+
+  test('shows its edited meaning', () => {
+    const { words } = rebuildSample(snapshot, { ...customWord, meaning: 'Comfort' });
+
+    expect(words).toContainEqual({ id: 'hygge', headword: 'hygge', definition: 'Comfort' });
+  });
+
+  test('drops it once it is deleted', () => {
+    const nextSnapshot = rebuildSample(snapshot, { ...customWord, isDeleted: true });
+
+    expect(listWordIds(nextSnapshot)).not.toContain('hygge');
   });
 });
