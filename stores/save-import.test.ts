@@ -39,6 +39,12 @@ function getNote(wordId: string): string {
 
 beforeEach(startNewLearner);
 
+it('extends a list whose name differs only in letter case', async () => {
+  const listId = learner.myWords.createList({ name: 'week 4', isStudiedFirst: false });
+
+  expect(await importText('zeal')).toEqual([listId]);
+});
+
 it('stores the list, its custom words and its notes in one commit', async () => {
   device.sqlite.remainingCommitCount = 1;
 

@@ -1,5 +1,6 @@
 import { buildImportChanges, type ImportSettings } from '@/shared/import-export/import-changes';
 import type { ImportPreview } from '@/shared/import-export/import-preview';
+import { findListByName } from '@/shared/my-words/word-list';
 
 import type { LearnerStores } from './learner-stores';
 
@@ -18,7 +19,7 @@ export function saveImport(
     myWords.saveCustomWords(changes.customEntries);
     progress.changeManyWords(changes.progressChanges, timestamp);
     return changes.lists.map(({ name, isStudiedFirst, wordIds }) => {
-      const existingList = existingLists.find((list) => list.name === name);
+      const existingList = findListByName(existingLists, name);
       const listId = existingList?.id ?? myWords.createList({ name, isStudiedFirst });
       myWords.addToList(listId, wordIds);
       return listId;

@@ -44,6 +44,21 @@ it('imports a workbook into a list named after the file, and opens it', async ()
   });
 });
 
+it('imports into the list that opened the screen', async () => {
+  const listId = await accessStoredData(device, ({ myWords }) =>
+    myWords.createList({ name: 'Week 1', isStudiedFirst: true }),
+  );
+  await renderApp(device, `/group/list/${listId}`);
+  await pressControl('Import');
+  await pasteList('abate');
+
+  await pressControl('Add 1 word');
+  await advanceTime(1);
+
+  expect(screen.getByRole('heading', { name: 'Week 1' })).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^abate/)).toBeOnTheScreen();
+});
+
 it('accepts a suggested spelling', async () => {
   await pasteList('abate\nsustainible');
 

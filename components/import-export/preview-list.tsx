@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import type { PendingImport, WordImport } from '@/hooks/import-export/use-word-import';
 import { useProgressView } from '@/hooks/use-progress';
+import { useSetting } from '@/hooks/use-setting';
 import { describeItem } from '@/shared/import-export/describe-item';
 import type { SkippedLine } from '@/shared/import-export/import-entry';
 import {
@@ -70,6 +71,7 @@ export function PreviewList({
   onEditItem,
 }: PreviewListProps): ReactElement {
   const view = useProgressView();
+  const [accent] = useSetting('accent');
   const [areSkippedLinesShown, setAreSkippedLinesShown] = useState(false);
   const { preview, settings } = pendingImport;
   const { applyCorrections } = wordImport;
@@ -111,7 +113,7 @@ export function PreviewList({
         return (
           <ItemRow
             item={row.item}
-            {...describeItem(row.item, view, settings.shouldKeepNotes)}
+            {...describeItem(row.item, view, { shouldKeepNotes: settings.shouldKeepNotes, accent })}
             onAccept={(entry) => applyCorrections([{ id: row.item.id, entry }])}
             onEdit={() => onEditItem(row.item)}
           />

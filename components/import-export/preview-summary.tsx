@@ -13,7 +13,7 @@ import {
   toListName,
 } from '@/shared/import-export/import-changes';
 import type { ImportCounts } from '@/shared/import-export/import-preview';
-import { MAX_LIST_NAME_LENGTH } from '@/shared/my-words/word-list';
+import { findListByName, MAX_LIST_NAME_LENGTH } from '@/shared/my-words/word-list';
 import { formatNumber } from '@/shared/text/format-count';
 
 import { LayoutControls } from './layout-controls';
@@ -52,7 +52,8 @@ export function PreviewSummary({
     );
   }
 
-  const isExistingList = catalog.listWordLists().some(({ name }) => name === toListName(list.name));
+  const isExistingList =
+    findListByName(catalog.listWordLists(), toListName(list.name)) !== undefined;
   const hasNoteTexts = preview.items.some(
     (item) => item.status === 'matched' && listNoteTexts(item, true).length > 0,
   );
@@ -87,8 +88,8 @@ export function PreviewSummary({
       )}
       {hasNoteTexts && (
         <SwitchRow
-          title="Keep as notes"
-          subtitle="The list's text for Wordlark words"
+          title="Keep the list's meanings"
+          subtitle="As notes on the words that Wordlark has"
           isChecked={settings.shouldKeepNotes}
           onChange={(shouldKeepNotes) => changeSettings({ ...settings, shouldKeepNotes })}
         />

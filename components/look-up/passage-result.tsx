@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { WordRow } from '@/components/word-list/word-row';
 import { usePassageResult, type PassageItem } from '@/hooks/look-up/use-passage-result';
+import { useSetting } from '@/hooks/use-setting';
+import { getHeadword } from '@/shared/catalog/localize-word';
 import type { PassageWord } from '@/shared/dictionary/passage-words';
 import { formatCount } from '@/shared/text/format-count';
 
@@ -22,6 +24,7 @@ interface PassageResultProps {
 
 export function PassageResult({ passageWords, onEdit }: PassageResultProps): ReactElement {
   const { rows, listName, selectList, addWords } = usePassageResult(passageWords);
+  const [accent] = useSetting('accent');
   const addableRows = rows.filter(({ status }) => status === 'addable');
 
   function renderRow(row: PassageItem): ReactElement {
@@ -34,7 +37,7 @@ export function PassageResult({ passageWords, onEdit }: PassageResultProps): Rea
         </Column>
         {status !== 'locked' && (
           <IconButton
-            label={`${isAdded ? 'Added' : 'Add'} ${word.headword}`}
+            label={`${isAdded ? 'Added' : 'Add'} ${getHeadword(word, accent)}`}
             icon={isAdded ? 'checkmark' : 'add'}
             isDisabled={isAdded}
             onPress={() => addWords([row])}

@@ -7,12 +7,15 @@ import { RowList } from '@/components/ui/row-list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useListParam } from '@/hooks/my-words/use-list-param';
+import { useSetting } from '@/hooks/use-setting';
+import { getHeadword } from '@/shared/catalog/localize-word';
 import { isPermanentMember, MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
 
 import { MemberSwitch } from './member-switch';
 
 export function ListMembersScreen(): ReactElement {
   const list = useListParam('id');
+  const [accent] = useSetting('accent');
   // Read once, so that a removed word keeps its row and can be added back.
   const [words] = useState(() => list?.entries.map((entry) => entry.word) ?? []);
   if (!list) return <NotFoundScreen subject="group" />;
@@ -30,7 +33,7 @@ export function ListMembersScreen(): ReactElement {
         }
         items={words.filter((word) => !isPermanentMember(list.id, word))}
         renderRow={(word) => (
-          <MemberSwitch title={word.headword} listId={list.id} wordId={word.id} />
+          <MemberSwitch title={getHeadword(word, accent)} listId={list.id} wordId={word.id} />
         )}
       />
     </Screen>

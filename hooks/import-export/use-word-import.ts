@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useListParam } from '@/hooks/my-words/use-list-param';
 import { navigateBack } from '@/hooks/navigation';
 import { useDraft } from '@/hooks/use-draft';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
@@ -43,7 +44,9 @@ export interface WordImport extends ImportTaskState {
   discardImport: () => void;
 }
 
+/** Imports into the list of the `listId` route parameter, or else into one named after the source. */
 export function useWordImport(): WordImport {
+  const targetList = useListParam('listId');
   const { services, overlay } = useRuntime();
   const learner = useLearnerStores();
   const { runTask, ...taskState } = useImportTask();
@@ -62,7 +65,7 @@ export function useWordImport(): WordImport {
 
   async function previewSource(source: ImportSource, context: ImportContext): Promise<void> {
     const preview = await buildImportPreview(source, {}, context);
-    const list = { name: toListName(source.name), isStudiedFirst: true };
+    const list = { name: targetList?.name ?? toListName(source.name), isStudiedFirst: true };
     setPendingImport({ source, options: {}, settings: { list, shouldKeepNotes: true }, preview });
   }
 
@@ -83,7 +86,7 @@ export function useWordImport(): WordImport {
     const { catalogWordCount, customWordCount } = countItems(preview);
     overlay.showToast(`Added ${formatCount(catalogWordCount + customWordCount, 'word')}.`);
     const [id] = listIds;
-    if (id && preview.format.type === 'list')
+    if (id && id !== targetList?.id && preview.format.type === 'list')
       router.replace({ pathname: '/group/[type]/[id]', params: { type: 'list', id } });
     else navigateBack();
   }

@@ -1,3 +1,4 @@
+import { getHeadword } from '@/shared/catalog/localize-word';
 import {
   MAX_HEADWORD_LENGTH,
   MAX_MEANING_LENGTH,
@@ -5,6 +6,7 @@ import {
 } from '@/shared/my-words/custom-word';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
+import type { Accent } from '@/shared/settings/settings';
 
 import { appendToNote, listNoteTexts, type ReadyItem } from './import-changes';
 import type { ImportProblem } from './import-problem';
@@ -50,7 +52,7 @@ function describeOrigin(item: ReadyItem, view: NoteView): string {
 export function describeItem(
   item: ImportItem,
   view: NoteView,
-  shouldKeepNotes: boolean,
+  { shouldKeepNotes, accent }: { shouldKeepNotes: boolean; accent: Accent },
 ): { title: string; subtitle: string } {
   const { term, meaning } = item.entry;
   if (item.status === 'toCheck') {
@@ -60,7 +62,8 @@ export function describeItem(
     };
   }
 
-  const { headword } = item.status === 'custom' ? item.customEntry : item.word;
+  const headword =
+    item.status === 'custom' ? item.customEntry.headword : getHeadword(item.word, accent);
   const parts = [
     headword.toLowerCase() === term.toLowerCase() ? '' : `From “${term}”`,
     describeOrigin(item, view),

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { IMPORT_CONTEXT, previewText } from '@/e2e/support/import-files';
 import { customEntrySchema } from '@/shared/my-words/custom-word';
 import { EMPTY_PROGRESS_FIELDS } from '@/shared/progress/word-progress';
+import type { Accent } from '@/shared/settings/settings';
 
 import { describeItem } from './describe-item';
 import {
@@ -15,16 +16,20 @@ import {
 } from './import-preview';
 import type { ImportOptions } from './import-source';
 
-function describeRows({ items }: ImportPreview): string[] {
+function describeRows({ items }: ImportPreview, accent: Accent = 'en-US'): string[] {
   return items.map((item) => {
     const { title, subtitle } = describeItem(
       item,
       { getProgress: () => EMPTY_PROGRESS_FIELDS, isLocked: (word) => word.isBonus },
-      true,
+      { shouldKeepNotes: true, accent },
     );
     return subtitle ? `${title} | ${subtitle}` : title;
   });
 }
+
+it('shows the British headword if accent is en-GB', async () => {
+  expect(describeRows(await previewText('candour'), 'en-GB')).toEqual(['candour']);
+});
 
 it.each([
   ['anomalies', /^anomaly \| From “anomalies”$/],

@@ -11,6 +11,7 @@ export const MAX_LIST_NAME_LENGTH = 60;
 
 /** The list that every learner has. It has no record, and shows every custom word beside its members. */
 export const MY_WORDS_LIST_ID = '00000000-0000-0000-0000-000000000000';
+export const MY_WORDS_LIST_NAME = 'My words';
 
 const LIST_FIELDS = ['name', 'isStudiedFirst', 'isDeleted'] as const;
 
@@ -67,6 +68,11 @@ export function isPermanentMember(listId: string, word: Word): boolean {
   return listId === MY_WORDS_LIST_ID && word.isCustom === true;
 }
 
+/** Ignores letter case. */
+export function findListByName(lists: readonly WordList[], name: string): WordList | undefined {
+  return lists.find((list) => list.name.toLowerCase() === name.toLowerCase());
+}
+
 /** Returns the message for a `name` that is invalid, or that one of `otherLists` has. */
 export function findListNameError(
   name: string,
@@ -74,6 +80,6 @@ export function findListNameError(
 ): string | undefined {
   const validName = listRecordSchema.shape.name.safeParse(name).data;
   if (!validName) return 'Type a name for the list.';
-  const isUsed = otherLists.some((list) => list.name.toLowerCase() === validName.toLowerCase());
+  const isUsed = findListByName(otherLists, validName) !== undefined;
   return isUsed ? 'You already have a list with this name.' : undefined;
 }

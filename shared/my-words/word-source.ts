@@ -8,7 +8,13 @@ import { compareWords, type Word } from '@/shared/catalog/word-schema';
 import { compareStrings } from '@/shared/sync/compare-values';
 
 import { toCustomWordId, toWord, type CustomWord } from './custom-word';
-import { MY_WORDS_LIST_ID, type ListMember, type ListRecord, type WordList } from './word-list';
+import {
+  MY_WORDS_LIST_ID,
+  MY_WORDS_LIST_NAME,
+  type ListMember,
+  type ListRecord,
+  type WordList,
+} from './word-list';
 
 interface MyWordRecords {
   customWords: readonly CustomWord[];
@@ -61,7 +67,7 @@ function buildWordLists(
   return [
     {
       id: MY_WORDS_LIST_ID,
-      name: 'My words',
+      name: MY_WORDS_LIST_NAME,
       studiedFirstSince: null,
       entries: listEntries(MY_WORDS_LIST_ID),
     },
