@@ -8,8 +8,10 @@ import {
 import { createEntry } from '@/e2e/support/test-custom-words';
 import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
 import { getTestWord } from '@/e2e/support/test-words';
+import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
+import { listPickedWords } from '@/shared/plan/new-words';
 
-import { editCustomWord, saveWord } from './my-words-actions';
+import { editCustomWord, saveWord, saveWords } from './my-words-actions';
 
 jest.useFakeTimers();
 
@@ -34,6 +36,20 @@ describe('saveWord', () => {
     await accessStoredData(device, (learner) => saveWord(learner, createEntry('Abate', 'amainar')));
 
     expect((await readProgress(device, 'abate')).note).toBe('amainar');
+  });
+});
+
+describe('saveWords', () => {
+  it('queues the words for the plan in the order of inputs', async () => {
+    const words = ['laconic', 'zeal', 'abate'].map((wordId) => getTestWord(wordId));
+    const inputs = words.map((word) => ({ word, sentence: '' }));
+
+    await accessStoredData(device, (learner) => saveWords(learner, inputs, MY_WORDS_LIST_ID));
+
+    const pickedWords = await accessStoredData(device, (learner) =>
+      listPickedWords({ catalog: learner.words.getState(), view: learner.progress.getState() }),
+    );
+    expect(pickedWords).toEqual(words);
   });
 });
 

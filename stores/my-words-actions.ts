@@ -30,21 +30,34 @@ function saveEntry(learner: LearnerStores, entry: CustomEntry): void {
   else learner.myWords.saveCustomWords([entry]);
 }
 
-/** Adds a word to the list `listId` in one transaction, and returns the word's ID. */
+function getWordId(input: WordToSave): string {
+  return 'word' in input ? input.word.id : toCustomWordId(input.headword);
+}
+
+/** Saves a new word's entry, or adds the sentence to an existing word's note. */
+function saveWordText(learner: LearnerStores, input: WordToSave): void {
+  const maxLength = 'word' in input ? MAX_STORED_NOTE_LENGTH : MAX_SENTENCE_LENGTH;
+  const sentence = removeUnstorableCharacters(input.sentence.slice(0, maxLength)).trim();
+  if (!('word' in input)) saveEntry(learner, { ...input, sentence });
+  else if (!input.word.examples.includes(sentence)) appendToNote(learner, input.word.id, sentence);
+}
+
+/** Adds words to the list `listId` in one transaction. The plan takes them in the order of `inputs`. */
+export function saveWords(learner: LearnerStores, inputs: WordToSave[], listId: string): void {
+  learner.database.runTransaction(() => {
+    for (const input of inputs) saveWordText(learner, input);
+    learner.myWords.addToList(listId, inputs.map(getWordId));
+  });
+}
+
+/** Like `saveWords` for one word, whose ID it returns. */
 export function saveWord(
   learner: LearnerStores,
   input: WordToSave,
   listId = MY_WORDS_LIST_ID,
 ): string {
-  const wordId = 'word' in input ? input.word.id : toCustomWordId(input.headword);
-  const maxLength = 'word' in input ? MAX_STORED_NOTE_LENGTH : MAX_SENTENCE_LENGTH;
-  const sentence = removeUnstorableCharacters(input.sentence.slice(0, maxLength)).trim();
-  learner.database.runTransaction(() => {
-    if (!('word' in input)) saveEntry(learner, { ...input, sentence });
-    else if (!input.word.examples.includes(sentence)) appendToNote(learner, wordId, sentence);
-    learner.myWords.addToList(listId, [wordId]);
-  });
-  return wordId;
+  saveWords(learner, [input], listId);
+  return getWordId(input);
 }
 
 /** Adds the marks, note, reviews and lists of `sourceId` to `targetId`. Both review logs must be loaded. */

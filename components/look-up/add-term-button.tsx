@@ -1,23 +1,20 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useWordForm } from '@/hooks/my-words/use-word-form';
-import { openAddWord } from '@/hooks/navigation';
 
 interface AddTermButtonProps {
   term: string;
+  sentence?: string;
   onNavigate?: () => void;
 }
 
-/** Opens the word editor for a term without an entry. A draft that has a meaning or a sentence is kept. */
-export function AddTermButton({ term, onNavigate }: AddTermButtonProps): ReactElement {
-  const { values, setText } = useWordForm();
-
-  function openEditor(): void {
-    if (values.meaning === '' && values.sentence === '') setText('headword', term);
+/** Opens the word form for a term without an entry. */
+export function AddTermButton({ term, sentence, onNavigate }: AddTermButtonProps): ReactElement {
+  function openForm(): void {
     onNavigate?.();
-    openAddWord();
+    router.push({ pathname: '/my-words/new', params: { term, sentence } });
   }
 
-  return <Button label="Add with my own meaning" icon="add" tone="neutral" onPress={openEditor} />;
+  return <Button label="Add with my own meaning" icon="add" tone="neutral" onPress={openForm} />;
 }

@@ -39,7 +39,7 @@ export function LookUpSheet({ term, sentence, onClose }: LookUpSheetProps): Reac
       {result.type === 'unknown' && (
         <>
           <Text>{`The dictionary has no entry for “${term}”.`}</Text>
-          <AddTermButton term={term} onNavigate={onClose} />
+          <AddTermButton term={term} sentence={sentence} onNavigate={onClose} />
         </>
       )}
       {sentence !== '' && <Text variant="caption">{`Seen in: ${sentence}`}</Text>}

@@ -16,7 +16,7 @@ import type { Word } from '@/shared/catalog/word-schema';
 import { MAX_PASSAGE_LENGTH } from '@/shared/dictionary/passage-words';
 
 const bonusWord = findTestWord((word) => word.isBonus && /^[a-z]+$/.test(word.headword));
-const SENTENCE = `The stevedores belied a ${bonusWord.headword} as it abated.`;
+const SENTENCE = `The stevedores belied a ${bonusWord.headword} as Zorblat abated.`;
 const catalog = createTestCatalog([
   { ...getTestWord('abate'), examples: [SENTENCE] },
   { ...getTestWord('belie'), exams: ['SAT'] },
@@ -105,6 +105,14 @@ describe('a word in an example', () => {
     expect((await readStoredProgress(device, getTestWord('belie'))).note).toBe(SENTENCE);
   });
 
+  it('opens the word form with its sentence if it has no entry', async () => {
+    await pressWord('Zorblat');
+
+    await pressControl('Add with my own meaning');
+
+    expect(screen.getByDisplayValue(SENTENCE)).toBeOnTheScreen();
+  });
+
   it('shows no definition if it is locked', async () => {
     await pressWord(bonusWord.headword);
 
@@ -156,7 +164,7 @@ describe('a passage', () => {
   it('adds every word to a new list, in reading order', async () => {
     await pressControl('Find exam words');
     await pressControl('Add to, My words');
-    await enterText('List name', 'Chapter 1');
+    await enterText('New list', 'Chapter 1');
     await pressControl('Create list');
 
     await pressControl('Add 2 words');
@@ -165,6 +173,15 @@ describe('a passage', () => {
       words.getState().listWordLists(),
     );
     expect(list?.entries.map(({ word }) => word.id)).toEqual(['laconic', 'abate']);
+  });
+
+  it('refuses a new list with the name of another', async () => {
+    await pressControl('Find exam words');
+    await pressControl('Add to, My words');
+
+    await enterText('New list', 'my words');
+
+    expect(screen.getByLabelText('Create list')).toBeDisabled();
   });
 
   it('is refused above MAX_PASSAGE_LENGTH', async () => {

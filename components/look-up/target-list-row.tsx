@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { FormField } from '@/components/my-words/form-field';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useDraft } from '@/hooks/use-draft';
 import { useLearnerStores } from '@/hooks/use-runtime';
-import { MAX_LIST_NAME_LENGTH } from '@/shared/my-words/word-list';
+import { findListNameError, MAX_LIST_NAME_LENGTH } from '@/shared/my-words/word-list';
 
 interface TargetListRowProps {
   listName: string;
@@ -21,6 +20,7 @@ export function TargetListRow({ listName, onSelect }: TargetListRowProps): React
   const lists = useCatalog().listWordLists();
   const [isOpen, setIsOpen] = useState(false);
   const [newName, setNewName] = useDraft('passage-list-name');
+  const nameError = findListNameError(newName, lists);
 
   function selectList(listId: string): void {
     onSelect(listId);
@@ -28,7 +28,7 @@ export function TargetListRow({ listName, onSelect }: TargetListRowProps): React
   }
 
   function createList(): void {
-    selectList(myWords.createList({ name: newName.trim(), isStudiedFirst: false }));
+    selectList(myWords.createList({ name: newName.trim(), isStudiedFirst: true }));
     setNewName('');
   }
 
@@ -40,16 +40,15 @@ export function TargetListRow({ listName, onSelect }: TargetListRowProps): React
           {lists.map(({ id, name }) => (
             <ListRow key={id} title={name} onPress={() => selectList(id)} />
           ))}
-          <Section title="New list">
-            <TextField
-              label="List name"
-              placeholder="Name"
-              value={newName}
-              maxLength={MAX_LIST_NAME_LENGTH}
-              onChangeText={setNewName}
-            />
-            <Button label="Create list" isDisabled={newName.trim() === ''} onPress={createList} />
-          </Section>
+          <FormField
+            label="New list"
+            placeholder="Name"
+            value={newName}
+            error={newName === '' ? undefined : nameError}
+            maxLength={MAX_LIST_NAME_LENGTH}
+            onChangeText={setNewName}
+          />
+          <Button label="Create list" isDisabled={nameError !== undefined} onPress={createList} />
         </Sheet>
       )}
     </>

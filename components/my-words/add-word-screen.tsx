@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -18,7 +19,8 @@ import { WordFields } from './word-fields';
 
 export function AddWordScreen(): ReactElement {
   const saveWord = useSaveWord(useListParam('listId'));
-  const form = useWordForm();
+  const { term = '', sentence = '' } = useLocalSearchParams<{ term?: string; sentence?: string }>();
+  const form = useWordForm({ initialValues: { headword: term, sentence } });
   const { matchingWord, values } = form;
 
   function saveAndClose(input: WordToSave): void {

@@ -8,6 +8,7 @@ import { useWordForm } from '@/hooks/my-words/use-word-form';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import type { Word } from '@/shared/catalog/word-schema';
+import { toEntry } from '@/shared/my-words/custom-word';
 import { editCustomWord } from '@/stores/my-words-actions';
 
 import { FormScreen } from './form-screen';
@@ -23,7 +24,7 @@ export function EditWordScreen(): ReactElement {
 
 function EditWordForm({ word }: { word: Word }): ReactElement {
   const learner = useLearnerStores();
-  const form = useWordForm(word);
+  const form = useWordForm({ initialValues: toEntry(word), editedWordId: word.id });
   const duplicate = form.isDuplicate ? form.matchingWord : undefined;
 
   const { runAction } = useAsyncAction("Couldn't save the word.", async () => {

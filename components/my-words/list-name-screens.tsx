@@ -26,7 +26,7 @@ export function NewListScreen(): ReactElement {
 
   function createList(name: string): void {
     const id = database.runTransaction(() => {
-      const listId = myWords.createList({ name, isStudiedFirst: false });
+      const listId = myWords.createList({ name, isStudiedFirst: true });
       if (word) myWords.addToList(listId, [word.id]);
       return listId;
     });

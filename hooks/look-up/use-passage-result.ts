@@ -5,9 +5,9 @@ import { useProgressView } from '@/hooks/use-progress';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { selectUnmasteredWords, type PassageWord } from '@/shared/dictionary/passage-words';
-import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
+import { MY_WORDS_LIST_ID, MY_WORDS_LIST_NAME } from '@/shared/my-words/word-list';
 import { formatCount } from '@/shared/text/format-count';
-import { saveWord } from '@/stores/my-words-actions';
+import { saveWords } from '@/stores/my-words-actions';
 
 import { useSavedWordIds } from './use-saved-word-ids';
 
@@ -32,7 +32,7 @@ export function usePassageResult(passageWords: PassageWord[]): PassageResultStat
   // A sync can delete the selected list.
   const { id: listId, name: listName } = useCatalog()
     .listWordLists()
-    .find(({ id }) => id === selectedListId) ?? { id: MY_WORDS_LIST_ID, name: 'My words' };
+    .find(({ id }) => id === selectedListId) ?? { id: MY_WORDS_LIST_ID, name: MY_WORDS_LIST_NAME };
   const savedWordIds = useSavedWordIds(listId);
 
   function getStatus({ word }: PassageWord): PassageItem['status'] {
@@ -48,9 +48,7 @@ export function usePassageResult(passageWords: PassageWord[]): PassageResultStat
     listName,
     selectList,
     addWords(words) {
-      learner.database.runTransaction(() =>
-        words.forEach((word) => saveWord(learner, word, listId)),
-      );
+      saveWords(learner, words, listId);
       overlay.showToast(`Added ${formatCount(words.length, 'word')} to ${listName}.`);
     },
   };

@@ -4,12 +4,7 @@ import { useTermResult } from '@/hooks/look-up/use-term-result';
 import { useDraft } from '@/hooks/use-draft';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { DictionarySense } from '@/shared/dictionary/dictionary-entry';
-import {
-  customEntrySchema,
-  toCustomWordId,
-  toEntry,
-  type CustomEntry,
-} from '@/shared/my-words/custom-word';
+import { customEntrySchema, toCustomWordId, type CustomEntry } from '@/shared/my-words/custom-word';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 
 const EMPTY_ENTRY: CustomEntry = { headword: '', meaning: '', partOfSpeech: null, sentence: '' };
@@ -31,25 +26,31 @@ export interface WordForm {
   clearDraft: () => void;
 }
 
-/** The form of a new custom word, or of `editedWord`. The fields that the learner changes are kept as a draft. */
-export function useWordForm(editedWord?: Word): WordForm {
-  const [draftJson, setDraftJson] = useDraft(`customWord/${editedWord?.id ?? ''}`);
+interface WordFormOptions {
+  initialValues: Pick<CustomEntry, 'headword'> & Partial<CustomEntry>;
+  /** Omitted for a new word. */
+  editedWordId?: string;
+}
+
+/** The form of a custom word. The fields that the learner changes are kept as a draft. */
+export function useWordForm({ initialValues, editedWordId }: WordFormOptions): WordForm {
+  const [draftJson, setDraftJson] = useDraft(
+    editedWordId ? `customWord/${editedWordId}` : `newCustomWord/${initialValues.headword}`,
+  );
   const [showsErrors, setShowsErrors] = useState(false);
   const draft = JSON.parse(draftJson || '{}') as Partial<CustomEntry>;
-  const savedEntry = editedWord && toEntry(editedWord);
-
-  const headword = (draft.headword ?? savedEntry?.headword ?? '').trim();
+  const headword = (draft.headword ?? initialValues.headword).trim();
   const wordId = toCustomWordId(headword);
   const result = useTermResult(headword);
   const matchingWord =
-    result.type === 'word' && result.word.id !== editedWord?.id ? result.word : undefined;
+    result.type === 'word' && result.word.id !== editedWordId ? result.word : undefined;
   const senses = result.type === 'dictionary' ? result.entry.senses : [];
   const suggestion = senses[0] && {
     meaning: senses[0].definition,
     partOfSpeech: senses[0].partOfSpeech,
   };
 
-  const values = { ...EMPTY_ENTRY, ...suggestion, ...savedEntry, ...draft };
+  const values = { ...EMPTY_ENTRY, ...suggestion, ...initialValues, ...draft };
   const { data, error } = customEntrySchema.safeParse(values);
   const changeValues = (changes: Partial<CustomEntry>): void =>
     setDraftJson(JSON.stringify({ ...draft, ...changes }));

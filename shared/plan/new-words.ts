@@ -8,6 +8,8 @@ import { getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
 import type { PlanContext } from './plan-context';
 
+type PickContext = Pick<PlanContext, 'catalog' | 'view'>;
+
 interface WordPick {
   word: Word;
   /** Words that were picked together, such as a list, share this. */
@@ -21,7 +23,7 @@ export function isUnstarted(word: Word, view: ProgressView): boolean {
   );
 }
 
-function listPicks({ catalog, view }: PlanContext): WordPick[] {
+function listPicks({ catalog, view }: PickContext): WordPick[] {
   const picks: WordPick[] = [];
   for (const { wordId, bookmarked, fieldUpdatedAt } of view.listProgress()) {
     const word = bookmarked && catalog.getWord(wordId);
@@ -39,7 +41,7 @@ function listPicks({ catalog, view }: PlanContext): WordPick[] {
  * Returns the unstarted words that the learner has asked for: bookmarks, "My words" and the lists that
  * are studied first. Single words precede those picked together, and newer picks precede older ones.
  */
-export function listPickedWords(context: PlanContext): Word[] {
+export function listPickedWords(context: PickContext): Word[] {
   const words = Object.entries(groupBy(listPicks(context), (pick) => pick.pickedAt))
     .sort(
       ([leftTime, left], [rightTime, right]) =>
