@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Column } from '@/components/ui/layout';
 import type { PendingImport, WordImport } from '@/hooks/import-export/use-word-import';
-import { countItems } from '@/shared/import-export/import-preview';
+import { countItems, hasEdits } from '@/shared/import-export/import-preview';
 import type { ImportItem } from '@/shared/import-export/match-entries';
 import { formatCount } from '@/shared/text/format-count';
 
@@ -31,11 +31,7 @@ export function ImportPreviewView({
     <>
       {/* The list stays mounted under the form, so that it keeps its scroll position. */}
       <Column flex={1} display={editedItem ? 'none' : 'flex'}>
-        <StepHeader
-          title="Import"
-          hasEdits={preview.items.some((item) => item.isConfirmed)}
-          onBack={wordImport.discardImport}
-        />
+        <StepHeader title="Import" hasEdits={hasEdits(preview)} onBack={wordImport.discardImport} />
         <PreviewList
           wordImport={wordImport}
           pendingImport={pendingImport}

@@ -4,6 +4,7 @@ import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { ImportOptions } from '@/shared/import-export/import-source';
 import { listLayoutMenus, type LayoutMenu } from '@/shared/import-export/layout-menus';
@@ -12,12 +13,14 @@ import type { AppliedOptions } from '@/shared/import-export/read-source';
 interface LayoutControlsProps {
   appliedOptions: AppliedOptions;
   options: ImportOptions;
+  hasEdits: boolean;
   onChange: (options: ImportOptions) => void;
 }
 
 export function LayoutControls({
   appliedOptions,
   options,
+  hasEdits,
   onChange,
 }: LayoutControlsProps): ReactElement {
   const [openMenu, setOpenMenu] = useState<LayoutMenu | null>(null);
@@ -34,6 +37,9 @@ export function LayoutControls({
       ))}
       {openMenu && (
         <Sheet title={openMenu.name} onClose={() => setOpenMenu(null)}>
+          {hasEdits && (
+            <Notice icon="warning" message="Changing this undoes your edits to the list." />
+          )}
           <Column role="radiogroup" aria-label={openMenu.name} gap="$sm">
             {openMenu.choices.map((choice) => (
               <ListRow

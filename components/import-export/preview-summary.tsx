@@ -12,7 +12,7 @@ import {
   listNoteTexts,
   toListName,
 } from '@/shared/import-export/import-changes';
-import type { ImportCounts } from '@/shared/import-export/import-preview';
+import { hasEdits, type ImportCounts } from '@/shared/import-export/import-preview';
 import { findListByName, MAX_LIST_NAME_LENGTH } from '@/shared/my-words/word-list';
 import { formatNumber } from '@/shared/text/format-count';
 
@@ -74,6 +74,7 @@ export function PreviewSummary({
       <LayoutControls
         appliedOptions={preview.format.appliedOptions}
         options={options}
+        hasEdits={hasEdits(preview)}
         onChange={changeOptions}
       />
       {!isExistingList && (

@@ -5,11 +5,12 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { WordRow } from '@/components/word-list/word-row';
 import { useTermResult } from '@/hooks/look-up/use-term-result';
+import { openWord } from '@/hooks/navigation';
 import type { Word } from '@/shared/catalog/word-schema';
-import { formatSourceForm } from '@/shared/dictionary/term-result';
 
 import { AddTermButton } from './add-term-button';
 import { DictionaryCard, DictionaryFailure } from './dictionary-card';
+import { WordCard } from './word-card';
 
 interface SearchSuggestionProps {
   term: string;
@@ -31,9 +32,12 @@ export function SearchSuggestion({
       return <DictionaryFailure onRetry={result.retryLookUp} />;
     case 'word':
       return listedWords.includes(result.word) ? null : (
-        <Section title={result.word.isCustom ? 'In my words' : 'In Wordlark'}>
-          <WordRow word={result.word} detail={formatSourceForm(result.word, term)} />
-        </Section>
+        <WordCard
+          word={result.word}
+          term={term}
+          sentence=""
+          onOpen={() => openWord(result.word.id)}
+        />
       );
     case 'dictionary':
       return (

@@ -34,7 +34,9 @@ export function AddWordScreen(): ReactElement {
   }
 
   function submitForm(): void {
-    if (matchingWord && form.isDuplicate) return saveExistingWord(matchingWord);
+    // A form such as "belied" becomes a separate word only with a meaning of its own.
+    const isSeparateWord = !form.isDuplicate && values.meaning.trim() !== '';
+    if (matchingWord && !isSeparateWord) return saveExistingWord(matchingWord);
     const entry = form.validateEntry();
     if (entry) saveAndClose(entry);
   }

@@ -38,6 +38,14 @@ describe('Add a word', () => {
     expect(listRenderedWordIds()).toEqual(['abate', 'hygge']);
   });
 
+  it("saves the catalog's entry for an inflection without a meaning", async () => {
+    await enterText('Word or phrase', 'belied');
+
+    await pressControl('Save');
+
+    expect(listRenderedWordIds()).toEqual(['belie', 'hygge']);
+  });
+
   it('requires a meaning', async () => {
     await enterText('Word or phrase', '猫');
 

@@ -16,13 +16,16 @@ interface GroupSummaryProps {
   groupWords: GroupWords;
 }
 
-function describeProgress({ exam, examOptions, words, counts }: GroupWords): string {
+function describeProgress(
+  group: WordGroup,
+  { exam, examOptions, words, counts }: GroupWords,
+): string {
   const lockedCount = words.length - counts.totalCount;
   const parts = [
     `${formatNumber(counts.masteredCount)} of ${formatNumber(counts.totalCount)} mastered`,
   ];
   if (lockedCount > 0) parts.push(`${formatNumber(lockedCount)} locked`);
-  if (examOptions.length === 0) parts.push(getExamLabel(exam));
+  if (!group.list && examOptions.length === 0) parts.push(getExamLabel(exam));
   return parts.join(' · ');
 }
 
@@ -40,7 +43,7 @@ export function GroupSummary({ group, groupWords }: GroupSummaryProps): ReactEle
         <Text color="$mutedText">{group.description}</Text>
       </Column>
       <ProgressBar label="Words mastered" value={counts.masteredCount} max={counts.totalCount} />
-      <Text variant="caption">{describeProgress(groupWords)}</Text>
+      <Text variant="caption">{describeProgress(group, groupWords)}</Text>
       {group.list && <StudyFirstRow list={group.list} />}
       {examOptions.length > 0 && (
         <ChipGroup

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ExamMenu } from '@/components/exam/exam-menu';
+import { LookUpRow } from '@/components/look-up/look-up-row';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { ContentColumn } from '@/components/ui/layout';
@@ -12,6 +13,8 @@ import { OtherExamsNote } from '@/components/word-query/other-exams-note';
 import { SearchField } from '@/components/word-query/search-field';
 import { openAddWord } from '@/hooks/navigation';
 import { useWordList } from '@/hooks/words/use-word-list';
+import { toWordId } from '@/shared/catalog/word-id';
+import { getSortKey } from '@/shared/catalog/word-schema';
 import { formatCount } from '@/shared/text/format-count';
 
 import { WordList } from './word-list';
@@ -20,6 +23,8 @@ export function WordListScreen(): ReactElement {
   const { query, words, otherExamWords, examWordCount, searchInput, setFilter, clearFilters } =
     useWordList();
   const isFiltered = query.filter !== 'all' || query.searchText !== '';
+  const termId = toWordId(query.searchText);
+  const isTermUnlisted = termId !== '' && !words.some((word) => getSortKey(word) === termId);
 
   return (
     <Screen>
@@ -37,7 +42,12 @@ export function WordListScreen(): ReactElement {
         {words.length > 0 && <OtherExamsNote words={otherExamWords} />}
       </ContentColumn>
       {words.length > 0 ? (
-        <WordList query={query} words={words} header={isFiltered ? null : <BrowseRow />} />
+        <WordList
+          query={query}
+          words={words}
+          header={isFiltered ? null : <BrowseRow />}
+          footer={isTermUnlisted ? <LookUpRow term={query.searchText.trim()} /> : null}
+        />
       ) : (
         <NoMatchesState query={query} onClearFilters={clearFilters} />
       )}

@@ -70,5 +70,6 @@ export function describeItem(
     isShortened(item, view, shouldKeepNotes) ? 'Shortened to fit' : '',
     shortenText(item.status === 'custom' ? item.customEntry.meaning : meaning, MAX_ROW_TEXT_LENGTH),
   ];
-  return { title: headword, subtitle: parts.filter(Boolean).join(' · ').replace(/\s+/g, ' ') };
+  const lines = parts.flatMap((part) => part.split('\n')).filter(Boolean);
+  return { title: headword, subtitle: lines.join(' · ').replace(/\s+/g, ' ') };
 }

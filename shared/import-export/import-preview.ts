@@ -99,6 +99,14 @@ export function leaveOutItem(preview: ImportPreview, { id, entry }: ImportItem):
   };
 }
 
+/** True if the learner has accepted, edited or left out an entry. */
+export function hasEdits({ items, skippedLines }: ImportPreview): boolean {
+  return (
+    items.some((item) => item.isConfirmed) ||
+    skippedLines.some(({ reason }) => reason === 'left_out')
+  );
+}
+
 /** Returns the corrections that split every line like `Abate to lessen`. */
 export function listSplitCorrections({ items }: ImportPreview): ImportCandidate[] {
   return items.flatMap((item) =>

@@ -12,7 +12,7 @@ export async function visitLookUp(page: Page, captureScreen: CaptureScreen): Pro
   await page.getByText('From the dictionary').waitFor();
   await captureScreen('search-dictionary');
   await page.getByRole('textbox').fill('belied');
-  await page.getByTestId('word-row-belie').waitFor();
+  await page.getByText('From “belied”').waitFor();
   await captureScreen('search-inflection');
 
   await page.getByRole('textbox').fill('ephemerel');
