@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { MAX_ROW_TEXT_LENGTH } from '@/shared/import-export/describe-item';
 import type { ImportEntry, SkippedLine } from '@/shared/import-export/import-entry';
 import type { ImportItem } from '@/shared/import-export/match-entries';
-import { shortenText } from '@/shared/import-export/shorten-text';
+import { shortenText } from '@/shared/text/shorten-text';
 
 const SKIP_REASON_LABELS: Record<SkippedLine['reason'], string> = {
   header: 'Column names',

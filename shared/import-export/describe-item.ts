@@ -7,11 +7,11 @@ import {
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
 import type { Accent } from '@/shared/settings/settings';
+import { shortenText } from '@/shared/text/shorten-text';
 
 import { appendToNote, listNoteTexts, type ReadyItem } from './import-changes';
 import type { ImportProblem } from './import-problem';
 import type { ImportItem } from './match-entries';
-import { shortenText } from './shorten-text';
 
 export const MAX_ROW_TEXT_LENGTH = 120;
 

@@ -3,12 +3,12 @@ import { toWord, type CustomEntry } from '@/shared/my-words/custom-word';
 import { MAX_LIST_NAME_LENGTH } from '@/shared/my-words/word-list';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { MAX_STORED_NOTE_LENGTH, type ProgressFields } from '@/shared/progress/word-progress';
+import { shortenText } from '@/shared/text/shorten-text';
 import type { Timestamp } from '@/shared/time/timestamp';
 
 import type { ListSettings } from './import-entry';
 import type { ImportPreview } from './import-preview';
 import type { ImportItem } from './match-entries';
-import { shortenText } from './shorten-text';
 
 export const DEFAULT_LIST_NAME = 'Imported words';
 const MARKS = ['favorite', 'bookmarked', 'mastered'] as const;

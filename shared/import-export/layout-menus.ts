@@ -1,10 +1,11 @@
+import { shortenText } from '@/shared/text/shorten-text';
+
 import type { ImportOptions } from './import-source';
 import type { Column } from './layout/columns';
 import type { Layout } from './layout/infer-layout';
 import { toPlainText } from './layout/plain-text';
 import { NO_SEPARATOR } from './layout/separators';
 import type { AppliedOptions } from './read-source';
-import { shortenText } from './shorten-text';
 
 const MAX_EXAMPLE_LENGTH = 60;
 const EXAMPLE_CELL_COUNT = 3;

@@ -8,11 +8,11 @@ import {
   toCustomWordId,
   type CustomEntry,
 } from '@/shared/my-words/custom-word';
+import { shortenText } from '@/shared/text/shorten-text';
 
 import type { ImportEntry } from './import-entry';
 import { createProblemFinder, type ImportProblem } from './import-problem';
 import { matchTerm } from './match-term';
-import { shortenText } from './shorten-text';
 
 type ImportMatch =
   /** `word` is in the catalog, or is already one of the learner's. */

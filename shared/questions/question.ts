@@ -6,10 +6,11 @@ import { createTextSchema } from '@/shared/text/text-schema';
 import { QUESTION_FORMATS } from './question-formats';
 
 export const BLANK = '_____';
+export const MAX_LINE_LENGTH = 1000;
 const MAX_PART_COUNT = 10;
 const MAX_OPTION_COUNT = 6;
 
-const lineSchema = createTextSchema(1000);
+const lineSchema = createTextSchema(MAX_LINE_LENGTH);
 const linesSchema = z.array(lineSchema).max(MAX_OPTION_COUNT);
 const wordIdsSchema = z.array(wordIdSchema).max(MAX_PART_COUNT);
 

@@ -4,8 +4,8 @@ import type { Catalog } from '@/shared/catalog/catalog';
 import type { Word } from '@/shared/catalog/word-schema';
 import { MAX_LIST_NAME_LENGTH, MY_WORDS_LIST_ID, type WordList } from '@/shared/my-words/word-list';
 import type { ProgressView } from '@/shared/progress/progress-view';
+import { shortenText } from '@/shared/text/shorten-text';
 
-import { shortenText } from '../shorten-text';
 import {
   COLUMNS_PREFIX,
   EXPORT_COLUMNS,

@@ -3,6 +3,7 @@ import { bundledCatalog as catalog, bundledCatalogData } from '@/shared/catalog/
 import { bundledLoaders } from '@/shared/catalog/bundled-loaders';
 import { createCatalog } from '@/shared/catalog/catalog';
 import type { Word } from '@/shared/catalog/word-schema';
+import { MAX_MEANING_LENGTH } from '@/shared/my-words/custom-word';
 import { BLANK, questionSchema, type Question } from '@/shared/questions/question';
 import { DRILL_FORMATS, type DrillFormat } from '@/shared/questions/question-formats';
 import type { Accent } from '@/shared/settings/settings';
@@ -159,9 +160,24 @@ describe('a custom word', () => {
   }
 
   it.each(DRILL_FORMATS)('gives a valid question when %s is requested', (format) => {
-    expect(
-      questionSchema.safeParse(buildQuestion(createCustomWord('扔'.repeat(500)), format)).success,
-    ).toBe(true);
+    const word = createCustomWord('扔'.repeat(MAX_MEANING_LENGTH));
+
+    expect(questionSchema.safeParse(buildQuestion(word, format)).success).toBe(true);
+  });
+
+  it('has its headword as the answer, because its meaning would stand out', () => {
+    expect(buildQuestion(createCustomWord('扔'), 'meaning')).toMatchObject({
+      text: expect.stringContaining('扔'),
+      parts: [{ options: expect.arrayContaining(['yeet']), correctAnswers: ['yeet'] }],
+    });
+  });
+
+  it('is offered among phrases if it is a phrase', () => {
+    const phrase = { ...createCustomWord('沧海一粟'), headword: 'a drop in the ocean' };
+
+    const [part] = buildQuestion(phrase, 'meaning').parts;
+
+    expect(part?.options?.filter((option) => option.includes(' '))).toHaveLength(4);
   });
 
   it('adds no markup to the text', () => {

@@ -8,6 +8,7 @@ import type { Accent } from '@/shared/settings/settings';
 import { canBeOption, listAntonymOptions, selectDistractors } from './distractors';
 import type { DrillContext } from './drill-context';
 import { describeWord, markHeadword } from './question-text';
+import { buildHeadwordQuestion } from './word-choice-questions';
 import {
   createAnswerProfile,
   createWordProfile,
@@ -88,6 +89,8 @@ function buildSecondSenseQuestion(
 }
 
 export function buildMeaningQuestion(word: Word, context: DrillContext): Question | undefined {
+  // A learner's meaning, often in another language, would stand out among the catalog's definitions.
+  if (word.isCustom) return buildHeadwordQuestion(word, context);
   if (context.isFirstSenseOnly) return buildFirstSenseQuestion(word, context);
   const collocation = context.catalog.getDetails(word.id).secondSenseCollocation;
   const [, secondSense] = listSenses(word);

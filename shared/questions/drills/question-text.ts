@@ -1,8 +1,9 @@
 import { findHeadwordRanges } from '@/shared/catalog/headword-match';
 import { getHeadword } from '@/shared/catalog/localize-word';
 import type { Word } from '@/shared/catalog/word-schema';
-import { BLANK } from '@/shared/questions/question';
+import { BLANK, MAX_LINE_LENGTH } from '@/shared/questions/question';
 import type { Accent } from '@/shared/settings/settings';
+import { shortenText } from '@/shared/text/shorten-text';
 
 export const MASK = '…';
 
@@ -16,7 +17,7 @@ export function markHeadword(word: Word, accent: Accent): string {
 }
 
 export function describeWord(word: Word, accent: Accent, definition = word.definitions[0]): string {
-  return `${getHeadword(word, accent)}: ${definition}`;
+  return shortenText(`${getHeadword(word, accent)}: ${definition}`, MAX_LINE_LENGTH);
 }
 
 /** Returns `text`, escaped, with `MASK` in place of `headword` and its inflections. */

@@ -8,7 +8,13 @@ import type { Accent } from '@/shared/settings/settings';
 import { canBeOption, isFunctionWord, listAntonymOptions, selectDistractors } from './distractors';
 import type { DrillContext } from './drill-context';
 import { mayHaveSamePolarity } from './polarity';
-import { createBlankSentence, describeWord, markHeadword } from './question-text';
+import {
+  createBlankSentence,
+  describeWord,
+  markHeadword,
+  MASK,
+  maskHeadword,
+} from './question-text';
 import {
   createAnswerProfile,
   findWords,
@@ -28,6 +34,28 @@ function createHeadwordPart(answer: Word, distractors: Word[], accent: Accent): 
     options: words.map((word) => getHeadword(word, accent)),
     correctAnswers: [getHeadword(answer, accent)],
     optionNotes: words.map((word) => describeWord(word, accent)),
+  };
+}
+
+function isPhrase({ headword }: Word): boolean {
+  return headword.includes(' ');
+}
+
+/** Gives the meaning and asks for the headword. The distractors of a phrase are phrases. */
+export function buildHeadwordQuestion(word: Word, context: DrillContext): Question | undefined {
+  const meaning = maskHeadword(word.definitions[0], word.headword);
+  if (meaning === MASK) return undefined;
+  const distractors = selectDistractors(createAnswerProfile(context.catalog, word), context, {
+    isEligible: (candidate) => isPhrase(candidate) === isPhrase(word),
+  });
+  if (!distractors) return undefined;
+  return {
+    id: `meaning:${word.id}`,
+    format: 'meaning',
+    text: `Which one has this meaning?\n\n${meaning}`,
+    wordIds: [word.id],
+    parts: [createHeadwordPart(word, distractors, context.accent)],
+    explanation: describeWord(word, context.accent),
   };
 }
 
