@@ -9,7 +9,7 @@ const MAX_LABEL_WORD_COUNT = 4;
 
 /** The first match wins. Either side of a card can hold the word. */
 const LABEL_PATTERNS = {
-  word: /^((english|gre|sat|ielts|toefl|new|key|target|vocab(ulary)?) )?((head ?)?words?|terms?|phrases?|idioms?|expressions?|vocab(ulary)?|english|单词|词汇|palabra|mot|wort|слово|शब्द)(( or)? phrases?)?$/,
+  word: /^((english|gre|sat|ielts|toefl|new|key|target|vocab(ulary)?) )?((head ?)?words?|terms?|phrases?|idioms?|expressions?|vocab(ulary)?|english|单词|词汇|词组|短语|英文|英语|palabras?|término|expresión|vocabulario|ingl[eéê]s|mot|anglais|wort|englisch|слово|английский|शब्द)(( or)? phrases?)?$/,
   side: /^(front|back|question|answer)$/,
   sentence: /\b(examples?|sentences?|usage|context|ejemplo)\b|例句/,
   meaning:

@@ -182,6 +182,12 @@ it.each([
   ]);
 });
 
+it.each(['Inglés;Español', '英语;汉语'])('skips the header %s', async (header) => {
+  const { entries } = await summarizeText(`${header}\nabate;amainar\nzeal;celo`);
+
+  expect(entries.map(({ term }) => term)).toEqual(['abate', 'zeal']);
+});
+
 it('finds no entry in a header without rows', async () => {
   expect((await summarizeText('Word,Meaning,Example\n')).entries).toEqual([]);
 });
