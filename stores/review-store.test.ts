@@ -44,7 +44,7 @@ describe('undoReview', () => {
     expect(state).toEqual({ ...replayReviews(null, remainingReviews), wordId: 'abate' });
   });
 
-  it('does not bring back a state that a reset has deleted', async () => {
+  it('does not restore a state that a reset has deleted', async () => {
     await runAfterLaunch(device, ({ reviews, progress }) => {
       const { undoReview } = reviews.addReview('abate', 'recall');
       progress.resetField('review');

@@ -156,15 +156,24 @@ describe('a question in Ask AI', () => {
     expect(questions[1]).toMatchObject({ previousQueryId: questions[0]?.id });
   });
 
-  it('times out after 30 s, and Retry sends it with the same id', async () => {
+  it('times out after 30 s', async () => {
     interceptRoute(device, '/ai/ask', withholdResponse);
-    const questions = recordQuestions(device);
     await askQuestion('Hello');
 
     await advanceTime(30_000);
+
     expect(screen.getByText('The assistant is not responding')).toBeOnTheScreen();
+  });
+
+  it('is sent with the same id by Retry', async () => {
+    interceptRoute(device, '/ai/ask', withholdResponse);
+    const questions = recordQuestions(device);
+    await askQuestion('Hello');
+    await advanceTime(30_000);
+
     await pressControl('Retry');
 
+    expect(questions[0]?.id).toEqual(expect.any(String));
     expect(questions).toEqual([questions[0], questions[0]]);
   });
 
@@ -202,7 +211,7 @@ describe('a question in Ask AI', () => {
     expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^abate \(verb\)/));
   });
 
-  it('lowers the calls left, until the app returns to the foreground on the next day', async () => {
+  it('is included in the usage count until the app enters the foreground on the next day', async () => {
     await askQuestion('Hello');
     expect(await screen.findByText('19 of 20 left today')).toBeOnTheScreen();
 

@@ -28,7 +28,7 @@ beforeEach(async () => {
 describe('a search', () => {
   beforeEach(() => pressControl('Search'));
 
-  it('leaves the options that were chosen during it', async () => {
+  it('keeps the options that were chosen during it', async () => {
     await enterSearchText('lac');
     for (const label of ['Deck options', 'Unmastered', 'A–Z', 'Done']) await pressControl(label);
 

@@ -31,7 +31,8 @@ async function clearFromSettings(): Promise<void> {
   await pressControl('Clear for good');
 }
 
-function expectNoTextOrAudio(): void {
+async function expectNoTextOrAudio(): Promise<void> {
+  expect(Buffer.from(await device.sqlite.exportFile()).includes('Teach me')).toBe(false);
   expect([...device.storage.values.values()].join()).not.toContain('Teach me');
   expect(device.audioCache.urisByKey.size).toBe(0);
 }
@@ -71,10 +72,10 @@ it('leaves no text or audio on the device after Clear chat history, even offline
 
   await clearFromSettings();
 
-  expectNoTextOrAudio();
+  await expectNoTextOrAudio();
 });
 
-it('sends a queued clear before a new question, which survives it', async () => {
+it('sends a queued clear before a new question, and keeps that question', async () => {
   const restoreRoute = interceptRoute(device, '/history', respondWithError('service_unavailable'));
   await clearFromSettings();
   await renderApp(device, '/ask');
@@ -86,13 +87,20 @@ it('sends a queued clear before a new question, which survives it', async () => 
   expect(screen.getByText(/^Teach me/)).toHaveTextContent('Teach me laconic');
 });
 
-it('deletes the text and audio at sign-out, and restores the text at sign-in', async () => {
+it('leaves no text or audio on the device after sign-out', async () => {
   await renderApp(device);
 
   await signOutFromSettings();
-  expectNoTextOrAudio();
+
+  await expectNoTextOrAudio();
+});
+
+it('restores the entries at the next sign-in', async () => {
+  await renderApp(device);
+  await signOutFromSettings();
 
   await signInFromSettings();
+
   await renderApp(device, '/history');
   expect(screen.getAllByText(/^Teach me/)).toHaveLength(2);
 });

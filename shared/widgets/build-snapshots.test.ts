@@ -65,6 +65,7 @@ describe('buildWordOfTheDaySnapshot', () => {
             definition: expectedWord?.definitions[0],
           });
         }),
+        { seed: 20_270_107 },
       );
     },
   );
@@ -72,7 +73,7 @@ describe('buildWordOfTheDaySnapshot', () => {
   test('is under 120 kB as JSON', () => {
     const json = JSON.stringify(buildWordOfTheDaySnapshot(bundledCatalog, 'GRE', 'en-US'));
 
-    expect(json.length).toBeLessThan(120_000);
+    expect(Buffer.byteLength(json)).toBeLessThan(120_000);
   });
 });
 

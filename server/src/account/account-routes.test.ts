@@ -16,6 +16,7 @@ import { setUpTestServer } from '@/e2e/support/test-server';
 import type { Session } from '@/shared/api/auth-protocol';
 
 import { createAppleTokenClient } from '../auth/apple-token-client';
+import { users } from '../database/schema';
 
 const server = setUpTestServer();
 const CHANGES = {
@@ -66,6 +67,7 @@ describe('DELETE /account for an Apple account', () => {
   let revocations: Record<string, string>[];
   let revocationStatus: number;
   let client: TestClient;
+  let userId: string;
 
   beforeEach(async () => {
     revocations = [];
@@ -100,6 +102,7 @@ describe('DELETE /account for an Apple account', () => {
       authorizationCode: 'code',
     });
     client = addBearerToken(anonymousClient, signIn.data.sessionToken);
+    userId = signIn.data.user.id;
   });
 
   afterEach(() => appleServer.close());
@@ -117,6 +120,9 @@ describe('DELETE /account for an Apple account', () => {
   });
 
   it('stores that token only encrypted', async () => {
+    expect(await server.dependencies.database.select().from(users)).toContainEqual(
+      expect.objectContaining({ id: userId, encryptedAppleToken: expect.any(String) }),
+    );
     expect(await server.dumpDatabase()).not.toContain(APPLE_REFRESH_TOKEN);
   });
 

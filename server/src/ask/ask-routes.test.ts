@@ -68,13 +68,22 @@ it('sends the earlier exchange with a follow-up', async () => {
   ]);
 });
 
-it("hides a user's entry from another user's pull and follow-up", async () => {
+it("omits an entry from another user's pull", async () => {
+  const { client } = await startAiServer();
+  await client.post('/ai/ask', QUESTION);
+
+  const { client: otherClient } = await signInTestUser(client);
+
+  expect((await pullPage(client)).aiQueries).toMatchObject([QUESTION]);
+  expect((await pullPage(otherClient)).aiQueries).toEqual([]);
+});
+
+it("returns 404 for another user's previousQueryId", async () => {
   const { client } = await startAiServer();
   const { data: query } = await client.post<AiQuery>('/ai/ask', QUESTION);
 
   const { client: otherClient } = await signInTestUser(client);
 
-  expect((await pullPage(otherClient)).aiQueries).toEqual([]);
   expectErrorResponse(
     await otherClient.post('/ai/ask', { ...QUESTION, previousQueryId: query.id }),
     404,

@@ -133,6 +133,11 @@ describe('ID token verification', () => {
     const idToken = await buildIdToken();
 
     expectErrorResponse(await client.post('/auth/google', { idToken }), 401, 'nonce');
+  });
+
+  it('rejects a token that is sent with the hash of its nonce', async () => {
+    const idToken = await buildIdToken();
+
     expectErrorResponse(
       await client.post('/auth/google', { idToken, nonce: computeSha256(nonce) }),
       401,

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { fetchActiveProductIds } from '@/e2e/support/entitlement-requests';
-import { signInTestUser } from '@/e2e/support/test-client';
+import { signInTestUser, type TestUser } from '@/e2e/support/test-client';
 import { setUpTestServer } from '@/e2e/support/test-server';
 import type { ReceiptRequest, ReceiptResponse } from '@/shared/entitlements/entitlement';
-
-type TestUser = Awaited<ReturnType<typeof signInTestUser>>;
 
 const server = setUpTestServer();
 let purchaser: TestUser;

@@ -95,6 +95,7 @@ describe('a batch', () => {
         sendReply(response, [stub.requests.length === 1 ? reply : VALID_REPLY]);
 
       expect((await client.post('/ai/quiz', REQUEST)).status).toBe(200);
+      expect(stub.requests).toHaveLength(2);
       expect(stub.requests[1]?.messages.at(-1)?.content).toContain(expectedError);
     },
   );

@@ -27,8 +27,15 @@ describe.each(setUpBothServers())('/sync on %s', (_name, createClient) => {
 
   it('returns empty collections for a new account', async () => {
     expect(await pullPage(client)).toMatchObject({
+      customWords: [],
+      lists: [],
+      listMembers: [],
       progress: [],
+      reviews: [],
+      studyDays: [],
       quizSessions: [],
+      practiceSessions: [],
+      questionResults: [],
       aiQueries: [],
       settings: null,
       resets: {},

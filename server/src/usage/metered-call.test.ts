@@ -144,6 +144,8 @@ it('stores an answer whose database connection drops during the write', async ()
 
   const response = await client.post('/ai/ask', QUESTION);
 
+  const { rows } = await database.execute(sql`select last_value::int as count from write_count`);
+  expect(rows).toEqual([{ count: 2 }]);
   expect(response.data).toMatchObject({ response: '**Stub** answer.' });
   expect(await fetchAiCallCount(client)).toBe(1);
 });
