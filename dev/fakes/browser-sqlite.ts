@@ -6,7 +6,7 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { createSqlJsConnection, openSqlJsFile } from './sql-js-connection';
 
-export const DATABASE_FILE_KEY = 'wordlark.db';
+const DATABASE_FILE_KEY = 'wordlark.db';
 
 /** Keeps the database in memory, and saves its file to IndexedDB at each commit. */
 export const browserSqlite: Sqlite = {

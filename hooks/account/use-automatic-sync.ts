@@ -7,7 +7,7 @@ import { useStoredData } from '@/hooks/use-stored-data';
 import type { SyncStatus, SyncStore } from '@/stores/sync/sync-store';
 
 export const SYNC_DELAY_MS = 2000;
-export const ANSWER_SYNC_DELAY_MS = 60_000;
+const ANSWER_SYNC_DELAY_MS = 60_000;
 const MAX_SYNC_DELAY_MS = 300_000;
 
 /** Returns the delay before the next sync, which doubles after each failure, or `null` if none is due. */

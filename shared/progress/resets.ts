@@ -2,7 +2,7 @@ import { createFieldTimestampsSchema, type FieldTimestamps } from '@/shared/sync
 
 import { EMPTY_PROGRESS_FIELDS, type WordProgress } from './word-progress';
 
-export const RESET_FIELDS = ['favorite', 'bookmarked', 'mastered', 'seenAt', 'review'] as const;
+const RESET_FIELDS = ['favorite', 'bookmarked', 'mastered', 'seenAt', 'review'] as const;
 export type ResetField = (typeof RESET_FIELDS)[number];
 
 /** For each field, the time up to which its values are cleared on every word. */

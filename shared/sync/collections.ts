@@ -99,7 +99,7 @@ const LIST_MEMBER_COLLECTION: CollectionDefinition<ListMember, 'listMembers'> = 
     mapVersionTimestamps({ ...member, addedAt: mapTimestamp(member.addedAt) }, mapTimestamp),
 };
 
-export const REVIEW_COLLECTION: CollectionDefinition<Review, 'reviews'> = {
+const REVIEW_COLLECTION: CollectionDefinition<Review, 'reviews'> = {
   name: 'reviews',
   schema: reviewSchema,
   getId: (review) => review.id,
@@ -137,7 +137,7 @@ const QUESTION_RESULT_COLLECTION: CollectionDefinition<QuestionResult, 'question
   isLazy: true,
 };
 
-export const STUDY_DAY_COLLECTION: CollectionDefinition<StudyDay, 'studyDays'> = {
+const STUDY_DAY_COLLECTION: CollectionDefinition<StudyDay, 'studyDays'> = {
   name: 'studyDays',
   schema: studyDaySchema,
   getId: (day) => day.id,

@@ -1,4 +1,4 @@
-export function listTextNodes(element: Element): ChildNode[] {
+function listTextNodes(element: Element): ChildNode[] {
   return Array.from(element.childNodes).filter(
     (node) => node instanceof Text && node.data.trim() !== '',
   );
