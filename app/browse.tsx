@@ -1,1 +1,1 @@
-export { BrowseScreen as default } from '@/components/word-groups/browse-screen';
+export { BrowseScreen as default } from '@/components/words/groups/browse-screen';

@@ -1,1 +1,1 @@
-export { LevelsScreen as default } from '@/components/levels/levels-screen';
+export { LevelsScreen as default } from '@/components/plan/levels/levels-screen';

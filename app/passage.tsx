@@ -1,1 +1,1 @@
-export { PassageScreen as default } from '@/components/look-up/passage-screen';
+export { PassageScreen as default } from '@/components/dictionary/passage-screen';

@@ -6,12 +6,12 @@ import type { PlanSettings } from '@/shared/plan/plan-settings';
 
 import { createChangeClock } from './change-clock';
 import { createDraftStore, type DraftStore } from './draft-store';
-import { createFlashcardStore, type FlashcardStore } from './flashcard-store';
-import { createHistoryStore, type HistoryStore } from './history-store';
+import { createFlashcardStore, type FlashcardStore } from './flashcards/flashcard-store';
+import { createHistoryStore, type HistoryStore } from './assistant/history-store';
 import type { LearnerContext } from './learner-context';
-import { createMyWordsStore, type MyWordsStore } from './my-words-store';
-import { createOwnershipStore, type OwnershipStore } from './ownership-store';
-import { createDeckStore } from './persistence/deck-store';
+import { createMyWordsStore, type MyWordsStore } from './my-words/my-words-store';
+import { createOwnershipStore, type OwnershipStore } from './upgrades/ownership-store';
+import { createDeckStore } from './flashcards/deck-store';
 import { loadQueryCache, type QueryCache } from './persistence/query-cache';
 import { listRecords } from './persistence/record-store';
 import { createSyncStateStore } from './persistence/sync-state-store';
@@ -22,14 +22,14 @@ import {
   getSingleton,
 } from './persistence/synced-collections';
 import { createValueStore, type ValueStore } from './persistence/value-store';
-import { createProgressStore, type ProgressStore } from './progress-store';
-import { createQuestionResultStore, type QuestionResultStore } from './question-result-store';
-import { createQuizStore, type QuizStore } from './quiz-store';
+import { createProgressStore, type ProgressStore } from './progress/progress-store';
+import { createQuestionResultStore, type QuestionResultStore } from './questions/question-result-store';
+import { createQuizStore, type QuizStore } from './quiz/quiz-store';
 import { createDerivedStore } from './readonly-store';
-import { createReviewRecorder, type ReviewRecorder } from './review-recorder';
-import { createReviewStore, type ReviewStore } from './review-store';
-import { createSettingsStore, type SettingsStore } from './settings-store';
-import { createStudyDayStore, type StudyDayStore } from './study-day-store';
+import { createReviewRecorder, type ReviewRecorder } from './review/review-recorder';
+import { createReviewStore, type ReviewStore } from './review/review-store';
+import { createSettingsStore, type SettingsStore } from './settings/settings-store';
+import { createStudyDayStore, type StudyDayStore } from './plan/study-day-store';
 
 export const GUEST_OWNER_ID = 'guest';
 

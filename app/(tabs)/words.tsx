@@ -1,1 +1,1 @@
-export { WordListScreen as default } from '@/components/word-list/word-list-screen';
+export { WordListScreen as default } from '@/components/words/list/word-list-screen';

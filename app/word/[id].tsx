@@ -1,1 +1,1 @@
-export { WordDetailScreen as default } from '@/components/word-detail/word-detail-screen';
+export { WordDetailScreen as default } from '@/components/words/detail/word-detail-screen';

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactElement, ReactNode } from 'react';
 
-import { LookUpWords } from '@/components/look-up/look-up-words';
+import { LookUpWords } from '@/components/dictionary/look-up-words';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';

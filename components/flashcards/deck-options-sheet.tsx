@@ -7,11 +7,11 @@ import { Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { FilterChips } from '@/components/word-query/filter-chips';
-import { OtherExamsNote } from '@/components/word-query/other-exams-note';
+import { FilterChips } from '@/components/words/search/filter-chips';
+import { OtherExamsNote } from '@/components/words/search/other-exams-note';
 import { useOtherExamWords } from '@/hooks/words/use-other-exam-words';
-import { DECK_ORDERS, type DeckOptions, type DeckOrder } from '@/shared/deck/deck';
-import type { FlashcardStore } from '@/stores/flashcard-store';
+import { DECK_ORDERS, type DeckOptions, type DeckOrder } from '@/shared/flashcards/deck';
+import type { FlashcardStore } from '@/stores/flashcards/flashcard-store';
 
 const MAX_COLUMN_COUNT = 4;
 

@@ -1,12 +1,12 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { CardStack } from '@/components/deck/card-stack';
+import { CardStack } from '@/components/flashcards/cards/card-stack';
 import { getExamLabel } from '@/components/exam/exam-labels';
-import { FILTER_LABELS } from '@/components/word-query/filter-chips';
-import { NoMatchesState } from '@/components/word-query/no-matches-state';
+import { FILTER_LABELS } from '@/components/words/search/filter-chips';
+import { NoMatchesState } from '@/components/words/search/no-matches-state';
 import { useCatalog } from '@/hooks/use-catalog';
-import type { FlashcardStore } from '@/stores/flashcard-store';
+import type { FlashcardStore } from '@/stores/flashcards/flashcard-store';
 
 import { DeckSummary } from './deck-summary';
 

@@ -18,7 +18,7 @@ import {
   getTestWord,
   GRE_STUDY_ORDER,
 } from '@/e2e/support/test-words';
-import type { DeckQuery } from '@/shared/deck/deck';
+import type { DeckQuery } from '@/shared/flashcards/deck';
 import { EMPTY_PROGRESS_FIELDS } from '@/shared/progress/word-progress';
 
 const catalog = createTestCatalog([...GRE_STUDY_ORDER.slice(0, 340), getTestWord('petrichor')]);

@@ -5,7 +5,7 @@ import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { ContentColumn } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/word-query/search-field';
+import { SearchField } from '@/components/words/search/search-field';
 import { useActiveDeck } from '@/hooks/flashcards/use-active-deck';
 
 import { DeckOptionsSheet } from './deck-options-sheet';

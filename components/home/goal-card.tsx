@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { StageBar } from '@/components/levels/stage-bar';
+import { StageBar } from '@/components/plan/levels/stage-bar';
 import { describeGoalDate } from '@/components/plan/plan-text';
 import { Icon } from '@/components/ui/icon';
 import { Card, Row } from '@/components/ui/layout';

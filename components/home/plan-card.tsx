@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { PlanOverview } from '@/shared/plan/plan-overview';
 import { getDailyBudgetMs } from '@/shared/plan/study-pace';
-import { EXTRA_MINUTES } from '@/stores/study-session';
+import { EXTRA_MINUTES } from '@/stores/plan/study-session';
 
 export function PlanCard({ overview }: { overview: PlanOverview }): ReactElement {
   const percentage = Math.floor(100 * (1 - overview.remainingMs / getDailyBudgetMs(overview)));

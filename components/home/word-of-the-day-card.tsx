@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Card, Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { Headword } from '@/components/word/headword';
+import { Headword } from '@/components/words/entry/headword';
 import { openWord } from '@/hooks/navigation';
 import { useServices } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';

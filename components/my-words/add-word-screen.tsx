@@ -5,14 +5,14 @@ import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import { WordRow } from '@/components/word-list/word-row';
+import { WordRow } from '@/components/words/list/word-row';
 import { useListParam } from '@/hooks/my-words/use-list-param';
 import { useSaveWord } from '@/hooks/my-words/use-save-word';
 import { useWordForm } from '@/hooks/my-words/use-word-form';
 import { navigateBack } from '@/hooks/navigation';
 import type { Word } from '@/shared/catalog/word-schema';
 import { joinNotes } from '@/shared/progress/note-merge';
-import type { WordToSave } from '@/stores/my-words-actions';
+import type { WordToSave } from '@/stores/my-words/my-words-actions';
 
 import { FormScreen } from './form-screen';
 import { WordFields } from './word-fields';

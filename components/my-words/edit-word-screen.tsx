@@ -9,7 +9,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import type { Word } from '@/shared/catalog/word-schema';
 import { toEntry } from '@/shared/my-words/custom-word';
-import { editCustomWord } from '@/stores/my-words-actions';
+import { editCustomWord } from '@/stores/my-words/my-words-actions';
 
 import { FormScreen } from './form-screen';
 import { WordFields } from './word-fields';

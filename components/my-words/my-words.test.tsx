@@ -6,7 +6,7 @@ import { renderApp } from '@/e2e/support/render-app';
 import { createEntry } from '@/e2e/support/test-custom-words';
 import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
 import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
-import { saveWord } from '@/stores/my-words-actions';
+import { saveWord } from '@/stores/my-words/my-words-actions';
 
 let device: TestDevice;
 

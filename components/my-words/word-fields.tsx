@@ -1,7 +1,7 @@
 import { capitalize } from 'es-toolkit/string/capitalize';
 import type { ReactElement, ReactNode } from 'react';
 
-import { DictionaryCredit } from '@/components/look-up/dictionary-credit';
+import { DictionaryCredit } from '@/components/dictionary/dictionary-credit';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';

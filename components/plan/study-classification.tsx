@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
-import type { StudyStep } from '@/stores/study-session';
+import type { StudyStep } from '@/stores/plan/study-session';
 
 import { StudyProgressBar } from './study-progress';
 

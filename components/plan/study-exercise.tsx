@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CardStack } from '@/components/deck/card-stack';
+import { CardStack } from '@/components/flashcards/cards/card-stack';
 import { QuestionView } from '@/components/questions/question-view';
 import { Text } from '@/components/ui/text';
 import type { StudyControls } from '@/hooks/plan/use-study-session';

@@ -5,17 +5,17 @@ import { Footer } from '@/components/ui/footer';
 import { Card, Column, Row } from '@/components/ui/layout';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
-import { CardSection } from '@/components/word/card-section';
-import { ExampleSentence } from '@/components/word/example-sentence';
-import { PronounceButton } from '@/components/word/pronounce-button';
-import { WordLesson } from '@/components/word/word-lesson';
+import { CardSection } from '@/components/words/entry/card-section';
+import { ExampleSentence } from '@/components/words/entry/example-sentence';
+import { PronounceButton } from '@/components/words/entry/pronounce-button';
+import { WordLesson } from '@/components/words/entry/word-lesson';
 import { LIMITED_FONT_SCALE, RULE_WIDTH } from '@/constants/theme';
 import { useWordProgress } from '@/hooks/use-progress';
 import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import { useWordDetails } from '@/hooks/words/use-word-details';
 import type { Lesson } from '@/shared/plan/exercise';
 import { selectLessonSupplement } from '@/shared/plan/lesson-supplement';
-import type { StudyStep } from '@/stores/study-session';
+import type { StudyStep } from '@/stores/plan/study-session';
 
 import { describeRound, StudyProgressBar } from './study-progress';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { formatCount } from '@/shared/text/format-count';
-import type { StudyStep } from '@/stores/study-session';
+import type { StudyStep } from '@/stores/plan/study-session';
 
 /** Returns `null` for a session without a time limit. */
 export function describeTimeLeft({ context: { remainingMs } }: StudyStep): string | null {

@@ -8,9 +8,9 @@ import { MascotBadge } from '@/components/ui/mascot-badge';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { DefinitionRow } from '@/components/word/definition-row';
+import { DefinitionRow } from '@/components/words/entry/definition-row';
 import { LIMITED_FONT_SCALE } from '@/constants/theme';
-import type { StudyStep } from '@/stores/study-session';
+import type { StudyStep } from '@/stores/plan/study-session';
 
 import { describeTimeLeft, StudyProgressBar } from './study-progress';
 

@@ -8,7 +8,7 @@ import { navigateBack } from '@/hooks/navigation';
 import { useStudySession } from '@/hooks/plan/use-study-session';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import { useStoredData } from '@/hooks/use-stored-data';
-import type { StudyMode } from '@/stores/study-session';
+import type { StudyMode } from '@/stores/plan/study-session';
 
 import { StudyExercise } from './study-exercise';
 

@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { StatisticGrid } from '@/components/ui/statistic-grid';
 import { Text } from '@/components/ui/text';
-import { DefinitionRow } from '@/components/word/definition-row';
+import { DefinitionRow } from '@/components/words/entry/definition-row';
 import { usePlanOverview } from '@/hooks/plan/use-plan-overview';
 import { useStreakDayCount } from '@/hooks/plan/use-streak';
 import { forecastReviews, listMostMissedWords } from '@/shared/plan/statistics';

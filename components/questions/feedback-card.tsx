@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { ReportButton } from '@/components/feedback/report-button';
-import { LookUpWords } from '@/components/look-up/look-up-words';
+import { LookUpWords } from '@/components/dictionary/look-up-words';
 import { Icon } from '@/components/ui/icon';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { LookUpWords } from '@/components/look-up/look-up-words';
+import { LookUpWords } from '@/components/dictionary/look-up-words';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LookUpWords } from '@/components/look-up/look-up-words';
+import { LookUpWords } from '@/components/dictionary/look-up-words';
 import { Text } from '@/components/ui/text';
 import { formatBlankNumber } from '@/shared/questions/format-labels';
 import { BLANK, type Answer, type Question } from '@/shared/questions/question';

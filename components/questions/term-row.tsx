@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useOpenLookUp } from '@/hooks/look-up/use-open-look-up';
+import { useOpenLookUp } from '@/hooks/dictionary/use-open-look-up';
 import { openWord } from '@/hooks/navigation';
 import { useCatalog } from '@/hooks/use-catalog';
 import { isWordOrPhrase } from '@/shared/dictionary/text-terms';

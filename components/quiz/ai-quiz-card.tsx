@@ -10,7 +10,7 @@ import { useStartAiQuiz } from '@/hooks/quiz/use-start-ai-quiz';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useAccount } from '@/hooks/use-runtime';
 import { useSettingOverride } from '@/hooks/use-setting';
-import type { QuizSetup } from '@/stores/quiz-store';
+import type { QuizSetup } from '@/stores/quiz/quiz-store';
 
 interface AiQuizCardProps {
   setup: QuizSetup;

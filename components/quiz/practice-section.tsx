@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useStartPractice } from '@/hooks/quiz/use-start-practice';
 import { PRACTICE_MODES, type PracticeMode } from '@/shared/quiz/practice-session';
-import type { QuizSetup } from '@/stores/quiz-store';
+import type { QuizSetup } from '@/stores/quiz/quiz-store';
 
 import { PracticeSheet } from './practice-sheet';
 import { getNoVocabularySectionNote, MODE_LABELS, UNOFFICIAL_NOTE } from './quiz-text';

@@ -16,7 +16,7 @@ import {
 import { MIN_SOURCE_WORD_COUNT } from '@/shared/quiz/quiz-limits';
 import { listSourceWords } from '@/shared/quiz/quiz-words';
 import { formatCount } from '@/shared/text/format-count';
-import type { PracticeSetup } from '@/stores/quiz-store';
+import type { PracticeSetup } from '@/stores/quiz/quiz-store';
 
 import { MODE_LABELS, TOO_FEW_WORDS_MESSAGE } from './quiz-text';
 

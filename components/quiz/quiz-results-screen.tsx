@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { DefinitionRow } from '@/components/word/definition-row';
+import { DefinitionRow } from '@/components/words/entry/definition-row';
 import { getQuizHref, navigateBack } from '@/hooks/navigation';
 import { useEarlierScores } from '@/hooks/quiz/use-earlier-scores';
 import { useCatalog } from '@/hooks/use-catalog';

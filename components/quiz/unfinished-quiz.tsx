@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/ui/section';
 import { useQuizzes } from '@/hooks/quiz/use-quizzes';
-import { LATEST_SESSION_FILTER } from '@/stores/quiz-store';
+import { LATEST_SESSION_FILTER } from '@/stores/quiz/quiz-store';
 
 import { QuizRow } from './quiz-row';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CLEAR_HISTORY_TEXT } from '@/components/history/clear-history-text';
+import { CLEAR_HISTORY_TEXT } from '@/components/assistant/history/clear-history-text';
 import { DestructiveRow } from '@/components/ui/destructive-row';
 import { useClearHistory } from '@/hooks/assistant/use-clear-history';
 

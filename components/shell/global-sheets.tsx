@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AiConsentSheet } from '@/components/assistant/ai-consent-sheet';
-import { LookUpSheet } from '@/components/look-up/look-up-sheet';
+import { LookUpSheet } from '@/components/dictionary/look-up-sheet';
 import { AiLimitSheet } from '@/components/upgrades/ai-limit-sheet';
 import { useAccount, useRuntime } from '@/hooks/use-runtime';
 

@@ -6,7 +6,7 @@ import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useProduct } from '@/hooks/upgrades/use-product';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { ProductId } from '@/shared/entitlements/entitlement';
+import type { ProductId } from '@/shared/upgrades/entitlement';
 import type { Account } from '@/stores/account/account';
 
 import { PRODUCTS } from './products';

@@ -7,7 +7,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { StorePurchase } from '@/services/billing/billing';
 import type { Account } from '@/stores/account/account';
-import { transferPurchases } from '@/stores/account/purchases';
+import { transferPurchases } from '@/stores/upgrades/purchases';
 
 import { PRODUCTS } from './products';
 

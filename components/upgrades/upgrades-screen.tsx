@@ -10,10 +10,10 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { StorePurchase } from '@/services/billing/billing';
-import { PRODUCT_IDS } from '@/shared/entitlements/entitlement';
+import { PRODUCT_IDS } from '@/shared/upgrades/entitlement';
 import { formatCount } from '@/shared/text/format-count';
 import type { Account } from '@/stores/account/account';
-import { restorePurchases } from '@/stores/account/purchases';
+import { restorePurchases } from '@/stores/upgrades/purchases';
 
 import { ProductCard } from './product-card';
 import { TransferPrompt } from './transfer-prompt';

@@ -1,5 +1,5 @@
 import type { Billing, StorePurchase } from '@/services/billing/billing';
-import { PRODUCT_IDS, type ProductId } from '@/shared/entitlements/entitlement';
+import { PRODUCT_IDS, type ProductId } from '@/shared/upgrades/entitlement';
 
 const SAMPLE_PRICES: Record<ProductId, number> = { ad_free: 1.99, all_bonus: 3.99, ai_plus: 9.99 };
 

@@ -1,5 +1,5 @@
 import { TOMBSTONE_FIELDS } from '@/shared/assistant/ai-query';
-import type { Entitlement } from '@/shared/entitlements/entitlement';
+import type { Entitlement } from '@/shared/upgrades/entitlement';
 import { mergeResets } from '@/shared/progress/resets';
 import { mergeSettings } from '@/shared/settings/settings';
 import { clampChanges } from '@/shared/sync/clamp-changes';

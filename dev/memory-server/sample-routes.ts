@@ -10,7 +10,7 @@ import {
 } from '@/shared/assistant/ai-protocol';
 import { findRequestWord } from '@/shared/assistant/request-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
-import { receiptRequestSchema } from '@/shared/entitlements/entitlement';
+import { receiptRequestSchema } from '@/shared/upgrades/entitlement';
 import { createReadySession } from '@/shared/quiz/quiz-transitions';
 import { AI_QUERY_COLLECTION, QUIZ_SESSION_COLLECTION } from '@/shared/sync/collections';
 import { MILLISECONDS_PER_DAY, toUtcDate } from '@/shared/time/local-date';

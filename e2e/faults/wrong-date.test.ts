@@ -17,7 +17,7 @@ import { getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { buildReviewQueue } from '@/shared/plan/review-queue';
 import { countStreakDays } from '@/shared/plan/streak';
 import { getUtcOffsetMinutes, MILLISECONDS_PER_DAY } from '@/shared/time/local-date';
-import { readPlanContext } from '@/stores/plan-context';
+import { readPlanContext } from '@/stores/plan/plan-context';
 
 const YEAR_MS = 365 * MILLISECONDS_PER_DAY;
 const MISSED_WORD_IDS = GRE_STUDY_ORDER.slice(0, 45).map((word) => word.id);

@@ -1,4 +1,4 @@
-import type { EntitlementsResponse } from '@/shared/entitlements/entitlement';
+import type { EntitlementsResponse } from '@/shared/upgrades/entitlement';
 
 import type { TestClient } from './test-client';
 

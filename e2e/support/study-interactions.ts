@@ -6,7 +6,7 @@ import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import type { Question } from '@/shared/questions/question';
 import type { SettingsFields } from '@/shared/settings/settings';
 import { addDays } from '@/shared/time/local-date';
-import type { StudyStep } from '@/stores/study-session';
+import type { StudyStep } from '@/stores/plan/study-session';
 
 import { answerPlanCards } from './deck-interactions';
 import { advanceTime, enterText, pressControl } from './interactions';
@@ -37,7 +37,7 @@ export function seedDueWords(
   });
 }
 
-export function getStudyStep(): StudyStep {
+function getStudyStep(): StudyStep {
   return (screen.UNSAFE_getByType(StudyExercise).props.controls as StudyControls).step;
 }
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useRequireAccount } from '@/hooks/account/use-require-account';
-import type { ConversationStart } from '@/stores/account/conversation-store';
+import type { ConversationStart } from '@/stores/assistant/conversation-store';
 
 /** Returns a function that opens Ask AI; without `start`, at any unfinished conversation. A guest signs in first. */
 export function useOpenConversation(): (start?: ConversationStart) => void {

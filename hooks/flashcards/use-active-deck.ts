@@ -4,9 +4,9 @@ import { useLayoutEffect, useState } from 'react';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { useSearchInput, type SearchInput } from '@/hooks/words/use-search-input';
-import type { DeckOptions } from '@/shared/deck/deck';
+import type { DeckOptions } from '@/shared/flashcards/deck';
 import { toSearchKey } from '@/shared/words/word-query';
-import type { FlashcardStore } from '@/stores/flashcard-store';
+import type { FlashcardStore } from '@/stores/flashcards/flashcard-store';
 
 interface ActiveDeck {
   deck: FlashcardStore;

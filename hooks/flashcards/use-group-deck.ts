@@ -5,7 +5,7 @@ import { useLayoutEffect } from 'react';
 import { useLearnerStores } from '@/hooks/use-runtime';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { WordGroupKey } from '@/shared/words/word-selection';
-import type { FlashcardStore } from '@/stores/flashcard-store';
+import type { FlashcardStore } from '@/stores/flashcards/flashcard-store';
 
 /** Resumes the deck of the group that was studied last, and starts a new deck for any other group. */
 export function useGroupDeck({ type, id }: WordGroupKey, exam: ExamSelection): FlashcardStore {

@@ -2,7 +2,7 @@ import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
 import { getHeadword } from '@/shared/catalog/localize-word';
 import { MY_WORDS_LIST_NAME, type WordList } from '@/shared/my-words/word-list';
-import { saveWord, type WordToSave } from '@/stores/my-words-actions';
+import { saveWord, type WordToSave } from '@/stores/my-words/my-words-actions';
 
 /** Returns a function that adds a word to `list` or "My words", confirms with a toast and returns the word's ID. */
 export function useSaveWord(list?: WordList): (input: WordToSave) => string {

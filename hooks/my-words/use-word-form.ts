@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useTermResult } from '@/hooks/look-up/use-term-result';
+import { useTermResult } from '@/hooks/dictionary/use-term-result';
 import { useDraft } from '@/hooks/use-draft';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { DictionarySense } from '@/shared/dictionary/dictionary-entry';

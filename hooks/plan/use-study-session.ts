@@ -7,7 +7,7 @@ import { useAnswerBatching } from '@/hooks/account/use-answer-batching';
 import { useLearnerStores, useServices } from '@/hooks/use-runtime';
 import type { Answer } from '@/shared/questions/question';
 import { createStopwatch, type Stopwatch } from '@/shared/time/stopwatch';
-import { createStudySession, type StudyMode, type StudyStep } from '@/stores/study-session';
+import { createStudySession, type StudyMode, type StudyStep } from '@/stores/plan/study-session';
 
 export interface StudyControls {
   step: StudyStep;

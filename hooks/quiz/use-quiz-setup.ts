@@ -8,7 +8,7 @@ import type { Word } from '@/shared/catalog/word-schema';
 import type { QuizSource } from '@/shared/quiz/quiz-session';
 import { listSourceWords } from '@/shared/quiz/quiz-words';
 import type { WordSelection } from '@/shared/words/word-selection';
-import type { QuizSetup } from '@/stores/quiz-store';
+import type { QuizSetup } from '@/stores/quiz/quiz-store';
 
 interface QuizSetupForm {
   setup: QuizSetup;

@@ -7,7 +7,7 @@ import { MIN_SOURCE_WORD_COUNT } from '@/shared/quiz/quiz-limits';
 import type { QuizSession } from '@/shared/quiz/quiz-session';
 import { listSourceWords } from '@/shared/quiz/quiz-words';
 import type { Account } from '@/stores/account/account';
-import type { QuizSetup } from '@/stores/quiz-store';
+import type { QuizSetup } from '@/stores/quiz/quiz-store';
 
 /** Returns `null` if the source has too few words, which Quiz setup then says. */
 function openNewQuiz(

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { StorePurchase } from '@/services/billing/billing';
-import type { ProductId } from '@/shared/entitlements/entitlement';
+import type { ProductId } from '@/shared/upgrades/entitlement';
 import type { Account } from '@/stores/account/account';
-import { purchaseProduct, type PurchaseStatus } from '@/stores/account/purchases';
+import { purchaseProduct, type PurchaseStatus } from '@/stores/upgrades/purchases';
 import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 
 const STATUS_MESSAGES: Record<PurchaseStatus, string> = {

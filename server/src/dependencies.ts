@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import type { SignInProvider } from '@/shared/api/auth-protocol';
 import type { Provider } from '@/shared/assistant/providers';
 import type { Catalog } from '@/shared/catalog/catalog';
-import type { StorePlatform } from '@/shared/entitlements/entitlement';
+import type { StorePlatform } from '@/shared/upgrades/entitlement';
 import type { RandomGenerator } from '@/shared/random/shuffle';
 
 import type { AppleTokenClient } from './auth/apple-token-client';

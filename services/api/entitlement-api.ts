@@ -4,7 +4,7 @@ import {
   type EntitlementsResponse,
   type ReceiptRequest,
   type ReceiptResponse,
-} from '@/shared/entitlements/entitlement';
+} from '@/shared/upgrades/entitlement';
 
 import type { ApiClient } from './api-client';
 

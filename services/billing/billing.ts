@@ -1,4 +1,4 @@
-import type { ProductId, ReceiptRequest } from '@/shared/entitlements/entitlement';
+import type { ProductId, ReceiptRequest } from '@/shared/upgrades/entitlement';
 
 export interface StoreProduct {
   productId: ProductId;

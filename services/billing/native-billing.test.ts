@@ -6,7 +6,7 @@ import {
   type PurchaseResponse,
   type StoreBillingModule,
 } from '@/modules/store-billing';
-import type { StorePlatform } from '@/shared/entitlements/entitlement';
+import type { StorePlatform } from '@/shared/upgrades/entitlement';
 
 import type { Billing, StorePurchase } from './billing';
 import { createNativeBilling } from './native-billing';

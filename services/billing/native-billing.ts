@@ -6,7 +6,7 @@ import {
   productIdSchema,
   type ProductId,
   type StorePlatform,
-} from '@/shared/entitlements/entitlement';
+} from '@/shared/upgrades/entitlement';
 
 import type { Billing, PurchaseResult, StorePurchase } from './billing';
 import { createAppStorePaymentSheet, createPlayPaymentSheet } from './payment-sheet';

@@ -1,5 +1,5 @@
 import type { PurchaseResponse, StoreBillingModule } from '@/modules/store-billing';
-import type { ProductId } from '@/shared/entitlements/entitlement';
+import type { ProductId } from '@/shared/upgrades/entitlement';
 
 /** Hides the difference in how the two stores report the outcome of their payment sheet. */
 export interface PaymentSheet {

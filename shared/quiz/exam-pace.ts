@@ -4,7 +4,7 @@ import type { Question } from '@/shared/questions/question';
 import type { QuestionFormat } from '@/shared/questions/question-formats';
 
 /** docs/questions.md gives the basis of each figure. */
-export const SECONDS_BY_FORMAT: Record<QuestionFormat, number> = {
+const SECONDS_BY_FORMAT: Record<QuestionFormat, number> = {
   'gre-text-completion': 75,
   'gre-sentence-equivalence': 60,
   'sat-words-in-context': 71,

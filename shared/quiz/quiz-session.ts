@@ -9,7 +9,7 @@ import { EPOCH_TIMESTAMP, getLaterTimestamp, timestampSchema } from '@/shared/ti
 
 import { MAX_QUESTION_COUNT } from './quiz-limits';
 
-export const OPTION_COUNT = 4;
+const OPTION_COUNT = 4;
 
 export const QUIZ_SOURCES = ['all', 'unmastered', 'favorites', 'bookmarked'] as const;
 export type QuizSource = (typeof QUIZ_SOURCES)[number];

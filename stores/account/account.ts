@@ -12,8 +12,8 @@ import { resetCursorAfterUpdate } from '@/stores/sync/pull-changes';
 import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
 
 import type { AccountContext } from './account-context';
-import { loadConversationStore, type ConversationStore } from './conversation-store';
-import { createQuizGenerator, type QuizGenerator } from './quiz-generator';
+import { loadConversationStore, type ConversationStore } from '@/stores/assistant/conversation-store';
+import { createQuizGenerator, type QuizGenerator } from '@/stores/quiz/quiz-generator';
 
 export interface Account extends AccountContext {
   session: Session;

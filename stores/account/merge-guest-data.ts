@@ -14,7 +14,7 @@ import { PUSHED_COLLECTIONS, type AnyCollection } from '@/shared/sync/collection
 import { GUEST_OWNER_ID, loadLearnerStores, type LearnerStores } from '@/stores/learner-stores';
 import { listRecords } from '@/stores/persistence/record-store';
 import { getRecordStore, getSingleton } from '@/stores/persistence/synced-collections';
-import type { ProgressChanges } from '@/stores/progress-store';
+import type { ProgressChanges } from '@/stores/progress/progress-store';
 
 import { throwIfSessionEnded, type AccountContext } from './account-context';
 import { mergeGuestCustomWords, mergeGuestListMembers } from './merge-guest-words';

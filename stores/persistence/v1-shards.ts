@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array/partition';
 import { z } from 'zod';
 
-import { deckQuerySchema } from '@/shared/deck/deck';
+import { deckQuerySchema } from '@/shared/flashcards/deck';
 import type { WordProgress } from '@/shared/progress/word-progress';
 import {
   getCompiledSchema,

@@ -9,7 +9,7 @@ import {
 } from '@/e2e/support/test-device';
 import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
 import type { LearnerStores } from '@/stores/learner-stores';
-import { saveWord } from '@/stores/my-words-actions';
+import { saveWord } from '@/stores/my-words/my-words-actions';
 
 jest.useFakeTimers();
 

@@ -1,1 +1,1 @@
-export { WordGroupScreen as default } from '@/components/word-groups/word-group-screen';
+export { WordGroupScreen as default } from '@/components/words/groups/word-group-screen';

@@ -1,1 +1,1 @@
-export { LevelScreen as default } from '@/components/levels/level-screen';
+export { LevelScreen as default } from '@/components/plan/levels/level-screen';

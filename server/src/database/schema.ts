@@ -16,7 +16,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { SignInProvider } from '@/shared/api/auth-protocol';
-import type { ProductId, StorePlatform } from '@/shared/entitlements/entitlement';
+import type { ProductId, StorePlatform } from '@/shared/upgrades/entitlement';
 import type { Resets } from '@/shared/progress/resets';
 import type { Settings } from '@/shared/settings/settings';
 

@@ -1,6 +1,6 @@
 import { and, desc, eq, exists, gte, isNull, lt, not, sql } from 'drizzle-orm';
 
-import type { Entitlement, ReceiptRequest, StorePlatform } from '@/shared/entitlements/entitlement';
+import type { Entitlement, ReceiptRequest, StorePlatform } from '@/shared/upgrades/entitlement';
 
 import type { RefundEvent, VerifiedPurchase } from './store-types';
 import { withUserLock, type Database, type QueryExecutor } from '../database/database';

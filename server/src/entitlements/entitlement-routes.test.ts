@@ -4,7 +4,7 @@ import { fetchAiCallCount, setUpAiServer } from '@/e2e/support/ai-server';
 import { fetchActiveProductIds } from '@/e2e/support/entitlement-requests';
 import { expectErrorResponse, signInTestUser, type TestClient } from '@/e2e/support/test-client';
 import { setUpTestServer } from '@/e2e/support/test-server';
-import type { ProductId, ReceiptRequest } from '@/shared/entitlements/entitlement';
+import type { ProductId, ReceiptRequest } from '@/shared/upgrades/entitlement';
 
 import { computeSha256 } from '../auth/sha256';
 import { purchases } from '../database/schema';

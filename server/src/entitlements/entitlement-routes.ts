@@ -2,7 +2,7 @@ import { Router, type RequestHandler } from 'express';
 import { z } from 'zod';
 
 import { ApiError, parseInput } from '@/shared/api/api-error';
-import { receiptRequestSchema, type StorePlatform } from '@/shared/entitlements/entitlement';
+import { receiptRequestSchema, type StorePlatform } from '@/shared/upgrades/entitlement';
 
 import { selectEntitlements, upsertPurchase, upsertRefund } from './entitlement-queries';
 import { getUserId } from '../auth/authenticate';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fetchActiveProductIds } from '@/e2e/support/entitlement-requests';
 import { signInTestUser, type TestUser } from '@/e2e/support/test-client';
 import { setUpTestServer } from '@/e2e/support/test-server';
-import type { ReceiptRequest, ReceiptResponse } from '@/shared/entitlements/entitlement';
+import type { ReceiptRequest, ReceiptResponse } from '@/shared/upgrades/entitlement';
 
 const server = setUpTestServer();
 let purchaser: TestUser;

@@ -1,4 +1,4 @@
-import type { ProductId } from '@/shared/entitlements/entitlement';
+import type { ProductId } from '@/shared/upgrades/entitlement';
 
 /** A refund or other revocation of a purchase, or the reversal of one. */
 export interface RefundEvent {

@@ -8,7 +8,7 @@ import { shortenText } from '@/shared/text/shorten-text';
 export const MASK = '…';
 
 /** Replaces the markup characters of `Question.text` with Unicode look-alikes. */
-export function escapeMarkup(text: string): string {
+function escapeMarkup(text: string): string {
   return text.replaceAll('*', '∗').replaceAll('_', '＿');
 }
 

@@ -1,0 +1,114 @@
+import type { Word } from '@/shared/catalog/word-schema';
+import {
+  MAX_SENTENCE_LENGTH,
+  toCustomWordId,
+  type CustomEntry,
+} from '@/shared/my-words/custom-word';
+import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
+import { selectAddedProgress } from '@/shared/progress/added-progress';
+import { joinNotes } from '@/shared/progress/note-merge';
+import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
+import { createVersionedRecord } from '@/shared/sync/field-merge';
+import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+
+import type { LearnerStores } from '@/stores/learner-stores';
+import { listRecords } from '@/stores/persistence/record-store';
+
+/** A new custom word, or an existing word with the sentence in which the learner met it. */
+export type WordToSave = CustomEntry | { word: Word; sentence: string };
+
+function appendToNote({ progress }: LearnerStores, wordId: string, text: string): void {
+  const { note } = progress.getState().getProgress(wordId);
+  const joinedNote = joinNotes(note, text);
+  if (joinedNote !== note) progress.changeProgress(wordId, { note: joinedNote });
+}
+
+/** Saves `entry` as a custom word. A catalog entry would hide it, so that entry's note gets its text. */
+function saveEntry(learner: LearnerStores, entry: CustomEntry): void {
+  const catalogWord = learner.services.catalog.getWord(toCustomWordId(entry.headword));
+  if (catalogWord) appendToNote(learner, catalogWord.id, joinNotes(entry.meaning, entry.sentence));
+  else learner.myWords.saveCustomWords([entry]);
+}
+
+function getWordId(input: WordToSave): string {
+  return 'word' in input ? input.word.id : toCustomWordId(input.headword);
+}
+
+/** Saves a new word's entry, or adds the sentence to an existing word's note. */
+function saveWordText(learner: LearnerStores, input: WordToSave): void {
+  const maxLength = 'word' in input ? MAX_STORED_NOTE_LENGTH : MAX_SENTENCE_LENGTH;
+  const sentence = removeUnstorableCharacters(input.sentence.slice(0, maxLength)).trim();
+  if (!('word' in input)) saveEntry(learner, { ...input, sentence });
+  else if (!input.word.examples.includes(sentence)) appendToNote(learner, input.word.id, sentence);
+}
+
+/** Adds words to the list `listId` in one transaction. The plan takes them in the order of `inputs`. */
+export function saveWords(learner: LearnerStores, inputs: WordToSave[], listId: string): void {
+  learner.database.runTransaction(() => {
+    for (const input of inputs) saveWordText(learner, input);
+    learner.myWords.addToList(listId, inputs.map(getWordId));
+  });
+}
+
+/** Like `saveWords` for one word, whose ID it returns. */
+export function saveWord(
+  learner: LearnerStores,
+  input: WordToSave,
+  listId = MY_WORDS_LIST_ID,
+): string {
+  saveWords(learner, [input], listId);
+  return getWordId(input);
+}
+
+/** Adds the marks, note, reviews and lists of `sourceId` to `targetId`. Both review logs must be loaded. */
+function copyWordData(learner: LearnerStores, sourceId: string, targetId: string): void {
+  const { services, collections, clock, progress, reviews } = learner;
+  const { getProgress } = progress.getState();
+  progress.changeProgress(
+    targetId,
+    selectAddedProgress(getProgress(sourceId), getProgress(targetId)),
+  );
+
+  const log = listRecords(collections.reviews);
+  // A headword that is changed back already has the reviews from before the first change.
+  const targetTimestamps = new Set(
+    log.filter(({ wordId }) => wordId === targetId).map(({ reviewedAt }) => reviewedAt),
+  );
+  collections.reviews.saveRecords(
+    log
+      .filter(({ wordId, reviewedAt }) => wordId === sourceId && !targetTimestamps.has(reviewedAt))
+      .map((review) => ({ ...review, id: services.createUuid(), wordId: targetId })),
+  );
+  reviews.replayLogs([targetId]);
+
+  const timestamp = clock.issueTimestamp();
+  collections.listMembers.saveRecords(
+    listRecords(collections.listMembers)
+      .filter(({ wordId, isDeleted }) => wordId === sourceId && !isDeleted)
+      .map(({ listId, addedAt, index }) => ({
+        listId,
+        wordId: targetId,
+        ...createVersionedRecord({ addedAt, index, isDeleted: false }, timestamp),
+      })),
+  );
+}
+
+/** Replaces the text of the custom word `wordId`, and returns its ID, which follows the headword. */
+export async function editCustomWord(
+  learner: LearnerStores,
+  wordId: string,
+  entry: CustomEntry,
+): Promise<string> {
+  const newWordId = toCustomWordId(entry.headword);
+  if (newWordId === wordId) {
+    learner.myWords.changeCustomWord(wordId, entry);
+    return wordId;
+  }
+  await learner.reviews.loadLogs([wordId, newWordId]);
+  learner.database.runTransaction(() => {
+    copyWordData(learner, wordId, newWordId);
+    saveEntry(learner, entry);
+    learner.myWords.setCustomWordDeleted(wordId, true);
+  });
+  return newWordId;
+}

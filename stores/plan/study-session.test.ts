@@ -1,0 +1,72 @@
+import { createTestDevice } from '@/e2e/support/test-device';
+
+import { loadAppRuntime } from '@/stores/app-runtime';
+import type { LearnerStores } from '@/stores/learner-stores';
+import { createStudySession } from './study-session';
+
+let learner: LearnerStores;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 7, 23, 58) });
+  ({ learner } = (await loadAppRuntime(createTestDevice())).session.getState());
+  await learner.questionResults.loadResults();
+});
+
+it('never checks "tax" in its familiar sense', () => {
+  learner.progress.changeProgress('tax', { bookmarked: true });
+  createStudySession(learner, 'today').completeStep(['tax'], 1000);
+
+  const questionIds = Array.from(
+    { length: 10 },
+    () => createStudySession(learner, 'today').getState().question?.id,
+  );
+
+  expect(questionIds).toEqual(Array(10).fill('meaning:tax'));
+});
+
+it('teaches a word that was first missed elsewhere before asking it', () => {
+  learner.recordReview('abate', false, 'quiz');
+
+  const { exercise } = createStudySession(learner, 'today').getState();
+
+  expect(exercise).toMatchObject({ type: 'lesson', word: { id: 'abate' }, isNew: true });
+});
+
+it('has a third of the day left on returning after two thirds', () => {
+  learner.settings.changeSettings({ dailyMinutes: 1 });
+  createStudySession(learner, 'today').completeStep([], 40_000);
+
+  expect(createStudySession(learner, 'today').getState().context.remainingMs).toBe(20_000);
+});
+
+it('does not lengthen the extra minutes at midnight', () => {
+  learner.studyDays.addPlanTime(900_000);
+  const session = createStudySession(learner, 'extra');
+  jest.setSystemTime(new Date(2027, 0, 8, 0, 1));
+
+  session.completeStep([], 60_000);
+
+  expect(session.getState().context.remainingMs).toBe(240_000);
+});
+
+it("counts the time on a question's feedback towards the session", () => {
+  learner.recordReview('abate', false, 'quiz');
+  learner.recordReview('abate', false, 'quiz');
+  const session = createStudySession(learner, 'today');
+  session.answerQuestion([[]], 3000);
+
+  session.leaveQuestion(5000);
+
+  expect(session.getState().context.session.durationMs).toBe(8000);
+});
+
+it('finishes the words already begun after a change of exam', () => {
+  const session = createStudySession(learner, 'today');
+  session.completeStep([], 1000);
+
+  learner.settings.changeSettings({ selectedExam: 'IELTS' });
+
+  expect(createStudySession(learner, 'today').getState().exercise).toEqual(
+    session.getState().exercise,
+  );
+});
