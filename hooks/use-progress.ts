@@ -13,7 +13,10 @@ export function useWordProgress(word: Word): ProgressFields & { isLocked: boolea
   const { progress } = useLearnerStores();
   return useStore(
     progress,
-    useShallow((view) => ({ ...view.getProgress(word.id), isLocked: view.isLocked(word) })),
+    useShallow((progressView) => ({
+      ...progressView.getProgress(word.id),
+      isLocked: progressView.isLocked(word),
+    })),
   );
 }
 

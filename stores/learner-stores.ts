@@ -23,7 +23,10 @@ import {
 } from './persistence/synced-collections';
 import { createValueStore, type ValueStore } from './persistence/value-store';
 import { createProgressStore, type ProgressStore } from './progress/progress-store';
-import { createQuestionResultStore, type QuestionResultStore } from './questions/question-result-store';
+import {
+  createQuestionResultStore,
+  type QuestionResultStore,
+} from './questions/question-result-store';
 import { createQuizStore, type QuizStore } from './quiz/quiz-store';
 import { createDerivedStore } from './readonly-store';
 import { createReviewRecorder, type ReviewRecorder } from './review/review-recorder';

@@ -29,8 +29,8 @@ async function importText(text: string, shouldKeepNotes = true): Promise<string[
 }
 
 function exportAllWords(): string {
-  const view = learner.progress.getState();
-  return formatExportCsv(selectAllContent(learner.words.getState(), view), view);
+  const progressView = learner.progress.getState();
+  return formatExportCsv(selectAllContent(learner.words.getState(), progressView), progressView);
 }
 
 function getNote(wordId: string): string {

@@ -23,7 +23,10 @@ function describeReadyWords(readyCount: number, goalCount: number): string {
 export function GoalCard({ overview }: { overview: PlanOverview }): ReactElement {
   const goal = estimateGoal(overview);
   const words = overview.startedWords.map(({ word }) => word);
-  const counts = { ...countStages(words, overview.view), new: goal.wordCount - words.length };
+  const counts = {
+    ...countStages(words, overview.progressView),
+    new: goal.wordCount - words.length,
+  };
   const title = `Level ${getCurrentLevelNumber(overview)} of ${goal.levelNumber} ${describeGoalDate(overview)}`;
   const caption = describeReadyWords(countReadyWords(overview), goal.wordCount);
 

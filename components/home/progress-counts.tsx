@@ -10,8 +10,11 @@ import { formatNumber } from '@/shared/text/format-count';
 export function ProgressCounts(): ReactElement {
   const catalog = useCatalog();
   const [exam] = useSetting('selectedExam');
-  const view = useProgressView();
-  const { seenCount, masteredCount, totalCount } = countProgress(catalog.listWords(exam), view);
+  const progressView = useProgressView();
+  const { seenCount, masteredCount, totalCount } = countProgress(
+    catalog.listWords(exam),
+    progressView,
+  );
 
   return (
     <StatisticGrid

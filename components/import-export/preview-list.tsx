@@ -70,7 +70,7 @@ export function PreviewList({
   counts,
   onEditItem,
 }: PreviewListProps): ReactElement {
-  const view = useProgressView();
+  const progressView = useProgressView();
   const [accent] = useSetting('accent');
   const [areSkippedLinesShown, setAreSkippedLinesShown] = useState(false);
   const { preview, settings } = pendingImport;
@@ -113,7 +113,10 @@ export function PreviewList({
         return (
           <ItemRow
             item={row.item}
-            {...describeItem(row.item, view, { shouldKeepNotes: settings.shouldKeepNotes, accent })}
+            {...describeItem(row.item, progressView, {
+              shouldKeepNotes: settings.shouldKeepNotes,
+              accent,
+            })}
             onAccept={(entry) => applyCorrections([{ id: row.item.id, entry }])}
             onEdit={() => onEditItem(row.item)}
           />

@@ -58,7 +58,7 @@ export function createTestOverview({
 }: OverviewOptions = {}): PlanOverview {
   const context: PlanContext = {
     catalog: { ...bundledCatalog, listWordLists: () => lists },
-    view: createProgressView(progress),
+    progressView: createProgressView(progress),
     settings: { selectedExam: 'GRE', examDate: addDays(TODAY, 56), dailyMinutes: 15, ...settings },
     today: TODAY,
   };

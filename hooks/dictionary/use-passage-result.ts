@@ -26,7 +26,7 @@ interface PassageResultState {
 export function usePassageResult(passageWords: PassageWord[]): PassageResultState {
   const { overlay } = useRuntime();
   const learner = useLearnerStores();
-  const view = useProgressView();
+  const progressView = useProgressView();
   const [exam] = useSetting('selectedExam');
   const [selectedListId, selectList] = useState(MY_WORDS_LIST_ID);
   // A sync can delete the selected list.
@@ -36,12 +36,12 @@ export function usePassageResult(passageWords: PassageWord[]): PassageResultStat
   const savedWordIds = useSavedWordIds(listId);
 
   function getStatus({ word }: PassageWord): PassageItem['status'] {
-    if (view.isLocked(word)) return 'locked';
+    if (progressView.isLocked(word)) return 'locked';
     return savedWordIds.has(word.id) ? 'added' : 'addable';
   }
 
   return {
-    rows: selectUnmasteredWords(passageWords, exam, view).map((item) => ({
+    rows: selectUnmasteredWords(passageWords, exam, progressView).map((item) => ({
       ...item,
       status: getStatus(item),
     })),

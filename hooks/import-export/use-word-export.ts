@@ -12,11 +12,13 @@ export function useWordExport(listId?: string): () => void {
   const { progress, words } = useLearnerStores();
 
   return useAsyncAction("Couldn't export your words.", async () => {
-    const [catalog, view] = [words.getState(), progress.getState()];
-    const content = listId ? selectListContent(catalog, listId) : selectAllContent(catalog, view);
+    const [catalog, progressView] = [words.getState(), progress.getState()];
+    const content = listId
+      ? selectListContent(catalog, listId)
+      : selectAllContent(catalog, progressView);
     if (content.words.length === 0)
       return overlay.showToast('Nothing to export yet. Add, study or mark some words first.');
     const fileName = listId ? 'wordlark-list.csv' : 'wordlark-words.csv';
-    await services.files.shareCsv(fileName, formatExportCsv(content, view));
+    await services.files.shareCsv(fileName, formatExportCsv(content, progressView));
   }).runAction;
 }

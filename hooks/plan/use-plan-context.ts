@@ -9,5 +9,5 @@ import type { PlanContext } from '@/shared/plan/plan-context';
 export function usePlanContext(): PlanContext {
   const catalog = useCatalog();
   const settings = useStore(useLearnerStores().settings);
-  return { catalog, view: useProgressView(), settings, today: useToday() };
+  return { catalog, progressView: useProgressView(), settings, today: useToday() };
 }

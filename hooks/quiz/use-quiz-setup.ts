@@ -20,11 +20,11 @@ interface QuizSetupForm {
 
 export function useQuizSetup({ exam, group }: Omit<WordSelection, 'filter'>): QuizSetupForm {
   const catalog = useCatalog();
-  const view = useProgressView();
+  const progressView = useProgressView();
   const [filter, setFilter] = useState<QuizSource>('all');
   const [questionCount, setQuestionCount] = useSettingOverride('defaultQuizCount');
   const selection = { exam, filter, group };
-  const sourceWordCount = listSourceWords(catalog, view, selection).length;
+  const sourceWordCount = listSourceWords(catalog, progressView, selection).length;
   const otherExamWords = useOtherExamWords({ ...selection, searchText: '' });
 
   return {

@@ -17,7 +17,7 @@ export interface GroupWords {
 }
 
 export function useGroupWords(group: WordGroup): GroupWords {
-  const view = useProgressView();
+  const progressView = useProgressView();
   const [selectedExam] = useSetting('selectedExam');
   const [includesAllExams, setIncludesAllExams] = useState(false);
 
@@ -30,7 +30,7 @@ export function useGroupWords(group: WordGroup): GroupWords {
     exam,
     examOptions: hasOtherWords ? [groupExam, null] : [],
     words,
-    counts: countProgress(words, view),
+    counts: countProgress(words, progressView),
     setExam: (newExam) => setIncludesAllExams(newExam === null),
   };
 }

@@ -6,6 +6,6 @@ import type { WordQuery } from '@/shared/words/word-query';
 
 export function useOtherExamWords(query: WordQuery): Word[] {
   const catalog = useCatalog();
-  const view = useProgressView();
-  return listOtherExamWords(catalog, query, view);
+  const progressView = useProgressView();
+  return listOtherExamWords(catalog, query, progressView);
 }

@@ -22,14 +22,17 @@ interface WordListState {
 
 export function useWordList(): WordListState {
   const catalog = useCatalog();
-  const view = useProgressView();
+  const progressView = useProgressView();
   const [exam] = useSetting('selectedExam');
   const [filter, setFilter] = useState<WordFilter>('all');
   const [searchText, setSearchText] = useState('');
   const searchInput = useSearchInput(searchText, setSearchText);
 
   const query = useMemo(() => ({ exam, filter, searchText }), [exam, filter, searchText]);
-  const words = useMemo(() => queryWords(catalog, query, view), [catalog, query, view]);
+  const words = useMemo(
+    () => queryWords(catalog, query, progressView),
+    [catalog, query, progressView],
+  );
   const otherExamWords = useOtherExamWords({ exam, filter, searchText: '' });
 
   return {

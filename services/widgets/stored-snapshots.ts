@@ -41,7 +41,7 @@ export async function updateStudyWidget(
   services: Services,
   exam: ExamSelection,
   accent: Accent,
-  view: ProgressView,
+  progressView: ProgressView,
 ): Promise<void> {
   const { catalog, widgets, random, getCurrentTime } = services;
   const previousSnapshot = await loadSnapshot(services, 'Study');
@@ -50,7 +50,7 @@ export async function updateStudyWidget(
     catalog,
     exam,
     accent,
-    view,
+    progressView,
     previousSnapshot,
     currentPeriod,
     random,

@@ -18,8 +18,10 @@ describe('findPassageWords', () => {
 describe('selectUnmasteredWords', () => {
   it('omits a mastered word', () => {
     const passageWords = findPassageWords(bundledCatalog, 'abate, laconic');
-    const view = createProgressView({ abate: { mastered: true } });
-    expect(selectUnmasteredWords(passageWords, 'GRE', view)).toMatchObject([{ id: 'laconic' }]);
+    const progressView = createProgressView({ abate: { mastered: true } });
+    expect(selectUnmasteredWords(passageWords, 'GRE', progressView)).toMatchObject([
+      { id: 'laconic' },
+    ]);
   });
 
   it.each([

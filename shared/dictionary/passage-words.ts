@@ -29,10 +29,10 @@ export function findPassageWords(catalog: Catalog, passage: string): PassageWord
 export function selectUnmasteredWords(
   passageWords: PassageWord[],
   exam: ExamSelection,
-  view: ProgressView,
+  progressView: ProgressView,
 ): PassageWord[] {
   return passageWords.filter(
     ({ word }) =>
-      (exam === null || word.exams.includes(exam)) && !view.getProgress(word.id).mastered,
+      (exam === null || word.exams.includes(exam)) && !progressView.getProgress(word.id).mastered,
   );
 }

@@ -17,10 +17,10 @@ export type DeckOptions = Pick<DeckQuery, 'filter' | 'order'>;
 export function listDeckWordIds(
   catalog: Catalog,
   query: DeckQuery,
-  view: ProgressView,
+  progressView: ProgressView,
   random: RandomGenerator,
 ): string[] {
-  const words = listByImportance(catalog, query, view);
+  const words = listByImportance(catalog, query, progressView);
   const wordIds = words.map((word) => word.id);
   switch (query.order) {
     case 'importance':

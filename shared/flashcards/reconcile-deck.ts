@@ -21,16 +21,16 @@ interface DeckCards {
 export function reconcileDeck(
   catalog: Catalog,
   { query, wordIds, cardIndex, isRepeat }: DeckCards & { query: DeckQuery; isRepeat: boolean },
-  view: ProgressView,
+  progressView: ProgressView,
   random: RandomGenerator,
 ): DeckCards {
-  const matchingIds = new Set(listDeckWordIds(catalog, query, view, random));
+  const matchingIds = new Set(listDeckWordIds(catalog, query, progressView, random));
   const filter = SWIPE_DEPENDENT_FILTERS.includes(query.filter) ? 'all' : query.filter;
   const eligibleIds = new Set(
-    listByImportance(catalog, { ...query, filter }, view).map((word) => word.id),
+    listByImportance(catalog, { ...query, filter }, progressView).map((word) => word.id),
   );
   const deckIds = new Set(wordIds);
-  const isUnmastered = (id: string): boolean => !view.getProgress(id).mastered;
+  const isUnmastered = (id: string): boolean => !progressView.getProgress(id).mastered;
 
   const swipedIds = wordIds.slice(0, cardIndex).filter((id) => eligibleIds.has(id));
   // Every card of a repeat deck was swiped in the deck before it.

@@ -32,26 +32,26 @@ function describeProblem(problem: ImportProblem): string {
   }
 }
 
-function isShortened(item: ReadyItem, view: NoteView, shouldKeepNotes: boolean): boolean {
+function isShortened(item: ReadyItem, progressView: NoteView, shouldKeepNotes: boolean): boolean {
   const { meaning, sentence } = item.entry;
   const note = appendToNote(
-    view.getProgress(item.wordId).note,
+    progressView.getProgress(item.wordId).note,
     listNoteTexts(item, shouldKeepNotes),
   );
   const hasLongField = meaning.length > MAX_MEANING_LENGTH || sentence.length > MAX_SENTENCE_LENGTH;
   return note.length > MAX_STORED_NOTE_LENGTH || (item.status === 'custom' && hasLongField);
 }
 
-function describeOrigin(item: ReadyItem, view: NoteView): string {
+function describeOrigin(item: ReadyItem, progressView: NoteView): string {
   if (item.status === 'custom') return item.entry.meaning ? 'Your own' : 'From the dictionary';
   if (item.word.isCustom) return 'Already yours';
-  return view.isLocked(item.word) ? 'Locked bonus word' : '';
+  return progressView.isLocked(item.word) ? 'Locked bonus word' : '';
 }
 
 /** Returns the text of a preview row. Of a catalog entry, it shows only the headword. */
 export function describeItem(
   item: ImportItem,
-  view: NoteView,
+  progressView: NoteView,
   { shouldKeepNotes, accent }: { shouldKeepNotes: boolean; accent: Accent },
 ): { title: string; subtitle: string } {
   const { term, meaning } = item.entry;
@@ -66,8 +66,8 @@ export function describeItem(
     item.status === 'custom' ? item.customEntry.headword : getHeadword(item.word, accent);
   const parts = [
     headword.toLowerCase() === term.toLowerCase() ? '' : `From “${term}”`,
-    describeOrigin(item, view),
-    isShortened(item, view, shouldKeepNotes) ? 'Shortened to fit' : '',
+    describeOrigin(item, progressView),
+    isShortened(item, progressView, shouldKeepNotes) ? 'Shortened to fit' : '',
     shortenText(item.status === 'custom' ? item.customEntry.meaning : meaning, MAX_ROW_TEXT_LENGTH),
   ];
   const lines = parts.flatMap((part) => part.split('\n')).filter(Boolean);

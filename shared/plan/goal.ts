@@ -48,7 +48,8 @@ export function getCurrentLevelNumber({ catalog, settings, nextWordIndex }: Plan
 
 /** Estimates how far the learner's pace gets by exam day. Picked words precede the study order. */
 export function estimateGoal(overview: PlanOverview): Goal {
-  const { catalog, view, settings, today, startedWords, pickedWords, nextWordIndex } = overview;
+  const { catalog, progressView, settings, today, startedWords, pickedWords, nextWordIndex } =
+    overview;
   const maxNewCount = estimateNewWordCount(overview);
   const newWords = new Set(pickedWords.slice(0, maxNewCount));
   const laterWords =
@@ -56,7 +57,7 @@ export function estimateGoal(overview: PlanOverview): Goal {
   let levelNumber = getCurrentLevelNumber(overview);
   for (const [offset, word] of laterWords.entries()) {
     if (newWords.size >= maxNewCount) break;
-    if (isUnstarted(word, view)) newWords.add(word);
+    if (isUnstarted(word, progressView)) newWords.add(word);
     levelNumber = getLevelNumber(nextWordIndex + offset);
   }
   return {

@@ -17,15 +17,17 @@ interface WordPick {
 }
 
 /** True if the plan has yet to bring up `word`. */
-export function isUnstarted(word: Word, view: ProgressView): boolean {
+export function isUnstarted(word: Word, progressView: ProgressView): boolean {
   return (
-    !view.getReviewState(word.id) && !view.getProgress(word.id).mastered && !view.isLocked(word)
+    !progressView.getReviewState(word.id) &&
+    !progressView.getProgress(word.id).mastered &&
+    !progressView.isLocked(word)
   );
 }
 
-function listPicks({ catalog, view }: PickContext): WordPick[] {
+function listPicks({ catalog, progressView }: PickContext): WordPick[] {
   const picks: WordPick[] = [];
-  for (const { wordId, bookmarked, fieldUpdatedAt } of view.listProgress()) {
+  for (const { wordId, bookmarked, fieldUpdatedAt } of progressView.listProgress()) {
     const word = bookmarked && catalog.getWord(wordId);
     if (word) picks.push({ word, pickedAt: fieldUpdatedAt.bookmarked ?? '' });
   }
@@ -48,16 +50,16 @@ export function listPickedWords(context: PickContext): Word[] {
         Number(left.length > 1) - Number(right.length > 1) || compareStrings(rightTime, leftTime),
     )
     .flatMap(([, picks]) => picks.map((pick) => pick.word));
-  return [...new Set(words)].filter((word) => isUnstarted(word, context.view));
+  return [...new Set(words)].filter((word) => isUnstarted(word, context.progressView));
 }
 
 /** Returns the next `count` unstarted words: the picked ones, then the exam's study order. */
 export function selectNewWords(context: PlanContext, count: number): Word[] {
-  const { catalog, view, settings } = context;
+  const { catalog, progressView, settings } = context;
   const newWords = new Set(listPickedWords(context).slice(0, Math.max(0, count)));
   for (const word of catalog.listStudyOrder(settings.selectedExam)) {
     if (newWords.size >= count) break;
-    if (isUnstarted(word, view)) newWords.add(word);
+    if (isUnstarted(word, progressView)) newWords.add(word);
   }
   return [...newWords];
 }

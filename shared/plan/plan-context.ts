@@ -7,7 +7,7 @@ import type { LocalDate } from '@/shared/time/local-date';
 
 export interface PlanContext {
   catalog: Catalog;
-  view: ProgressView;
+  progressView: ProgressView;
   settings: Pick<SettingsFields, 'selectedExam' | 'examDate' | 'dailyMinutes'>;
   today: LocalDate;
 }
@@ -18,20 +18,20 @@ export interface StartedWord {
 }
 
 /** Returns the reviewed words that the plan covers: those of the exam, and any that is bookmarked or listed. */
-export function listStartedWords({ catalog, view, settings }: PlanContext): StartedWord[] {
+export function listStartedWords({ catalog, progressView, settings }: PlanContext): StartedWord[] {
   const exam = settings.selectedExam;
   const listedIds = new Set(
     catalog.listWordLists().flatMap(({ entries }) => entries.map(({ word }) => word.id)),
   );
   const startedWords: StartedWord[] = [];
-  for (const review of view.listReviewStates()) {
+  for (const review of progressView.listReviewStates()) {
     const word = catalog.getWord(review.wordId);
-    if (!word || view.isLocked(word)) continue;
+    if (!word || progressView.isLocked(word)) continue;
     const isInPlan =
       !exam ||
       word.exams.includes(exam) ||
       listedIds.has(word.id) ||
-      view.getProgress(word.id).bookmarked;
+      progressView.getProgress(word.id).bookmarked;
     if (isInPlan) startedWords.push({ word, review });
   }
   return startedWords;

@@ -27,12 +27,12 @@ export function createPlanOverview(
   studyDays: StudyDay[],
   usedMs: number,
 ): PlanOverview {
-  const { catalog, view, settings } = context;
+  const { catalog, progressView, settings } = context;
   const startedWords = listStartedWords(context);
   const pickedWords = listPickedWords(context);
   const nextWordIndex = catalog
     .listStudyOrder(settings.selectedExam)
-    .findIndex((word) => isUnstarted(word, view));
+    .findIndex((word) => isUnstarted(word, progressView));
   return {
     ...context,
     startedWords,

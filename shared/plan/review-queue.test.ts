@@ -20,7 +20,7 @@ function createContext(
   ]);
   return {
     catalog: bundledCatalog,
-    view: createProgressView(Object.fromEntries(entries)),
+    progressView: createProgressView(Object.fromEntries(entries)),
     settings: { ...DEFAULT_SETTINGS, examDate },
     today: TODAY,
   };

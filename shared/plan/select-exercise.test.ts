@@ -38,7 +38,7 @@ function startDay(
   for (const { id } of bookmarkedWords) fieldsByWordId[id] = { bookmarked: true };
   const planContext = {
     catalog: bundledCatalog,
-    view: createProgressView(fieldsByWordId),
+    progressView: createProgressView(fieldsByWordId),
     settings: DEFAULT_SETTINGS,
     today: TODAY,
   };
@@ -69,12 +69,15 @@ function runExercises(count: number, correctWordIds: string[]): Exercise[] {
     });
     for (const { wordId, rating } of reviews)
       fieldsByWordId[wordId] = {
-        review: applyReview(context.view.getReviewState(wordId), createReview(rating, TODAY)),
+        review: applyReview(
+          context.progressView.getReviewState(wordId),
+          createReview(rating, TODAY),
+        ),
       };
     context = {
       ...context,
       session,
-      view: createProgressView(fieldsByWordId),
+      progressView: createProgressView(fieldsByWordId),
       remainingMs: context.remainingMs - 10_000,
     };
     exercises.push(exercise);
@@ -104,7 +107,7 @@ describe('new words', () => {
   it('come due after 60 days if they are known', () => {
     runExercises(4, ALL_WORD_IDS);
 
-    expect(context.view.listReviewStates().map((state) => state.dueDate)).toEqual(
+    expect(context.progressView.listReviewStates().map((state) => state.dueDate)).toEqual(
       Array(12).fill('2027-03-08'),
     );
   });

@@ -46,7 +46,7 @@ function selectRecallFormat({ settings, session, isSoundEnabled }: ExerciseConte
 }
 
 function createTest(context: ExerciseContext, word: Word): Exercise {
-  const state = context.view.getReviewState(word.id);
+  const state = context.progressView.getReviewState(word.id);
   let purpose: TestPurpose = 'recall';
   if (!state) purpose = 'check';
   else if (state.firstRecallDate === null) purpose = 'recognition';
@@ -56,15 +56,15 @@ function createTest(context: ExerciseContext, word: Word): Exercise {
 }
 
 /** Another device or screen can have answered or deleted a word since the session listed it. */
-function listMissedWords({ catalog, view }: ExerciseContext, wordIds: string[]): Word[] {
+function listMissedWords({ catalog, progressView }: ExerciseContext, wordIds: string[]): Word[] {
   return wordIds.flatMap((wordId) => {
-    const state = view.getReviewState(wordId);
+    const state = progressView.getReviewState(wordId);
     return state && wasLastMissed(state) ? (catalog.getWord(wordId) ?? []) : [];
   });
 }
 
-function createLesson({ view }: ExerciseContext, word: Word): Lesson {
-  const state = view.getReviewState(word.id);
+function createLesson({ progressView }: ExerciseContext, word: Word): Lesson {
+  const state = progressView.getReviewState(word.id);
   const missCount = state?.missCount ?? 0;
   return {
     type: 'lesson',
@@ -88,7 +88,7 @@ function selectLesson(context: ExerciseContext): Exercise | undefined {
 function selectCheck(context: ExerciseContext): Exercise | undefined {
   const word = context.session.checkWordIds
     .flatMap((wordId) => context.catalog.getWord(wordId) ?? [])
-    .find((candidate) => isUnstarted(candidate, context.view));
+    .find((candidate) => isUnstarted(candidate, context.progressView));
   return word && createTest(context, word);
 }
 
@@ -114,7 +114,7 @@ function selectPickedWords(context: ExerciseContext): Exercise | undefined {
 
 function listNextReviews({
   catalog,
-  view,
+  progressView,
   session,
   reviewQueue,
   isReviewOnly,
@@ -123,7 +123,7 @@ function listNextReviews({
   const words: Word[] = [];
   for (const { id } of reviewQueue) {
     const word = catalog.getWord(id);
-    const state = view.getReviewState(id);
+    const state = progressView.getReviewState(id);
     if (!word || !state) continue;
     const isAnswered = !isReviewOnly && state.lastReviewDate === today && !wasLastMissed(state);
     if (!isAnswered && !session.retries.some((retry) => retry.wordId === id)) words.push(word);
@@ -133,12 +133,12 @@ function listNextReviews({
 }
 
 function selectExamQuestion(context: ExerciseContext, dueWords: Word[]): Exercise | undefined {
-  const { session, view, isCardsOnly, findExamQuestion } = context;
+  const { session, progressView, isCardsOnly, findExamQuestion } = context;
   if (isCardsOnly || session.examQuestionMs >= EXAM_QUESTION_TIME_SHARE * session.durationMs)
     return undefined;
   for (const word of dueWords) {
     const question =
-      view.getReviewState(word.id)?.firstRecallDate !== null && findExamQuestion(word);
+      progressView.getReviewState(word.id)?.firstRecallDate !== null && findExamQuestion(word);
     if (question)
       return {
         type: 'exam_question',

@@ -10,16 +10,16 @@ export type StageCounts = Record<WordStage, number>;
 const MIN_STRONG_STABILITY = 4;
 
 /** A word that was last missed is `learning`, even if it is marked as mastered. */
-export function getWordStage({ id }: Word, view: ProgressView): WordStage {
-  const review = view.getReviewState(id);
+export function getWordStage({ id }: Word, progressView: ProgressView): WordStage {
+  const review = progressView.getReviewState(id);
   if (review && wasLastMissed(review)) return 'learning';
-  if (view.getProgress(id).mastered) return 'mastered';
+  if (progressView.getProgress(id).mastered) return 'mastered';
   if (!review) return 'new';
   return review.stability >= MIN_STRONG_STABILITY ? 'strong' : 'learning';
 }
 
-export function countStages(words: readonly Word[], view: ProgressView): StageCounts {
+export function countStages(words: readonly Word[], progressView: ProgressView): StageCounts {
   const counts = { mastered: 0, strong: 0, learning: 0, new: 0 };
-  for (const word of words) counts[getWordStage(word, view)] += 1;
+  for (const word of words) counts[getWordStage(word, progressView)] += 1;
   return counts;
 }

@@ -9,11 +9,11 @@ export interface ProgressCounts {
 }
 
 /** Counts progress over `words`, without the locked ones. */
-export function countProgress(words: readonly Word[], view: ProgressView): ProgressCounts {
+export function countProgress(words: readonly Word[], progressView: ProgressView): ProgressCounts {
   const counts = { seenCount: 0, masteredCount: 0, totalCount: 0 };
   for (const word of words) {
-    if (view.isLocked(word)) continue;
-    const progress = view.getProgress(word.id);
+    if (progressView.isLocked(word)) continue;
+    const progress = progressView.getProgress(word.id);
     counts.totalCount += 1;
     if (progress.seenAt) counts.seenCount += 1;
     if (progress.mastered) counts.masteredCount += 1;

@@ -17,7 +17,7 @@ it('ranks unseen questions on started words, other unseen, missed by age, then c
   ];
 
   const ranked = rankBankQuestions(questions, {
-    view: createProgressView({ started: { seenAt: createTimestamp(1) } }),
+    progressView: createProgressView({ started: { seenAt: createTimestamp(1) } }),
     getResult: (id) => results.find(({ questionId }) => questionId === id),
     random: createSeededRandom(1),
   });

@@ -8,7 +8,7 @@ import type { Question } from './question';
 import type { QuestionResult } from './question-result';
 
 export interface RankingContext {
-  view: ProgressView;
+  progressView: ProgressView;
   getResult: (questionId: string) => QuestionResult | undefined;
   random: RandomGenerator;
 }
@@ -19,10 +19,10 @@ export interface RankingContext {
  */
 export function rankBankQuestions(
   questions: readonly Question[],
-  { view, getResult, random }: RankingContext,
+  { progressView, getResult, random }: RankingContext,
 ): Question[] {
   const isStarted = (wordId: string): boolean =>
-    Boolean(view.getReviewState(wordId) ?? view.getProgress(wordId).seenAt);
+    Boolean(progressView.getReviewState(wordId) ?? progressView.getProgress(wordId).seenAt);
   const [unseen, answered] = partition(questions, ({ id }) => !getResult(id));
   const [onStartedWords, onNewWords] = partition(shuffleItems(unseen, random), ({ wordIds }) =>
     wordIds.some(isStarted),

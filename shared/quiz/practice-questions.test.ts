@@ -16,7 +16,7 @@ const CONTEXT = {
   catalog: bundledCatalog,
   exam: 'GRE',
   accent: 'en-US',
-  view: createProgressView({}),
+  progressView: createProgressView({}),
   getResult: () => undefined,
   random: createSeededRandom(1),
 } as const;

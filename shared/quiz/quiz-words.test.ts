@@ -7,12 +7,12 @@ import { rankQuizWords } from './quiz-words';
 
 it("ranks missed words, then seen, then the study order, and the last quiz's words last", () => {
   const today = '2027-01-07';
-  const view = createProgressView({
+  const progressView = createProgressView({
     [getGreWord(3).id]: { seenAt: '2027-01-01T00:00:00.000Z' },
     [getGreWord(4).id]: { review: applyReview(null, createReview('miss', today)) },
   });
 
-  const words = rankQuizWords(createTestCatalog(GRE_STUDY_ORDER.slice(0, 5)), view, {
+  const words = rankQuizWords(createTestCatalog(GRE_STUDY_ORDER.slice(0, 5)), progressView, {
     selection: { exam: 'GRE', filter: 'all' },
     lastQuizWordIds: [getGreWord(0).id],
     today,

@@ -21,16 +21,16 @@ interface QuizWordQuery {
 /** Returns the unlocked words of a quiz source, in study order. */
 export function listSourceWords(
   catalog: Catalog,
-  view: ProgressView,
+  progressView: ProgressView,
   selection: WordSelection,
 ): readonly Word[] {
-  return listByImportance(catalog, { ...selection, searchText: '' }, view);
+  return listByImportance(catalog, { ...selection, searchText: '' }, progressView);
 }
 
 /** Returns the unlocked words of a quiz source, those most worth asking first. */
 export function rankQuizWords(
   catalog: Catalog,
-  view: ProgressView,
+  progressView: ProgressView,
   { selection, lastQuizWordIds, today }: QuizWordQuery,
 ): Word[] {
   const recentWordIds = new Set(lastQuizWordIds);
@@ -41,12 +41,12 @@ export function rankQuizWords(
     recent: [],
   };
 
-  for (const word of listSourceWords(catalog, view, selection)) {
-    const reviewState = view.getReviewState(word.id);
+  for (const word of listSourceWords(catalog, progressView, selection)) {
+    const reviewState = progressView.getReviewState(word.id);
     if (recentWordIds.has(word.id)) groups.recent.push(word);
     // A missed word is due at once.
     else if (reviewState && isReviewDue(reviewState, today)) groups.due.push(word);
-    else if (view.getProgress(word.id).seenAt) groups.seen.push(word);
+    else if (progressView.getProgress(word.id).seenAt) groups.seen.push(word);
     else groups.unseen.push(word);
   }
   return [...groups.due, ...groups.seen, ...groups.unseen, ...groups.recent];

@@ -37,7 +37,7 @@ function buildSample(overrides: Partial<StudySnapshotInput> = {}): WidgetSnapsho
     accent: 'en-US',
     catalog: bundledCatalog,
     exam: 'GRE',
-    view: createView(() => false),
+    progressView: createView(() => false),
     previousSnapshot: DEFAULT_STUDY_SNAPSHOT,
     currentPeriod: CURRENT_PERIOD,
     random: createSeededRandom(1),
@@ -95,27 +95,27 @@ describe('buildStudySnapshot', () => {
   });
 
   test('omits mastered words', () => {
-    const view = createView((wordId) => wordId !== 'abate');
+    const progressView = createView((wordId) => wordId !== 'abate');
 
-    expect(listWordIds(buildSample({ view }))).toEqual(['abate']);
+    expect(listWordIds(buildSample({ progressView }))).toEqual(['abate']);
   });
 
   test('includes a bonus word only when it is unlocked', () => {
     const bonusWord = findTestWord((word) => word.isBonus);
-    const view = createView((wordId) => wordId !== bonusWord.id);
+    const progressView = createView((wordId) => wordId !== bonusWord.id);
 
-    expect(listWordIds(buildSample({ view }))).toEqual([]);
-    expect(listWordIds(buildSample({ view: { ...view, isLocked: () => false } }))).toEqual([
-      bonusWord.id,
-    ]);
+    expect(listWordIds(buildSample({ progressView }))).toEqual([]);
+    expect(
+      listWordIds(buildSample({ progressView: { ...progressView, isLocked: () => false } })),
+    ).toEqual([bonusWord.id]);
   });
 
   test('has no words when every word is mastered', () => {
-    expect(buildSample({ view: createView(() => true) }).words).toEqual([]);
+    expect(buildSample({ progressView: createView(() => true) }).words).toEqual([]);
   });
 
   test('refills an empty sample after the marks are reset', () => {
-    const previousSnapshot = buildSample({ view: createView(() => true) });
+    const previousSnapshot = buildSample({ progressView: createView(() => true) });
 
     expect(buildSample({ previousSnapshot }).words).toHaveLength(STUDY_SAMPLE_SIZE);
   });
@@ -127,17 +127,19 @@ describe('buildStudySnapshot', () => {
   test('removes the visible word once it is mastered', () => {
     const previousSnapshot = buildSample();
     const [visibleWordId] = listWordIds(previousSnapshot);
-    const view = createView((wordId) => wordId === visibleWordId);
+    const progressView = createView((wordId) => wordId === visibleWordId);
 
-    expect(listWordIds(buildSample({ previousSnapshot, view }))).not.toContain(visibleWordId);
+    expect(listWordIds(buildSample({ previousSnapshot, progressView }))).not.toContain(
+      visibleWordId,
+    );
   });
 
   test('keeps the visible word when another word of the sample is mastered', () => {
     const previousSnapshot = buildSample();
     const currentPeriod = CURRENT_PERIOD + 5;
-    const view = createView((wordId) => wordId === previousSnapshot.words[2]?.id);
+    const progressView = createView((wordId) => wordId === previousSnapshot.words[2]?.id);
 
-    const snapshot = buildSample({ previousSnapshot, currentPeriod, view });
+    const snapshot = buildSample({ previousSnapshot, currentPeriod, progressView });
 
     expect(getWidgetWord(snapshot, currentPeriod)).toEqual(previousSnapshot.words[5]);
   });
@@ -145,9 +147,9 @@ describe('buildStudySnapshot', () => {
   test('returns the previous snapshot when a word outside the sample is mastered', () => {
     const previousSnapshot = buildSample();
     const sampledIds = listWordIds(previousSnapshot);
-    const view = createView((wordId) => !sampledIds.includes(wordId));
+    const progressView = createView((wordId) => !sampledIds.includes(wordId));
 
-    expect(buildSample({ previousSnapshot, view })).toBe(previousSnapshot);
+    expect(buildSample({ previousSnapshot, progressView })).toBe(previousSnapshot);
   });
 
   test('draws a new sample after the last word of the previous one', () => {
@@ -173,10 +175,10 @@ describe('with accent en-GB', () => {
   });
 
   it('replaces a study sample that has US spellings', () => {
-    const view = createView((wordId) => wordId !== 'candor');
-    const previousSnapshot = buildSample({ view });
+    const progressView = createView((wordId) => wordId !== 'candor');
+    const previousSnapshot = buildSample({ progressView });
 
-    const { words } = buildSample({ view, previousSnapshot, accent: 'en-GB' });
+    const { words } = buildSample({ progressView, previousSnapshot, accent: 'en-GB' });
 
     expect(words).toMatchObject([{ headword: 'candour' }]);
   });

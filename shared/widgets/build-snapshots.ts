@@ -25,7 +25,7 @@ export interface StudySnapshotInput {
   catalog: Catalog;
   exam: ExamSelection;
   accent: Accent;
-  view: ProgressView;
+  progressView: ProgressView;
   previousSnapshot: WidgetSnapshot;
   currentPeriod: number;
   random: RandomGenerator;
@@ -60,11 +60,11 @@ export function buildWordOfTheDaySnapshot(
  * Custom words have priority for half of the sample.
  */
 export function buildStudySnapshot(input: StudySnapshotInput): WidgetSnapshot {
-  const { catalog, exam, accent, view, previousSnapshot, currentPeriod, random } = input;
+  const { catalog, exam, accent, progressView, previousSnapshot, currentPeriod, random } = input;
   const candidates = listByImportance(
     catalog,
     { exam, filter: 'unmastered', searchText: '' },
-    view,
+    progressView,
   );
   const candidatesById = new Map(candidates.map((word) => [word.id, word]));
   const customWords = candidates.filter((word) => word.isCustom);

@@ -76,23 +76,23 @@ describe('getGroupExam', () => {
 
 describe('a selection with a group', () => {
   const query: WordQuery = { exam: 'GRE', filter: 'all', group: topicKey, searchText: '' };
-  const view = createProgressView({
+  const progressView = createProgressView({
     [getGreWord(0).id]: { mastered: true },
     [getGreWord(9).id]: { mastered: true },
   });
 
   it("studies the exam's unlocked words in the group's order", () => {
-    expect(listByImportance(catalog, query, view)).toEqual(greWords);
+    expect(listByImportance(catalog, query, progressView)).toEqual(greWords);
   });
 
   it('applies the filter within the group', () => {
-    expect(listByImportance(catalog, { ...query, filter: 'mastered' }, view)).toEqual([
+    expect(listByImportance(catalog, { ...query, filter: 'mastered' }, progressView)).toEqual([
       getGreWord(0),
     ]);
   });
 
   it('lists the whole group from A to Z if exam is null', () => {
-    const words = queryWords(catalog, { ...query, exam: null }, view);
+    const words = queryWords(catalog, { ...query, exam: null }, progressView);
 
     expect(words.map((word) => word.id)).toEqual([...wordIds].sort());
   });
@@ -100,7 +100,7 @@ describe('a selection with a group', () => {
   it('is empty if the group no longer exists', () => {
     const group = { ...topicKey, id: 'removed' };
 
-    expect(listByImportance(catalog, { ...query, group }, view)).toEqual([]);
+    expect(listByImportance(catalog, { ...query, group }, progressView)).toEqual([]);
   });
 });
 

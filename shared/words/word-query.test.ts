@@ -9,7 +9,10 @@ const catalog = createTestCatalog([
   { ...getTestWord('trade-off'), exams: ['TOEFL'] },
   { ...getTestWord('well-being'), exams: ['IELTS'] },
 ]);
-const view = createProgressView({ abate: { favorite: true }, 'trade-off': { favorite: true } });
+const progressView = createProgressView({
+  abate: { favorite: true },
+  'trade-off': { favorite: true },
+});
 
 describe('queryWords', () => {
   it.each([
@@ -20,7 +23,7 @@ describe('queryWords', () => {
     ['a-bate', ['abate']],
     [' - ', ['abate', 'trade-off', 'well-being']],
   ])('ignores the spaces and hyphens of %j', (searchText, expectedIds) => {
-    const words = queryWords(catalog, { exam: null, filter: 'all', searchText }, view);
+    const words = queryWords(catalog, { exam: null, filter: 'all', searchText }, progressView);
 
     expect(words.map((word) => word.id)).toEqual(expectedIds);
   });
@@ -36,6 +39,8 @@ describe('listOtherExamWords', () => {
   ])('maps a GRE query with %j to %j', (changes, expectedIds) => {
     const query: WordQuery = { exam: 'GRE', filter: 'all', searchText: '', ...changes };
 
-    expect(listOtherExamWords(catalog, query, view).map((word) => word.id)).toEqual(expectedIds);
+    expect(listOtherExamWords(catalog, query, progressView).map((word) => word.id)).toEqual(
+      expectedIds,
+    );
   });
 });

@@ -13,24 +13,24 @@ export type WordQuery = z.infer<typeof wordQuerySchema>;
 
 const FILTER_PREDICATES: Record<
   Exclude<WordFilter, 'all'>,
-  (word: Word, view: ProgressView) => boolean
+  (word: Word, progressView: ProgressView) => boolean
 > = {
-  favorites: (word, view) => view.getProgress(word.id).favorite,
-  bookmarked: (word, view) => view.getProgress(word.id).bookmarked,
-  mastered: (word, view) => view.getProgress(word.id).mastered,
-  unmastered: (word, view) => !view.getProgress(word.id).mastered,
-  unseen: (word, view) => !view.getProgress(word.id).seenAt,
+  favorites: (word, progressView) => progressView.getProgress(word.id).favorite,
+  bookmarked: (word, progressView) => progressView.getProgress(word.id).bookmarked,
+  mastered: (word, progressView) => progressView.getProgress(word.id).mastered,
+  unmastered: (word, progressView) => !progressView.getProgress(word.id).mastered,
+  unseen: (word, progressView) => !progressView.getProgress(word.id).seenAt,
   bonus: (word) => word.isBonus,
 };
 
 function filterWords(
   words: readonly Word[],
   filter: WordFilter,
-  view: ProgressView,
+  progressView: ProgressView,
 ): readonly Word[] {
   if (filter === 'all') return words;
   const matchesFilter = FILTER_PREDICATES[filter];
-  return words.filter((word) => matchesFilter(word, view));
+  return words.filter((word) => matchesFilter(word, progressView));
 }
 
 const HYPHEN_PATTERN = /[-\u2010-\u2014]/g;
@@ -77,18 +77,18 @@ function listAlphabetically(catalog: Catalog, selection: WordSelection): readonl
 export function queryWords(
   catalog: Catalog,
   query: WordQuery,
-  view: ProgressView,
+  progressView: ProgressView,
 ): readonly Word[] {
   const searchResults = searchWords(listAlphabetically(catalog, query), query.searchText);
-  return filterWords(searchResults, query.filter, view);
+  return filterWords(searchResults, query.filter, progressView);
 }
 
 /** Returns the unlocked words that match `query`, in study order. */
 export function listByImportance(
   catalog: Catalog,
   query: WordQuery,
-  view: ProgressView,
+  progressView: ProgressView,
 ): readonly Word[] {
-  const words = listInStudyOrder(catalog, query).filter((word) => !view.isLocked(word));
-  return filterWords(searchWords(words, query.searchText), query.filter, view);
+  const words = listInStudyOrder(catalog, query).filter((word) => !progressView.isLocked(word));
+  return filterWords(searchWords(words, query.searchText), query.filter, progressView);
 }

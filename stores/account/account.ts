@@ -12,7 +12,10 @@ import { resetCursorAfterUpdate } from '@/stores/sync/pull-changes';
 import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
 
 import type { AccountContext } from './account-context';
-import { loadConversationStore, type ConversationStore } from '@/stores/assistant/conversation-store';
+import {
+  loadConversationStore,
+  type ConversationStore,
+} from '@/stores/assistant/conversation-store';
 import { createQuizGenerator, type QuizGenerator } from '@/stores/quiz/quiz-generator';
 
 export interface Account extends AccountContext {

@@ -47,7 +47,10 @@ describe('saveWords', () => {
     await accessStoredData(device, (learner) => saveWords(learner, inputs, MY_WORDS_LIST_ID));
 
     const pickedWords = await accessStoredData(device, (learner) =>
-      listPickedWords({ catalog: learner.words.getState(), view: learner.progress.getState() }),
+      listPickedWords({
+        catalog: learner.words.getState(),
+        progressView: learner.progress.getState(),
+      }),
     );
     expect(pickedWords).toEqual(words);
   });

@@ -6,7 +6,7 @@ import type { LearnerStores } from '@/stores/learner-stores';
 export function readPlanContext({ words, progress, settings, clock }: LearnerStores): PlanContext {
   return {
     catalog: words.getState(),
-    view: progress.getState(),
+    progressView: progress.getState(),
     settings: settings.getState(),
     today: clock.getToday(),
   };

@@ -135,7 +135,7 @@ export function createQuizStore(
       const questions = selectPracticeQuestions(
         rankWords(selection),
         { formats: format ? [format] : listPracticeFormats(mode, exam), questionCount },
-        { ...createDrillContext(), exam, view: progress.getState(), getResult },
+        { ...createDrillContext(), exam, progressView: progress.getState(), getResult },
       );
       return practice.createSession(mode, questions);
     },

@@ -26,12 +26,12 @@ import { WordTile } from './word-tile';
 export function LevelScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const level = findLevel(useCatalog(), id);
-  const view = useProgressView();
+  const progressView = useProgressView();
   if (!level) return <NotFoundScreen subject="group" />;
 
   const { levelNumber, exam, words } = level;
   const groupKey: WordGroupKey = { type: 'level', id };
-  const counts = countStages(words, view);
+  const counts = countStages(words, progressView);
 
   return (
     <Screen>
@@ -41,7 +41,7 @@ export function LevelScreen(): ReactElement {
         <StageLegend counts={counts} />
         <Row flexWrap="wrap" gap="$xs">
           {words.map((word) => (
-            <WordTile key={word.id} word={word} stage={getWordStage(word, view)} />
+            <WordTile key={word.id} word={word} stage={getWordStage(word, progressView)} />
           ))}
         </Row>
         <Text variant="caption" textAlign="center">

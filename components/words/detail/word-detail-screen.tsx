@@ -11,9 +11,9 @@ import { WordEntry } from './word-entry';
 export function WordDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const word = useCatalog().getWord(id);
-  const view = useProgressView();
+  const progressView = useProgressView();
 
   if (!word) return <MissingWordScreen wordId={id} />;
-  if (view.isLocked(word)) return <LockedWordScreen word={word} />;
+  if (progressView.isLocked(word)) return <LockedWordScreen word={word} />;
   return <WordEntry key={word.id} word={word} />;
 }

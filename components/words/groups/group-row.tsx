@@ -16,10 +16,10 @@ const MIN_PROGRESS_WIDTH = 44;
 
 /** Opens `group`, and counts the words that its screen shows first. */
 export function GroupRow({ group }: { group: WordGroup }): ReactElement {
-  const view = useProgressView();
+  const progressView = useProgressView();
   const [selectedExam] = useSetting('selectedExam');
   const words = listGroupWords(group, getGroupExam(group, selectedExam));
-  const { masteredCount, totalCount } = countProgress(words, view);
+  const { masteredCount, totalCount } = countProgress(words, progressView);
   const progressLabel = `${formatNumber(masteredCount)} of ${formatCount(totalCount, 'word')} mastered`;
 
   return (

@@ -27,11 +27,11 @@ function listMembers(lists: readonly WordList[]): Word[] {
 }
 
 /** Selects every list, every custom word and every word that has a mark or a note. */
-export function selectAllContent(catalog: Catalog, view: ProgressView): ExportContent {
+export function selectAllContent(catalog: Catalog, progressView: ProgressView): ExportContent {
   const lists = catalog.listWordLists();
   const members = new Set(listMembers(lists));
   const words = catalog.listWords(null).filter((word) => {
-    const { favorite, bookmarked, mastered, seenAt, note } = view.getProgress(word.id);
+    const { favorite, bookmarked, mastered, seenAt, note } = progressView.getProgress(word.id);
     return (
       word.isCustom || members.has(word) || favorite || bookmarked || mastered || seenAt || note
     );
@@ -71,10 +71,10 @@ function indexListPositions(lists: WordList[]): Map<string, string[]> {
   return linesByWordId;
 }
 
-function buildRow(word: Word, view: ProgressView, listPositions: string[] = []): string[] {
-  const { favorite, bookmarked, mastered, seenAt, note } = view.getProgress(word.id);
+function buildRow(word: Word, progressView: ProgressView, listPositions: string[] = []): string[] {
+  const { favorite, bookmarked, mastered, seenAt, note } = progressView.getProgress(word.id);
   const formatFlag = (isSet: boolean | undefined): string => (isSet ? 'yes' : 'no');
-  const isLocked = view.isLocked(word);
+  const isLocked = progressView.isLocked(word);
   const cells: Record<ExportColumn, string> = {
     Front: word.headword,
     Back: isLocked ? '' : word.definitions[0],
@@ -92,14 +92,17 @@ function buildRow(word: Word, view: ProgressView, listPositions: string[] = []):
 }
 
 /** Returns CSV with Anki's header lines. The byte order mark makes Excel read it as UTF-8. */
-export function formatExportCsv({ words, lists }: ExportContent, view: ProgressView): string {
+export function formatExportCsv(
+  { words, lists }: ExportContent,
+  progressView: ProgressView,
+): string {
   const namedLists = makeNamesUnique(lists);
   const listPositions = indexListPositions(namedLists);
   const listLines = namedLists.map(({ name, studiedFirstSince }) => {
     const cells = [name, studiedFirstSince ? STUDY_FIRST_FLAG : ''];
     return `${LIST_MARKER},${Papa.unparse([cells], CSV_OPTIONS)}`;
   });
-  const rows = words.map((word) => buildRow(word, view, listPositions.get(word.id)));
+  const rows = words.map((word) => buildRow(word, progressView, listPositions.get(word.id)));
   return [
     `${Papa.BYTE_ORDER_MARK}#separator:Comma`,
     '#html:false',
