@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports, @typescript-eslint/no-unsafe-return -- Metro evaluates a module at its first `require`, so launch evaluates none of these files. */
+/* eslint-disable @typescript-eslint/no-unsafe-return -- Metro evaluates a module at its first `require`, so launch evaluates none of these files. */
 
 type FileLoader = () => unknown;
 

@@ -1,5 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro evaluates a module at its first `require`, so launch evaluates none of these files. */
-
 export const questionFiles = {
   'cat-reading': (): unknown => require('./questions/cat-reading.json'),
   'gmat-reading': (): unknown => require('./questions/gmat-reading.json'),

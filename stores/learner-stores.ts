@@ -4,14 +4,13 @@ import { createWordSource } from '@/shared/my-words/word-source';
 import { INITIAL_PLAN_SESSION, type PlanSession } from '@/shared/plan/plan-session';
 import type { PlanSettings } from '@/shared/plan/plan-settings';
 
+import { createHistoryStore, type HistoryStore } from './assistant/history-store';
 import { createChangeClock } from './change-clock';
 import { createDraftStore, type DraftStore } from './draft-store';
+import { createDeckStore } from './flashcards/deck-store';
 import { createFlashcardStore, type FlashcardStore } from './flashcards/flashcard-store';
-import { createHistoryStore, type HistoryStore } from './assistant/history-store';
 import type { LearnerContext } from './learner-context';
 import { createMyWordsStore, type MyWordsStore } from './my-words/my-words-store';
-import { createOwnershipStore, type OwnershipStore } from './upgrades/ownership-store';
-import { createDeckStore } from './flashcards/deck-store';
 import { loadQueryCache, type QueryCache } from './persistence/query-cache';
 import { listRecords } from './persistence/record-store';
 import { createSyncStateStore } from './persistence/sync-state-store';
@@ -22,6 +21,7 @@ import {
   getSingleton,
 } from './persistence/synced-collections';
 import { createValueStore, type ValueStore } from './persistence/value-store';
+import { createStudyDayStore, type StudyDayStore } from './plan/study-day-store';
 import { createProgressStore, type ProgressStore } from './progress/progress-store';
 import {
   createQuestionResultStore,
@@ -32,7 +32,7 @@ import { createDerivedStore } from './readonly-store';
 import { createReviewRecorder, type ReviewRecorder } from './review/review-recorder';
 import { createReviewStore, type ReviewStore } from './review/review-store';
 import { createSettingsStore, type SettingsStore } from './settings/settings-store';
-import { createStudyDayStore, type StudyDayStore } from './plan/study-day-store';
+import { createOwnershipStore, type OwnershipStore } from './upgrades/ownership-store';
 
 export const GUEST_OWNER_ID = 'guest';
 

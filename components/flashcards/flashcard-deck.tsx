@@ -1,8 +1,8 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { CardStack } from '@/components/flashcards/cards/card-stack';
 import { getExamLabel } from '@/components/exam/exam-labels';
+import { CardStack } from '@/components/flashcards/cards/card-stack';
 import { FILTER_LABELS } from '@/components/words/search/filter-chips';
 import { NoMatchesState } from '@/components/words/search/no-matches-state';
 import { useCatalog } from '@/hooks/use-catalog';

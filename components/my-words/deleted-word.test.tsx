@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCardHeadword } from '@/e2e/support/deck-interactions';
-import { renderApp } from '@/e2e/support/render-app';
 import { answerQuestions } from '@/e2e/support/quiz-interactions';
+import { renderApp } from '@/e2e/support/render-app';
 import { answerWord } from '@/e2e/support/study-data';
 import { createEntry } from '@/e2e/support/test-custom-words';
 import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';

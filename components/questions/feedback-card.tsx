@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { ReportButton } from '@/components/feedback/report-button';
 import { LookUpWords } from '@/components/dictionary/look-up-words';
+import { ReportButton } from '@/components/feedback/report-button';
 import { Icon } from '@/components/ui/icon';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';

@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LookUpWords } from '@/components/dictionary/look-up-words';
 import { Icon } from '@/components/ui/icon';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AccountSection } from '@/components/account/account-section';
 import { AccountActionsSection } from '@/components/account/account-actions-section';
+import { AccountSection } from '@/components/account/account-section';
 import { Header } from '@/components/ui/header';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';

@@ -5,6 +5,7 @@ import { useAutomaticSync } from '@/hooks/account/use-automatic-sync';
 import { useExpiryRedirect } from '@/hooks/account/use-expiry-redirect';
 import { useQueryManagers } from '@/hooks/account/use-query-managers';
 import { useSessionRevocation } from '@/hooks/account/use-session-revocation';
+import { usePlanConflictToast } from '@/hooks/plan/use-plan-conflict-toast';
 import { useReminderUpdates } from '@/hooks/plan/use-reminder-updates';
 import { useEntitlementUpdates } from '@/hooks/upgrades/use-entitlement-updates';
 import { useAccount } from '@/hooks/use-runtime';
@@ -29,6 +30,7 @@ export function BackgroundTasks(): ReactElement | null {
 }
 
 function AccountTasks({ account }: { account: Account }): null {
+  usePlanConflictToast();
   useAutomaticSync(account.sync);
   useQueryManagers();
   useEntitlementUpdates(account);

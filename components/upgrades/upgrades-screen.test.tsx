@@ -12,8 +12,8 @@ import type { TestDevice } from '@/e2e/support/test-device';
 import { PURCHASE_RETRY_INTERVAL_MS } from '@/hooks/upgrades/use-entitlement-updates';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { formatNumber } from '@/shared/text/format-count';
-import { purchaseProduct } from '@/stores/upgrades/purchases';
 import { loadAppRuntime } from '@/stores/app-runtime';
+import { purchaseProduct } from '@/stores/upgrades/purchases';
 
 const server = setUpRealServer();
 const TOTAL_WITH_BONUS = `Total: ${formatNumber(bundledCatalog.listWords('GRE').length)}`;

@@ -10,8 +10,8 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { StorePurchase } from '@/services/billing/billing';
-import { PRODUCT_IDS } from '@/shared/upgrades/entitlement';
 import { formatCount } from '@/shared/text/format-count';
+import { PRODUCT_IDS } from '@/shared/upgrades/entitlement';
 import type { Account } from '@/stores/account/account';
 import { restorePurchases } from '@/stores/upgrades/purchases';
 

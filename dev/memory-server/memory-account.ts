@@ -1,5 +1,4 @@
 import { TOMBSTONE_FIELDS } from '@/shared/assistant/ai-query';
-import type { Entitlement } from '@/shared/upgrades/entitlement';
 import { mergeResets } from '@/shared/progress/resets';
 import { mergeSettings } from '@/shared/settings/settings';
 import { clampChanges } from '@/shared/sync/clamp-changes';
@@ -12,6 +11,7 @@ import { mergeIncomingRecords } from '@/shared/sync/merge-incoming';
 import { buildPullResponse, type AccountState, type SyncedRow } from '@/shared/sync/pull-response';
 import type { ChangeSet, PullResponse } from '@/shared/sync/sync-protocol';
 import { getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
+import type { Entitlement } from '@/shared/upgrades/entitlement';
 
 /** One account's synced data, on the same merge rules as the real server. */
 export interface MemoryAccount {

@@ -6,8 +6,8 @@ import { parseJsonOrUndefined } from '@/shared/text/parse-json';
 import { toTimestamp } from '@/shared/time/timestamp';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-import { SAMPLE_ROUTES } from './sample-routes';
 import { createMemoryAccount, type MemoryAccount } from './memory-account';
+import { SAMPLE_ROUTES } from './sample-routes';
 import { SYNC_ROUTES } from './sync-routes';
 
 /** Each request takes this long on the server's clock, so order is defined under Jest's frozen time. */

@@ -10,11 +10,11 @@ import {
 } from '@/shared/assistant/ai-protocol';
 import { findRequestWord } from '@/shared/assistant/request-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
-import { receiptRequestSchema } from '@/shared/upgrades/entitlement';
 import { createReadySession } from '@/shared/quiz/quiz-transitions';
 import { AI_QUERY_COLLECTION, QUIZ_SESSION_COLLECTION } from '@/shared/sync/collections';
 import { MILLISECONDS_PER_DAY, toUtcDate } from '@/shared/time/local-date';
 import { toTimestamp } from '@/shared/time/timestamp';
+import { receiptRequestSchema } from '@/shared/upgrades/entitlement';
 
 import { createSampleAnswer, createSampleQuestion } from '@/dev/fakes/sample-replies';
 

@@ -8,7 +8,7 @@ import { advanceTime, openTab, pressControl } from '@/e2e/support/interactions';
 import { answerQuestions, startPractice } from '@/e2e/support/quiz-interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import { interceptRoute, respondWith, respondWithError } from '@/e2e/support/server-faults';
-import { changeWord, runAfterLaunch } from '@/e2e/support/study-data';
+import { changeWord } from '@/e2e/support/study-data';
 import { seedDueWords } from '@/e2e/support/study-interactions';
 import {
   createSignedInDevice,
@@ -50,7 +50,7 @@ describe.each([
   },
   {
     name: 'a quiz',
-    async startSession() {
+    startSession: async () => {
       await openTab('Quiz');
       await startPractice('Word drills');
     },

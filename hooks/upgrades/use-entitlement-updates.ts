@@ -5,8 +5,8 @@ import { subscribeToForeground } from '@/hooks/subscribe-to-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { fetchEntitlements } from '@/services/api/entitlement-api';
 import type { Account } from '@/stores/account/account';
-import { submitUnfinishedPurchases } from '@/stores/upgrades/purchases';
 import { QUERY_KEYS } from '@/stores/persistence/query-cache';
+import { submitUnfinishedPurchases } from '@/stores/upgrades/purchases';
 
 export const PURCHASE_RETRY_INTERVAL_MS = 60_000;
 

@@ -7,8 +7,8 @@ import { useRuntime } from '@/hooks/use-runtime';
 import type { StorePurchase } from '@/services/billing/billing';
 import type { ProductId } from '@/shared/upgrades/entitlement';
 import type { Account } from '@/stores/account/account';
-import { purchaseProduct, type PurchaseStatus } from '@/stores/upgrades/purchases';
 import { QUERY_KEYS } from '@/stores/persistence/query-cache';
+import { purchaseProduct, type PurchaseStatus } from '@/stores/upgrades/purchases';
 
 const STATUS_MESSAGES: Record<PurchaseStatus, string> = {
   purchased: 'Thank you! Your upgrade is ready.',

@@ -3,8 +3,8 @@ import type { Logger } from 'pino';
 import type { SignInProvider } from '@/shared/api/auth-protocol';
 import type { Provider } from '@/shared/assistant/providers';
 import type { Catalog } from '@/shared/catalog/catalog';
-import type { StorePlatform } from '@/shared/upgrades/entitlement';
 import type { RandomGenerator } from '@/shared/random/shuffle';
+import type { StorePlatform } from '@/shared/upgrades/entitlement';
 
 import type { AppleTokenClient } from './auth/apple-token-client';
 import type { GoogleCodeExchanger } from './auth/google-code-exchanger';

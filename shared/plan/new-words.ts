@@ -8,7 +8,7 @@ import { getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
 import type { PlanContext } from './plan-context';
 
-type PickContext = Pick<PlanContext, 'catalog' | 'view'>;
+type PickContext = Pick<PlanContext, 'catalog' | 'progressView'>;
 
 interface WordPick {
   word: Word;

@@ -1,5 +1,5 @@
 import { createProgressView } from '@/e2e/support/test-progress-view';
-import { getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
+import { getGreWord } from '@/e2e/support/test-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import { DEFAULT_SETTINGS } from '@/shared/settings/settings';
 

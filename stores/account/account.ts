@@ -7,16 +7,16 @@ import { writeSession } from '@/services/auth/session-storage';
 import type { Services } from '@/services/services';
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import type { Session } from '@/shared/api/auth-protocol';
-import { loadLearnerStores } from '@/stores/learner-stores';
-import { resetCursorAfterUpdate } from '@/stores/sync/pull-changes';
-import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
-
-import type { AccountContext } from './account-context';
 import {
   loadConversationStore,
   type ConversationStore,
 } from '@/stores/assistant/conversation-store';
+import { loadLearnerStores } from '@/stores/learner-stores';
 import { createQuizGenerator, type QuizGenerator } from '@/stores/quiz/quiz-generator';
+import { resetCursorAfterUpdate } from '@/stores/sync/pull-changes';
+import { createSyncStore, type SyncStore } from '@/stores/sync/sync-store';
+
+import type { AccountContext } from './account-context';
 
 export interface Account extends AccountContext {
   session: Session;

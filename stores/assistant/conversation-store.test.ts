@@ -2,9 +2,8 @@ import { loadAccount } from '@/e2e/support/account-data';
 import { interceptRoute, respondWithError, withholdResponse } from '@/e2e/support/server-faults';
 import { listLearnerRows } from '@/e2e/support/stored-rows';
 import { createSignedInDevice, type TestDevice } from '@/e2e/support/test-device';
-import { loadAppRuntime } from '@/stores/app-runtime';
-
 import type { Account } from '@/stores/account/account';
+import { loadAppRuntime } from '@/stores/app-runtime';
 
 let device: TestDevice;
 let account: Account;

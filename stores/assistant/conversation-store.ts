@@ -1,9 +1,5 @@
 import { insertSuggestedPrompt } from '@/shared/assistant/suggested-prompt';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
-import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
-import type { ReadonlyStore } from '@/stores/readonly-store';
-import type { SyncStore } from '@/stores/sync/sync-store';
-
 import type { AccountContext } from '@/stores/account/account-context';
 import {
   createDefaultContext,
@@ -13,6 +9,9 @@ import {
   type QuestionContext,
 } from '@/stores/account/conversation-state';
 import { fetchAnswer } from '@/stores/account/fetch-answer';
+import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
+import type { ReadonlyStore } from '@/stores/readonly-store';
+import type { SyncStore } from '@/stores/sync/sync-store';
 
 export type ConversationStart = Partial<QuestionContext> & { suggestedPrompt?: string };
 

@@ -2,7 +2,6 @@ import { buildDeletionUpTo } from '@/services/storage/record-statements';
 import type { AiQuery } from '@/shared/assistant/ai-query';
 import { AI_QUERY_COLLECTION } from '@/shared/sync/collections';
 import { compareNewestFirst, getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
-
 import type { LearnerContext } from '@/stores/learner-context';
 import { listRecords } from '@/stores/persistence/record-store';
 import { getSingleton } from '@/stores/persistence/synced-collections';

@@ -1,8 +1,7 @@
 import type { DeviceDatabase } from '@/services/storage/device-database';
 import type { DeckQuery } from '@/shared/flashcards/deck';
-import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';
-
 import { createValueStore } from '@/stores/persistence/value-store';
+import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';
 
 interface Deck {
   id: string;

@@ -3,12 +3,12 @@ import { createStore } from 'zustand/vanilla';
 
 import { listDeckWordIds, type DeckQuery } from '@/shared/flashcards/deck';
 import { reconcileDeck } from '@/shared/flashcards/reconcile-deck';
-
 import type { LearnerContext } from '@/stores/learner-context';
-import type { DeckState, DeckStore } from './deck-store';
 import type { ProgressStore } from '@/stores/progress/progress-store';
 import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';
 import type { ReviewRecorder } from '@/stores/review/review-recorder';
+
+import type { DeckState, DeckStore } from './deck-store';
 
 export type FlashcardState = DeckState & { canUndo: boolean };
 

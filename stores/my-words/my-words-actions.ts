@@ -10,7 +10,6 @@ import { joinNotes } from '@/shared/progress/note-merge';
 import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
 import { createVersionedRecord } from '@/shared/sync/field-merge';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
-
 import type { LearnerStores } from '@/stores/learner-stores';
 import { listRecords } from '@/stores/persistence/record-store';
 

@@ -9,7 +9,6 @@ import {
   type ListRecord,
 } from '@/shared/my-words/word-list';
 import { changeFields, createVersionedRecord } from '@/shared/sync/field-merge';
-
 import type { LearnerContext } from '@/stores/learner-context';
 
 /** Changes the learner's custom words and lists. `LearnerContext.words` shows the result. */

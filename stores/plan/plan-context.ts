@@ -1,5 +1,4 @@
 import type { PlanContext } from '@/shared/plan/plan-context';
-
 import type { LearnerStores } from '@/stores/learner-stores';
 
 /** Returns what planning needs, as of now. A screen that must update uses `usePlanContext`. */

@@ -3,7 +3,6 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { getPlanMs, type StudyDay } from '@/shared/plan/study-day';
 import type { QuestionFormat } from '@/shared/questions/question-formats';
 import { getUtcOffsetMinutes, toLocalDate, type LocalDate } from '@/shared/time/local-date';
-
 import type { LearnerContext } from '@/stores/learner-context';
 import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';
 

@@ -1,7 +1,7 @@
 import { createTestDevice } from '@/e2e/support/test-device';
-
 import { loadAppRuntime } from '@/stores/app-runtime';
 import type { LearnerStores } from '@/stores/learner-stores';
+
 import { createStudySession } from './study-session';
 
 let learner: LearnerStores;

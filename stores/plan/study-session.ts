@@ -14,10 +14,10 @@ import { shuffleOptions } from '@/shared/questions/drills/shuffle-options';
 import { gradeAnswer } from '@/shared/questions/grade-answer';
 import type { Answer, Question } from '@/shared/questions/question';
 import { listWordQuestions } from '@/shared/questions/questions-by-word';
-
 import type { LearnerStores } from '@/stores/learner-stores';
-import { readPlanContext } from './plan-context';
 import type { ReadonlyStore } from '@/stores/readonly-store';
+
+import { readPlanContext } from './plan-context';
 
 export const EXTRA_MINUTES = 5;
 /** What a session studies: the rest of today's plan, extra minutes of it, or the most missed words. */

@@ -8,12 +8,11 @@ import {
 } from '@/shared/progress/word-progress';
 import { changeFields } from '@/shared/sync/field-merge';
 import type { Timestamp } from '@/shared/time/timestamp';
-
 import type { LearnerContext } from '@/stores/learner-context';
-import type { OwnershipStore } from '@/stores/upgrades/ownership-store';
 import { getSingleton } from '@/stores/persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';
 import type { ReviewStore } from '@/stores/review/review-store';
+import type { OwnershipStore } from '@/stores/upgrades/ownership-store';
 
 export type ProgressChanges = Partial<ProgressFields>;
 

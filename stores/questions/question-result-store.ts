@@ -2,7 +2,6 @@ import type { Grade } from '@/shared/questions/grade-answer';
 import type { Question } from '@/shared/questions/question';
 import { EXAMS_BY_FORMAT } from '@/shared/questions/question-formats';
 import type { QuestionResult } from '@/shared/questions/question-result';
-
 import type { LearnerContext } from '@/stores/learner-context';
 import type { StudyDayStore } from '@/stores/plan/study-day-store';
 

@@ -8,7 +8,6 @@ import {
   type SessionIdentity,
 } from '@/shared/quiz/quiz-transitions';
 import { shuffleItems } from '@/shared/random/shuffle';
-
 import type { LearnerContext } from '@/stores/learner-context';
 import type { ReviewRecorder } from '@/stores/review/review-recorder';
 

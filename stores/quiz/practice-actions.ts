@@ -9,7 +9,6 @@ import {
   replaceDictations,
   setAnswer,
 } from '@/shared/quiz/practice-transitions';
-
 import type { LearnerContext } from '@/stores/learner-context';
 import type { QuestionResultStore } from '@/stores/questions/question-result-store';
 import type { ReviewRecorder } from '@/stores/review/review-recorder';

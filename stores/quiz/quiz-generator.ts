@@ -4,9 +4,8 @@ import { postQuizRequest } from '@/services/api/ai-api';
 import { getRequestFailure } from '@/services/api/request-error';
 import { findQuizExam } from '@/shared/quiz/quiz-exam';
 import { mergeQuizSessions, type QuizSession } from '@/shared/quiz/quiz-session';
-import type { ReadonlyStore } from '@/stores/readonly-store';
-
 import { throwIfSessionEnded, type AccountContext } from '@/stores/account/account-context';
+import type { ReadonlyStore } from '@/stores/readonly-store';
 
 /** By session ID, the generations that this run of the app has started and not completed. */
 type GenerationState = Record<string, 'in_progress' | Error | undefined>;

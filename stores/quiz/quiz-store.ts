@@ -13,16 +13,16 @@ import { convertPracticeSession, convertQuizSession, type Quiz } from '@/shared/
 import type { QuizSession } from '@/shared/quiz/quiz-session';
 import { rankQuizWords, type QuizSelection } from '@/shared/quiz/quiz-words';
 import { compareNewestFirst } from '@/shared/time/timestamp';
-
-import { createAiQuizActions } from './ai-quiz-actions';
 import type { LearnerContext } from '@/stores/learner-context';
 import { listRecords } from '@/stores/persistence/record-store';
-import { createPracticeActions, type PracticeActions } from './practice-actions';
 import type { ProgressStore } from '@/stores/progress/progress-store';
 import type { QuestionResultStore } from '@/stores/questions/question-result-store';
 import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';
 import type { ReviewRecorder } from '@/stores/review/review-recorder';
 import type { SettingsStore } from '@/stores/settings/settings-store';
+
+import { createAiQuizActions } from './ai-quiz-actions';
+import { createPracticeActions, type PracticeActions } from './practice-actions';
 
 export interface QuizSetup extends QuizSelection {
   questionCount: number;

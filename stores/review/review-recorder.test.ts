@@ -1,6 +1,5 @@
 import { createTestDevice } from '@/e2e/support/test-device';
 import type { ProgressFields } from '@/shared/progress/word-progress';
-
 import { loadAppRuntime } from '@/stores/app-runtime';
 import type { LearnerStores } from '@/stores/learner-stores';
 

@@ -1,10 +1,10 @@
 import { hasMasteryInterval } from '@/shared/review/scheduler';
 import type { Timestamp } from '@/shared/time/timestamp';
-
 import type { LearnerContext } from '@/stores/learner-context';
-import type { ProgressChanges, ProgressStore } from '@/stores/progress/progress-store';
-import type { ReviewStore } from './review-store';
 import type { StudyDayStore } from '@/stores/plan/study-day-store';
+import type { ProgressChanges, ProgressStore } from '@/stores/progress/progress-store';
+
+import type { ReviewStore } from './review-store';
 
 /**
  * In `flashcards` and `classification` the answer sets `mastered`, and a correct one on an unstarted

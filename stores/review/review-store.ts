@@ -8,7 +8,6 @@ import { isReviewActive, type Review, type ReviewRating } from '@/shared/review/
 import type { ReviewState } from '@/shared/review/review-state';
 import { applyReview, replayReviews } from '@/shared/review/scheduler';
 import type { Timestamp } from '@/shared/time/timestamp';
-
 import type { LearnerContext } from '@/stores/learner-context';
 import { ImmutableMap } from '@/stores/persistence/immutable-map';
 import { listRecords } from '@/stores/persistence/record-store';

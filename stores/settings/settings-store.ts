@@ -1,6 +1,5 @@
 import { DEFAULT_SETTINGS, type Settings, type SettingsFields } from '@/shared/settings/settings';
 import { changeFields } from '@/shared/sync/field-merge';
-
 import type { LearnerContext } from '@/stores/learner-context';
 import { getSingleton } from '@/stores/persistence/synced-collections';
 import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';

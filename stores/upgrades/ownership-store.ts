@@ -3,7 +3,6 @@ import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
 
 import { entitlementsResponseSchema, type ProductId } from '@/shared/upgrades/entitlement';
-
 import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 import type { ReadonlyStore } from '@/stores/readonly-store';
 

@@ -1,9 +1,8 @@
 import { postReceipt } from '@/services/api/entitlement-api';
 import type { PurchaseResult, StorePurchase } from '@/services/billing/billing';
 import type { ProductId } from '@/shared/upgrades/entitlement';
-import { QUERY_KEYS } from '@/stores/persistence/query-cache';
-
 import type { AccountContext } from '@/stores/account/account-context';
+import { QUERY_KEYS } from '@/stores/persistence/query-cache';
 
 /** `unconfirmed`: the store has charged, and the server has not yet granted the product. */
 export type PurchaseStatus = PurchaseResult['status'] | 'failed' | 'unconfirmed';

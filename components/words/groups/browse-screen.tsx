@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ExamMenu } from '@/components/exam/exam-menu';
 import { PassageRow } from '@/components/dictionary/passage-row';
+import { ExamMenu } from '@/components/exam/exam-menu';
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ExamMenu } from '@/components/exam/exam-menu';
 import { LookUpRow } from '@/components/dictionary/look-up-row';
+import { ExamMenu } from '@/components/exam/exam-menu';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { ContentColumn } from '@/components/ui/layout';

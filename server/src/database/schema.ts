@@ -16,9 +16,9 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { SignInProvider } from '@/shared/api/auth-protocol';
-import type { ProductId, StorePlatform } from '@/shared/upgrades/entitlement';
 import type { Resets } from '@/shared/progress/resets';
 import type { Settings } from '@/shared/settings/settings';
+import type { ProductId, StorePlatform } from '@/shared/upgrades/entitlement';
 
 const WITH_TIME_ZONE = { withTimezone: true };
 
