@@ -38,6 +38,10 @@ describe('a guest who chose TOEFL signs in to an account that accepted GRE and 1
     await choosePlanAndSignIn(createTestDevice({ server: phone.server }), [/^TOEFL/, /^5 min/]);
   });
 
+  it('is told that the plans differ, whichever screen is open', () => {
+    expect(screen.getByText(/has a different study plan/)).toBeOnTheScreen();
+  });
+
   it("is asked which plan to follow, and can keep the account's", async () => {
     expect(screen.getByText(PLAN_QUESTION)).toBeOnTheScreen();
 
