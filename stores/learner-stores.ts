@@ -21,6 +21,7 @@ import {
   getSingleton,
 } from './persistence/synced-collections';
 import { createValueStore, type ValueStore } from './persistence/value-store';
+import { createPlanOverviewStore, type PlanOverviewStore } from './plan/plan-overview-store';
 import { createStudyDayStore, type StudyDayStore } from './plan/study-day-store';
 import { createProgressStore, type ProgressStore } from './progress/progress-store';
 import {
@@ -49,6 +50,7 @@ export interface LearnerStores extends LearnerContext {
   settings: SettingsStore;
   planConflict: ValueStore<PlanConflict>;
   planSession: ValueStore<PlanSession>;
+  planOverview: PlanOverviewStore;
   studyDays: StudyDayStore;
   recordReview: ReviewRecorder;
   flashcards: FlashcardStore;
@@ -150,6 +152,7 @@ export async function loadLearnerStores(
     settings,
     planConflict,
     planSession,
+    planOverview: createPlanOverviewStore(context, progress, settings, studyDays),
     studyDays,
     recordReview,
     flashcards,

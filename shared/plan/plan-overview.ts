@@ -13,6 +13,7 @@ export interface PlanOverview extends PlanContext {
   /** The index of the first unstarted word in the study order, or -1. */
   nextWordIndex: number;
   hasNewWords: boolean;
+  reviewQueue: Word[];
   reviewCount: number;
   /** `null` without an exam date, or after it. */
   daysLeft: number | null;
@@ -29,6 +30,7 @@ export function createPlanOverview(
 ): PlanOverview {
   const { catalog, progressView, settings } = context;
   const startedWords = listStartedWords(context);
+  const reviewQueue = buildReviewQueue(context, startedWords);
   const pickedWords = listPickedWords(context);
   const nextWordIndex = catalog
     .listStudyOrder(settings.selectedExam)
@@ -39,7 +41,8 @@ export function createPlanOverview(
     pickedWords,
     nextWordIndex,
     hasNewWords: nextWordIndex >= 0 || pickedWords.length > 0,
-    reviewCount: buildReviewQueue(context, startedWords).length,
+    reviewQueue,
+    reviewCount: reviewQueue.length,
     daysLeft: countDaysLeft(context),
     usedMs,
     remainingMs: Math.max(0, getDailyBudgetMs(context) - usedMs),

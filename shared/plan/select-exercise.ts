@@ -27,6 +27,8 @@ export interface ExerciseContext extends PlanContext {
   session: PlanSession;
   /** From `buildReviewQueue`. The words that have been answered since are skipped. */
   reviewQueue: readonly Word[];
+  /** The words of `reviewQueue` that this session has asked. They are skipped whatever the answer was. */
+  askedWordIds?: ReadonlySet<string>;
   /** True to ask every word of `reviewQueue`, even one answered today, and no new word. */
   isReviewOnly: boolean;
   /** What is left of the day's time. At zero, only the words already begun are finished. */
@@ -117,11 +119,13 @@ function listNextReviews({
   progressView,
   session,
   reviewQueue,
+  askedWordIds,
   isReviewOnly,
   today,
 }: ExerciseContext): Word[] {
   const words: Word[] = [];
   for (const { id } of reviewQueue) {
+    if (askedWordIds?.has(id)) continue;
     const word = catalog.getWord(id);
     const state = progressView.getReviewState(id);
     if (!word || !state) continue;

@@ -5,7 +5,6 @@ import { addDuration, capDuration, completeExercise } from '@/shared/plan/comple
 import type { Exercise } from '@/shared/plan/exercise';
 import { listStartedWords, type PlanContext } from '@/shared/plan/plan-context';
 import { getSessionForDay } from '@/shared/plan/plan-session';
-import { buildReviewQueue } from '@/shared/plan/review-queue';
 import { selectExercise, type ExerciseContext } from '@/shared/plan/select-exercise';
 import { listMostMissedWords } from '@/shared/plan/statistics';
 import { getDailyBudgetMs, MILLISECONDS_PER_MINUTE } from '@/shared/plan/study-pace';
@@ -75,6 +74,7 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
   let sessionMs = 0;
   let queue: { date: string; words: Word[] } = { date: '', words: [] };
   let undoActions: (() => void)[] = [];
+  const askedWordIds = new Set<string>();
   let canListen = true;
 
   function addPlanTime(durationMs: number): void {
@@ -98,8 +98,9 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
       const words =
         mode === 'missed'
           ? listMostMissedWords(listStartedWords(planContext))
-          : buildReviewQueue(planContext);
+          : learner.planOverview.getState().getOverview(today).reviewQueue;
       queue = { date: today, words };
+      askedWordIds.clear();
     }
 
     const { totalMs, remainingMs } = getBudget(planContext);
@@ -107,6 +108,7 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
       ...planContext,
       session: getSessionForDay(planSession.getState(), today),
       reviewQueue: queue.words,
+      askedWordIds,
       isReviewOnly: mode === 'missed',
       remainingMs,
       isCardsOnly: settings.isCardsOnly,
@@ -139,11 +141,8 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
       correctWordIds,
       durationMs,
     });
-    const previousQueue = queue;
-    queue = {
-      ...queue,
-      words: queue.words.filter(({ id }) => !reviews.some(({ wordId }) => wordId === id)),
-    };
+    const newlyAskedIds = reviews.map(({ wordId }) => wordId).filter((id) => !askedWordIds.has(id));
+    newlyAskedIds.forEach((id) => askedWordIds.add(id));
 
     return database.runTransaction(() => {
       const undoReviews = reviews.map(({ wordId, rating }) =>
@@ -154,7 +153,7 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
       return () => {
         undoReviews.forEach((undoReview) => undoReview());
         planSession.updateValue(context.session);
-        queue = previousQueue;
+        newlyAskedIds.forEach((id) => askedWordIds.delete(id));
       };
     });
   }
