@@ -9,6 +9,7 @@ import verbExceptions from 'wink-lexicon/src/wn-verb-exceptions.js';
 import type { BaseForm } from '@/shared/catalog/base-forms';
 import { toWordId } from '@/shared/catalog/word-id';
 
+import { writeEntryTables } from './entry-tables';
 import { readLemmas, type Lemma } from './wordnet-lemmas';
 
 const OUTPUT_PATH = 'assets/dictionary.db';
@@ -30,14 +31,7 @@ function writeEntries(database: Database): void {
     if (entry) entry.senses.push(...lemma.senses);
     else entriesById.set(id, lemma);
   }
-
-  database.run(
-    'CREATE TABLE entries (id TEXT PRIMARY KEY, headword TEXT, senses TEXT) WITHOUT ROWID',
-  );
-  const statement = database.prepare('INSERT INTO entries VALUES (?, ?, ?)');
-  for (const [id, { headword, senses }] of entriesById)
-    statement.run([id, headword, JSON.stringify(senses)]);
-  statement.free();
+  writeEntryTables(database, entriesById);
 }
 
 function writeIrregularForms(database: Database): void {
