@@ -70,3 +70,40 @@ it('finishes the words already begun after a change of exam', () => {
     session.getState().exercise,
   );
 });
+
+describe('a session of the most missed words', () => {
+  // The plan has twelve pending lessons, and "zeal" is missed more often than their words.
+  beforeEach(() => {
+    createStudySession(learner, 'today').completeStep([], 1000);
+    learner.recordReview('zeal', false, 'quiz');
+    learner.recordReview('zeal', false, 'quiz');
+  });
+
+  it("starts with the most missed word, and not with the plan's pending lesson", () => {
+    const { exercise } = createStudySession(learner, 'missed').getState();
+
+    expect(exercise).toMatchObject({ type: 'test', word: { id: 'zeal' } });
+  });
+
+  it("starts at round 1 whatever the plan's roundNumber is", () => {
+    learner.planSession.updateValue({ roundNumber: 3 });
+
+    expect(createStudySession(learner, 'missed').getState().context.session.roundNumber).toBe(1);
+  });
+
+  it("leaves the plan's position unchanged", () => {
+    const expectedPosition = learner.planSession.getState();
+
+    createStudySession(learner, 'missed').completeStep([], 1000);
+
+    expect(learner.planSession.getState()).toEqual(expectedPosition);
+  });
+
+  it('teaches a word that is missed again', () => {
+    const session = createStudySession(learner, 'missed');
+
+    session.completeStep([], 1000);
+
+    expect(session.getState().exercise).toMatchObject({ type: 'lesson', word: { id: 'zeal' } });
+  });
+});

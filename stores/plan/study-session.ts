@@ -4,7 +4,7 @@ import type { Word } from '@/shared/catalog/word-schema';
 import { addDuration, capDuration, completeExercise } from '@/shared/plan/complete-exercise';
 import type { Exercise } from '@/shared/plan/exercise';
 import { listStartedWords, type PlanContext } from '@/shared/plan/plan-context';
-import { getSessionForDay } from '@/shared/plan/plan-session';
+import { getSessionForDay, INITIAL_PLAN_SESSION } from '@/shared/plan/plan-session';
 import { selectExercise, type ExerciseContext } from '@/shared/plan/select-exercise';
 import { listMostMissedWords } from '@/shared/plan/statistics';
 import { getDailyBudgetMs, MILLISECONDS_PER_MINUTE } from '@/shared/plan/study-pace';
@@ -68,9 +68,16 @@ function buildQuestion(
   });
 }
 
+/** A position that is not stored, for a session that must leave the plan's where it is. */
+function createTemporaryPosition(): Pick<LearnerStores['planSession'], 'getState' | 'updateValue'> {
+  const { getState, setState } = createStore(() => INITIAL_PLAN_SESSION);
+  return { getState, updateValue: setState };
+}
+
 /** `learner.questionResults` must have been loaded. */
 export function createStudySession(learner: LearnerStores, mode: StudyMode): StudySession {
-  const { database, planSession, studyDays, questionResults, recordReview } = learner;
+  const { database, studyDays, questionResults, recordReview } = learner;
+  const position = mode === 'missed' ? createTemporaryPosition() : learner.planSession;
   let sessionMs = 0;
   let queue: { date: string; words: Word[] } = { date: '', words: [] };
   let undoActions: (() => void)[] = [];
@@ -106,7 +113,7 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
     const { totalMs, remainingMs } = getBudget(planContext);
     const context: ExerciseContext = {
       ...planContext,
-      session: getSessionForDay(planSession.getState(), today),
+      session: getSessionForDay(position.getState(), today),
       reviewQueue: queue.words,
       askedWordIds,
       isReviewOnly: mode === 'missed',
@@ -149,10 +156,10 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
         recordReview(wordId, rating !== 'miss', rating === 'known' ? 'classification' : 'plan'),
       );
       addPlanTime(durationMs);
-      planSession.updateValue(session);
+      position.updateValue(session);
       return () => {
         undoReviews.forEach((undoReview) => undoReview());
-        planSession.updateValue(context.session);
+        position.updateValue(context.session);
         newlyAskedIds.forEach((id) => askedWordIds.delete(id));
       };
     });
@@ -191,7 +198,7 @@ export function createStudySession(learner: LearnerStores, mode: StudyMode): Stu
       const durationMs = capDuration(exercise, elapsedMs);
       database.runTransaction(() => {
         addPlanTime(durationMs);
-        planSession.updateValue(addDuration(planSession.getState(), exercise, durationMs));
+        position.updateValue(addDuration(position.getState(), exercise, durationMs));
       });
       showNextStep();
     },
