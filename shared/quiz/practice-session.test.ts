@@ -61,11 +61,29 @@ describe('mergePracticeSessions', () => {
     expect(merged.items[0]?.answer).toEqual(expected);
   });
 
-  it('does not change a finished timed set', () => {
+  it("adds another device's answer to a finished timed set", () => {
     const finished = { ...TIMED_SET, completedAt: createTimestamp(1) };
     const continued = setAnswer(TIMED_SET, 0, CORRECT, createTimestamp(2));
 
-    expect(mergePracticeSessions(continued, finished)).toEqual(finished);
+    expect(mergePracticeSessions(continued, finished)).toEqual({
+      ...continued,
+      completedAt: createTimestamp(1),
+    });
+  });
+
+  it('keeps the answers of a timed set that two devices finished', () => {
+    const merged = mergePracticeSessions(
+      { ...setAnswer(TIMED_SET, 0, CORRECT, createTimestamp(1)), completedAt: createTimestamp(2) },
+      {
+        ...setAnswer(TIMED_SET, 1, INCORRECT, createTimestamp(3)),
+        completedAt: createTimestamp(4),
+      },
+    );
+
+    expect(merged).toMatchObject({
+      completedAt: createTimestamp(2),
+      items: [{ answer: CORRECT }, { answer: INCORRECT }],
+    });
   });
 
   it('does not restore a replaced dictation', () => {

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 
 import { uuidSchema } from '@/shared/api/uuid';
@@ -81,19 +82,27 @@ function listConstantFields({ mode, timeLimitMs, items }: PracticeSession): unkn
 
 /**
  * Merges question by question: the first answer wins, or the last in a timed set, and a replacement
- * wins over an unanswered dictation. Of a timed set, the copy that was finished first is final.
+ * wins over an unanswered dictation. A timed set ends when its first copy was finished.
  */
 export function mergePracticeSessions(
   left: PracticeSession,
   right: PracticeSession,
 ): PracticeSession {
-  const comparison =
-    compareValues(listConstantFields(left), listConstantFields(right)) ||
-    (left.mode === 'timed' ? compareByEarliest(left.completedAt, right.completedAt) : 0);
+  const comparison = compareValues(listConstantFields(left), listConstantFields(right));
   if (comparison !== 0) return comparison > 0 ? left : right;
+  const { completedAt } = compareByEarliest(left.completedAt, right.completedAt) > 0 ? left : right;
   return replaceItems(
-    { ...left, createdAt: getEarlierTimestamp(left.createdAt, right.createdAt) },
+    { ...left, createdAt: getEarlierTimestamp(left.createdAt, right.createdAt), completedAt },
     left.items.map((item, index) => mergeItems(item, right.items[index] ?? item, left.mode)),
+  );
+}
+
+/** Returns the items whose answer a merge adds to a timed set that only one of the copies has finished. */
+export function listLateItems(left: PracticeSession, right: PracticeSession): QuizItem[] {
+  if (left.mode !== 'timed' || Boolean(left.completedAt) === Boolean(right.completedAt)) return [];
+  const finished = left.completedAt ? left : right;
+  return mergePracticeSessions(left, right).items.filter(
+    ({ answer }, index) => !dequal(answer, finished.items[index]?.answer),
   );
 }
 

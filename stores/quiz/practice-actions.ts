@@ -1,6 +1,11 @@
 import { gradeAnswer } from '@/shared/questions/grade-answer';
 import type { Answer, Question } from '@/shared/questions/question';
-import type { PracticeMode, PracticeSession } from '@/shared/quiz/practice-session';
+import {
+  listLateItems,
+  type PracticeMode,
+  type PracticeSession,
+  type QuizItem,
+} from '@/shared/quiz/practice-session';
 import {
   addElapsedTime,
   createPracticeSession,
@@ -22,6 +27,11 @@ export interface PracticeActions {
   addElapsedTime: (sessionId: string, questionIndex: number, durationMs: number) => void;
   /** Ends the set and records the reviews of its answers. Does nothing if it has ended. */
   finishTimedSet: (sessionId: string) => void;
+  /**
+   * Records the reviews of the answers that a timed set's finishing device did not have.
+   * Call it before `pulledSessions` are merged with the unsent copies.
+   */
+  recordLateAnswers: (pulledSessions: PracticeSession[]) => void;
   replaceDictations: (sessionId: string, buildReplacement: (item: Question) => Question) => void;
 }
 
@@ -39,6 +49,12 @@ export function createPracticeActions(
     questionResults.recordResult(question, grade);
     for (const { wordId, isCorrect } of grade.wordResults) {
       if (reviewedWordIds.includes(wordId)) recordReview(wordId, isCorrect, 'quiz');
+    }
+  }
+
+  function recordTimedAnswers(items: QuizItem[]): void {
+    for (const { question, answer } of items) {
+      if (answer) recordGrade(question, answer, listAttemptedWordIds(question, answer));
     }
   }
 
@@ -67,10 +83,15 @@ export function createPracticeActions(
       if (session?.mode !== 'timed' || session.completedAt) return;
       database.runTransaction(() => {
         saveSession({ ...session, completedAt: clock.issueTimestamp() });
-        for (const { question, answer } of session.items) {
-          if (answer) recordGrade(question, answer, listAttemptedWordIds(question, answer));
-        }
+        recordTimedAnswers(session.items);
       });
+    },
+
+    recordLateAnswers(pulledSessions) {
+      for (const pulled of pulledSessions) {
+        const unsent = practiceSessions.getState().unsentRecords.get(pulled.id);
+        if (unsent) recordTimedAnswers(listLateItems(pulled, unsent));
+      }
     },
     replaceDictations(sessionId, buildReplacement) {
       const session = getSession(sessionId);

@@ -1,4 +1,5 @@
-import { signInAndSync } from '@/e2e/support/device-sync';
+import { createSecondDevice } from '@/e2e/support/account-data';
+import { signInAndSync, syncAllDevices } from '@/e2e/support/device-sync';
 import { listStoredReviews, runAfterLaunch } from '@/e2e/support/study-data';
 import {
   accessStoredData,
@@ -71,6 +72,75 @@ describe('a timed set', () => {
     await accessStoredData(device, ({ quizzes }) => quizzes.finishTimedSet(quizId));
 
     expect(await listStoredReviews(device)).toHaveLength(2);
+  });
+});
+
+describe('a timed set that is answered on a second device', () => {
+  let secondDevice: TestDevice;
+  let quizId: string;
+
+  const finishSet = (finishingDevice: TestDevice): Promise<void> =>
+    accessStoredData(finishingDevice, ({ quizzes }) => quizzes.finishTimedSet(quizId));
+
+  beforeEach(async () => {
+    device = await createSignedInDevice();
+    quizId = await answerFirstQuestion('timed', []);
+    await syncDevice(device);
+    secondDevice = await createSecondDevice(device);
+    jest.advanceTimersByTime(1000);
+    await accessStoredData(secondDevice, ({ quizzes }) =>
+      quizzes.answerQuestion(quizId, 0, [FIRST_CORRECT, []]),
+    );
+  });
+
+  describe.each(['finished', 'answered'])('if the %s copy syncs first', (firstCopy) => {
+    beforeEach(async () => {
+      await finishSet(device);
+      await syncDevice(firstCopy === 'finished' ? device : secondDevice);
+      await syncAllDevices(device, secondDevice);
+    });
+
+    it('has the answer on the device that finished it', async () => {
+      const quiz = await accessStoredData(device, ({ quizzes }) =>
+        quizzes.getState().getQuiz(quizId),
+      );
+
+      expect(quiz).toMatchObject({
+        status: 'completed',
+        items: [{ answer: [FIRST_CORRECT, []] }, { answer: null }],
+      });
+    });
+
+    it("records the answer's review once", async () => {
+      expect(await listStoredReviews(device)).toMatchObject([{ wordId: FIRST_WORD_ID }]);
+    });
+  });
+
+  it("records the answer's review once if both devices finish it", async () => {
+    await finishSet(device);
+    await finishSet(secondDevice);
+
+    await syncAllDevices(device, secondDevice);
+
+    expect(await listStoredReviews(device)).toMatchObject([{ wordId: FIRST_WORD_ID }]);
+  });
+
+  it('records no second review of an answer that the finished copy has', async () => {
+    await syncAllDevices(device, secondDevice);
+    await accessStoredData(secondDevice, ({ quizzes }) => quizzes.addElapsedTime(quizId, 0, 1000));
+    await finishSet(device);
+
+    await syncAllDevices(device, secondDevice);
+
+    expect(await listStoredReviews(device)).toMatchObject([{ wordId: FIRST_WORD_ID }]);
+  });
+
+  it('records no review until a device finishes it', async () => {
+    await accessStoredData(device, ({ quizzes }) => quizzes.addElapsedTime(quizId, 0, 1000));
+
+    await syncAllDevices(device, secondDevice);
+
+    expect(await listStoredReviews(device)).toEqual([]);
   });
 });
 

@@ -47,7 +47,10 @@ interface QuizView {
 export interface QuizStore
   extends
     ReadonlyStore<QuizView>,
-    Pick<PracticeActions, 'answerQuestion' | 'addElapsedTime' | 'finishTimedSet'> {
+    Pick<
+      PracticeActions,
+      'answerQuestion' | 'addElapsedTime' | 'finishTimedSet' | 'recordLateAnswers'
+    > {
   /** Applies `filter` to each of the two collections. */
   loadQuizzes: (filter: RecordFilter) => Promise<void>;
   /** Stores, on this device only, a session that has words and awaits its questions. */
@@ -152,6 +155,7 @@ export function createQuizStore(
     },
     addElapsedTime: practice.addElapsedTime,
     finishTimedSet: practice.finishTimedSet,
+    recordLateAnswers: practice.recordLateAnswers,
     replaceDictations(quizId) {
       practice.replaceDictations(quizId, (dictation) =>
         buildDictationReplacement(dictation, createDrillContext()),

@@ -71,6 +71,7 @@ export async function pullNextPage(context: AccountContext): Promise<{ hasMore: 
   const previousProgress = learner.progress.getState();
   database.runTransaction(() => {
     correctClock(learner, { requestSentAt, serverTime: page.serverTime, responseReceivedAt });
+    learner.quizzes.recordLateAnswers(page.practiceSessions);
     storePage(learner, page);
     learner.reviews.replayLogs(wordIds);
     clearDisprovedMastery(learner, previousProgress, wordIds);
