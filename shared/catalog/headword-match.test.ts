@@ -9,6 +9,7 @@ it.each([
   ['carry out', 'They carried out tests and carried on.', ['carried out']],
   ['side effect', 'It has side effects.', ['side effects']],
   ['cliché', 'It is full of clichés.', ['clichés']],
+  ['hygge', 'İzmir has no hygge.', ['hygge']],
   ['apt', 'He adapts, with an aptitude for it.', []],
 ])('finds the forms of %j in %j', (headword, sentence, expectedForms) => {
   const ranges = findHeadwordRanges(sentence, headword);

@@ -43,14 +43,19 @@ function listPhraseInflections(phrase: string): string[] {
   ];
 }
 
+/** Keeps every index valid. `toLowerCase` alone turns "İ" into two code units. */
+function foldCase(text: string): string {
+  return text.replaceAll('İ', 'I').toLowerCase();
+}
+
 /** Returns the whole-word ranges of `sentence` that hold `headword`, a regular inflection or one of `irregularForms`. */
 export function findHeadwordRanges(
   sentence: string,
   headword: string,
   irregularForms: readonly string[] = [],
 ): TextRange[] {
-  const text = sentence.toLowerCase();
-  const forms = [...listPhraseInflections(headword.toLowerCase()), ...irregularForms];
+  const text = foldCase(sentence);
+  const forms = [...listPhraseInflections(foldCase(headword)), ...irregularForms];
   const isLetterAt = (index: number): boolean => LETTER_PATTERN.test(text.charAt(index));
 
   const ranges: TextRange[] = [];
