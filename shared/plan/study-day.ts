@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { uuidSchema } from '@/shared/api/uuid';
 import { compareValues } from '@/shared/sync/compare-values';
+import { createTextSchema } from '@/shared/text/text-schema';
 
 /** Version 1.0 counted cards instead of time. */
 const V1_CARD_DURATION_MS = 10_000;
@@ -23,7 +24,7 @@ export const studyDaySchema = z.object({
   /** The active time in the daily plan. Read it with `getPlanMs`. */
   planMs: z.int().nonnegative().optional(),
   /** The questions that were answered, by `QuestionFormat`. */
-  formatCounts: z.record(z.string().max(64), formatCountSchema).optional(),
+  formatCounts: z.record(createTextSchema(64), formatCountSchema).optional(),
   /** Increases at each change, including an undo that lowers the counts. */
   version: z.int().nonnegative(),
 });

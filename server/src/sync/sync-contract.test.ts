@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { setUpBothServers } from '@/e2e/support/both-servers';
 import {
   expectErrorResponse,
@@ -5,6 +7,7 @@ import {
   signInTestUser,
   type TestClient,
 } from '@/e2e/support/test-client';
+import { createPlanDay } from '@/e2e/support/test-plan-overview';
 import { createTestSession, findTestQuestion } from '@/e2e/support/test-questions';
 import {
   createManyProgressRecords,
@@ -174,6 +177,19 @@ describe.each(setUpBothServers())('/sync on %s', (_name, createClient) => {
     ['progress.0.updatedAt', { progress: [{ ...FAVORITE, updatedAt: '2025-02-30T00:00:00Z' }] }],
     ['progress.0.seenAt', { progress: [{ ...FAVORITE, seenAt: '0000-01-01T00:00:00Z' }] }],
     ['progress: A request holds at most 1000', { progress: createManyProgressRecords(1001) }],
+    [
+      'studyDays.0.formatCounts',
+      {
+        progress: [FAVORITE],
+        studyDays: [
+          {
+            ...createPlanDay(0, 1, 1),
+            id: randomUUID(),
+            formatCounts: { 'a\0b': { answerCount: 1, credit: 1 } },
+          },
+        ],
+      },
+    ],
     ['resets.mastered', { progress: [FAVORITE], resets: { mastered: 'yesterday' } }],
     [
       'settings.defaultQuizCount',
