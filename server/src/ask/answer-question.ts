@@ -56,9 +56,9 @@ export function answerQuestion(
       const reply = await generateUntilDeadline(model, messages, signal, onText);
       return { ...question, response: reply.text, isTruncated: reply.isTruncated };
     },
-    finalizeRecord(query, { historyClearedAt }) {
+    createTombstone(query, { historyClearedAt }) {
       const isCleared = historyClearedAt && query.createdAt <= historyClearedAt.toISOString();
-      return isCleared ? { ...query, ...TOMBSTONE_FIELDS } : query;
+      return isCleared ? { ...query, ...TOMBSTONE_FIELDS } : undefined;
     },
   });
 }

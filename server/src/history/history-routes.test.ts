@@ -66,3 +66,16 @@ it('purges a tombstone after 30 days and keeps historyClearedAt', async () => {
     historyClearedAt: expect.any(String),
   });
 });
+
+it('purges the tombstone of an answer that finished after the history was cleared', async () => {
+  const { client, stub } = await startAiServer();
+  stub.handleRequest = async (response) => {
+    await client.delete('/history');
+    sendReply(response, ['Late answer']);
+  };
+  await client.post('/ai/ask', QUESTION);
+
+  await purgeExpiredRows(server.dependencies.database, Date.now() + 31 * MILLISECONDS_PER_DAY);
+
+  expect((await pullPage(client)).aiQueries).toEqual([]);
+});

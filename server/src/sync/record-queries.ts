@@ -27,20 +27,26 @@ export async function selectRecords<Item>(
   return rows.flatMap(({ record }) => record ?? []);
 }
 
-/** Stores `records` with new revisions. `transaction` must hold the user's lock. */
+/**
+ * Stores `records` with new revisions. `transaction` must hold the user's lock.
+ * Tombstones need `deletedAt`, from which the purge counts their age.
+ */
 export async function upsertRecords<Item>(
   transaction: QueryExecutor,
   userId: string,
   collection: CollectionDefinition<Item>,
   records: Item[],
+  deletedAt: Date | null = null,
 ): Promise<void> {
   // One JSON parameter is much faster to build and to parse than four parameters for each row.
   const recordsById = Object.fromEntries(records.map((item) => [collection.getId(item), item]));
   await transaction.execute(sql`
-    insert into ${syncedRecords} (user_id, collection, record_id, record)
-    select ${userId}, ${collection.name}, key, value from json_each(${JSON.stringify(recordsById)})
+    insert into ${syncedRecords} (user_id, collection, record_id, record, deleted_at)
+    select ${userId}, ${collection.name}, key, value, ${deletedAt}::timestamptz
+    from json_each(${JSON.stringify(recordsById)})
     on conflict (user_id, collection, record_id)
-    do update set record = excluded.record, revision = excluded.revision, deleted_at = null`);
+    do update set
+      record = excluded.record, revision = excluded.revision, deleted_at = excluded.deleted_at`);
 }
 
 /**

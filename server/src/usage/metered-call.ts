@@ -35,8 +35,8 @@ interface MeteredCall<Item> {
   isGenerated: (record: Item) => boolean;
   /** `signal` aborts at the request's deadline. */
   generateRecord: (signal: AbortSignal) => Promise<Item>;
-  /** Returns the record to store. It runs under the user's lock. */
-  finalizeRecord?: (record: Item, user: User) => Item;
+  /** Returns what to store instead if `user` has deleted `record` during its generation. */
+  createTombstone?: (record: Item, user: User) => Item | undefined;
 }
 
 type ReservationResult<Item> = 'reserved' | 'duplicate' | { storedRecord: Item };
@@ -48,7 +48,7 @@ type ReservationResult<Item> = 'reserved' | 'duplicate' | { storedRecord: Item }
 export async function runMeteredCall<Item>(
   { database, getCurrentTime, logger, aiTimeoutMs }: ServerDependencies,
   userId: string,
-  { collection, recordId, isGenerated, generateRecord, finalizeRecord }: MeteredCall<Item>,
+  { collection, recordId, isGenerated, generateRecord, createTombstone }: MeteredCall<Item>,
 ): Promise<Item> {
   const date = toUtcDate(getCurrentTime());
   const call = { userId, date, callId: `${collection.name}/${recordId}` };
@@ -81,8 +81,10 @@ export async function runMeteredCall<Item>(
       // An attempt whose connection dropped may have committed.
       const storedRecord = await findStoredRecord(transaction);
       if (storedRecord) return storedRecord;
-      const record = finalizeRecord?.(generatedRecord, user) ?? generatedRecord;
-      await upsertRecords(transaction, userId, collection, [record]);
+      const tombstone = createTombstone?.(generatedRecord, user);
+      const record = tombstone ?? generatedRecord;
+      const deletedAt = tombstone ? new Date(getCurrentTime()) : null;
+      await upsertRecords(transaction, userId, collection, [record], deletedAt);
       await completeCall(transaction, call);
       return record;
     });
