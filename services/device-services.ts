@@ -8,7 +8,7 @@ import { expoAudioPlayer } from './audio/expo-audio-player';
 import { fileAudioCache } from './audio/file-audio-cache';
 import { NativeDateTimePicker } from './date-time-picker/native-date-time-picker';
 import { createDictionary } from './dictionary/dictionary';
-import { readDictionaryAsset } from './dictionary/dictionary-asset';
+import { openDictionaryAsset } from './dictionary/expo-dictionary-asset';
 import { expoFileExchange } from './files/expo-file-exchange';
 import { consoleLogger } from './logging/logger';
 import { expoMailComposer } from './mail/expo-mail-composer';
@@ -27,7 +27,7 @@ export const deviceServices = {
   createUuid: () => randomUUID(),
   logger: consoleLogger,
   sqlite,
-  dictionary: createDictionary(async () => sqlite.deserializeDatabase(await readDictionaryAsset())),
+  dictionary: createDictionary(openDictionaryAsset),
   storage: AsyncStorage,
   secureStorage: SecureStore,
   network: createExpoNetworkMonitor(),
