@@ -61,6 +61,17 @@ it('stores the list, its custom words and its notes in one commit', async () => 
   });
 });
 
+it('rebuilds the word source only once with the new custom words', async () => {
+  let rebuildCount = 0;
+  learner.words.subscribe(({ getWord }) => {
+    if (getWord('carbon-sink')) rebuildCount += 1;
+  });
+
+  await importText('zeal\tcelo\ncarbon sink\tsumidero');
+
+  expect(rebuildCount).toBe(1);
+});
+
 it('appends a meaning to an existing note', async () => {
   learner.progress.changeProgress('zeal', { note: 'Like zealot' });
 

@@ -16,13 +16,15 @@ export function saveImport(
   const existingLists = words.getState().listWordLists();
 
   return database.runTransaction(() => {
-    myWords.saveCustomWords(changes.customEntries);
-    progress.changeManyWords(changes.progressChanges, timestamp);
-    return changes.lists.map(({ name, isStudiedFirst, wordIds }) => {
+    const listIds = changes.lists.map(({ name, isStudiedFirst, wordIds }) => {
       const existingList = findListByName(existingLists, name);
       const listId = existingList?.id ?? myWords.createList({ name, isStudiedFirst });
       myWords.addToList(listId, wordIds);
       return listId;
     });
+    // Each change of a list rebuilds `words` from every custom word, so the new words follow the lists.
+    myWords.saveCustomWords(changes.customEntries);
+    progress.changeManyWords(changes.progressChanges, timestamp);
+    return listIds;
   });
 }

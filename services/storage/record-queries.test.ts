@@ -98,3 +98,16 @@ describe('hasRecords', () => {
     );
   });
 });
+
+it.each([
+  ['a NUL character', 'a\0b'],
+  ['an unpaired surrogate', 'a\ud800b'],
+  ['quotation marks, a backslash and an emoji', '"a" \\ 😀'],
+  ['a number with 17 digits', 0.1 + 0.2],
+])('stores %s unchanged', async (_description, value) => {
+  const emptyDatabase = await openDeviceDatabase(createMemorySqlite(), createFakeLogger());
+
+  await emptyDatabase.commitStatements([buildUpsert(SCOPE, [['1', { value }]], false)]);
+
+  expect((await selectRecords(emptyDatabase, SCOPE, { type: 'all' })).sent).toEqual([{ value }]);
+});

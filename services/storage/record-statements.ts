@@ -9,10 +9,9 @@ export function buildUpsert(
   entries: [id: string, record: unknown][],
   isUnsent: boolean,
 ): SqlStatement {
-  const rows = entries.map(([id, record]) => [id, JSON.stringify(record)]);
   return {
-    sql: 'REPLACE INTO records SELECT ?, ?, value ->> 0, value ->> 1, ? FROM json_each(?)',
-    parameters: [ownerId, collection, Number(isUnsent), JSON.stringify(rows)],
+    sql: 'REPLACE INTO records SELECT ?, ?, value ->> 0, value -> 1, ? FROM json_each(?)',
+    parameters: [ownerId, collection, Number(isUnsent), JSON.stringify(entries)],
   };
 }
 
