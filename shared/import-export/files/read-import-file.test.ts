@@ -1,3 +1,4 @@
+import { mapKeys } from 'es-toolkit/object/mapKeys';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import {
@@ -47,6 +48,15 @@ describe('a workbook', () => {
     ],
   ])('is read with %s', async (_description, sheets) => {
     expect(await readRows(buildWorkbook(sheets))).toEqual(ROWS);
+  });
+
+  it('is read if its main part is named workbook2.xml', async () => {
+    const entries = unzipSync(buildWorkbook({ Words: ROWS }));
+    const renamedEntries = mapKeys(entries, (_, name) =>
+      `${name}`.replace('workbook', 'workbook2'),
+    );
+
+    expect(await readRows(zipSync(renamedEntries))).toEqual(ROWS);
   });
 
   it('gives only the chosen sheet', async () => {

@@ -10,7 +10,7 @@ import type { ImportSource, Table } from '../import-source';
 import type { ReportProgress } from '../report-progress';
 import { inflateZstd, openArchive } from './archive';
 import { readDatabase, type DatabaseContext } from './read-database';
-import { readWorkbook, WORKBOOK_ENTRY_NAME } from './read-workbook';
+import { findWorkbookName, readWorkbook } from './read-workbook';
 
 export interface ImportFile {
   name: string;
@@ -53,8 +53,8 @@ function decodeText(bytes: Uint8Array): string {
 
 async function readArchive(bytes: Uint8Array, context: FileContext): Promise<Table[]> {
   const archive = openArchive(bytes);
-  if (archive.entryNames.includes(WORKBOOK_ENTRY_NAME))
-    return readWorkbook(archive, context.reportProgress);
+  const workbookName = findWorkbookName(archive);
+  if (workbookName) return readWorkbook(archive, workbookName, context.reportProgress);
 
   const entryName = ANKI_COLLECTION_NAMES.find((name) => archive.entryNames.includes(name));
   if (!entryName) throw new ImportError('unsupported');

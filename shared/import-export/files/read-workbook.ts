@@ -4,8 +4,8 @@ import { scaleProgress, type ReportProgress } from '../report-progress';
 import type { Archive } from './archive';
 import { parseXml } from './parse-xml';
 
-export const WORKBOOK_ENTRY_NAME = 'xl/workbook.xml';
-const RELATIONSHIPS_ENTRY_NAME = 'xl/_rels/workbook.xml.rels';
+/** The format does not fix this name, and some programs write `workbook2.xml`. */
+const WORKBOOK_ENTRY_NAME = /^xl\/workbook\d*\.xml$/;
 /** Empty cells after this column are not stored, so that one distant cell costs no memory. */
 const MAX_PADDED_COLUMN_COUNT = 200;
 
@@ -28,9 +28,13 @@ function parseColumnIndex(cellReference: string): number {
   return letters.reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0) - 1;
 }
 
-async function readRelationships(archive: Archive): Promise<Relationship[]> {
+export function findWorkbookName({ entryNames }: Archive): string | undefined {
+  return entryNames.find((name) => WORKBOOK_ENTRY_NAME.test(name));
+}
+
+async function readRelationships(archive: Archive, workbookName: string): Promise<Relationship[]> {
   const relationships: Relationship[] = [];
-  await parseXml(archive.inflateEntry(RELATIONSHIPS_ENTRY_NAME), {
+  await parseXml(archive.inflateEntry(`${workbookName.replace('xl/', 'xl/_rels/')}.rels`), {
     onOpenTag(name, getAttribute) {
       if (name !== 'Relationship') return;
       const target = getAttribute('Target');
@@ -41,9 +45,12 @@ async function readRelationships(archive: Archive): Promise<Relationship[]> {
   return relationships;
 }
 
-async function readSheetNamesById(archive: Archive): Promise<Map<string, string>> {
+async function readSheetNamesById(
+  archive: Archive,
+  workbookName: string,
+): Promise<Map<string, string>> {
   const namesById = new Map<string, string>();
-  await parseXml(archive.inflateEntry(WORKBOOK_ENTRY_NAME), {
+  await parseXml(archive.inflateEntry(workbookName), {
     onOpenTag(name, getAttribute) {
       if (name === 'sheet') namesById.set(getAttribute('id'), getAttribute('name'));
     },
@@ -123,10 +130,11 @@ async function readRows(
 /** Returns the text of each sheet of an .xlsx file. A formula gives its stored result. */
 export async function readWorkbook(
   archive: Archive,
+  workbookName: string,
   reportProgress: ReportProgress,
 ): Promise<Table[]> {
-  const relationships = await readRelationships(archive);
-  const sheetNamesById = await readSheetNamesById(archive);
+  const relationships = await readRelationships(archive, workbookName);
+  const sheetNamesById = await readSheetNamesById(archive, workbookName);
   const stepCount = sheetNamesById.size + 1;
 
   const stringsPart = relationships.find(({ type }) => type.endsWith('/sharedStrings'));

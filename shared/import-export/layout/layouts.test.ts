@@ -204,3 +204,11 @@ it('reads UTF-16 with a byte order mark', async () => {
     { term: 'zeal', wordId: 'zeal', meaning: '热情' },
   ]);
 });
+
+it.each(['Semicolon', ';'])("follows Anki's header line #separator:%s", async (separator) => {
+  const { entries } = await summarizeText(
+    `#separator:${separator}\nabate;ease\toff\nzeal;great\tenergy`,
+  );
+
+  expect(entries.map(({ term }) => term)).toEqual(['abate', 'zeal']);
+});

@@ -16,11 +16,16 @@ import {
 } from './separators';
 
 const EXCEL_SEPARATOR_LINE = /^sep=(.)\n/;
-/** A spreadsheet that saves the file again appends its own delimiters, so the name must end the line. */
-const ANKI_SEPARATOR_LINE = /^#separator: ?(\w+)$/im;
-const ANKI_SEPARATORS = new Map(
-  Object.entries({ comma: ',', semicolon: ';', tab: '\t', space: ' ', pipe: '|', colon: ':' }),
-);
+/** A spreadsheet that saves the file again appends its own delimiters, so the name or character must end the line. */
+const ANKI_SEPARATOR_LINE = /^#separator: ?(\w+|[,;|:])$/im;
+const ANKI_SEPARATORS = {
+  comma: ',',
+  semicolon: ';',
+  tab: '\t',
+  space: ' ',
+  pipe: '|',
+  colon: ':',
+};
 const ANKI_METADATA_LINE = /^#(?:deck|guid|notetype|tags) column: ?(\d+)/gm;
 const ANKI_HEADER_CELL = /^#[a-z ]+:/;
 
@@ -28,8 +33,12 @@ const ANKI_HEADER_CELL = /^#[a-z ]+:/;
 const FIELD_WITH_COMMA = /^[^,\n]+,[^\s,"][^,\n]*, /gm;
 
 function findDeclaredSeparator(text: string): string | undefined {
-  const ankiName = ANKI_SEPARATOR_LINE.exec(text)?.[1]?.toLowerCase() ?? '';
-  return EXCEL_SEPARATOR_LINE.exec(text)?.[1] ?? ANKI_SEPARATORS.get(ankiName);
+  const ankiValue = ANKI_SEPARATOR_LINE.exec(text)?.[1]?.toLowerCase();
+  const [, ankiSeparator] =
+    Object.entries(ANKI_SEPARATORS).find(
+      ([name, separator]) => ankiValue === name || ankiValue === separator,
+    ) ?? [];
+  return EXCEL_SEPARATOR_LINE.exec(text)?.[1] ?? ankiSeparator;
 }
 
 /** Splits `1. abate 2. candor`. The numbered senses of one word start again at 1, and stay. */
