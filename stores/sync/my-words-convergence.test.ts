@@ -114,7 +114,7 @@ describe('two offline devices', () => {
     it('keep its review for when it is added again', async () => {
       await addWord(phone, 'hygge');
 
-      expect(await readReviewState(phone, 'hygge')).not.toBeNull();
+      expect(await readReviewState(phone, 'hygge')).toMatchObject({ missCount: 1 });
     });
   });
 });

@@ -36,16 +36,15 @@ function startInstance(keySetPath: string): Promise<TestClient> {
   });
 }
 
-function buildIdToken(claims: object = {}, kid = 'rs256'): Promise<string> {
+function buildIdToken(claims: object = {}): Promise<string> {
   const validClaims = { sub: 'ada', aud: CLIENT_ID, nonce: computeSha256(nonce) };
   return oidcServer.issuer.buildToken({
-    kid,
     scopesOrTransform: (_header, payload) => Object.assign(payload, validClaims, claims),
   });
 }
 
 beforeAll(async () => {
-  await oidcServer.issuer.keys.generate('RS256', { kid: 'rs256' });
+  await oidcServer.issuer.keys.generate('RS256');
   await oidcServer.start(0, '127.0.0.1');
   issuerUrl = `http://127.0.0.1:${oidcServer.address().port}`;
   oidcServer.issuer.url = issuerUrl;
@@ -154,15 +153,18 @@ describe('ID token verification', () => {
     expectErrorResponse(await client.post('/auth/google', { idToken, nonce }), 401, 'signature');
   });
 
-  it('rejects the algorithms HS256 and none', async () => {
-    const claims = decodeJwt(await buildIdToken());
-    const hmacToken = await new SignJWT(claims)
+  it('rejects the algorithm HS256', async () => {
+    const idToken = await new SignJWT(decodeJwt(await buildIdToken()))
       .setProtectedHeader({ alg: 'HS256' })
       .sign(new Uint8Array(32));
 
-    for (const idToken of [hmacToken, new UnsecuredJWT(claims).encode()]) {
-      expectErrorResponse(await client.post('/auth/google', { idToken, nonce }), 401, '"alg"');
-    }
+    expectErrorResponse(await client.post('/auth/google', { idToken, nonce }), 401, '"alg"');
+  });
+
+  it('rejects the algorithm none', async () => {
+    const idToken = new UnsecuredJWT(decodeJwt(await buildIdToken())).encode();
+
+    expectErrorResponse(await client.post('/auth/google', { idToken, nonce }), 401, '"alg"');
   });
 
   it("returns 503 if the provider's keys are unavailable", async () => {

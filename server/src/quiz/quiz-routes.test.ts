@@ -2,8 +2,8 @@ import { createSampleQuestion } from '@/dev/fakes/sample-replies';
 import { createSeededRandom } from '@/dev/fakes/seeded-random';
 import { createSampleReply } from '@/dev/server/fake-chat-model';
 import { fetchAiCallCount, setUpAiServer } from '@/e2e/support/ai-server';
-import { sendReply, type ModelHandler } from '@/e2e/support/model-stub';
-import { expectErrorResponse } from '@/e2e/support/test-client';
+import { sendReply, type ModelStub } from '@/e2e/support/model-stub';
+import { expectErrorResponse, type TestClient } from '@/e2e/support/test-client';
 import { setUpTestServer } from '@/e2e/support/test-server';
 import { getTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import type { QuestionContent, QuizSession } from '@/shared/quiz/quiz-session';
@@ -13,34 +13,53 @@ const startAiServer = setUpAiServer(setUpTestServer());
 describe('a quiz of 30 words', () => {
   const wordIds = GRE_STUDY_ORDER.slice(0, 30).map((word) => word.id);
   const REQUEST = { provider: 'A', source: 'all', exam: 'SAT', wordIds };
-  const replyWithAnswerFirst: ModelHandler = (response, { messages }) =>
-    sendReply(response, [createSampleReply('A', messages)]);
 
-  it("is requested in six batches in the exam's style, and counts as one call", async () => {
-    const { client, stub } = await startAiServer();
-    stub.handleRequest = replyWithAnswerFirst;
+  let client: TestClient;
+  let stub: ModelStub;
 
+  // The model always puts the answer first.
+  beforeEach(async () => {
+    ({ client, stub } = await startAiServer({ random: createSeededRandom(1) }));
+    stub.handleRequest = (response, { messages }) =>
+      sendReply(response, [createSampleReply('A', messages)]);
+  });
+
+  it('has a question for each word', async () => {
     const { data } = await client.post<QuizSession>('/ai/quiz', REQUEST);
 
     expect(data).toMatchObject({ status: 'ready', questionCount: 30, wordIds });
+  });
+
+  it("is requested in six batches in the exam's style", async () => {
+    await client.post('/ai/quiz', REQUEST);
+
     expect(stub.requests.map(({ messages }) => messages[0]?.content)).toEqual(
       Array(6).fill(expect.stringContaining('Digital SAT')),
     );
+  });
+
+  it('counts as one call', async () => {
+    await client.post('/ai/quiz', REQUEST);
+
     expect(await fetchAiCallCount(client)).toBe(1);
   });
 
-  it('has a valid and uniformly distributed correctIndex if the model always puts the answer first', async () => {
-    const { client, stub } = await startAiServer({ random: createSeededRandom(1) });
-    stub.handleRequest = replyWithAnswerFirst;
-
+  async function fetchManyQuestions(): Promise<QuestionContent[]> {
     const responses = await Promise.all(
       Array.from({ length: 20 }, () => client.post<QuizSession>('/ai/quiz', REQUEST)),
     );
+    return responses.flatMap(({ data }) => data.questions);
+  }
 
-    const questions = responses.flatMap(({ data }) => data.questions);
-    for (const { options, correctIndex, wordId } of questions) {
+  it('has the headword at correctIndex', async () => {
+    for (const { options, correctIndex, wordId } of await fetchManyQuestions()) {
       expect(options[correctIndex]).toBe(getTestWord(wordId).headword);
     }
+  });
+
+  it('has a uniformly distributed correctIndex', async () => {
+    const questions = await fetchManyQuestions();
+
     for (const index of [0, 1, 2, 3]) {
       const share = questions.filter(({ correctIndex }) => correctIndex === index).length / 600;
       expect(share).toBeCloseTo(0.25, 1);

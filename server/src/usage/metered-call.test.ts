@@ -27,7 +27,7 @@ it('answers exactly 20 of 50 simultaneous calls across two server processes', as
     Array.from({ length: 50 }, (_, index) =>
       client.post('/ai/ask', QUESTION, { baseURL: processes[index % 2]?.url }),
     ),
-  ).finally(() => Promise.all(processes.map((process) => process.stopServer())));
+  ).finally(() => Promise.all(processes.map((serverProcess) => serverProcess.stopServer())));
 
   const statuses = responses.map((response) => response.status).sort();
   expect(statuses).toEqual([...Array<number>(20).fill(200), ...Array<number>(30).fill(429)]);
