@@ -19,11 +19,9 @@ if (!/^[1-9]\d{0,8}$/.test(seed) || !isCountValid || (keyArgument && keyArgument
 const random = createSeededRandom(Number(seed));
 const formats = ['meaning', 'blank', 'synonym'] as const;
 const sample = EXAM_CODES.flatMap((exam) =>
-  drawSample(
-    [...catalog.listWords(exam)],
-    `${seed}:${exam}`,
-    Math.ceil(count / EXAM_CODES.length),
-  ).map((word) => ({ exam, word })),
+  drawSample(catalog.listWords(exam), `${seed}:${exam}`, Math.ceil(count / EXAM_CODES.length)).map(
+    (word) => ({ exam, word }),
+  ),
 ).slice(0, count);
 
 sample.forEach(({ exam, word }, index) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, removeUnstorableCharacters } from '@/shared/text/text-schema';
+import { createTextSchema, truncateText } from '@/shared/text/text-schema';
 
 export const MAX_FEEDBACK_LENGTH = 4000;
 
@@ -12,5 +12,5 @@ export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
 
 /** Returns the feedback message that reports `text`, truncated to `MAX_FEEDBACK_LENGTH`. */
 export function formatReport(subject: string, text: string): string {
-  return removeUnstorableCharacters(`Reported ${subject}\n${text}`.slice(0, MAX_FEEDBACK_LENGTH));
+  return truncateText(`Reported ${subject}\n${text}`, MAX_FEEDBACK_LENGTH);
 }

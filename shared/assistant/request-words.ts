@@ -5,7 +5,7 @@ import { wordIdSchema } from '@/shared/catalog/word-id';
 import type { Word } from '@/shared/catalog/word-schema';
 import { customEntrySchema, toWord } from '@/shared/my-words/custom-word';
 import { MAX_QUESTION_COUNT } from '@/shared/quiz/quiz-limits';
-import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+import { truncateText } from '@/shared/text/text-schema';
 
 /** Keeps a request with `MAX_QUESTION_COUNT` words, in any script, within the server's 64 kB body limit. */
 const MAX_EXCERPT_LENGTH = 220;
@@ -17,7 +17,7 @@ export type RequestWord = z.infer<typeof requestWordSchema>;
 export const requestWordsSchema = z.array(requestWordSchema).max(MAX_QUESTION_COUNT).nullish();
 
 function toExcerpt(text: string): string {
-  return removeUnstorableCharacters(text.replace(/\p{Cc}/gu, ' ').slice(0, MAX_EXCERPT_LENGTH));
+  return truncateText(text.replace(/\p{Cc}/gu, ' '), MAX_EXCERPT_LENGTH);
 }
 
 export function toRequestWord({

@@ -1,3 +1,5 @@
+import { truncateText } from '@/shared/text/text-schema';
+
 import { MAX_PROMPT_LENGTH } from './ai-protocol';
 
 /** Appends `prompt` to the typed part of `draft`, replacing any unedited text of `suggestions`. */
@@ -7,5 +9,5 @@ export function insertSuggestedPrompt(
   suggestions: readonly { text: string }[],
 ): string {
   const typedText = suggestions.reduce((rest, { text }) => rest.replace(text, ''), draft).trim();
-  return typedText === '' ? prompt : `${typedText}\n\n${prompt}`.slice(0, MAX_PROMPT_LENGTH);
+  return typedText === '' ? prompt : truncateText(`${typedText}\n\n${prompt}`, MAX_PROMPT_LENGTH);
 }

@@ -4,6 +4,14 @@ export interface TextRange {
   end: number;
 }
 
+/** Returns the ranges of `text` that the global `pattern` matches. */
+export function findPatternRanges(text: string, pattern: RegExp): TextRange[] {
+  return Array.from(text.matchAll(pattern), (match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
 const LETTER_PATTERN = /[a-zà-ÿ]/;
 
 /** Pairs of a headword ending and the endings that replace it in an inflected form. */

@@ -1,4 +1,4 @@
-import type { TextRange } from './headword-match';
+import { findPatternRanges, type TextRange } from './headword-match';
 import type { Morpheme } from './word-details-schema';
 import type { Root } from './word-group-schema';
 
@@ -7,10 +7,7 @@ const HOOK_PATTERN = /(?!\b(?:DJ|OK|TV)\b)[A-Z]{2,}/g;
 
 /** Returns the ranges of `mnemonic` that sound or look like the headword. */
 export function findHookRanges(mnemonic: string): TextRange[] {
-  return Array.from(mnemonic.matchAll(HOOK_PATTERN), (match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  return findPatternRanges(mnemonic, HOOK_PATTERN);
 }
 
 /** Several roots share a spelling, so the root must also list `wordId`. */

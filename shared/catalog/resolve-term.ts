@@ -1,12 +1,13 @@
 import { listBaseForms, type BaseForm } from './base-forms';
-import type { Catalog } from './catalog';
+import type { Catalog, FamilyMember } from './catalog';
 import { listSenses } from './senses';
 import { toWordId } from './word-id';
 import type { Word } from './word-schema';
 
 /** Word families list US spellings only. */
-function toUsSpelling(termId: string): string {
-  return termId.replace(/is(ation|e|ing)/, 'iz$1').replace(/(\w\w)our/, '$1or');
+function findMemberInAnySpelling(catalog: Catalog, termId: string): FamilyMember | undefined {
+  const usSpelling = termId.replace(/is(ation|e|ing)/, 'iz$1').replace(/(\w\w)our/, '$1or');
+  return catalog.findFamilyMember(termId) ?? catalog.findFamilyMember(usSpelling);
 }
 
 function findInflectedHeadword(catalog: Catalog, { id, partOfSpeech }: BaseForm): Word | undefined {
@@ -17,7 +18,7 @@ function findInflectedHeadword(catalog: Catalog, { id, partOfSpeech }: BaseForm)
 }
 
 function findInflectedMember(catalog: Catalog, { id, partOfSpeech }: BaseForm): Word | undefined {
-  const member = catalog.findFamilyMember(id) ?? catalog.findFamilyMember(toUsSpelling(id));
+  const member = findMemberInAnySpelling(catalog, id);
   return member?.wordForm.partOfSpeech === partOfSpeech && !member.wordForm.inflection
     ? member.word
     : undefined;
@@ -26,9 +27,7 @@ function findInflectedMember(catalog: Catalog, { id, partOfSpeech }: BaseForm): 
 /** Finds the entry that teaches `term`: as a headword, a British spelling, a family form, or an inflection. */
 export function resolveTerm(catalog: Catalog, term: string): Word | undefined {
   const termId = toWordId(term);
-  const word =
-    catalog.findWord(termId) ??
-    (catalog.findFamilyMember(termId) ?? catalog.findFamilyMember(toUsSpelling(termId)))?.word;
+  const word = catalog.findWord(termId) ?? findMemberInAnySpelling(catalog, termId)?.word;
   if (word) return word;
 
   const baseForms = listBaseForms(termId);

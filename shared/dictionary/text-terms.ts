@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Catalog } from '@/shared/catalog/catalog';
-import type { TextRange } from '@/shared/catalog/headword-match';
+import { findPatternRanges, type TextRange } from '@/shared/catalog/headword-match';
 import { resolveTerm } from '@/shared/catalog/resolve-term';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -26,10 +26,7 @@ export interface TermMatch extends TextRange {
 }
 
 export function findWordRanges(text: string): TextRange[] {
-  return Array.from(text.matchAll(WORD_PATTERN), (match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  return findPatternRanges(text, WORD_PATTERN);
 }
 
 /** Returns false for a sentence, and for text that is too long to have an entry. */

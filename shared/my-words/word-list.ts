@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { uuidSchema } from '@/shared/api/uuid';
 import { wordIdSchema } from '@/shared/catalog/word-id';
 import type { Word } from '@/shared/catalog/word-schema';
-import { createFieldTimestampsSchema, mergeFields } from '@/shared/sync/field-merge';
+import {
+  createFieldTimestampsSchema,
+  createVersionedRecord,
+  mergeFields,
+} from '@/shared/sync/field-merge';
 import { createTextSchema } from '@/shared/text/text-schema';
 import { timestampSchema, type Timestamp } from '@/shared/time/timestamp';
 
@@ -49,6 +53,18 @@ export function getListMemberId({ listId, wordId }: Pick<ListMember, 'listId' | 
   return `${listId}/${wordId}`;
 }
 
+/** Returns a member whose fields were all set at `timestamp`, so that it overrides any earlier removal. */
+export function createMemberRecord(
+  { listId, wordId, addedAt, index }: Pick<ListMember, 'listId' | 'wordId' | 'addedAt' | 'index'>,
+  timestamp: Timestamp,
+): ListMember {
+  return {
+    listId,
+    wordId,
+    ...createVersionedRecord({ addedAt, index, isDeleted: false }, timestamp),
+  };
+}
+
 export function mergeListMembers(left: ListMember, right: ListMember): ListMember {
   return mergeFields(MEMBER_FIELDS, left, right);
 }
@@ -61,6 +77,11 @@ export interface WordList {
   studiedFirstSince: Timestamp | null;
   /** In the order in which they were added. */
   entries: { word: Word; addedAt: Timestamp }[];
+}
+
+/** True if the plan puts the list's words ahead of the study order, as it always does for "My words". */
+export function isListStudiedFirst({ id, studiedFirstSince }: WordList): boolean {
+  return id === MY_WORDS_LIST_ID || studiedFirstSince !== null;
 }
 
 /** True for a custom word in "My words", which it leaves only by deletion. */

@@ -28,13 +28,11 @@ function mergeSortedWords(left: readonly Word[], right: readonly Word[]): readon
   const merged: Word[] = [];
   let rightIndex = 0;
   for (const word of left) {
-    for (
-      let next = right[rightIndex];
-      next && compareWords(next, word) < 0;
-      next = right[rightIndex]
-    ) {
-      merged.push(next);
+    let rightWord = right[rightIndex];
+    while (rightWord && compareWords(rightWord, word) < 0) {
+      merged.push(rightWord);
       rightIndex += 1;
+      rightWord = right[rightIndex];
     }
     merged.push(word);
   }

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { Word } from '@/shared/catalog/word-schema';
-import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
+import { isListStudiedFirst } from '@/shared/my-words/word-list';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { compareStrings } from '@/shared/sync/compare-values';
 import { getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
@@ -31,8 +31,7 @@ function listPicks({ catalog, progressView }: PickContext): WordPick[] {
     const word = bookmarked && catalog.getWord(wordId);
     if (word) picks.push({ word, pickedAt: fieldUpdatedAt.bookmarked ?? '' });
   }
-  for (const { id, studiedFirstSince, entries } of catalog.listWordLists()) {
-    if (id !== MY_WORDS_LIST_ID && !studiedFirstSince) continue;
+  for (const { studiedFirstSince, entries } of catalog.listWordLists().filter(isListStudiedFirst)) {
     for (const { word, addedAt } of entries)
       picks.push({ word, pickedAt: getLaterTimestamp(addedAt, studiedFirstSince ?? '') });
   }

@@ -1,5 +1,5 @@
 import type { Word } from '@/shared/catalog/word-schema';
-import { MY_WORDS_LIST_ID, type WordList } from '@/shared/my-words/word-list';
+import { isListStudiedFirst, type WordList } from '@/shared/my-words/word-list';
 import { addDays, type LocalDate } from '@/shared/time/local-date';
 
 import { estimateDaysToStart, FIRST_DAY_ANSWERS_PER_WORD } from './coverage';
@@ -47,8 +47,7 @@ export function forecastPickedWords(overview: PlanOverview): PickedWordForecast[
 
   const forecasts: PickedWordForecast[] = [];
   const unlistedWords = new Set(pickedWords);
-  for (const list of catalog.listWordLists()) {
-    if (list.id !== MY_WORDS_LIST_ID && !list.studiedFirstSince) continue;
+  for (const list of catalog.listWordLists().filter(isListStudiedFirst)) {
     const words = new Set(list.entries.map(({ word }) => word));
     words.forEach((word) => unlistedWords.delete(word));
     forecasts.push(...forecastWords(list, words));

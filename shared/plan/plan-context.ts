@@ -2,13 +2,14 @@ import type { Catalog } from '@/shared/catalog/catalog';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import type { ReviewState } from '@/shared/review/review-state';
-import type { SettingsFields } from '@/shared/settings/settings';
 import type { LocalDate } from '@/shared/time/local-date';
+
+import type { PlanSettings } from './plan-settings';
 
 export interface PlanContext {
   catalog: Catalog;
   progressView: ProgressView;
-  settings: Pick<SettingsFields, 'selectedExam' | 'examDate' | 'dailyMinutes'>;
+  settings: PlanSettings;
   today: LocalDate;
 }
 

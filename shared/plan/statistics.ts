@@ -14,7 +14,7 @@ const MOST_MISSED_WORD_COUNT = 10;
 
 /** Returns the expected number of `startedWords` that the learner would recall on `date`. */
 export function sumExpectedRecall(startedWords: StartedWord[], date: LocalDate): number {
-  return startedWords.reduce((sum, { review }) => sum + predictRecall(review, date), 0);
+  return sumBy(startedWords, ({ review }) => predictRecall(review, date));
 }
 
 /** Counts the words that come due on each of the next days. Today's count includes overdue words. */

@@ -1,5 +1,5 @@
 import { changeFields } from '@/shared/sync/field-merge';
-import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+import { truncateText } from '@/shared/text/text-schema';
 import { getNextTimestamp } from '@/shared/time/timestamp';
 
 import { MAX_STORED_NOTE_LENGTH, mergeProgress, type WordProgress } from './word-progress';
@@ -8,7 +8,7 @@ import { MAX_STORED_NOTE_LENGTH, mergeProgress, type WordProgress } from './word
 export function joinNotes(first: string, second: string): string {
   if (first.includes(second)) return first;
   if (second.includes(first)) return second;
-  return removeUnstorableCharacters(`${first}\n\n${second}`.slice(0, MAX_STORED_NOTE_LENGTH));
+  return truncateText(`${first}\n\n${second}`, MAX_STORED_NOTE_LENGTH);
 }
 
 /** True if `stored` has a note that the author of `change` did not see when writing theirs. */

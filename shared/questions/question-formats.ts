@@ -1,4 +1,4 @@
-import type { ExamCode } from '@/shared/catalog/exams';
+import type { ExamCode, ExamSelection } from '@/shared/catalog/exams';
 
 /** The formats of the question bank, and the exam of each. */
 export const EXAMS_BY_FORMAT = {
@@ -14,6 +14,10 @@ export const EXAMS_BY_FORMAT = {
 } as const satisfies Record<string, ExamCode>;
 export type ExamFormat = keyof typeof EXAMS_BY_FORMAT;
 export const EXAM_FORMATS = Object.keys(EXAMS_BY_FORMAT) as ExamFormat[];
+
+export function listExamFormats(exam: ExamSelection): ExamFormat[] {
+  return EXAM_FORMATS.filter((format) => exam === null || EXAMS_BY_FORMAT[format] === exam);
+}
 
 /** The formats that are generated from a word's entry. */
 export const DRILL_FORMATS = ['meaning', 'blank', 'synonym', 'typing', 'dictation'] as const;

@@ -4,12 +4,11 @@ import type { ExamSelection } from '@/shared/catalog/exams';
 
 import type { Question } from './question';
 import { listBankQuestions } from './question-bank';
-import { EXAM_FORMATS, EXAMS_BY_FORMAT } from './question-formats';
+import { listExamFormats } from './question-formats';
 
 const indexQuestions = memoize((exam: ExamSelection) => {
   const questionsByWordId = new Map<string, Question[]>();
-  const formats = EXAM_FORMATS.filter((format) => !exam || EXAMS_BY_FORMAT[format] === exam);
-  for (const question of formats.flatMap(listBankQuestions)) {
+  for (const question of listExamFormats(exam).flatMap(listBankQuestions)) {
     for (const wordId of question.wordIds)
       questionsByWordId.set(wordId, [...(questionsByWordId.get(wordId) ?? []), question]);
   }

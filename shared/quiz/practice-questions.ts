@@ -10,7 +10,7 @@ import { listBankQuestions } from '@/shared/questions/question-bank';
 import {
   DRILL_FORMATS,
   EXAM_FORMATS,
-  EXAMS_BY_FORMAT,
+  listExamFormats,
   type DrillFormat,
   type ExamFormat,
 } from '@/shared/questions/question-formats';
@@ -27,8 +27,7 @@ export function listPracticeFormats(
   mode: PracticeMode,
   exam: ExamSelection,
 ): readonly PracticeFormat[] {
-  if (mode === 'drill') return DRILL_FORMATS;
-  return EXAM_FORMATS.filter((format) => exam === null || EXAMS_BY_FORMAT[format] === exam);
+  return mode === 'drill' ? DRILL_FORMATS : listExamFormats(exam);
 }
 
 /** Returns the bank's questions in `formats` that test at least one of `words`. */

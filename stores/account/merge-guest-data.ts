@@ -21,7 +21,7 @@ import { mergeGuestCustomWords, mergeGuestListMembers } from './merge-guest-word
 
 type Merger = (guest: LearnerStores, account: LearnerStores, collection: AnyCollection) => void;
 
-const mergeProgress: Merger = (guest, account) => {
+const mergeGuestProgress: Merger = (guest, account) => {
   const changesByWordId = guest.progress
     .getState()
     .listProgress()
@@ -34,7 +34,7 @@ const mergeProgress: Merger = (guest, account) => {
   );
 };
 
-const mergeReviews: Merger = (guest, account) => {
+const mergeGuestReviews: Merger = (guest, account) => {
   const guestResetAt = getSingleton(guest.collections.resets)?.review;
   const mergedAt = account.clock.issueTimestamp();
   const reviews = listRecords(guest.collections.reviews)
@@ -43,7 +43,7 @@ const mergeReviews: Merger = (guest, account) => {
   account.collections.reviews.saveRecords(backdateReviews(reviews, mergedAt));
 };
 
-const mergeResults: Merger = (guest, account) => {
+const mergeGuestResults: Merger = (guest, account) => {
   account.collections.questionResults.saveRecords(
     listRecords(guest.collections.questionResults).map((result) =>
       mergeQuestionResults(account.questionResults.getResult(result.questionId) ?? result, result),
@@ -59,11 +59,11 @@ const copyRecords: Merger = (guest, account, { name }) => {
 };
 
 const CUSTOM_MERGERS: Partial<Record<AnyCollection['name'], Merger>> = {
-  progress: mergeProgress,
-  reviews: mergeReviews,
+  progress: mergeGuestProgress,
+  reviews: mergeGuestReviews,
   customWords: mergeGuestCustomWords,
   listMembers: mergeGuestListMembers,
-  questionResults: mergeResults,
+  questionResults: mergeGuestResults,
 };
 
 /** Studying on the default plan accepts it. */
@@ -71,7 +71,7 @@ function hasPlan({ settings, studyDays }: LearnerStores): boolean {
   return hasChosenPlan(settings.getState()) || studyDays.getState().listStudyDays().length > 0;
 }
 
-function mergePlan(guest: LearnerStores, account: LearnerStores): void {
+function mergeGuestPlan(guest: LearnerStores, account: LearnerStores): void {
   if (!hasPlan(guest)) return;
   const guestPlan = getPlanSettings(guest.settings.getState());
   if (!hasPlan(account)) account.settings.changeSettings(guestPlan);
@@ -80,14 +80,14 @@ function mergePlan(guest: LearnerStores, account: LearnerStores): void {
 }
 
 /** The guest's other settings fill the fields that the account has never set. */
-function mergeSettings(guest: LearnerStores, account: LearnerStores): void {
+function mergeGuestSettings(guest: LearnerStores, account: LearnerStores): void {
   const listSetFields = ({ settings }: LearnerStores): (keyof SettingsFields)[] =>
     Object.keys(settings.getState().fieldUpdatedAt) as (keyof SettingsFields)[];
   const fields = difference(listSetFields(guest), [...listSetFields(account), ...PLAN_FIELDS]);
   if (fields.length > 0) account.settings.changeSettings(pick(guest.settings.getState(), fields));
 }
 
-function mergeDrafts(guest: LearnerStores, { drafts }: LearnerStores): void {
+function mergeGuestDrafts(guest: LearnerStores, { drafts }: LearnerStores): void {
   for (const [key, text] of Object.entries(guest.drafts.getState()))
     if (!drafts.getState()[key]) drafts.setDraft(key, text);
 }
@@ -113,9 +113,9 @@ export async function mergeGuestData(context: AccountContext): Promise<void> {
 
   throwIfSessionEnded(context);
   database.runTransaction(() => {
-    mergePlan(guest, account);
-    mergeSettings(guest, account);
-    mergeDrafts(guest, account);
+    mergeGuestPlan(guest, account);
+    mergeGuestSettings(guest, account);
+    mergeGuestDrafts(guest, account);
     for (const collection of PUSHED_COLLECTIONS)
       (CUSTOM_MERGERS[collection.name] ?? copyRecords)(guest, account, collection);
     account.reviews.replayLogs(reviewedWordIds);

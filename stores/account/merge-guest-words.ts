@@ -3,15 +3,14 @@ import {
   MAX_SENTENCE_LENGTH,
   type CustomEntry,
 } from '@/shared/my-words/custom-word';
-import { getListMemberId } from '@/shared/my-words/word-list';
+import { createMemberRecord, getListMemberId } from '@/shared/my-words/word-list';
 import { joinNotes } from '@/shared/progress/note-merge';
-import { createVersionedRecord } from '@/shared/sync/field-merge';
-import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+import { truncateText } from '@/shared/text/text-schema';
 import type { LearnerStores } from '@/stores/learner-stores';
 import { listRecords } from '@/stores/persistence/record-store';
 
 function joinTexts(first: string, second: string, maxLength: number): string {
-  return removeUnstorableCharacters(joinNotes(first, second).slice(0, maxLength)).trim();
+  return truncateText(joinNotes(first, second), maxLength).trim();
 }
 
 function joinEntries(account: CustomEntry, guest: CustomEntry): CustomEntry {
@@ -48,10 +47,6 @@ export function mergeGuestListMembers(guest: LearnerStores, account: LearnerStor
         (member) =>
           !member.isDeleted && accountMembers.get(getListMemberId(member))?.isDeleted !== false,
       )
-      .map(({ listId, wordId, addedAt, index }) => ({
-        listId,
-        wordId,
-        ...createVersionedRecord({ addedAt, index, isDeleted: false }, timestamp),
-      })),
+      .map((member) => createMemberRecord(member, timestamp)),
   );
 }

@@ -4,12 +4,11 @@ import {
   toCustomWordId,
   type CustomEntry,
 } from '@/shared/my-words/custom-word';
-import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
+import { createMemberRecord, MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
 import { selectAddedProgress } from '@/shared/progress/added-progress';
 import { joinNotes } from '@/shared/progress/note-merge';
 import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
-import { createVersionedRecord } from '@/shared/sync/field-merge';
-import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+import { truncateText } from '@/shared/text/text-schema';
 import type { LearnerStores } from '@/stores/learner-stores';
 import { listRecords } from '@/stores/persistence/record-store';
 
@@ -36,7 +35,7 @@ function getWordId(input: WordToSave): string {
 /** Saves a new word's entry, or adds the sentence to an existing word's note. */
 function saveWordText(learner: LearnerStores, input: WordToSave): void {
   const maxLength = 'word' in input ? MAX_STORED_NOTE_LENGTH : MAX_SENTENCE_LENGTH;
-  const sentence = removeUnstorableCharacters(input.sentence.slice(0, maxLength)).trim();
+  const sentence = truncateText(input.sentence, maxLength).trim();
   if (!('word' in input)) saveEntry(learner, { ...input, sentence });
   else if (!input.word.examples.includes(sentence)) appendToNote(learner, input.word.id, sentence);
 }
@@ -84,11 +83,7 @@ function copyWordData(learner: LearnerStores, sourceId: string, targetId: string
   collections.listMembers.saveRecords(
     listRecords(collections.listMembers)
       .filter(({ wordId, isDeleted }) => wordId === sourceId && !isDeleted)
-      .map(({ listId, addedAt, index }) => ({
-        listId,
-        wordId: targetId,
-        ...createVersionedRecord({ addedAt, index, isDeleted: false }, timestamp),
-      })),
+      .map((member) => createMemberRecord({ ...member, wordId: targetId }, timestamp)),
   );
 }
 

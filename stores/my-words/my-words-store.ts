@@ -3,6 +3,7 @@ import { pickBy } from 'es-toolkit/object/pickBy';
 import { toRequestWord, type RequestWord } from '@/shared/assistant/request-words';
 import { toCustomWordId, type CustomEntry, type CustomWord } from '@/shared/my-words/custom-word';
 import {
+  createMemberRecord,
   getListMemberId,
   type ListFields,
   type ListMember,
@@ -78,11 +79,7 @@ export function createMyWordsStore({ services, collections, clock }: LearnerCont
       listMembers.saveRecords(
         [...new Set(wordIds)]
           .filter((wordId) => getMember(listId, wordId)?.isDeleted !== false)
-          .map((wordId, index) => ({
-            listId,
-            wordId,
-            ...createVersionedRecord({ addedAt, index, isDeleted: false }, addedAt),
-          })),
+          .map((wordId, index) => createMemberRecord({ listId, wordId, addedAt, index }, addedAt)),
       );
     },
     removeFromList(listId, wordId) {

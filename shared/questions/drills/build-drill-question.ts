@@ -9,8 +9,6 @@ import { shuffleOptions } from './shuffle-options';
 import { buildDictationQuestion, buildTypingQuestion } from './typed-questions';
 import { buildBlankQuestion, buildSynonymQuestion } from './word-choice-questions';
 
-export { shuffleOptions };
-
 /** Returns `undefined` if `word` does not allow the format. */
 type QuestionBuilder = (word: Word, context: DrillContext) => Question | undefined;
 
