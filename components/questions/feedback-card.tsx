@@ -20,11 +20,19 @@ import type { Answer, Question } from '@/shared/questions/question';
 
 import { TermRow } from './term-row';
 
+const HEADING_STYLES = {
+  correct: { icon: 'checkmark-circle', color: 'successText' },
+  incorrect: { icon: 'close-circle', color: 'dangerText' },
+  unknown: { icon: 'bulb-outline', color: 'text' },
+} as const;
+
 interface FeedbackCardProps {
   question: Question;
   answer: Answer;
   /** True if an earlier misspelling was graded in place of `answer`. */
   isMissRecorded?: boolean;
+  /** In a timed set, an empty `answer` is an unanswered question. Elsewhere it is "I don't know". */
+  isTimed?: boolean;
   isAnnounced?: boolean;
 }
 
@@ -32,6 +40,7 @@ export function FeedbackCard({
   question,
   answer,
   isMissRecorded = false,
+  isTimed = false,
   isAnnounced = false,
 }: FeedbackCardProps): ReactElement {
   const catalog = useCatalog();
@@ -40,10 +49,14 @@ export function FeedbackCard({
   const { isCorrect, verdict, clue, notes } = createFeedback(catalog, question, answer);
   const mainNotes = notes.filter(({ status }) => status !== 'unchosen');
   const otherNotes = notes.filter(({ status }) => status === 'unchosen');
-  const color = isCorrect ? 'successText' : 'dangerText';
+
+  const isUnknown = !isTimed && answer.flat().length === 0;
+  const heading = isUnknown ? "Here's the answer" : verdict;
+  const grade = isCorrect ? 'correct' : 'incorrect';
+  const { icon, color } = HEADING_STYLES[isUnknown ? 'unknown' : grade];
 
   const noteTexts = mainNotes.filter(({ note }) => note).map(formatTermNote);
-  const announcement = [`${verdict}.`, clue, ...noteTexts].filter(Boolean).join(' ');
+  const announcement = [`${heading}.`, clue, ...noteTexts].filter(Boolean).join(' ');
   useEffect(() => {
     if (isAnnounced) AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement, isAnnounced]);
@@ -51,9 +64,9 @@ export function FeedbackCard({
   return (
     <Card backgroundColor="$tint" gap="$xxs" paddingHorizontal="$md" paddingVertical="$sm">
       <Row>
-        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={color} />
+        <Icon name={icon} color={color} />
         <Text variant="label" color={`$${color}`} flex={1}>
-          {verdict}
+          {heading}
         </Text>
         <ReportButton subject="question" text={formatQuestionReport(question)} />
       </Row>

@@ -11,7 +11,7 @@ import { PracticeQuestion, type PracticeQuestionProps } from './practice-questio
 import { QuestionBody } from './question-body';
 import { QuestionScrollView } from './question-scroll-view';
 
-interface ReviewedQuestionProps {
+interface PagedQuestionProps {
   question: Question;
   header?: ReactNode;
   answer: Answer;
@@ -19,8 +19,13 @@ interface ReviewedQuestionProps {
   footer: ReactNode;
 }
 
-interface TimedQuestionProps extends ReviewedQuestionProps {
+interface TimedQuestionProps extends PagedQuestionProps {
   onChange: (answer: Answer) => void;
+}
+
+interface ReviewedQuestionProps extends PagedQuestionProps {
+  /** True if `question` belongs to a timed set. */
+  isTimed?: boolean;
 }
 
 type QuestionViewProps =
@@ -74,13 +79,14 @@ function ReviewedQuestion({
   header,
   answer,
   footer,
+  isTimed,
 }: ReviewedQuestionProps): ReactElement {
   return (
     <>
       <QuestionScrollView>
         {header}
         <QuestionBody question={question} answer={answer} />
-        <FeedbackCard question={question} answer={answer} />
+        <FeedbackCard question={question} answer={answer} isTimed={isTimed} />
       </QuestionScrollView>
       <Footer>{footer}</Footer>
     </>

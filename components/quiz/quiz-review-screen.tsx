@@ -36,6 +36,7 @@ export function QuizReviewScreen(): ReactElement {
         mode="review"
         question={item.question}
         answer={item.answer ?? []}
+        isTimed={quiz?.mode === 'timed'}
         header={<ProgressBar label="Quiz progress" value={questionIndex + 1} max={items.length} />}
         footer={
           <QuestionPager
