@@ -8,12 +8,18 @@ export function useStoredData(loadData: () => Promise<void>): boolean {
   const [settledLoader, setSettledLoader] = useState<typeof loadData>();
 
   useEffect(() => {
+    let isCurrent = true;
     loadData()
       .catch((error: unknown) => {
         services.logger.logError('Stored records could not be read', error);
         overlay.showToast("Some data saved on this phone couldn't be read.");
       })
-      .finally(() => setSettledLoader(() => loadData));
+      .finally(() => {
+        if (isCurrent) setSettledLoader(() => loadData);
+      });
+    return () => {
+      isCurrent = false;
+    };
   }, [loadData, services, overlay]);
 
   return settledLoader === loadData;

@@ -18,7 +18,7 @@ export function ListMembersScreen(): ReactElement {
   const [accent] = useSetting('accent');
   // Read once, so that a removed word keeps its row and can be added back.
   const [words] = useState(() => list?.entries.map((entry) => entry.word) ?? []);
-  if (!list) return <NotFoundScreen subject="group" />;
+  if (!list) return <NotFoundScreen subject="list" />;
 
   return (
     <Screen>

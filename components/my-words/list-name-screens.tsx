@@ -40,7 +40,7 @@ export function NewListScreen(): ReactElement {
 export function RenameListScreen(): ReactElement {
   const list = useListParam('id');
   const { myWords } = useLearnerStores();
-  if (!list || list.id === MY_WORDS_LIST_ID) return <NotFoundScreen subject="group" />;
+  if (!list || list.id === MY_WORDS_LIST_ID) return <NotFoundScreen subject="list" />;
 
   return (
     <ListNameForm

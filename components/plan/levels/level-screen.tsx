@@ -27,7 +27,7 @@ export function LevelScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const level = findLevel(useCatalog(), id);
   const progressView = useProgressView();
-  if (!level) return <NotFoundScreen subject="group" />;
+  if (!level) return <NotFoundScreen subject="level" />;
 
   const { levelNumber, exam, words } = level;
   const groupKey: WordGroupKey = { type: 'level', id };
