@@ -3,6 +3,8 @@ const PHONE_BEHAVIOUR_CSS = `
   [style*='display: none'] { display: flex !important; visibility: hidden; }
   /* A multiline field on a phone grows with its text. */
   textarea { field-sizing: content; }
+  /* A phone draws no focus ring around a field. */
+  input, textarea { outline: none; }
   /* A phone scrolls a card's text; in a browser, each GestureDetector sets touch-action: none. */
   [data-testid='card-face'], [data-testid='card-face'] *, [data-testid='card-link'] {
     touch-action: pan-y !important;

@@ -82,9 +82,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.bold,
     left: 0,
     minWidth: MIN_TOUCH_TARGET,
-    // The gap's underline shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     padding: 0,
     position: 'absolute',
     top: INPUT_INSET,

@@ -69,9 +69,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.body,
     fontSize: 16,
     minWidth: 0,
-    // The field's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: 11,
   },
