@@ -27,8 +27,12 @@ export function openListImport(listId: string): void {
   router.push({ pathname: '/import', params: { listId } });
 }
 
-export function openWordGroup({ type, id }: WordGroupKey): void {
-  router.push({ pathname: '/group/[type]/[id]', params: { type, id } });
+export function getGroupHref({ type, id }: WordGroupKey): Href {
+  return { pathname: '/group/[type]/[id]', params: { type, id } };
+}
+
+export function openWordGroup(groupKey: WordGroupKey): void {
+  router.push(getGroupHref(groupKey));
 }
 
 export function openGroupFlashcards({ type, id }: WordGroupKey, exam: ExamSelection): void {

@@ -12,6 +12,7 @@ import type { AiQuery } from '@/shared/assistant/ai-query';
 import type { Account } from '@/stores/account/account';
 
 import { AnsweredExchange } from './answered-exchange';
+import { ASSISTANTS_HINT } from './assistant-text';
 import { PendingExchange } from './pending-exchange';
 import { ProviderChips } from './provider-chips';
 import { RemainingCalls } from './remaining-calls';
@@ -79,7 +80,7 @@ export function ExchangeList({ account, thread }: ExchangeListProps): ReactEleme
         <Column flexGrow={1} gap="$md" justifyContent="center">
           <MascotBadge maxSize={120} />
           <Text color="$mutedText" textAlign="center">
-            Ask about a word or your exam. Wren is short and direct. Sage adds roots and examples.
+            Ask about a word or your exam. {ASSISTANTS_HINT}
           </Text>
         </Column>
       )}

@@ -8,6 +8,7 @@ import { useRecitation } from '@/hooks/assistant/use-recitation';
 import type { AiQuery } from '@/shared/assistant/ai-query';
 import type { Account } from '@/stores/account/account';
 
+import { getVoiceLabel } from './assistant-text';
 import { ReciteOptionsSheet } from './recite-options-sheet';
 
 const PLAYBACK_BUTTONS = {
@@ -26,6 +27,7 @@ interface ReciteControlsProps {
 export function ReciteControls({ account, query }: ReciteControlsProps): ReactElement {
   const recitation = useRecitation(account, query);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const voiceLabel = getVoiceLabel(recitation.options.voice);
 
   return (
     <>
@@ -48,8 +50,8 @@ export function ReciteControls({ account, query }: ReciteControlsProps): ReactEl
           onPress={recitation.togglePlayback}
         />
         <Chip
-          label={`Voice ${recitation.options.voice}`}
-          accessibleName={`Voice ${recitation.options.voice}, recite options`}
+          label={voiceLabel}
+          accessibleName={`${voiceLabel}, recite options`}
           icon="chevron-down"
           onPress={() => setAreOptionsOpen(true)}
         />

@@ -8,6 +8,8 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import type { RecitationOptions } from '@/services/speech/recitation';
 import { VOICES } from '@/shared/assistant/providers';
 
+import { getVoiceLabel } from './assistant-text';
+
 const SLOW_RATE = 0.75;
 
 interface ReciteOptionsSheetProps {
@@ -27,7 +29,7 @@ export function ReciteOptionsSheet({
         label="Voice"
         options={VOICES}
         value={options.voice}
-        getOptionLabel={(voice) => `Voice ${voice}`}
+        getOptionLabel={getVoiceLabel}
         maxColumnCount={VOICES.length}
         onChange={(voice) => onChange({ voice })}
       />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { FormField } from '@/components/my-words/form-field';
 import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form-field';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useCatalog } from '@/hooks/use-catalog';

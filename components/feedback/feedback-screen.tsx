@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import { BackButton } from '@/components/ui/back-button';
 import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form-field';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { useSendFeedback } from '@/hooks/settings/use-send-feedback';
 import { useDraft } from '@/hooks/use-draft';
 import { useServices } from '@/hooks/use-runtime';
@@ -22,17 +21,15 @@ export function FeedbackScreen(): ReactElement {
     <Screen>
       <Header title="Feedback" left={<BackButton />} />
       <ScrollContent>
-        <Section title="Your message">
-          <TextField
-            label="Your message"
-            placeholder="What went wrong, or what would help?"
-            value={message}
-            maxLength={MAX_FEEDBACK_LENGTH}
-            minHeight={140}
-            multiline
-            onChangeText={setMessage}
-          />
-        </Section>
+        <FormField
+          label="Your message"
+          placeholder="What went wrong, or what would help?"
+          value={message}
+          maxLength={MAX_FEEDBACK_LENGTH}
+          minHeight={140}
+          multiline
+          onChangeText={setMessage}
+        />
         <Text variant="caption">We add the app version, {appVersion}.</Text>
         <Button
           label="Send"

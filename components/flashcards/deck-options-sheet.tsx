@@ -21,7 +21,7 @@ const ORDER_LABELS: Record<DeckOrder, string> = {
   shuffled: 'Shuffled',
 };
 
-interface DeckOptionsSheetProps {
+export interface DeckOptionsSheetProps {
   deck: FlashcardStore;
   onChange: (changes: Partial<DeckOptions>) => void;
   onClose: () => void;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,14 +7,13 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/words/search/search-field';
 import { useActiveDeck } from '@/hooks/flashcards/use-active-deck';
 
-import { DeckOptionsSheet } from './deck-options-sheet';
+import { DeckOptionsButton } from './deck-options-button';
 import { FlashcardDeck } from './flashcard-deck';
+import { UndoSwipeButton } from './undo-swipe-button';
 
 export function FlashcardsScreen(): ReactElement {
   const { deck, searchInput, changeOptions, clearFilters } = useActiveDeck();
-  const canUndo = useStore(deck, (state) => state.canUndo);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   function toggleSearch(): void {
     if (isSearchOpen) searchInput.setText('');
@@ -26,14 +24,7 @@ export function FlashcardsScreen(): ReactElement {
     <Screen>
       <Header
         title="Flashcards"
-        left={
-          <IconButton
-            label="Undo"
-            icon="arrow-undo"
-            isDisabled={!canUndo}
-            onPress={deck.undoSwipe}
-          />
-        }
+        left={<UndoSwipeButton deck={deck} />}
         right={
           <>
             <IconButton
@@ -41,11 +32,7 @@ export function FlashcardsScreen(): ReactElement {
               icon={isSearchOpen ? 'close' : 'search'}
               onPress={toggleSearch}
             />
-            <IconButton
-              label="Deck options"
-              icon="options-outline"
-              onPress={() => setAreOptionsOpen(true)}
-            />
+            <DeckOptionsButton deck={deck} onChange={changeOptions} />
           </>
         }
       />
@@ -55,13 +42,6 @@ export function FlashcardsScreen(): ReactElement {
         </ContentColumn>
       )}
       <FlashcardDeck deck={deck} onClearFilters={clearFilters} />
-      {areOptionsOpen && (
-        <DeckOptionsSheet
-          deck={deck}
-          onChange={changeOptions}
-          onClose={() => setAreOptionsOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,18 +1,17 @@
-import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { BackButton } from '@/components/ui/back-button';
 import { Header } from '@/components/ui/header';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useGroupDeck } from '@/hooks/flashcards/use-group-deck';
 import { useGroupParams } from '@/hooks/words/use-group-params';
 import type { ExamSelection } from '@/shared/catalog/exams';
 import type { WordGroup } from '@/shared/words/word-group';
 
-import { DeckOptionsSheet } from './deck-options-sheet';
+import { DeckOptionsButton } from './deck-options-button';
 import { FlashcardDeck } from './flashcard-deck';
+import { UndoSwipeButton } from './undo-swipe-button';
 
 export function GroupFlashcardsScreen(): ReactElement {
   const { group, exam } = useGroupParams();
@@ -21,8 +20,6 @@ export function GroupFlashcardsScreen(): ReactElement {
 
 function GroupFlashcards({ group, exam }: { group: WordGroup; exam: ExamSelection }): ReactElement {
   const deck = useGroupDeck(group.key, exam);
-  const canUndo = useStore(deck, (state) => state.canUndo);
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   return (
     <Screen>
@@ -31,17 +28,8 @@ function GroupFlashcards({ group, exam }: { group: WordGroup; exam: ExamSelectio
         left={<BackButton />}
         right={
           <>
-            <IconButton
-              label="Undo"
-              icon="arrow-undo"
-              isDisabled={!canUndo}
-              onPress={deck.undoSwipe}
-            />
-            <IconButton
-              label="Deck options"
-              icon="options-outline"
-              onPress={() => setAreOptionsOpen(true)}
-            />
+            <UndoSwipeButton deck={deck} />
+            <DeckOptionsButton deck={deck} onChange={deck.startDeck} />
           </>
         }
       />
@@ -50,13 +38,6 @@ function GroupFlashcards({ group, exam }: { group: WordGroup; exam: ExamSelectio
         title={group.title}
         onClearFilters={() => deck.startDeck({ filter: 'all' })}
       />
-      {areOptionsOpen && (
-        <DeckOptionsSheet
-          deck={deck}
-          onChange={deck.startDeck}
-          onClose={() => setAreOptionsOpen(false)}
-        />
-      )}
     </Screen>
   );
 }

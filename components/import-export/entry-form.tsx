@@ -2,11 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
-import { NoticeLine } from '@/components/ui/notice';
+import { FormField } from '@/components/ui/form-field';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Section } from '@/components/ui/section';
 import { TextButton } from '@/components/ui/text-button';
-import { TextField } from '@/components/ui/text-field';
 import type { ImportEntry } from '@/shared/import-export/import-entry';
 import type { ImportItem } from '@/shared/import-export/match-entries';
 import { MAX_HEADWORD_LENGTH } from '@/shared/my-words/custom-word';
@@ -47,32 +45,22 @@ export function EntryForm({ item, onSave, onLeaveOut, onClose }: EntryFormProps)
         onBack={onClose}
       />
       <ScrollContent>
-        <Section title="Word or phrase">
-          <TextField
-            label="Word or phrase"
-            value={term}
-            autoCapitalize="none"
-            autoCorrect={false}
-            onChangeText={setTerm}
-          />
-          {isTermTooLong && (
-            <NoticeLine
-              icon="warning"
-              color="dangerText"
-              message={`Use at most ${MAX_HEADWORD_LENGTH} characters.`}
-            />
-          )}
-        </Section>
-        <Section title="Meaning">
-          <TextField
-            label="Meaning"
-            placeholder="In any language"
-            value={meaning}
-            minHeight={88}
-            multiline
-            onChangeText={setMeaning}
-          />
-        </Section>
+        <FormField
+          label="Word or phrase"
+          value={term}
+          error={isTermTooLong ? `Use at most ${MAX_HEADWORD_LENGTH} characters.` : undefined}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={setTerm}
+        />
+        <FormField
+          label="Meaning"
+          placeholder="In any language"
+          value={meaning}
+          minHeight={88}
+          multiline
+          onChangeText={setMeaning}
+        />
         <TextButton label="Leave this out" size="large" onPress={leaveOutEntry} />
       </ScrollContent>
       <Footer>

@@ -2,8 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
+import { FormField } from '@/components/ui/form-field';
 import { useListParam } from '@/hooks/my-words/use-list-param';
-import { navigateBack } from '@/hooks/navigation';
+import { getGroupHref, navigateBack } from '@/hooks/navigation';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useDraft } from '@/hooks/use-draft';
 import { useLearnerStores } from '@/hooks/use-runtime';
@@ -15,7 +16,6 @@ import {
 } from '@/shared/my-words/word-list';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 
-import { FormField } from './form-field';
 import { FormScreen } from './form-screen';
 
 /** Opens the new list, or adds the word of the `wordId` parameter to it and returns to that word. */
@@ -31,7 +31,7 @@ export function NewListScreen(): ReactElement {
       return listId;
     });
     if (word) navigateBack();
-    else router.replace({ pathname: '/group/[type]/[id]', params: { type: 'list', id } });
+    else router.replace(getGroupHref({ type: 'list', id }));
   }
 
   return <ListNameForm title="New list" onSave={createList} />;

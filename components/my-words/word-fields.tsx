@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { DictionaryCredit } from '@/components/dictionary/dictionary-credit';
 import { ChipGroup } from '@/components/ui/chip-group';
+import { FormField } from '@/components/ui/form-field';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -13,8 +14,6 @@ import {
   MAX_MEANING_LENGTH,
   MAX_SENTENCE_LENGTH,
 } from '@/shared/my-words/custom-word';
-
-import { FormField } from './form-field';
 
 interface WordFieldsProps {
   form: WordForm;

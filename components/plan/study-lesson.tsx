@@ -7,10 +7,10 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { CardSection } from '@/components/words/entry/card-section';
 import { ExampleSentence } from '@/components/words/entry/example-sentence';
+import { NoteSection } from '@/components/words/entry/note-section';
 import { PronounceButton } from '@/components/words/entry/pronounce-button';
 import { WordLesson } from '@/components/words/entry/word-lesson';
 import { LIMITED_FONT_SCALE, RULE_WIDTH } from '@/constants/theme';
-import { useWordProgress } from '@/hooks/use-progress';
 import { usePronunciation } from '@/hooks/words/use-pronunciation';
 import { useWordDetails } from '@/hooks/words/use-word-details';
 import type { Lesson } from '@/shared/plan/exercise';
@@ -31,7 +31,6 @@ export function StudyLesson({
   onNext,
 }: StudyLessonProps): ReactElement {
   const details = useWordDetails(word);
-  const { note } = useWordProgress(word);
   const playPronunciation = usePronunciation(word, { isAutoplay: true });
   const wasSentenceShown = ['typing', 'dictation'].includes(step.previousQuestion?.format ?? '');
   const supplement = isNew
@@ -68,11 +67,7 @@ export function StudyLesson({
                 </Card>
               )}
             </WordLesson>
-            {note !== '' && (
-              <CardSection title="My note">
-                <Text>{note}</Text>
-              </CardSection>
-            )}
+            <NoteSection word={word} />
           </Card>
         </ScrollContent>
       </Column>

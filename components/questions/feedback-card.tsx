@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { LookUpWords } from '@/components/dictionary/look-up-words';
 import { ReportButton } from '@/components/feedback/report-button';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useSetting } from '@/hooks/use-setting';
 import { getHeadword } from '@/shared/catalog/localize-word';
@@ -57,9 +57,7 @@ export function FeedbackCard({
 
   const noteTexts = mainNotes.filter(({ note }) => note).map(formatTermNote);
   const announcement = [`${heading}.`, clue, ...noteTexts].filter(Boolean).join(' ');
-  useEffect(() => {
-    if (isAnnounced) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement, isAnnounced]);
+  useAnnouncement(isAnnounced ? announcement : null);
 
   return (
     <Card backgroundColor="$tint" gap="$xxs" paddingHorizontal="$md" paddingVertical="$sm">

@@ -1,11 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/ui/icon';
 import { Card } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { useCountdown } from '@/hooks/quiz/use-countdown';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Quiz } from '@/shared/quiz/quiz';
 import { formatCount } from '@/shared/text/format-count';
 import { formatDuration } from '@/shared/time/format-duration';
@@ -17,9 +17,7 @@ export function Countdown({ quiz, stopwatch }: { quiz: Quiz; stopwatch: Stopwatc
   const isLastMinute = minuteCount === 0;
   const color = isLastMinute ? 'dangerText' : 'text';
 
-  useEffect(() => {
-    if (isLastMinute) AccessibilityInfo.announceForAccessibility('Less than a minute left');
-  }, [isLastMinute]);
+  useAnnouncement(isLastMinute ? 'Less than a minute left' : null);
 
   return (
     <Card

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ASSISTANTS_HINT, getVoiceLabel } from '@/components/assistant/assistant-text';
 import { Section } from '@/components/ui/section';
 import { Stepper } from '@/components/ui/stepper';
 import { useSetting } from '@/hooks/use-setting';
@@ -38,7 +39,7 @@ export function PreferenceSections(): ReactElement {
         <SettingChips
           field="defaultProvider"
           title="Assistant"
-          hint="Wren is short and direct. Sage adds roots and examples."
+          hint={ASSISTANTS_HINT}
           options={PROVIDERS}
           getOptionLabel={(provider) => ASSISTANT_NAMES[provider]}
         />
@@ -46,7 +47,7 @@ export function PreferenceSections(): ReactElement {
           field="voice"
           title="Recite voice"
           options={VOICES}
-          getOptionLabel={(voice) => `Voice ${voice}`}
+          getOptionLabel={getVoiceLabel}
         />
         <AiConsentRow />
       </Section>

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { LIMITED_FONT_SCALE, type ColorName } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Icon, type IconName } from './icon';
 import { Card, Row } from './layout';
@@ -16,9 +16,7 @@ interface NoticeLineProps {
 
 /** A message that a screen reader announces when it appears. */
 export function NoticeLine({ message, icon, color, maxFontScale }: NoticeLineProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Row>

@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { StorePurchase } from '@/services/billing/billing';
@@ -28,7 +28,7 @@ export function TransferPrompt({ account, purchases, onClose }: TransferPromptPr
     onClose();
   });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <>

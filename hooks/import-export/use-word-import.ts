@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useListParam } from '@/hooks/my-words/use-list-param';
-import { navigateBack } from '@/hooks/navigation';
+import { getGroupHref, navigateBack } from '@/hooks/navigation';
 import { useDraft } from '@/hooks/use-draft';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import { readImportFile } from '@/shared/import-export/files/read-import-file';
@@ -87,7 +87,7 @@ export function useWordImport(): WordImport {
     overlay.showToast(`Added ${formatCount(catalogWordCount + customWordCount, 'word')}.`);
     const [id] = listIds;
     if (id && id !== targetList?.id && preview.format.type === 'list')
-      router.replace({ pathname: '/group/[type]/[id]', params: { type: 'list', id } });
+      router.replace(getGroupHref({ type: 'list', id }));
     else navigateBack();
   }
 

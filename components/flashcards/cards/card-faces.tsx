@@ -5,10 +5,10 @@ import { LookUpTerms } from '@/components/dictionary/look-up-words';
 import { Text } from '@/components/ui/text';
 import { CardSection } from '@/components/words/entry/card-section';
 import { Headword } from '@/components/words/entry/headword';
+import { NoteSection } from '@/components/words/entry/note-section';
 import { PhoneticLine } from '@/components/words/entry/phonetic-line';
 import { WordLesson } from '@/components/words/entry/word-lesson';
 import { SPACING } from '@/constants/theme';
-import { useWordProgress } from '@/hooks/use-progress';
 import { useWordDetails } from '@/hooks/words/use-word-details';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -23,7 +23,6 @@ export function CardFront({ word }: { word: Word }): ReactElement {
 
 /** Synonyms show only for a word without a mnemonic, so that the card fits a phone. */
 export function CardBack({ word }: { word: Word }): ReactElement {
-  const { note } = useWordProgress(word);
   const { mnemonic } = useWordDetails(word);
   return (
     <View testID="card-back" style={styles.backContent}>
@@ -35,11 +34,7 @@ export function CardBack({ word }: { word: Word }): ReactElement {
           </Text>
         </CardSection>
       )}
-      {note !== '' && (
-        <CardSection title="My note">
-          <Text>{note}</Text>
-        </CardSection>
-      )}
+      <NoteSection word={word} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ProviderChips } from '@/components/assistant/provider-chips';
 import { QuestionInput } from '@/components/assistant/question-input';
@@ -11,7 +11,7 @@ import { LIMITED_FONT_SCALE, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { useAiCall } from '@/hooks/assistant/use-ai-call';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useSetting } from '@/hooks/use-setting';
+import { useSettingOverride } from '@/hooks/use-setting';
 import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
@@ -20,8 +20,7 @@ export function AskBar({ word }: { word: Word }): ReactElement {
   const headword = useHeadword(word);
   const runAiCall = useAiCall();
   const isOnline = useIsOnline();
-  const [defaultProvider] = useSetting('defaultProvider');
-  const [provider, setProvider] = useState(defaultProvider);
+  const [provider, setProvider] = useSettingOverride('defaultProvider');
   const draftKey = QUESTION_DRAFT_PREFIX + word.id;
   const [draft, setDraft] = useDraft(draftKey);
 

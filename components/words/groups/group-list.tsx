@@ -1,22 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { RowList } from '@/components/ui/row-list';
 import { Section } from '@/components/ui/section';
-import { LIMITED_FONT_SCALE } from '@/constants/theme';
+import { ToolbarButton } from '@/components/ui/toolbar-button';
 import type { GroupSection } from '@/shared/words/group-sections';
 import type { WordGroup } from '@/shared/words/word-group';
 
 import { GroupRow } from './group-row';
-
-const BUTTON_PROPS = {
-  tone: 'neutral',
-  size: 'small',
-  isFlexible: true,
-  maxFontScale: LIMITED_FONT_SCALE,
-} as const;
 
 interface GroupItem {
   id: string;
@@ -32,14 +24,8 @@ function renderGroupItem({ group, sectionTitle }: GroupItem): ReactElement {
     <Section title={sectionTitle}>
       {group.list && (
         <Row>
-          <Button
-            {...BUTTON_PROPS}
-            label="New list"
-            icon="add"
-            onPress={() => router.push('/lists/new')}
-          />
-          <Button
-            {...BUTTON_PROPS}
+          <ToolbarButton label="New list" icon="add" onPress={() => router.push('/lists/new')} />
+          <ToolbarButton
             label="Import"
             icon="download-outline"
             onPress={() => router.push('/import')}

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { NoticeLine } from '@/components/ui/notice';
-import { Section } from '@/components/ui/section';
-import { TextField } from '@/components/ui/text-field';
+import { NoticeLine } from './notice';
+import { Section } from './section';
+import { TextField } from './text-field';
 
 type FormFieldProps = ComponentProps<typeof TextField> & { error?: string };
 
