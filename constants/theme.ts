@@ -46,9 +46,9 @@ const DARK_COLORS: ThemeColors = {
 export const THEME_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 export type ThemeName = keyof typeof THEME_COLORS;
 
-export const SPACING = { xxs: 4, xs: 6, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const SPACING = { xxs: 4, xs: 6, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 export const RADII = { sm: 8, md: 12, lg: 20, round: 999 };
-export const DURATIONS_MS = { fast: 140, normal: 240, slow: 420 };
+export const DURATIONS_MS = { fast: 140, normal: 240 };
 
 export const OUTLINE_WIDTH = 2;
 export const RULE_WIDTH = 3;

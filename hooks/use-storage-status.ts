@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array/union';
 import { useStore } from 'zustand';
 
 import { useRuntime } from './use-runtime';
@@ -19,7 +20,7 @@ export function useStorageStatus(): StorageStatusState {
     hasReadFailure: unreadableKeys.some((key) => !reportedKeys.includes(key)),
     dismissReadFailure: () =>
       installation.updateValue({
-        reportedUnreadableKeys: [...new Set([...reportedKeys, ...unreadableKeys])],
+        reportedUnreadableKeys: union(reportedKeys, unreadableKeys),
       }),
   };
 }

@@ -11,7 +11,7 @@ import { getUnsentSingleton } from '@/stores/persistence/synced-collections';
 
 function describeSignOut({ learner }: Account, unsentCount: number): string {
   const hasUnsentClear = getUnsentSingleton(learner.collections.historyClearedAt) !== undefined;
-  const changeCount = unsentCount - Number(hasUnsentClear);
+  const changeCount = hasUnsentClear ? unsentCount - 1 : unsentCount;
   const progressMessage =
     changeCount > 0
       ? `${formatCount(changeCount, 'change')} will wait on this phone until you sign in here again.`

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Card, Column, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { Headword } from '@/components/words/entry/headword';
 import { PronounceButton } from '@/components/words/entry/pronounce-button';
 import { useSaveWord } from '@/hooks/my-words/use-save-word';
@@ -41,13 +40,5 @@ export function DictionaryCard({ entry, sentence }: DictionaryCardProps): ReactE
       <Button label="Add to my words" icon="add" onPress={() => saveWord(customEntry)} />
       <DictionaryCredit />
     </Card>
-  );
-}
-
-export function DictionaryFailure({ onRetry }: { onRetry: () => void }): ReactElement {
-  return (
-    <Notice icon="warning" message="The dictionary couldn't be opened.">
-      <Button label="Try again" tone="neutral" onPress={onRetry} />
-    </Notice>
   );
 }

@@ -8,7 +8,8 @@ import { openWord } from '@/hooks/navigation';
 import type { TermInContext } from '@/shared/dictionary/text-terms';
 
 import { AddTermButton } from './add-term-button';
-import { DictionaryCard, DictionaryFailure } from './dictionary-card';
+import { DictionaryCard } from './dictionary-card';
+import { DictionaryFailure } from './dictionary-failure';
 import { WordCard } from './word-card';
 
 interface LookUpSheetProps extends TermInContext {

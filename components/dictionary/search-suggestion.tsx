@@ -9,7 +9,8 @@ import { openWord } from '@/hooks/navigation';
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { AddTermButton } from './add-term-button';
-import { DictionaryCard, DictionaryFailure } from './dictionary-card';
+import { DictionaryCard } from './dictionary-card';
+import { DictionaryFailure } from './dictionary-failure';
 import { WordCard } from './word-card';
 
 interface SearchSuggestionProps {

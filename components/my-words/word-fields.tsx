@@ -7,7 +7,7 @@ import { FormField } from '@/components/ui/form-field';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import type { WordForm } from '@/hooks/my-words/use-word-form';
+import type { WordFormState } from '@/hooks/my-words/use-word-form';
 import { PARTS_OF_SPEECH } from '@/shared/catalog/word-schema';
 import {
   MAX_HEADWORD_LENGTH,
@@ -16,7 +16,7 @@ import {
 } from '@/shared/my-words/custom-word';
 
 interface WordFieldsProps {
-  form: WordForm;
+  form: WordFormState;
   /** Shown below the headword. */
   children: ReactNode;
 }

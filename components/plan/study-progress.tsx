@@ -2,19 +2,20 @@ import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactElement } from 'react';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { MILLISECONDS_PER_MINUTE } from '@/shared/plan/study-pace';
 import { formatCount } from '@/shared/text/format-count';
 import type { StudyStep } from '@/stores/plan/study-session';
 
 /** Returns `null` for a session without a time limit. */
-export function describeTimeLeft({ context: { remainingMs } }: StudyStep): string | null {
+export function describeSessionTimeLeft({ context: { remainingMs } }: StudyStep): string | null {
   if (remainingMs === Infinity) return null;
   return remainingMs > 0
-    ? `${formatCount(Math.ceil(remainingMs / 60_000), 'minute')} left`
+    ? `${formatCount(Math.ceil(remainingMs / MILLISECONDS_PER_MINUTE), 'minute')} left`
     : 'Almost done';
 }
 
 export function describeRound(step: StudyStep): string {
-  return [`Round ${step.context.session.roundNumber}`, describeTimeLeft(step)]
+  return [`Round ${step.context.session.roundNumber}`, describeSessionTimeLeft(step)]
     .filter(Boolean)
     .join(' · ');
 }

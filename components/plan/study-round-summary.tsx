@@ -12,7 +12,7 @@ import { DefinitionRow } from '@/components/words/entry/definition-row';
 import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import type { StudyStep } from '@/stores/plan/study-session';
 
-import { describeTimeLeft, StudyProgressBar } from './study-progress';
+import { describeSessionTimeLeft, StudyProgressBar } from './study-progress';
 
 export function StudyRoundSummary({
   step,
@@ -36,7 +36,7 @@ export function StudyRoundSummary({
             Round {session.roundNumber} done
           </Text>
           <Text color="$mutedText" textAlign="center">
-            {[score, describeTimeLeft(step)].filter(Boolean).join(' · ')}
+            {[score, describeSessionTimeLeft(step)].filter(Boolean).join(' · ')}
           </Text>
         </Column>
         {missedWords.length > 0 && (

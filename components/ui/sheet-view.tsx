@@ -122,6 +122,7 @@ export function SheetView({ title, onClose, isClosing, children }: SheetViewProp
               <IconButton label="Close" icon="close" onPress={onClose} />
             </Row>
             {children}
+            {/* Covers the controls, so that none is pressed during the closing animation. */}
             {isClosing && <Column collapsable={false} inset={0} position="absolute" />}
           </Column>
         </BottomSheetScrollView>

@@ -8,7 +8,10 @@ type AccountAction = (account: Account) => void;
 
 /** Runs `action` once the account holds the guest's data. Returns a function that cancels it. */
 function runWhenRestored(account: Account, action: AccountAction): (() => void) | undefined {
-  if (!account.sync.getState().isRestoring) return void action(account);
+  if (!account.sync.getState().isRestoring) {
+    action(account);
+    return undefined;
+  }
   const unsubscribe = account.sync.subscribe(({ isRestoring }) => {
     if (isRestoring) return;
     unsubscribe();

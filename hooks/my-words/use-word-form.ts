@@ -9,7 +9,7 @@ import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 
 const EMPTY_ENTRY: CustomEntry = { headword: '', meaning: '', partOfSpeech: null, sentence: '' };
 
-export interface WordForm {
+export interface WordFormState {
   values: CustomEntry;
   /** Another word that the typed headword resolves to. */
   matchingWord: Word | undefined;
@@ -33,7 +33,7 @@ interface WordFormOptions {
 }
 
 /** The form of a custom word. The fields that the learner changes are kept as a draft. */
-export function useWordForm({ initialValues, editedWordId }: WordFormOptions): WordForm {
+export function useWordForm({ initialValues, editedWordId }: WordFormOptions): WordFormState {
   const [draftJson, setDraftJson] = useDraft(
     editedWordId ? `customWord/${editedWordId}` : `newCustomWord/${initialValues.headword}`,
   );

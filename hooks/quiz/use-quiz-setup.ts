@@ -10,7 +10,7 @@ import { listSourceWords } from '@/shared/quiz/quiz-words';
 import type { WordSelection } from '@/shared/words/word-selection';
 import type { QuizSetup } from '@/stores/quiz/quiz-store';
 
-interface QuizSetupForm {
+interface QuizSetupState {
   setup: QuizSetup;
   sourceWordCount: number;
   otherExamWords: readonly Word[];
@@ -18,7 +18,7 @@ interface QuizSetupForm {
   setQuestionCount: (questionCount: number) => void;
 }
 
-export function useQuizSetup({ exam, group }: Omit<WordSelection, 'filter'>): QuizSetupForm {
+export function useQuizSetup({ exam, group }: Omit<WordSelection, 'filter'>): QuizSetupState {
   const catalog = useCatalog();
   const progressView = useProgressView();
   const [filter, setFilter] = useState<QuizSource>('all');

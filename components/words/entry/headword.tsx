@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/text';
-import type { ColorName } from '@/constants/theme';
 import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 
 interface HeadwordProps {
   word: Word;
   variant?: 'display' | 'title';
-  color?: ColorName;
   textAlign?: 'left' | 'center';
 }
 
@@ -16,7 +14,6 @@ interface HeadwordProps {
 export function Headword({
   word,
   variant = 'display',
-  color = 'text',
   textAlign = 'left',
 }: HeadwordProps): ReactElement {
   const headword = useHeadword(word);
@@ -27,7 +24,6 @@ export function Headword({
       role="heading"
       adjustsFontSizeToFit
       numberOfLines={headword.includes(' ') ? 2 : 1}
-      color={`$${color}`}
       textAlign={textAlign}
     >
       {headword}
