@@ -217,6 +217,12 @@ it.each([
   expect(listFormats(runExercises(4, ALL_WORD_IDS))).toEqual(expectedFormats);
 });
 
+it('follows a classification with the cards of its unknown words, with cards only', () => {
+  startDay(0, { isCardsOnly: true });
+
+  expect(runExercises(3, []).map(({ type }) => type)).toEqual(['classification', 'test', 'test']);
+});
+
 it('counts at most 45 s of an hour on one lesson', () => {
   expect(
     capDuration({ type: 'lesson', word: getGreWord(0), missCount: 1, isNew: true }, 3_600_000),

@@ -154,7 +154,10 @@ function selectExamQuestion(context: ExerciseContext, dueWords: Word[]): Exercis
 }
 
 function selectClassification(context: ExerciseContext): Exercise | undefined {
-  const spareMs = context.remainingMs - context.session.retries.length * TEST_DURATION_MS;
+  const retryCount = context.session.retries.length;
+  // With cards only, no lessons fill the retry gap, so one classification would follow another.
+  if (context.isCardsOnly && retryCount > RETRY_GAP) return undefined;
+  const spareMs = context.remainingMs - retryCount * TEST_DURATION_MS;
   if (spareMs <= 0) return undefined;
   const affordableCount = Math.floor(spareMs / (LESSON_DURATION_MS + TEST_DURATION_MS));
   const words = selectNewWords(
