@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, ScrollView, TextInput } from 'react-native';
 
+import { THEME_COLORS } from '@/constants/theme';
 import { enterText, pressControl } from '@/e2e/support/interactions';
 import { renderPracticeQuestion, renderQuestion } from '@/e2e/support/render-question';
 import {
@@ -57,6 +58,14 @@ describe('choices', () => {
     await pressControl("I don't know");
 
     expect(onAnswer).toHaveBeenCalledWith([[]]);
+  });
+
+  it(`shows a neutral heading after "I don't know"`, async () => {
+    await renderPracticeQuestion(AI_QUESTION, { allowsUnknown: true });
+
+    await pressControl("I don't know");
+
+    expect(screen.getByText("Here's the answer")).toHaveStyle({ color: THEME_COLORS.light.text });
   });
 });
 
@@ -234,6 +243,18 @@ it('shows feedback and disables the options in review mode', async () => {
 
   expect(screen.getByText(AI_QUESTION.explanation)).toBeOnTheScreen();
   expect(screen.getByLabelText('tacit')).toBeDisabled();
+});
+
+it('shows Not answered for an empty answer of a timed set', async () => {
+  await renderQuestion({
+    mode: 'review',
+    question: AI_QUESTION,
+    answer: [],
+    footer: null,
+    isTimed: true,
+  });
+
+  expect(screen.getByText('Not answered')).toBeOnTheScreen();
 });
 
 it('links the tested word in its British spelling under UK English', async () => {
