@@ -1,5 +1,6 @@
 import { Platform, type TextInputProps } from 'react-native';
 
+import { expandPhrase } from '@/shared/catalog/phrase-notation';
 import { toWordId } from '@/shared/catalog/word-id';
 
 const ASCII_PATTERN = /^[ -~]*$/;
@@ -14,7 +15,9 @@ export function getSpellingInputProps(expectedText: string): TextInputProps {
     autoCorrect: false,
     importantForAutofill: 'no',
     // A custom word can be in another script.
-    keyboardType: ASCII_PATTERN.test(toWordId(expectedText)) ? latinKeyboardType : 'default',
+    keyboardType: ASCII_PATTERN.test(toWordId(expandPhrase(expectedText)))
+      ? latinKeyboardType
+      : 'default',
     spellCheck: false,
     textContentType: 'none',
   };

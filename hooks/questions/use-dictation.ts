@@ -4,6 +4,7 @@ import { useServices } from '@/hooks/use-runtime';
 import { useScreenSound } from '@/hooks/use-screen-sound';
 import { useSetting } from '@/hooks/use-setting';
 import { createDeviceSpeaker } from '@/services/speech/device-speaker';
+import { expandPhrase } from '@/shared/catalog/phrase-notation';
 
 const SPEECH_RATES = { normal: 0.9, slow: 0.5 };
 type Speed = keyof typeof SPEECH_RATES;
@@ -18,7 +19,7 @@ export function useDictation(text: string, playsOnMount: boolean): (speed: Speed
     const rate = SPEECH_RATES[speed];
     playSound(async (signal) => {
       const speaker = await createDeviceSpeaker(speech, { voice: 1, accent, rate });
-      await speaker.speakText(text, signal);
+      await speaker.speakText(expandPhrase(text), signal);
     });
   }
 

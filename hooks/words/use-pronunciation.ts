@@ -2,6 +2,7 @@ import { useServices } from '@/hooks/use-runtime';
 import { useScreenSound, type SoundOptions } from '@/hooks/use-screen-sound';
 import { useSetting } from '@/hooks/use-setting';
 import { pronounceWord } from '@/services/speech/pronounce-word';
+import { expandPhrase } from '@/shared/catalog/phrase-notation';
 import type { Word } from '@/shared/catalog/word-schema';
 
 /** Returns a function that plays the pronunciation of `word`. */
@@ -9,5 +10,8 @@ export function usePronunciation(word: Word, options?: SoundOptions): () => void
   const services = useServices();
   const { playSound } = useScreenSound(options);
   const [accent] = useSetting('accent');
-  return () => playSound((signal) => pronounceWord(services, word, accent, signal));
+  return () => {
+    const spokenWord = { ...word, headword: expandPhrase(word.headword) };
+    playSound((signal) => pronounceWord(services, spokenWord, accent, signal));
+  };
 }

@@ -63,3 +63,40 @@ describe('typed parts', () => {
     expect(gradeAnswer(question, [['rry']]).credit).toBe(0.5);
   });
 });
+
+describe('a typed phrase', () => {
+  const isAccepted = (headword: string, typedText: string): boolean =>
+    gradeAnswer(createQuestion({ correctAnswers: [headword] }), [[typedText]]).isCorrect;
+
+  it.each([
+    ['take sth into account', 'take something into account'],
+    ['take sth into account', 'take into account'],
+    ['take something into account', 'take sth. into account'],
+    ['accuse sb. of sth.', 'accuse somebody of something'],
+    ['accuse sb. of sth.', 'accuse someone of sth'],
+    ['not only... but also', 'not only but also'],
+    ['not only…but also', 'not only, but also'],
+    ['play a (key) role in', 'play a key role in'],
+    ['play a (key) role in', 'play a role in'],
+    ['play a (key) role in', 'play a (key) role in'],
+    ['depend on/upon sb/sth', 'depend upon something'],
+    ['make up one’s mind', 'make up your mind'],
+    ['How come?', 'how come'],
+    ['toward(s)', 'towards'],
+    ['...', '...'],
+  ])('accepts %j typed as %j', (headword, typedText) => {
+    expect(isAccepted(headword, typedText)).toBe(true);
+  });
+
+  it.each([
+    ['accuse sb. of sth.', 'accuse something of somebody'],
+    ['play a (key) role in', 'play a key role'],
+    ['something else', 'else'],
+    ['km/h', 'km'],
+    ['C++', 'C'],
+    ['?', ''],
+    ['(sic)', ''],
+  ])('rejects %j typed as %j', (headword, typedText) => {
+    expect(isAccepted(headword, typedText)).toBe(false);
+  });
+});

@@ -1,3 +1,4 @@
+import { expandPhrase, listPhraseReadings } from '@/shared/catalog/phrase-notation';
 import { toWordId } from '@/shared/catalog/word-id';
 
 import type { Answer, Question, QuestionPart } from './question';
@@ -12,13 +13,24 @@ export interface Grade {
   wordResults: { wordId: string; isCorrect: boolean }[];
 }
 
-/** Ignores case, accents, apostrophes and surrounding spaces, and treats a hyphen as a space. */
+const PUNCTUATION = /[.,;:!?"“”]/g;
+
+/** Expands a phrase's notation, drops case, accents and punctuation, and treats a hyphen as a space. */
+export function normalizeSpelling(text: string): string {
+  const letters = expandPhrase(text).replace(PUNCTUATION, '');
+  // A headword of punctuation alone must not equal an empty answer.
+  return (toWordId(letters) || text.trim()).replaceAll('-', ' ');
+}
+
 export function isSameSpelling(left: string, right: string): boolean {
-  return toWordId(left) === toWordId(right);
+  return normalizeSpelling(left) === normalizeSpelling(right);
 }
 
 function gradePart({ options, correctAnswers }: QuestionPart, given: string[]): boolean {
-  if (!options) return correctAnswers.some((correct) => isSameSpelling(correct, given[0] ?? ''));
+  if (!options) {
+    const readings = correctAnswers.flatMap((text) => [text, ...listPhraseReadings(text)]);
+    return readings.some((reading) => isSameSpelling(reading, given[0] ?? ''));
+  }
   return (
     given.length === correctAnswers.length &&
     correctAnswers.every((correct) => given.includes(correct))

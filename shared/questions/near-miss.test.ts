@@ -34,3 +34,9 @@ test('compares with the closest spelling', () => {
     'One letter is missing',
   );
 });
+
+test('compares with the readings of a phrase', () => {
+  expect(findNearMiss('acuse someone of something', ['accuse sb. of sth.'])?.summary).toBe(
+    'One letter is missing',
+  );
+});

@@ -1,4 +1,6 @@
-import { toWordId } from '@/shared/catalog/word-id';
+import { listPhraseReadings } from '@/shared/catalog/phrase-notation';
+
+import { normalizeSpelling } from './grade-answer';
 
 /** How many letters of the typed and of the expected spelling each edit covers. */
 const EDIT_TYPES = [
@@ -61,14 +63,11 @@ function alignLetters(
   return undefined;
 }
 
-function normalizeSpelling(text: string): string {
-  return toWordId(text).replaceAll('-', ' ');
-}
-
 /** Compares `typedText` with the closest of `spellings`. Returns `undefined` if it is equal to it or far from it. */
 export function findNearMiss(typedText: string, spellings: string[]): NearMiss | undefined {
   const findAlignment = (maxEditCount: number, minLength: number): Alignment | undefined =>
     spellings
+      .flatMap(listPhraseReadings)
       .filter((spelling) => spelling.length >= minLength)
       .map((spelling) =>
         alignLetters(normalizeSpelling(typedText), normalizeSpelling(spelling), maxEditCount),
