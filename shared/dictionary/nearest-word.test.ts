@@ -13,6 +13,13 @@ describe('findNearestWord', () => {
     expect(findNearestWord(bundledCatalog, term)?.id).toBe(expectedId);
   });
 
+  it.each([
+    ['obsequius', 'obsequious', 'obsequies'],
+    ['caprcious', 'capricious', 'capacious'],
+  ])('corrects %s to %s, which is studied before the equally near %s', (term, expectedId) => {
+    expect(findNearestWord(bundledCatalog, term)?.id).toBe(expectedId);
+  });
+
   it.each(['', 'vez', 'zzzzzzzz', '.*', '猫'])('returns undefined for "%s"', (term) => {
     expect(findNearestWord(bundledCatalog, term)).toBeUndefined();
   });

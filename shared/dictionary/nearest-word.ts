@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { distance } from 'fastest-levenshtein';
 
 import type { Catalog } from '@/shared/catalog/catalog';
@@ -21,22 +22,34 @@ function listTranspositions(termId: string): string[] {
   );
 }
 
-/** Returns the word that `term` is a near misspelling of. Of equally near words, the first from A to Z wins. */
-export function findNearestWord(catalog: Catalog, term: string): Word | undefined {
-  const termId = toWordId(term);
+export function countTypingErrors(termId: string, spelling: string): number {
+  const editCount = distance(termId, spelling);
+  return editCount === 2 && listTranspositions(termId).includes(spelling) ? 1 : editCount;
+}
+
+function listNearestWords(catalog: Catalog, termId: string): Word[] {
   let maxDistance = getMaxDistance(termId.length);
-  let nearestWord: Word | undefined;
+  let nearestWords: Word[] = [];
   for (const word of catalog.listWords(null)) {
     const sortKey = getSortKey(word);
     if (Math.abs(sortKey.length - termId.length) > maxDistance) continue;
     // A misspelling rarely differs at both ends, and this check is much faster than `distance`.
     if (sortKey[0] !== termId[0] && !sortKey.endsWith(termId.slice(-2))) continue;
-    const editCount = distance(termId, sortKey);
-    const wordDistance =
-      editCount === 2 && listTranspositions(termId).includes(sortKey) ? 1 : editCount;
+    const wordDistance = countTypingErrors(termId, sortKey);
     if (wordDistance > maxDistance) continue;
-    nearestWord = word;
-    maxDistance = wordDistance - 1;
+    nearestWords = wordDistance < maxDistance ? [word] : [...nearestWords, word];
+    maxDistance = wordDistance;
   }
-  return nearestWord;
+  return nearestWords;
+}
+
+/** A custom word is not in the study order, so its index of -1 puts it first. */
+function getStudyRank(catalog: Catalog, word: Word): number {
+  return word.isBonus ? Number.MAX_SAFE_INTEGER : catalog.listStudyOrder(null).indexOf(word);
+}
+
+/** Returns the word that `term` is a near misspelling of. Of equally near words, the first in study order wins. */
+export function findNearestWord(catalog: Catalog, term: string): Word | undefined {
+  const words = listNearestWords(catalog, toWordId(term));
+  return words.length > 1 ? minBy(words, (word) => getStudyRank(catalog, word)) : words[0];
 }
