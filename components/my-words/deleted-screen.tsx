@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -10,11 +11,15 @@ import { Screen } from '@/components/ui/screen';
 import { navigateBack } from '@/hooks/navigation';
 import { useLearnerStores } from '@/hooks/use-runtime';
 
-/** Offers Undo if `wordId` is a deleted custom word. */
+/** Offers Undo if `wordId` is a deleted custom word, and opens its replacement if it has one. */
 export function MissingWordScreen({ wordId }: { wordId: string }): ReactElement {
   const { collections, myWords } = useLearnerStores();
   const record = useStore(collections.customWords, ({ records }) => records.get(wordId));
   if (!record) return <NotFoundScreen subject="word" />;
+  if (record.replacement)
+    return (
+      <Redirect href={{ pathname: '/word/[id]', params: { id: record.replacement.wordId } }} />
+    );
   return (
     <DeletedScreen
       title="Word"

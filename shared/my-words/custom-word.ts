@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { EXAM_CODES } from '@/shared/catalog/exams';
 import { toWordId, wordIdSchema } from '@/shared/catalog/word-id';
 import { PARTS_OF_SPEECH, type Word } from '@/shared/catalog/word-schema';
+import { joinNotes } from '@/shared/progress/note-merge';
 import { createFieldTimestampsSchema, mergeFields } from '@/shared/sync/field-merge';
-import { createTextSchema } from '@/shared/text/text-schema';
+import { createTextSchema, truncateText } from '@/shared/text/text-schema';
 import { timestampSchema } from '@/shared/time/timestamp';
 
 export const MAX_HEADWORD_LENGTH = 100;
@@ -22,12 +23,40 @@ export const customEntrySchema = z.object({
 });
 export type CustomEntry = z.infer<typeof customEntrySchema>;
 
-const MERGED_FIELDS = ['headword', 'meaning', 'partOfSpeech', 'sentence', 'isDeleted'] as const;
+export const ENTRY_TEXT_FIELDS = ['meaning', 'sentence'] as const;
+const MAX_TEXT_LENGTHS = { meaning: MAX_MEANING_LENGTH, sentence: MAX_SENTENCE_LENGTH };
+
+/** Returns a text that contains `field` of both entries, as far as it fits. */
+export function joinEntryTexts(
+  field: (typeof ENTRY_TEXT_FIELDS)[number],
+  first: CustomEntry,
+  second: CustomEntry,
+): string {
+  return truncateText(joinNotes(first[field], second[field]), MAX_TEXT_LENGTHS[field]).trim();
+}
+
+/** `meaning` and `sentence` are the replaced word's when it was replaced, so a difference is an unseen edit. */
+const replacementSchema = z.object({
+  wordId: wordIdSchema,
+  meaning: customEntrySchema.shape.meaning,
+  sentence: customEntrySchema.shape.sentence,
+});
+
+const MERGED_FIELDS = [
+  'headword',
+  'meaning',
+  'partOfSpeech',
+  'sentence',
+  'isDeleted',
+  'replacement',
+] as const;
 
 export const customWordSchema = customEntrySchema.extend({
   id: wordIdSchema,
   /** A deleted word keeps its progress, so that it can be added again. */
   isDeleted: z.boolean(),
+  /** Set if the word was deleted by a change of its headword. Ignored unless `isDeleted` is true. */
+  replacement: replacementSchema.nullish(),
   updatedAt: timestampSchema,
   fieldUpdatedAt: createFieldTimestampsSchema(MERGED_FIELDS),
 });

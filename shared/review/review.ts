@@ -1,3 +1,4 @@
+import MurmurHash3 from 'imurmurhash';
 import { z } from 'zod';
 
 import { uuidSchema } from '@/shared/api/uuid';
@@ -34,6 +35,16 @@ export function mergeReviews(left: Review, right: Review): Review {
     compareStrings(left.reviewedAt, right.reviewedAt) ||
     compareValues({ ...left, isUndone }, { ...right, isUndone });
   return { ...(comparison <= 0 ? left : right), isUndone };
+}
+
+/** The copy's ID is a hash of `review.id` and `wordId`, so the copies of two devices merge into one. */
+export function copyReview(review: Review, wordId: string): Review {
+  const id = [1, 2, 3, 4]
+    .map((seed) => MurmurHash3(`${review.id}/${wordId}`, seed).result())
+    .map((hash) => hash.toString(16).padStart(8, '0'))
+    .join('')
+    .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  return { ...review, id, wordId };
 }
 
 export function mapReviewTimestamps(review: Review, mapTimestamp: TimestampMapper): Review {

@@ -1,24 +1,14 @@
-import {
-  MAX_MEANING_LENGTH,
-  MAX_SENTENCE_LENGTH,
-  type CustomEntry,
-} from '@/shared/my-words/custom-word';
+import { joinEntryTexts, type CustomEntry } from '@/shared/my-words/custom-word';
 import { createMemberRecord, getListMemberId } from '@/shared/my-words/word-list';
-import { joinNotes } from '@/shared/progress/note-merge';
-import { truncateText } from '@/shared/text/text-schema';
 import type { LearnerStores } from '@/stores/learner-stores';
 import { listRecords } from '@/stores/persistence/record-store';
-
-function joinTexts(first: string, second: string, maxLength: number): string {
-  return truncateText(joinNotes(first, second), maxLength).trim();
-}
 
 function joinEntries(account: CustomEntry, guest: CustomEntry): CustomEntry {
   return {
     headword: account.headword,
-    meaning: joinTexts(account.meaning, guest.meaning, MAX_MEANING_LENGTH),
+    meaning: joinEntryTexts('meaning', account, guest),
     partOfSpeech: account.partOfSpeech ?? guest.partOfSpeech,
-    sentence: joinTexts(account.sentence, guest.sentence, MAX_SENTENCE_LENGTH),
+    sentence: joinEntryTexts('sentence', account, guest),
   };
 }
 

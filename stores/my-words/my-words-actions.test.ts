@@ -92,6 +92,6 @@ describe('editCustomWord with a new headword', () => {
     await changeHeadword('hygge', 'higge');
 
     const reviews = await listStoredReviews(device);
-    expect(reviews.filter(({ wordId }) => wordId === 'higge')).toHaveLength(1);
+    expect(reviews.filter(({ isUndone }) => !isUndone)).toMatchObject([{ wordId: 'higge' }]);
   });
 });

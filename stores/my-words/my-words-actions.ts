@@ -4,22 +4,16 @@ import {
   toCustomWordId,
   type CustomEntry,
 } from '@/shared/my-words/custom-word';
-import { createMemberRecord, MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
-import { selectAddedProgress } from '@/shared/progress/added-progress';
+import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
 import { joinNotes } from '@/shared/progress/note-merge';
 import { MAX_STORED_NOTE_LENGTH } from '@/shared/progress/word-progress';
 import { truncateText } from '@/shared/text/text-schema';
 import type { LearnerStores } from '@/stores/learner-stores';
-import { listRecords } from '@/stores/persistence/record-store';
+
+import { appendToNote, moveWordData } from './move-word-data';
 
 /** A new custom word, or an existing word with the sentence in which the learner met it. */
 export type WordToSave = CustomEntry | { word: Word; sentence: string };
-
-function appendToNote({ progress }: LearnerStores, wordId: string, text: string): void {
-  const { note } = progress.getState().getProgress(wordId);
-  const joinedNote = joinNotes(note, text);
-  if (joinedNote !== note) progress.changeProgress(wordId, { note: joinedNote });
-}
 
 /** Saves `entry` as a custom word. A catalog entry would hide it, so that entry's note gets its text. */
 function saveEntry(learner: LearnerStores, entry: CustomEntry): void {
@@ -58,35 +52,6 @@ export function saveWord(
   return getWordId(input);
 }
 
-/** Adds the marks, note, reviews and lists of `sourceId` to `targetId`. Both review logs must be loaded. */
-function copyWordData(learner: LearnerStores, sourceId: string, targetId: string): void {
-  const { services, collections, clock, progress, reviews } = learner;
-  const { getProgress } = progress.getState();
-  progress.changeProgress(
-    targetId,
-    selectAddedProgress(getProgress(sourceId), getProgress(targetId)),
-  );
-
-  const log = listRecords(collections.reviews);
-  // A headword that is changed back already has the reviews from before the first change.
-  const targetTimestamps = new Set(
-    log.filter(({ wordId }) => wordId === targetId).map(({ reviewedAt }) => reviewedAt),
-  );
-  collections.reviews.saveRecords(
-    log
-      .filter(({ wordId, reviewedAt }) => wordId === sourceId && !targetTimestamps.has(reviewedAt))
-      .map((review) => ({ ...review, id: services.createUuid(), wordId: targetId })),
-  );
-  reviews.replayLogs([targetId]);
-
-  const timestamp = clock.issueTimestamp();
-  collections.listMembers.saveRecords(
-    listRecords(collections.listMembers)
-      .filter(({ wordId, isDeleted }) => wordId === sourceId && !isDeleted)
-      .map((member) => createMemberRecord({ ...member, wordId: targetId }, timestamp)),
-  );
-}
-
 /** Replaces the text of the custom word `wordId`, and returns its ID, which follows the headword. */
 export async function editCustomWord(
   learner: LearnerStores,
@@ -100,9 +65,9 @@ export async function editCustomWord(
   }
   await learner.reviews.loadLogs([wordId, newWordId]);
   learner.database.runTransaction(() => {
-    copyWordData(learner, wordId, newWordId);
+    learner.myWords.replaceCustomWord(wordId, newWordId);
+    moveWordData(learner, { sourceId: wordId, targetId: newWordId });
     saveEntry(learner, entry);
-    learner.myWords.setCustomWordDeleted(wordId, true);
   });
   return newWordId;
 }

@@ -17,8 +17,10 @@ export interface MyWordsStore {
   /** Adds or replaces the words with these headwords, and returns their IDs. */
   saveCustomWords: (entries: readonly CustomEntry[]) => string[];
   /** Writes only the fields that differ, so that another device's edit of the others is kept. */
-  changeCustomWord: (wordId: string, entry: CustomEntry) => void;
+  changeCustomWord: (wordId: string, entry: Partial<CustomEntry>) => void;
   setCustomWordDeleted: (wordId: string, isDeleted: boolean) => void;
+  /** Deletes the word, and records that its data belongs to `replacementId`. */
+  replaceCustomWord: (wordId: string, replacementId: string) => void;
   /** Returns the custom words among `wordIds` for an AI request. A retry can name a deleted one. */
   listRequestWords: (wordIds: readonly string[]) => RequestWord[];
   /** Returns the new list's ID. */
@@ -55,8 +57,19 @@ export function createMyWordsStore({ services, collections, clock }: LearnerCont
     },
     setCustomWordDeleted(wordId, isDeleted) {
       const record = customWords.getState().records.get(wordId);
-      if (record)
-        customWords.saveRecords([changeFields(record, { isDeleted }, clock.issueTimestamp())]);
+      if (!record) return;
+      const changes = { isDeleted, replacement: null };
+      customWords.saveRecords([changeFields(record, changes, clock.issueTimestamp())]);
+    },
+    replaceCustomWord(wordId, replacementId) {
+      const record = customWords.getState().records.get(wordId);
+      if (!record) return;
+      const { meaning, sentence } = record;
+      const changes = {
+        isDeleted: true,
+        replacement: { wordId: replacementId, meaning, sentence },
+      };
+      customWords.saveRecords([changeFields(record, changes, clock.issueTimestamp())]);
     },
     listRequestWords: (wordIds) =>
       wordIds

@@ -7,6 +7,7 @@ import { throwIfSessionEnded, type AccountContext } from '@/stores/account/accou
 import { mergeGuestData } from '@/stores/account/merge-guest-data';
 import { createDerivedStore, type ReadonlyStore } from '@/stores/readonly-store';
 
+import { moveReplacedWords } from './move-replaced-words';
 import { pullNextPage } from './pull-changes';
 import { countHeldChanges, pushChanges } from './push-changes';
 
@@ -77,6 +78,7 @@ export function createSyncStore(context: AccountContext): SyncStore {
     throwIfSessionEnded(context);
     // A long restore on a bad connection must not back off while it is still getting pages.
     while ((await pullNextPage(context)).hasMore) activity.setState({ failureCount: 0 });
+    await moveReplacedWords(context);
     await mergeGuestData(context);
     throwIfSessionEnded(context);
     syncState.updateValue({ isRestored: true });
