@@ -5,6 +5,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { NoteField } from '@/components/words/detail/note-field';
+import { useWordProgress } from '@/hooks/use-progress';
 import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 
@@ -12,7 +14,9 @@ import { UnlockSheet } from './unlock-sheet';
 
 export function LockedWordScreen({ word }: { word: Word }): ReactElement {
   const headword = useHeadword(word);
-  const [isSheetOpen, setIsSheetOpen] = useState(true);
+  const hasNote = useWordProgress(word).note !== '';
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(!hasNote);
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
@@ -20,6 +24,9 @@ export function LockedWordScreen({ word }: { word: Word }): ReactElement {
       <Header title="Bonus word" left={<BackButton />} />
       <EmptyState title={headword} hint="This rare word is still locked.">
         <Button label="Unlock this word" onPress={() => setIsSheetOpen(true)} />
+        {(hasNote || isEditingNote) && (
+          <NoteField word={word} isFocused={isEditingNote} onFocusChange={setIsEditingNote} />
+        )}
       </EmptyState>
       {isSheetOpen && <UnlockSheet word={word} onUnlocked={closeSheet} onClose={closeSheet} />}
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { NoteSection } from '@/components/words/entry/note-section';
 import { useOpenUpgrades } from '@/hooks/upgrades/use-open-upgrades';
 import { useWordUnlock } from '@/hooks/upgrades/use-word-unlock';
 import { useWordProgress } from '@/hooks/use-progress';
@@ -29,6 +30,7 @@ export function UnlockSheet({ word, onUnlocked, onClose }: UnlockSheetProps): Re
         <Text fontFamily="$heavy">{headword}</Text> is a rare word. Unlock it to see what it means
         and add it to your flashcards and quizzes.
       </Text>
+      <NoteSection word={word} />
       <Button
         label={isAdFree ? 'Unlock' : 'Watch ad to unlock'}
         icon={isAdFree ? 'lock-open' : 'play'}

@@ -5,6 +5,7 @@ import { Card, Column, Row } from '@/components/ui/layout';
 import { NoticeLine } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { Headword } from '@/components/words/entry/headword';
+import { NoteSection } from '@/components/words/entry/note-section';
 import { PhoneticLine } from '@/components/words/entry/phonetic-line';
 import { PronounceButton } from '@/components/words/entry/pronounce-button';
 import { Translation } from '@/components/words/entry/translation';
@@ -32,6 +33,7 @@ export function WordCard({ word, term, sentence, onOpen }: WordCardProps): React
       <Card>
         <Headword word={word} variant="title" />
         <Text color="$mutedText">This is a bonus word. Unlock it to see its meaning.</Text>
+        <NoteSection word={word} />
         <Button label="Open word" icon="lock-closed" tone="neutral" onPress={onOpen} />
       </Card>
     );

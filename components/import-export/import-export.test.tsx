@@ -59,6 +59,12 @@ it('imports into the list that opened the screen', async () => {
   expect(screen.getByLabelText(/^abate/)).toBeOnTheScreen();
 });
 
+it('says that a locked word is not studied', async () => {
+  await pasteList('abate\tamainar\napricity\tsol de invierno');
+
+  expect(screen.getByText(/^1 bonus word will stay out of your plan/)).toBeOnTheScreen();
+});
+
 it('accepts a suggested spelling', async () => {
   await pasteList('abate\nsustainible');
 

@@ -17,6 +17,7 @@ import { findListByName, MAX_LIST_NAME_LENGTH } from '@/shared/my-words/word-lis
 import { formatNumber } from '@/shared/text/format-count';
 
 import { LayoutControls } from './layout-controls';
+import { LockedItemsNotice } from './locked-items-notice';
 
 interface PreviewSummaryProps {
   wordImport: WordImport;
@@ -35,13 +36,16 @@ export function PreviewSummary({
   const { list } = settings;
 
   const statistics = (
-    <StatisticGrid
-      statistics={[
-        { label: 'In Wordlark', value: formatNumber(counts.catalogWordCount) },
-        { label: 'Your own', value: formatNumber(counts.customWordCount) },
-        { label: 'To check', value: formatNumber(counts.toCheckCount) },
-      ]}
-    />
+    <>
+      <StatisticGrid
+        statistics={[
+          { label: 'In Wordlark', value: formatNumber(counts.catalogWordCount) },
+          { label: 'Your own', value: formatNumber(counts.customWordCount) },
+          { label: 'To check', value: formatNumber(counts.toCheckCount) },
+        ]}
+      />
+      <LockedItemsNotice items={preview.items} />
+    </>
   );
   if (preview.format.type === 'export') {
     return (

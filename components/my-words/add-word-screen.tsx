@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LockedWordNotice } from '@/components/bonus/locked-word-notice';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -49,6 +50,7 @@ export function AddWordScreen(): ReactElement {
             title={matchingWord.isCustom ? 'Already one of your words' : 'Already in Wordlark'}
           >
             <WordRow word={matchingWord} detail={matchingWord.definitions[0]} />
+            <LockedWordNotice word={matchingWord} />
             <Button label="Add this entry" onPress={() => saveExistingWord(matchingWord)} />
             <Text variant="caption">Anything you write below joins its note.</Text>
           </Section>

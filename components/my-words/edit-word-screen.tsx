@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { LockedWordNotice } from '@/components/bonus/locked-word-notice';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { Notice, NoticeLine } from '@/components/ui/notice';
 import { TextButton } from '@/components/ui/text-button';
@@ -48,6 +49,7 @@ function EditWordForm({ word }: { word: Word }): ReactElement {
         {duplicate && !duplicate.isCustom && (
           <Notice message="Wordlark has this word. Your progress will move to its entry, and your meaning to its note." />
         )}
+        {duplicate && <LockedWordNotice word={duplicate} />}
       </WordFields>
       {form.hasDraft && <TextButton label="Discard changes" onPress={form.clearDraft} />}
     </FormScreen>

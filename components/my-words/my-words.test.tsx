@@ -6,7 +6,7 @@ import { renderApp } from '@/e2e/support/render-app';
 import { createEntry } from '@/e2e/support/test-custom-words';
 import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
 import { MY_WORDS_LIST_ID } from '@/shared/my-words/word-list';
-import { saveWord } from '@/stores/my-words/my-words-actions';
+import { editCustomWord, saveWord } from '@/stores/my-words/my-words-actions';
 
 let device: TestDevice;
 
@@ -46,6 +46,22 @@ describe('Add a word', () => {
     expect(listRenderedWordIds()).toEqual(['belie', 'hygge']);
   });
 
+  it('says that a locked word is not studied', async () => {
+    await enterText('Word or phrase', 'apricity');
+
+    expect(screen.getByText(/stays out of your plan/)).toBeOnTheScreen();
+  });
+
+  it('shows the typed meaning of a locked word without an ad', async () => {
+    await enterText('Word or phrase', 'apricity');
+    await enterText('Meaning', 'sol de invierno');
+    await pressControl('Save');
+
+    await pressControl('apricity, Bonus word, locked');
+
+    expect(screen.getByText('sol de invierno')).toBeOnTheScreen();
+  });
+
   it('requires a meaning', async () => {
     await enterText('Word or phrase', '猫');
 
@@ -75,6 +91,16 @@ it('replaces Word Detail after a change of the headword', async () => {
   expect(await screen.findByRole('heading', { name: 'hyggelig' })).toBeOnTheScreen();
   await pressControl('Back');
   expect(listRenderedWordIds()).toEqual(['hyggelig']);
+});
+
+it("opens the corrected word from the old spelling's address", async () => {
+  await accessStoredData(device, (learner) =>
+    editCustomWord(learner, 'hygge', createEntry('hyggelig')),
+  );
+
+  await renderApp(device, '/word/hygge');
+
+  expect(screen.getByRole('heading', { name: 'hyggelig' })).toBeOnTheScreen();
 });
 
 it('restores a deleted word with Undo', async () => {
