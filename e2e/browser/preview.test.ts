@@ -38,41 +38,46 @@ async function openMonitoredPage(
   return { page, consoleErrors };
 }
 
-describe.each([
-  { viewport: SMALL_PHONE, fontScale: 2, colorScheme: 'dark', providerName: 'Google' },
-  { viewport: LARGE_PHONE, fontScale: 1, colorScheme: 'light', providerName: 'Apple' },
-] as const)(
-  'every $colorScheme screen at $viewport.width pt with font scale $fontScale',
-  ({ viewport, fontScale, colorScheme, providerName }) => {
-    let page: Page;
-    let consoleErrors: string[];
-    let audit: ScreenAudit;
+describe('every screen', () => {
+  const DISPLAYS = [
+    { viewport: SMALL_PHONE, fontScale: 2, colorScheme: 'dark', providerName: 'Google' },
+    { viewport: LARGE_PHONE, fontScale: 1, colorScheme: 'light', providerName: 'Apple' },
+  ] as const;
+  type Display = (typeof DISPLAYS)[number];
+  const auditByDisplay = new Map<Display, ScreenAudit & { consoleErrors: string[] }>();
 
-    beforeAll(async () => {
-      ({ page, consoleErrors } = await openMonitoredPage({ viewport, colorScheme }));
-      await installDisplayTools(page, fontScale);
-      audit = await auditEveryScreen(page, providerName);
-    }, AUDIT_TIMEOUT_MS);
+  async function auditDisplay(display: Display): Promise<void> {
+    const { viewport, fontScale, colorScheme, providerName } = display;
+    const { page, consoleErrors } = await openMonitoredPage({ viewport, colorScheme });
+    await installDisplayTools(page, fontScale);
+    auditByDisplay.set(display, { ...(await auditEveryScreen(page, providerName)), consoleErrors });
+    await page.close();
+  }
 
-    afterAll(() => page.close());
+  // An audit mostly waits for animations, so both run at once, each with its own account.
+  beforeAll(() => Promise.all(DISPLAYS.map(auditDisplay)), AUDIT_TIMEOUT_MS);
 
-    it('gives each control a role, a name and a 44 pt target', () => {
-      expect(audit.controlViolations).toEqual([]);
-    });
+  describe.each(DISPLAYS)(
+    'in the $colorScheme theme at $viewport.width pt with font scale $fontScale',
+    (display) => {
+      it('gives each control a role, a name and a 44 pt target', () => {
+        expect(auditByDisplay.get(display)?.controlViolations).toEqual([]);
+      });
 
-    it('clips no text', () => {
-      expect(audit.clippedTexts).toEqual([]);
-    });
+      it('clips no text', () => {
+        expect(auditByDisplay.get(display)?.clippedTexts).toEqual([]);
+      });
 
-    it('draws each text with a contrast of at least 4.5', () => {
-      expect(audit.lowContrastTexts).toEqual([]);
-    });
+      it('draws each text with a contrast of at least 4.5', () => {
+        expect(auditByDisplay.get(display)?.lowContrastTexts).toEqual([]);
+      });
 
-    it('logs no console error', () => {
-      expect(consoleErrors).toEqual([]);
-    });
-  },
-);
+      it('logs no console error', () => {
+        expect(auditByDisplay.get(display)?.consoleErrors).toEqual([]);
+      });
+    },
+  );
+});
 
 describe('a guest on Home', () => {
   let page: Page;

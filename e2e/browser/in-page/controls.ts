@@ -2,7 +2,7 @@ import { listVisibleElements } from './elements';
 
 const MIN_TARGET_SIZE = 44;
 const ROLE_SELECTOR =
-  'input, textarea, [role=button], [role=link], [role=radio], [role=slider], [role=switch], [role=tab]';
+  'input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=slider], [role=switch], [role=tab]';
 /** React Native Web makes each enabled Pressable focusable, with or without a role. */
 const CONTROL_SELECTOR = `${ROLE_SELECTOR}, [tabindex="0"]`;
 

@@ -14,7 +14,7 @@ export async function visitAssistant(page: Page, captureScreen: CaptureScreen): 
   await clickControl(page, 'Report answer');
   await captureScreen('report');
   await clickControl(page, 'Close');
-  await page.route('**/ai/ask', (route) => route.abort(), { times: 1 });
+  await page.route('**/ai/ask', (route) => route.abort('internetdisconnected'), { times: 1 });
   await page.getByRole('textbox', { name: 'Your question' }).last().fill('Why?');
   await clickControl(page, 'Send');
   await page.getByLabel('Retry').waitFor();

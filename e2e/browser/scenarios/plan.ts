@@ -41,6 +41,8 @@ export async function visitStudy(page: Page, captureScreen: CaptureScreen): Prom
   await captureScreen('study-lesson');
   await studyUntil(page, 'Once more');
   await captureScreen('study-repeated-lesson');
+  await studyUntil(page, 'Round 1 done');
+  await captureScreen('study-round-summary');
   await clickControl(page, 'Finish later');
   await captureScreen('home');
 
@@ -53,8 +55,6 @@ export async function visitStudy(page: Page, captureScreen: CaptureScreen): Prom
   await captureScreen('study-front');
   await clickControl(page, 'Show meaning');
   await captureScreen('study-back');
-  await studyUntil(page, 'Round 1 done');
-  await captureScreen('study-round-summary');
   await studyUntil(page, 'Well done');
   await captureScreen('study-summary');
   await page.goto('/');

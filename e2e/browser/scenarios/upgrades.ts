@@ -26,6 +26,6 @@ export async function visitUpgrades(page: Page, captureScreen: CaptureScreen): P
   await page.getByRole('dialog').waitFor();
   await captureScreen('ai-limit');
   await clickControl(page, "I'll wait");
-  await captureScreen('ask-failed');
+  await captureScreen('ask-over-limit');
   await page.goto('/');
 }
