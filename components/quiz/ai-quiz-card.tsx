@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useStartAiQuiz } from '@/hooks/quiz/use-start-ai-quiz';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useAccount } from '@/hooks/use-runtime';
-import { useSettingOverride } from '@/hooks/use-setting';
+import { useSetting, useSettingOverride } from '@/hooks/use-setting';
 import type { QuizSetup } from '@/stores/quiz/quiz-store';
 
 interface AiQuizCardProps {
@@ -21,6 +21,7 @@ export function AiQuizCard({ setup, isDisabled }: AiQuizCardProps): ReactElement
   const account = useAccount();
   const isOnline = useIsOnline();
   const startAiQuiz = useStartAiQuiz();
+  const [selectedExam] = useSetting('selectedExam');
   const [provider, setProvider] = useSettingOverride('defaultProvider');
 
   return (
@@ -32,7 +33,7 @@ export function AiQuizCard({ setup, isDisabled }: AiQuizCardProps): ReactElement
         {account && <RemainingCalls account={account} />}
       </Row>
       <Text variant="caption">
-        New questions in {setup.exam ?? 'exam'} style, written by your assistant.
+        New questions in {selectedExam ?? 'exam'} style, written by your assistant.
       </Text>
       <ProviderChips value={provider} onChange={setProvider} />
       <OfflineNotice />

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useStartPractice } from '@/hooks/quiz/use-start-practice';
+import { useSetting } from '@/hooks/use-setting';
 import { PRACTICE_MODES, type PracticeMode } from '@/shared/quiz/practice-session';
 import type { QuizSetup } from '@/stores/quiz/quiz-store';
 
@@ -19,6 +20,7 @@ const MODE_ROWS: Record<PracticeMode, { subtitle: string; icon: IconName }> = {
 
 export function PracticeSection({ setup }: { setup: QuizSetup }): ReactElement {
   const startPractice = useStartPractice();
+  const [selectedExam] = useSetting('selectedExam');
   const [openMode, setOpenMode] = useState<PracticeMode>();
 
   return (
@@ -32,7 +34,7 @@ export function PracticeSection({ setup }: { setup: QuizSetup }): ReactElement {
         />
       ))}
       <Text variant="caption">
-        {UNOFFICIAL_NOTE} {getNoVocabularySectionNote(setup.exam)}
+        {UNOFFICIAL_NOTE} {getNoVocabularySectionNote(selectedExam)}
       </Text>
       {openMode && (
         <PracticeSheet

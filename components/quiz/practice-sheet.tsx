@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
+import { useSetting } from '@/hooks/use-setting';
 import { FORMAT_LABELS } from '@/shared/questions/format-labels';
 import {
   findBankQuestions,
@@ -34,10 +35,11 @@ function describeShortage(bankQuestionCount: number): string {
 }
 
 export function PracticeSheet({ setup, onStart, onClose }: PracticeSheetProps): ReactElement {
-  const { mode, exam } = setup;
+  const { mode } = setup;
+  const [selectedExam] = useSetting('selectedExam');
   const [format, setFormat] = useState<PracticeFormat>();
   const words = listSourceWords(useCatalog(), useProgressView(), setup);
-  const formats = listPracticeFormats(mode, exam);
+  const formats = listPracticeFormats(mode, selectedExam);
   const hasEnoughWords = words.length >= MIN_SOURCE_WORD_COUNT;
   const questionCount = Math.min(setup.questionCount, words.length);
   const bankQuestionCount = findBankQuestions(words, format ? [format] : formats).length;

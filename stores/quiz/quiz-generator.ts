@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import { postQuizRequest } from '@/services/api/ai-api';
 import { getRequestFailure } from '@/services/api/request-error';
-import { findQuizExam } from '@/shared/quiz/quiz-exam';
 import { mergeQuizSessions, type QuizSession } from '@/shared/quiz/quiz-session';
 import { throwIfSessionEnded, type AccountContext } from '@/stores/account/account-context';
 import type { ReadonlyStore } from '@/stores/readonly-store';
@@ -35,11 +34,9 @@ export function createQuizGenerator(context: AccountContext): QuizGenerator {
     ...store,
     async generateQuestions(session) {
       const { id, source, wordIds } = session;
-      const { defaultProvider, selectedExam } = learner.settings.getState();
+      const { defaultProvider, selectedExam: exam } = learner.settings.getState();
       const provider = session.provider ?? defaultProvider;
-      const words = wordIds.flatMap((wordId) => learner.words.getState().getWord(wordId) ?? []);
       const customWords = learner.myWords.listRequestWords(wordIds);
-      const exam = findQuizExam(words, selectedExam);
 
       store.setState({ [id]: 'in_progress' });
       try {

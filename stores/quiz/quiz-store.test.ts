@@ -9,6 +9,7 @@ import {
   type TestDevice,
 } from '@/e2e/support/test-device';
 import { createAnswer, createTestSession, findTestQuestion } from '@/e2e/support/test-questions';
+import { GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import type { Answer } from '@/shared/questions/question';
 import type { PracticeMode } from '@/shared/quiz/practice-session';
 
@@ -48,6 +49,29 @@ it('reviews each tested word by its own part, and no distractor', async () => {
     [FIRST_WORD_ID]: 'recall',
     [SECOND_WORD_ID]: 'miss',
   });
+});
+
+it("asks a list of another exam's words in the formats of selectedExam, and in drills", async () => {
+  const quiz = await runAfterLaunch(device, async ({ settings, myWords, quizzes }) => {
+    settings.changeSettings({ selectedExam: 'IELTS' });
+    const listId = myWords.createList({ name: 'Class', isStudiedFirst: false });
+    myWords.addToList(
+      listId,
+      GRE_STUDY_ORDER.slice(0, 10).map((word) => word.id),
+    );
+    const quizId = await quizzes.createPractice({
+      mode: 'exam',
+      exam: null,
+      filter: 'all',
+      group: { type: 'list', id: listId },
+      questionCount: 10,
+    });
+    return quizzes.getState().getQuiz(quizId);
+  });
+
+  expect(quiz?.items.map(({ question }) => question.format)).toEqual(
+    Array(10).fill(expect.stringMatching(/^(ielts-.+|meaning|blank|synonym)$/)),
+  );
 });
 
 describe('a timed set', () => {

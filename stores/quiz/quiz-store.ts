@@ -30,7 +30,7 @@ export interface QuizSetup extends QuizSelection {
 
 export interface PracticeSetup extends QuizSetup {
   mode: PracticeMode;
-  /** The default is a mix of the formats that `mode` has for `exam`. */
+  /** The default is a mix of the formats that `mode` has for `selectedExam`. `exam` only selects words. */
   format?: PracticeFormat;
 }
 
@@ -133,12 +133,15 @@ export function createQuizStore(
     discardAiQuiz: aiQuiz.discardSession,
     async createPractice({ mode, format, questionCount, ...selection }) {
       await Promise.all([loadQuizzes(LATEST_SESSION_FILTER), questionResults.loadResults()]);
-      const { exam } = selection;
+      const drillContext = createDrillContext();
       const { getResult } = questionResults;
       const questions = selectPracticeQuestions(
         rankWords(selection),
-        { formats: format ? [format] : listPracticeFormats(mode, exam), questionCount },
-        { ...createDrillContext(), exam, progressView: progress.getState(), getResult },
+        {
+          formats: format ? [format] : listPracticeFormats(mode, drillContext.exam),
+          questionCount,
+        },
+        { ...drillContext, progressView: progress.getState(), getResult },
       );
       return practice.createSession(mode, questions);
     },
