@@ -6,12 +6,14 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { getGapStatus } from '@/shared/questions/answer-feedback';
 import { setTypedText } from '@/shared/questions/edit-answer';
 import { gradeAnswer } from '@/shared/questions/grade-answer';
 import { parseGapTokens, type Gap } from '@/shared/questions/text-segments';
 
 import type { AnswerProps } from './answer-props';
 import { GAP_FONT, GapInput } from './gap-input';
+import { STATUS_ICONS } from './term-row';
 
 function describeToken(token: string | Gap): string {
   if (typeof token === 'string') return token;
@@ -89,18 +91,19 @@ interface GradedGapProps {
 }
 
 function GradedGap({ gap, value, isCorrect }: GradedGapProps): ReactElement {
-  const color = isCorrect ? 'successText' : 'dangerText';
+  const status = getGapStatus(value, isCorrect);
+  const icon = STATUS_ICONS[status];
   return (
     <>
       <Text
         {...GAP_FONT}
-        aria-label={`Gap ${gap.partIndex + 1}, ${gap.prefix}${value}, ${isCorrect ? 'correct' : 'incorrect'}`}
-        color={`$${color}`}
+        aria-label={`Gap ${gap.partIndex + 1}, ${gap.prefix}${value}, ${status}`}
+        color={`$${icon.color}`}
         fontFamily="$bold"
       >
         {gap.prefix + value.padEnd(gap.letterCount, '·')}
       </Text>
-      <Icon name={isCorrect ? 'checkmark' : 'close'} color={color} size={16} />
+      {status !== 'unanswered' && <Icon {...icon} size={16} />}
     </>
   );
 }

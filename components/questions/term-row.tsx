@@ -10,15 +10,16 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { isWordOrPhrase } from '@/shared/dictionary/text-terms';
 import { findTermWord, formatTermNote, type TermNote } from '@/shared/questions/answer-feedback';
 
-const ICONS = {
+export const STATUS_ICONS = {
   correct: { name: 'checkmark', color: 'successText' },
   incorrect: { name: 'close', color: 'dangerText' },
+  unanswered: { name: 'remove', color: 'mutedText' },
   unchosen: { name: 'remove', color: 'mutedText' },
   tested: { name: 'book-outline', color: 'mutedText' },
 } as const;
 
 interface TermRowProps extends Omit<TermNote, 'status'> {
-  status: keyof typeof ICONS;
+  status: keyof typeof STATUS_ICONS;
 }
 
 /** A term and its note. It opens the term's entry, or else looks it up, unless it is a whole definition. */
@@ -30,7 +31,7 @@ export function TermRow({ term, note, wordId, status }: TermRowProps): ReactElem
   function renderContent(isPressed: boolean): ReactElement {
     return (
       <Row opacity={isPressed ? 0.6 : 1} paddingVertical="$xxs">
-        <Icon {...ICONS[status]} />
+        <Icon {...STATUS_ICONS[status]} />
         <Text flex={1}>
           <Text fontFamily="$heavy">{note ? `${term}: ` : term}</Text>
           {note}

@@ -35,7 +35,9 @@ export function QuizResultsScreen({ quiz }: { quiz: Quiz }): ReactElement {
   const earlierPercentages = useEarlierScores(quiz);
 
   const percentage = getScorePercentage(quiz);
-  const missedWords = listMissedWordIds(quiz.items).flatMap((id) => catalog.getWord(id) ?? []);
+  const missedWords = listMissedWordIds(quiz.items, quiz.mode).flatMap(
+    (id) => catalog.getWord(id) ?? [],
+  );
 
   return (
     <Screen>

@@ -23,6 +23,13 @@ test('lists only the missed gaps, as whole words', () => {
   ]);
 });
 
+test('marks a wrong gap as incorrect, and an empty one as unanswered', () => {
+  expect(createFeedback(catalog, GAP_QUESTION, [['ial'], []]).notes).toMatchObject([
+    { status: 'incorrect' },
+    { status: 'unanswered' },
+  ]);
+});
+
 test('omits an explanation that a note repeats', () => {
   expect(createFeedback(catalog, createTypedQuestion('typing', 'abate'), [])).toMatchObject({
     clue: '',

@@ -8,12 +8,14 @@ import type { Answer, Question } from './question';
 import { DRILL_FORMATS } from './question-formats';
 import { parseGapTokens } from './text-segments';
 
+export type GapStatus = 'correct' | 'incorrect' | 'unanswered';
+
 /** What the feedback says about one option, gap or typed word. */
 export interface TermNote {
   term: string;
   note?: string;
   wordId?: string;
-  status: 'correct' | 'incorrect' | 'unchosen';
+  status: GapStatus | 'unchosen';
 }
 
 export interface AnswerFeedback {
@@ -65,6 +67,11 @@ function listOptionNotes({ format, parts }: Question, answer: Answer): TermNote[
   );
 }
 
+export function getGapStatus(typedText: string | undefined, isCorrect: boolean): GapStatus {
+  if (isCorrect) return 'correct';
+  return typedText ? 'incorrect' : 'unanswered';
+}
+
 function listMissedGapNotes(question: Question, answer: Answer): TermNote[] {
   const { partResults } = gradeAnswer(question, answer);
   return parseGapTokens(question.text)
@@ -77,7 +84,7 @@ function listMissedGapNotes(question: Question, answer: Answer): TermNote[] {
         term: prefix + (part?.correctAnswers[0] ?? ''),
         note: typedText ? `You wrote “${prefix}${typedText}”.` : 'Left empty.',
         wordId: part?.wordIds?.[0],
-        status: 'incorrect',
+        status: getGapStatus(typedText, false),
       };
     });
 }

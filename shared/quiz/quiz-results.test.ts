@@ -24,7 +24,18 @@ it('gives a converted AI quiz the score that it stores', () => {
 it('lists a word that was missed twice once', () => {
   const item = createItem(CHOICE, createAnswer(CHOICE, 'incorrect'));
 
-  expect(listMissedWordIds([item, item])).toEqual(CHOICE.wordIds);
+  expect(listMissedWordIds([item, item], 'exam')).toEqual(CHOICE.wordIds);
+});
+
+it(`lists the word of "I don't know" as missed`, () => {
+  expect(listMissedWordIds([createItem(CHOICE, [[]])], 'exam')).toEqual(CHOICE.wordIds);
+});
+
+it.each([
+  ['question', null],
+  ['gap', createAnswer(GAPS, 'correct').slice(0, 1)],
+])('lists no missed word for an unanswered %s of a timed set', (_description, answer) => {
+  expect(listMissedWordIds([createItem(GAPS, answer)], 'timed')).toEqual([]);
 });
 
 it('gives each format its score and the mean time of the questions that were shown', () => {

@@ -5,7 +5,10 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { gradeAnswer, type Grade } from '@/shared/questions/grade-answer';
 import { QUESTION_FORMATS, type QuestionFormat } from '@/shared/questions/question-formats';
 
-import type { QuizItem } from './practice-session';
+import type { PracticeMode, QuizItem } from './practice-session';
+import { listAttemptedWordIds } from './practice-transitions';
+
+export type QuizMode = PracticeMode | 'ai';
 
 interface Score {
   score: number;
@@ -32,9 +35,18 @@ export function getScorePercentage({ score, questionCount }: Score): number {
   return Math.round((100 * score) / Math.max(questionCount, 1));
 }
 
-/** Includes the words of unanswered questions, which also cost a point. */
-export function listMissedWordIds(items: readonly QuizItem[]): string[] {
-  const wordResults = items.flatMap((item) => gradeItem(item).wordResults);
+/** Returns the results that count as reviews. A timed set gives none for what was left unanswered. */
+export function listReviewedResults(
+  { question, answer }: Pick<QuizItem, 'question' | 'answer'>,
+  mode: QuizMode,
+): Grade['wordResults'] {
+  if (!answer) return [];
+  const wordIds = mode === 'timed' ? listAttemptedWordIds(question, answer) : question.wordIds;
+  return gradeAnswer(question, answer).wordResults.filter(({ wordId }) => wordIds.includes(wordId));
+}
+
+export function listMissedWordIds(items: readonly QuizItem[], mode: QuizMode): string[] {
+  const wordResults = items.flatMap((item) => listReviewedResults(item, mode));
   return uniq(wordResults.filter(({ isCorrect }) => !isCorrect).map(({ wordId }) => wordId));
 }
 

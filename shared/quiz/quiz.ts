@@ -1,12 +1,12 @@
 import type { Provider } from '@/shared/assistant/providers';
 
-import type { PracticeMode, PracticeSession, QuizItem } from './practice-session';
-import { computeScore } from './quiz-results';
+import type { PracticeSession, QuizItem } from './practice-session';
+import { computeScore, type QuizMode } from './quiz-results';
 import type { QuizQuestion, QuizSession } from './quiz-session';
 
 /** What screens see of a session, whichever collection stores it. */
 export interface Quiz extends Omit<PracticeSession, 'mode'> {
-  mode: PracticeMode | 'ai';
+  mode: QuizMode;
   /** `null` unless `mode` is `ai`. */
   provider: Provider | null;
   status: QuizSession['status'];

@@ -10,10 +10,10 @@ import {
   addElapsedTime,
   createPracticeSession,
   isQuestionOpen,
-  listAttemptedWordIds,
   replaceDictations,
   setAnswer,
 } from '@/shared/quiz/practice-transitions';
+import { listReviewedResults } from '@/shared/quiz/quiz-results';
 import type { LearnerContext } from '@/stores/learner-context';
 import type { QuestionResultStore } from '@/stores/questions/question-result-store';
 import type { ReviewRecorder } from '@/stores/review/review-recorder';
@@ -44,17 +44,15 @@ export function createPracticeActions(
     practiceSessions.getState().records.get(sessionId);
   const saveSession = (session: PracticeSession): void => practiceSessions.saveRecords([session]);
 
-  function recordGrade(question: Question, answer: Answer, reviewedWordIds: string[]): void {
-    const grade = gradeAnswer(question, answer);
-    questionResults.recordResult(question, grade);
-    for (const { wordId, isCorrect } of grade.wordResults) {
-      if (reviewedWordIds.includes(wordId)) recordReview(wordId, isCorrect, 'quiz');
-    }
+  function recordGrade(question: Question, answer: Answer, mode: PracticeMode): void {
+    questionResults.recordResult(question, gradeAnswer(question, answer));
+    for (const { wordId, isCorrect } of listReviewedResults({ question, answer }, mode))
+      recordReview(wordId, isCorrect, 'quiz');
   }
 
   function recordTimedAnswers(items: QuizItem[]): void {
     for (const { question, answer } of items) {
-      if (answer) recordGrade(question, answer, listAttemptedWordIds(question, answer));
+      if (answer) recordGrade(question, answer, 'timed');
     }
   }
 
@@ -70,7 +68,7 @@ export function createPracticeActions(
       if (!question || !isQuestionOpen(session, questionIndex)) return;
       database.runTransaction(() => {
         saveSession(setAnswer(session, questionIndex, answer, clock.issueTimestamp()));
-        if (session.mode !== 'timed') recordGrade(question, answer, question.wordIds);
+        if (session.mode !== 'timed') recordGrade(question, answer, session.mode);
       });
     },
     addElapsedTime(sessionId, questionIndex, durationMs) {
