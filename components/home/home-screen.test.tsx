@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
+import { THEME_COLORS } from '@/constants/theme';
 import { changeAppState, pressControl } from '@/e2e/support/interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
 import {
@@ -21,6 +22,19 @@ it('says when bookmarked words come', async () => {
   await renderApp(device);
 
   expect(screen.getByLabelText('Your bookmarks, 5 new words, coming today')).toBeOnTheScreen();
+});
+
+it("fills today's bar with ink on white in the dark theme", async () => {
+  const device = await createGuestDevice();
+  await accessStoredData(device, ({ settings }) => settings.changeSettings({ theme: 'dark' }));
+
+  await renderApp(device);
+
+  const bar = screen.getByLabelText("Today's plan");
+  expect(bar).toHaveStyle({ backgroundColor: 'white' });
+  expect(within(bar).getByTestId('progress-fill')).toHaveStyle({
+    backgroundColor: THEME_COLORS.dark.textOnFill,
+  });
 });
 
 describe("today's timed set", () => {

@@ -6,7 +6,13 @@ import { Card, Column } from './layout';
 
 const APPEARANCES = {
   outlined: { height: 12, borderWidth: OUTLINE_WIDTH, trackColor: '$tint', fillColor: '$primary' },
-  onPrimary: { height: 12, borderWidth: OUTLINE_WIDTH, trackColor: '$surface', fillColor: '$text' },
+  // `primary` is light in both themes, so these colors do not follow the theme.
+  onPrimary: {
+    height: 12,
+    borderWidth: OUTLINE_WIDTH,
+    trackColor: 'white',
+    fillColor: '$textOnFill',
+  },
   deck: { height: 4, borderWidth: 0, trackColor: 'rgba(255,255,255,0.45)', fillColor: '$text' },
 } as const;
 
@@ -39,7 +45,12 @@ export function ProgressBar({
       overflow="hidden"
       padding={0}
     >
-      <Column backgroundColor={fillColor} height="100%" width={`${percentage}%`} />
+      <Column
+        testID="progress-fill"
+        backgroundColor={fillColor}
+        height="100%"
+        width={`${percentage}%`}
+      />
     </Card>
   );
 }
