@@ -155,6 +155,21 @@ it('looks up a word in an AI answer', async () => {
   expect(screen.getByText(/^Seen in: laconic \(adjective\)/)).toBeOnTheScreen();
 });
 
+it('adds a mastered word of a passage on request', async () => {
+  const device = await createGuestDevice();
+  await accessStoredData(device, ({ progress }) =>
+    progress.changeProgress('abate', { mastered: true }),
+  );
+  await renderApp(device, '/passage');
+  await enterText('Passage', 'It abated.');
+  await pressControl('Find exam words');
+
+  await pressControl('Show 1 mastered word');
+  await pressControl('Add abate');
+
+  expect(screen.getByLabelText('Added abate')).toBeOnTheScreen();
+});
+
 describe('a passage', () => {
   let device: TestDevice;
 

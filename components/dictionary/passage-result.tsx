@@ -12,7 +12,7 @@ import { WordRow } from '@/components/words/list/word-row';
 import { usePassageResult, type PassageItem } from '@/hooks/dictionary/use-passage-result';
 import { useSetting } from '@/hooks/use-setting';
 import { getHeadword } from '@/shared/catalog/localize-word';
-import type { PassageWord } from '@/shared/dictionary/passage-words';
+import { extractExcerpt, type PassageWord } from '@/shared/dictionary/passage-words';
 import { formatCount } from '@/shared/text/format-count';
 
 import { TargetListRow } from './target-list-row';
@@ -22,18 +22,46 @@ interface PassageResultProps {
   onEdit: () => void;
 }
 
+function describeWords(count: number, isMastered: boolean): string {
+  return isMastered
+    ? formatCount(count, 'mastered word')
+    : `${formatCount(count, 'word')} to learn`;
+}
+
+function Excerpt({ passageWord }: { passageWord: PassageWord }): ReactElement {
+  const { before, after } = extractExcerpt(passageWord);
+  return (
+    <Text variant="caption" paddingTop="$xxs">
+      “{before}
+      <Text variant="caption" color="$text" fontFamily="$heavy">
+        {passageWord.term}
+      </Text>
+      {after}”
+    </Text>
+  );
+}
+
 export function PassageResult({ passageWords, onEdit }: PassageResultProps): ReactElement {
-  const { rows, listName, selectList, addWords } = usePassageResult(passageWords);
+  const { rows, isMasteredShown, hiddenCount, toggleMastered, listName, selectList, addWords } =
+    usePassageResult(passageWords);
   const [accent] = useSetting('accent');
   const addableRows = rows.filter(({ status }) => status === 'addable');
+  const toggleButton = hiddenCount > 0 && (
+    <TextButton
+      label={`Show ${describeWords(hiddenCount, !isMasteredShown)}`}
+      onPress={toggleMastered}
+    />
+  );
 
   function renderRow(row: PassageItem): ReactElement {
-    const { word, sentence, status } = row;
+    const { word, status } = row;
     const isAdded = status === 'added';
     return (
       <Row gap="$xxs">
         <Column flex={1}>
-          <WordRow word={word} detail={sentence} />
+          <WordRow word={word} detail={word.definitions[0]}>
+            <Excerpt passageWord={row} />
+          </WordRow>
         </Column>
         {status !== 'locked' && (
           <IconButton
@@ -54,6 +82,7 @@ export function PassageResult({ passageWords, onEdit }: PassageResultProps): Rea
         hint="This passage has no exam words that you still need to master. Try another passage or exam."
       >
         <Button label="Edit passage" onPress={onEdit} />
+        {toggleButton}
       </EmptyState>
     );
   }
@@ -67,12 +96,12 @@ export function PassageResult({ passageWords, onEdit }: PassageResultProps): Rea
           <Column gap="$xxs">
             <TargetListRow listName={listName} onSelect={selectList} />
             <Row flexWrap="wrap" justifyContent="space-between" rowGap={0}>
-              <Text
-                variant="overline"
-                role="heading"
-              >{`${formatCount(rows.length, 'word')} to learn`}</Text>
+              <Text variant="overline" role="heading">
+                {describeWords(rows.length, isMasteredShown)}
+              </Text>
               <TextButton label="Edit passage" onPress={onEdit} />
             </Row>
+            {toggleButton && <Row>{toggleButton}</Row>}
           </Column>
         }
       />

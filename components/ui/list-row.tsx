@@ -20,6 +20,8 @@ export interface ListRowProps extends AccessibilityProps {
   /** Moves the accessory to its own line before the title has to wrap. */
   canWrapAccessory?: boolean;
   isDestructive?: boolean;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -31,6 +33,7 @@ export function ListRow({
   accessory,
   canWrapAccessory = false,
   isDestructive = false,
+  children,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'dangerText' : 'text';
@@ -63,6 +66,7 @@ export function ListRow({
                 {subtitle}
               </Text>
             ) : null}
+            {children}
           </Column>
           {accessory ?? <Icon name="chevron-forward" />}
         </Card>

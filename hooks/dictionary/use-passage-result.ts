@@ -4,7 +4,7 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import { useSetting } from '@/hooks/use-setting';
-import { selectUnmasteredWords, type PassageWord } from '@/shared/dictionary/passage-words';
+import { groupByMastery, type PassageWord } from '@/shared/dictionary/passage-words';
 import { MY_WORDS_LIST_ID, MY_WORDS_LIST_NAME } from '@/shared/my-words/word-list';
 import { formatCount } from '@/shared/text/format-count';
 import { saveWords } from '@/stores/my-words/my-words-actions';
@@ -16,7 +16,12 @@ export interface PassageItem extends PassageWord {
 }
 
 interface PassageResultState {
+  /** The unmastered words, or the mastered ones if `isMasteredShown`. */
   rows: PassageItem[];
+  isMasteredShown: boolean;
+  /** The number of words that `toggleMastered` would show. */
+  hiddenCount: number;
+  toggleMastered: () => void;
   /** The name of the list to which `addWords` adds. */
   listName: string;
   selectList: (listId: string) => void;
@@ -34,6 +39,9 @@ export function usePassageResult(passageWords: PassageWord[]): PassageResultStat
     .listWordLists()
     .find(({ id }) => id === selectedListId) ?? { id: MY_WORDS_LIST_ID, name: MY_WORDS_LIST_NAME };
   const savedWordIds = useSavedWordIds(listId);
+  const [isMasteredSelected, setIsMasteredSelected] = useState(false);
+  const { mastered, unmastered } = groupByMastery(passageWords, exam, progressView);
+  const isMasteredShown = isMasteredSelected && mastered.length > 0;
 
   function getStatus({ word }: PassageWord): PassageItem['status'] {
     if (progressView.isLocked(word)) return 'locked';
@@ -41,10 +49,13 @@ export function usePassageResult(passageWords: PassageWord[]): PassageResultStat
   }
 
   return {
-    rows: selectUnmasteredWords(passageWords, exam, progressView).map((item) => ({
+    rows: (isMasteredShown ? mastered : unmastered).map((item) => ({
       ...item,
       status: getStatus(item),
     })),
+    isMasteredShown,
+    hiddenCount: (isMasteredShown ? unmastered : mastered).length,
+    toggleMastered: () => setIsMasteredSelected(!isMasteredShown),
     listName,
     selectList,
     addWords(words) {

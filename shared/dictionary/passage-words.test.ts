@@ -2,7 +2,7 @@ import { createProgressView } from '@/e2e/support/test-progress-view';
 import { findTestWord } from '@/e2e/support/test-words';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 
-import { findPassageWords, selectUnmasteredWords } from './passage-words';
+import { extractExcerpt, findPassageWords, groupByMastery } from './passage-words';
 
 describe('findPassageWords', () => {
   it('lists each word once, with its first sentence', () => {
@@ -15,13 +15,38 @@ describe('findPassageWords', () => {
   });
 });
 
-describe('selectUnmasteredWords', () => {
-  it('omits a mastered word', () => {
+describe('extractExcerpt', () => {
+  it.each([
+    [
+      'cuts a long sentence',
+      'So it was that they all lauded her, as we had done.',
+      '…that they all ',
+      ' her, as we…',
+    ],
+    ['keeps a short sentence whole', 'He was “lauded”.', 'He was “', '”.'],
+    [
+      'skips a longer word that contains the term',
+      'They applaud and laud.',
+      'They applaud and ',
+      '.',
+    ],
+  ])('%s', (_description, passage, before, after) => {
+    const passageWords = findPassageWords(bundledCatalog, passage).filter(
+      ({ id }) => id === 'laud',
+    );
+
+    expect(passageWords.map(extractExcerpt)).toEqual([{ before, after }]);
+  });
+});
+
+describe('groupByMastery', () => {
+  it('separates the mastered words', () => {
     const passageWords = findPassageWords(bundledCatalog, 'abate, laconic');
     const progressView = createProgressView({ abate: { mastered: true } });
-    expect(selectUnmasteredWords(passageWords, 'GRE', progressView)).toMatchObject([
-      { id: 'laconic' },
-    ]);
+    expect(groupByMastery(passageWords, 'GRE', progressView)).toMatchObject({
+      mastered: [{ id: 'abate' }],
+      unmastered: [{ id: 'laconic' }],
+    });
   });
 
   it.each([
@@ -30,7 +55,7 @@ describe('selectUnmasteredWords', () => {
   ] as const)('with exam %s, keeps %i words of another exam', (exam, expectedCount) => {
     const { headword } = findTestWord((word) => !word.exams.includes('GRE'));
     const passageWords = findPassageWords(bundledCatalog, headword);
-    expect(selectUnmasteredWords(passageWords, exam, createProgressView())).toHaveLength(
+    expect(groupByMastery(passageWords, exam, createProgressView()).unmastered).toHaveLength(
       expectedCount,
     );
   });

@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { UnlockSheet } from '@/components/bonus/unlock-sheet';
 import { Icon } from '@/components/ui/icon';
@@ -21,9 +21,11 @@ interface WordRowProps {
   word: Word;
   /** The text under the headword, unless the word is locked. */
   detail?: string;
+  /** Shown under `detail`. */
+  children?: ReactNode;
 }
 
-export function WordRow({ word, detail }: WordRowProps): ReactElement {
+export function WordRow({ word, detail, children }: WordRowProps): ReactElement {
   const headword = useHeadword(word);
   const progress = useWordProgress(word);
   // FlashList reuses a row for other words, and this state resets when it does.
@@ -46,7 +48,9 @@ export function WordRow({ word, detail }: WordRowProps): ReactElement {
           </Row>
         }
         onPress={() => (progress.isLocked ? setIsUnlockOpen(true) : openWord(word.id))}
-      />
+      >
+        {children}
+      </ListRow>
       {isUnlockOpen && (
         <UnlockSheet
           word={word}
