@@ -6,12 +6,16 @@ import {
   TODAY,
   type OverviewOptions,
 } from '@/e2e/support/test-plan-overview';
-import { GRE_STUDY_ORDER } from '@/e2e/support/test-words';
+import { findTestWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
+import { estimateGoal } from '@/shared/plan/goal';
 import { forecastPickedWords } from '@/shared/plan/picked-word-forecast';
 
 import {
   describeDaysLeft,
+  describeGoalLevel,
+  describeGoalWords,
   describePickedWords,
+  describePlanWords,
   describeTimeLeft,
   describeToday,
 } from './plan-text';
@@ -51,6 +55,41 @@ it.each<TextCase>([
   ['Good luck in your exam!', { examDate: TODAY, usedMinutes: 15 }],
 ])('describes today as "%s"', (expectedText, options) => {
   expect(describeToday(createTestOverview(options))).toBe(expectedText);
+});
+
+it.each<TextCase>([
+  ['Level 1 now, level 27 by exam day', {}],
+  [
+    'Level 1, after the words you picked',
+    { progress: fillProgress(1000, 2000, { bookmarked: true }) },
+  ],
+  ['Level 1 now', { examDate: TODAY, usedMinutes: 15 }],
+])('describes the level of the goal as "%s"', (expectedText, options) => {
+  const overview = createTestOverview(options);
+
+  expect(describeGoalLevel(overview, estimateGoal(overview))).toBe(expectedText);
+});
+
+it.each<TextCase>([
+  ["At this pace you'll cover about 810 words.", {}],
+  [
+    'About 30 words ready today. On pace for 840.',
+    { progress: fillProgress(0, 30, { mastered: true }) },
+  ],
+])('describes the words of the goal as "%s"', (expectedText, options) => {
+  const overview = createTestOverview(options);
+
+  expect(describeGoalWords(overview, estimateGoal(overview))).toBe(expectedText);
+});
+
+it.each([
+  ['Your GRE words', true],
+  ['GRE and your own words', false],
+])('names the plan "%s" when isExamWord is %s for its bookmark', (expectedText, isExamWord) => {
+  const { id } = findTestWord(({ exams }) => exams.includes('GRE') === isExamWord);
+  const overview = createTestOverview({ progress: { [id]: { bookmarked: true } } });
+
+  expect(describePlanWords(overview)).toBe(expectedText);
 });
 
 it.each<[string, number, OverviewOptions]>([

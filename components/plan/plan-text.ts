@@ -1,4 +1,11 @@
-import { DEFAULT_GOAL_WEEKS, estimateGoal } from '@/shared/plan/goal';
+import type { Word } from '@/shared/catalog/word-schema';
+import {
+  countReadyWords,
+  DEFAULT_GOAL_WEEKS,
+  estimateGoal,
+  getCurrentLevelNumber,
+  type Goal,
+} from '@/shared/plan/goal';
 import type { PickedWordForecast } from '@/shared/plan/picked-word-forecast';
 import { estimateSpareMs, type PlanOverview } from '@/shared/plan/plan-overview';
 import { isFinalReview } from '@/shared/plan/review-queue';
@@ -40,6 +47,36 @@ export function describeToday(overview: PlanOverview): string {
 
 export function describeGoalDate({ daysLeft }: PlanOverview): string {
   return daysLeft === null ? `in ${DEFAULT_GOAL_WEEKS} weeks` : 'by exam day';
+}
+
+export function describeGoalLevel(overview: PlanOverview, goal: Goal): string {
+  const levelNumber = getCurrentLevelNumber(overview);
+  if (goal.levelNumber > levelNumber)
+    return `Level ${levelNumber} now, level ${goal.levelNumber} ${describeGoalDate(overview)}`;
+  return overview.pickedWords.length > 0
+    ? `Level ${levelNumber}, after the words you picked`
+    : `Level ${levelNumber} now`;
+}
+
+export function describeGoalWords(overview: PlanOverview, { wordCount }: Goal): string {
+  if (wordCount === 0) return 'Browse the most important words.';
+  const readyCount = countReadyWords(overview);
+  if (readyCount === 0) return `At this pace you'll cover about ${formatCount(wordCount, 'word')}.`;
+  return `About ${formatCount(readyCount, 'word')} ready today. On pace for ${formatNumber(wordCount)}.`;
+}
+
+/** Names the words that the goal counts. */
+export function describePlanWords({
+  settings,
+  startedWords,
+  markedWords,
+  pickedWords,
+}: PlanOverview): string {
+  const exam = settings.selectedExam;
+  if (!exam) return 'All exams';
+  const isExamWord = ({ isCustom, exams }: Word): boolean => !isCustom && exams.includes(exam);
+  const words = startedWords.map(({ word }) => word).concat(markedWords, pickedWords);
+  return words.every(isExamWord) ? `Your ${exam} words` : `${exam} and your own words`;
 }
 
 /** Describes the goal of a learner who studies the chosen minutes every day. */

@@ -7,8 +7,7 @@ import { StatisticGrid } from '@/components/ui/statistic-grid';
 import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
 import { useStreakDayCount } from '@/hooks/plan/use-streak';
-import { listStartedWords, type PlanContext } from '@/shared/plan/plan-context';
-import { isReviewDue } from '@/shared/review/scheduler';
+import { isWordDue, listStartedWords, type PlanContext } from '@/shared/plan/plan-context';
 import { formatCount, formatNumber } from '@/shared/text/format-count';
 import { addDays } from '@/shared/time/local-date';
 
@@ -18,12 +17,14 @@ import { ReminderOffer } from './reminder-offer';
 export function StudySummary({ context }: { context: PlanContext }): ReactElement {
   const { today } = context;
   const streakDayCount = useStreakDayCount();
-  const states = listStartedWords(context).map(({ review }) => review);
+  const startedWords = listStartedWords(context);
+  const states = startedWords.map(({ review }) => review);
   const studiedCount = states.filter((state) => state.lastReviewDate === today).length;
   const learnedCount = states.filter(
     (state) => state.firstRecallDate === today && state.missCount > 0,
   ).length;
-  const dueCount = states.filter((state) => isReviewDue(state, addDays(today, 1))).length;
+  const tomorrow = addDays(today, 1);
+  const dueCount = startedWords.filter((startedWord) => isWordDue(startedWord, tomorrow)).length;
 
   return (
     <>

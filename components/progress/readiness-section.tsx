@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { describeGoalDate } from '@/components/plan/plan-text';
+import { describeGoalDate, describePlanWords } from '@/components/plan/plan-text';
 import { Section } from '@/components/ui/section';
 import { StatisticGrid } from '@/components/ui/statistic-grid';
 import { Text } from '@/components/ui/text';
 import { countReadyWords, estimateGoal, forecastReadyWords } from '@/shared/plan/goal';
 import { listStartedWords } from '@/shared/plan/plan-context';
 import type { PlanOverview } from '@/shared/plan/plan-overview';
-import { buildLearningCurve } from '@/shared/plan/statistics';
+import { buildLearningCurve, countUnrecalledMastered } from '@/shared/plan/statistics';
 import { formatCount, formatNumber } from '@/shared/text/format-count';
 
 import { GoalChart } from './goal-chart';
@@ -17,9 +17,10 @@ export function ReadinessSection({ overview }: { overview: PlanOverview }): Reac
   const goal = estimateGoal(overview);
   const allExamsContext = { ...overview, settings: { ...settings, selectedExam: null } };
   const otherExamCount = listStartedWords(allExamsContext).length - startedWords.length;
+  const curve = buildLearningCurve(startedWords, today, countUnrecalledMastered(overview));
 
   return (
-    <Section title={settings.selectedExam ? `Your ${settings.selectedExam} words` : 'All exams'}>
+    <Section title={describePlanWords(overview)}>
       <StatisticGrid
         statistics={[
           { label: 'Ready today', value: formatNumber(countReadyWords(overview)) },
@@ -38,7 +39,7 @@ export function ReadinessSection({ overview }: { overview: PlanOverview }): Reac
           Not counted here: {formatCount(otherExamCount, 'word')} you started for other exams.
         </Text>
       )}
-      <GoalChart curve={buildLearningCurve(startedWords, today)} goal={goal} />
+      <GoalChart curve={curve} goal={goal} />
     </Section>
   );
 }

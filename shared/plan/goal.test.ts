@@ -58,6 +58,12 @@ describe('estimateGoal', () => {
     expect(countGoalWords({ examDate: '2040-01-01' })).toBe(GRE_STUDY_ORDER.length);
   });
 
+  it('includes the words that are only marked as mastered', () => {
+    const progress = fillProgress(0, 50, { mastered: true });
+
+    expect(countGoalWords({ progress })).toBe(countGoalWords() + 50);
+  });
+
   it('reaches a lower level when picked words come first', () => {
     const progress = fillProgress(2000, 2300, { bookmarked: true });
 
@@ -73,6 +79,12 @@ describe('ready words', () => {
 
   it('exclude the words that were last missed', () => {
     expect(countReadyWords(createTestOverview({ progress }))).toBe(10);
+  });
+
+  it('include the words that are only marked as mastered', () => {
+    const overview = createTestOverview({ progress: fillProgress(0, 50, { mastered: true }) });
+
+    expect(countReadyWords(overview)).toBe(50);
   });
 
   it('are forecast to grow by no more than the answers that are left', () => {

@@ -13,7 +13,7 @@ export const DEFAULT_GOAL_WEEKS = 8;
 
 export interface Goal {
   date: LocalDate;
-  /** The words that will have been started by `date`. */
+  /** The words that will have been started or marked as mastered by `date`. */
   wordCount: number;
   /** The level that the plan will have reached by `date`. */
   levelNumber: number;
@@ -62,14 +62,15 @@ export function estimateGoal(overview: PlanOverview): Goal {
   }
   return {
     date: addDays(today, countGoalDays(overview)),
-    wordCount: startedWords.length + newWords.size,
+    // A picked word can also be a marked one.
+    wordCount: startedWords.length + new Set([...overview.markedWords, ...newWords]).size,
     levelNumber,
   };
 }
 
-/** Returns the expected number of words that the learner would recall today. */
-export function countReadyWords({ startedWords, today }: PlanOverview): number {
-  return Math.round(sumExpectedRecall(startedWords, today));
+/** Returns the expected number of words that the learner would recall today, the marked ones included. */
+export function countReadyWords({ startedWords, markedWords, today }: PlanOverview): number {
+  return markedWords.length + Math.round(sumExpectedRecall(startedWords, today));
 }
 
 /** A word that is reviewed on schedule is, on average, halfway between a review and its due date. */
@@ -77,7 +78,7 @@ const SCHEDULED_RECALL = (1 + TARGET_RECALL) / 2;
 
 /** Returns the expected number of words recalled on `goal.date` if the learner keeps their pace. */
 export function forecastReadyWords(overview: PlanOverview, goal: Goal): number {
-  const { startedWords, pace } = overview;
+  const { startedWords, markedWords, pace } = overview;
   const dueWords = startedWords.filter(({ review }) => review.dueDate <= goal.date);
   const answerCount = (countStudyDaysLeft(overview) * pace.dailyMs) / pace.answerMs;
   // An overdue word can take as many answers as a new one.
@@ -85,8 +86,9 @@ export function forecastReadyWords(overview: PlanOverview, goal: Goal): number {
   const reviewedShare = Math.min(1, reviewableCount / Math.max(1, dueWords.length));
   const reviewGain = SCHEDULED_RECALL * dueWords.length - sumExpectedRecall(dueWords, goal.date);
   return Math.round(
-    sumExpectedRecall(startedWords, goal.date) +
+    markedWords.length +
+      sumExpectedRecall(startedWords, goal.date) +
       reviewedShare * reviewGain +
-      SCHEDULED_RECALL * (goal.wordCount - startedWords.length),
+      SCHEDULED_RECALL * (goal.wordCount - startedWords.length - markedWords.length),
   );
 }

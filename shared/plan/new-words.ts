@@ -1,28 +1,21 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { once } from 'es-toolkit/function/once';
 
 import type { Word } from '@/shared/catalog/word-schema';
-import { isListStudiedFirst } from '@/shared/my-words/word-list';
 import type { ProgressView } from '@/shared/progress/progress-view';
 import { compareStrings } from '@/shared/sync/compare-values';
-import { getLaterTimestamp, type Timestamp } from '@/shared/time/timestamp';
 
 import type { PlanContext } from './plan-context';
+import { findReviewRequests, listMemberPicks, type PickContext, type WordPick } from './word-picks';
 
-type PickContext = Pick<PlanContext, 'catalog' | 'progressView'>;
-
-interface WordPick {
-  word: Word;
-  /** Words that were picked together, such as a list, share this. */
-  pickedAt: Timestamp;
+/** True for an unlocked word that has no review. */
+export function isUnreviewed(word: Word, progressView: ProgressView): boolean {
+  return !progressView.getReviewState(word.id) && !progressView.isLocked(word);
 }
 
 /** True if the plan has yet to bring up `word`. */
 export function isUnstarted(word: Word, progressView: ProgressView): boolean {
-  return (
-    !progressView.getReviewState(word.id) &&
-    !progressView.getProgress(word.id).mastered &&
-    !progressView.isLocked(word)
-  );
+  return isUnreviewed(word, progressView) && !progressView.getProgress(word.id).mastered;
 }
 
 function listPicks({ catalog, progressView }: PickContext): WordPick[] {
@@ -31,25 +24,27 @@ function listPicks({ catalog, progressView }: PickContext): WordPick[] {
     const word = bookmarked && catalog.getWord(wordId);
     if (word) picks.push({ word, pickedAt: fieldUpdatedAt.bookmarked ?? '' });
   }
-  for (const { studiedFirstSince, entries } of catalog.listWordLists().filter(isListStudiedFirst)) {
-    for (const { word, addedAt } of entries)
-      picks.push({ word, pickedAt: getLaterTimestamp(addedAt, studiedFirstSince ?? '') });
-  }
-  return picks;
+  return picks.concat(listMemberPicks(catalog));
 }
 
 /**
- * Returns the unstarted words that the learner has asked for: bookmarks, "My words" and the lists that
- * are studied first. Single words precede those picked together, and newer picks precede older ones.
+ * Returns the unreviewed words that the learner has asked for: bookmarks, "My words" and the lists that
+ * are studied first, unless mastered since. Single words precede those picked together, and newer picks
+ * precede older ones.
  */
 export function listPickedWords(context: PickContext): Word[] {
+  const { progressView } = context;
+  const getRequests = once(() => findReviewRequests(context));
+  const isPending = (word: Word): boolean =>
+    isUnreviewed(word, progressView) &&
+    (!progressView.getProgress(word.id).mastered || getRequests().has(word.id));
   const words = Object.entries(groupBy(listPicks(context), (pick) => pick.pickedAt))
     .sort(
       ([leftTime, left], [rightTime, right]) =>
         Number(left.length > 1) - Number(right.length > 1) || compareStrings(rightTime, leftTime),
     )
     .flatMap(([, picks]) => picks.map((pick) => pick.word));
-  return [...new Set(words)].filter((word) => isUnstarted(word, context.progressView));
+  return [...new Set(words)].filter(isPending);
 }
 
 /** Returns the next `count` unstarted words: the picked ones, then the exam's study order. */

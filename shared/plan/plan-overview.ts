@@ -1,7 +1,12 @@
 import type { Word } from '@/shared/catalog/word-schema';
 
 import { isUnstarted, listPickedWords } from './new-words';
-import { listStartedWords, type PlanContext, type StartedWord } from './plan-context';
+import {
+  listMarkedWords,
+  listStartedWords,
+  type PlanContext,
+  type StartedWord,
+} from './plan-context';
 import { buildReviewQueue, countDaysLeft } from './review-queue';
 import type { StudyDay } from './study-day';
 import { getDailyBudgetMs, measurePace, type StudyPace } from './study-pace';
@@ -9,6 +14,8 @@ import { getDailyBudgetMs, measurePace, type StudyPace } from './study-pace';
 /** The state of the plan, read once for everything that a screen says about it. */
 export interface PlanOverview extends PlanContext {
   startedWords: StartedWord[];
+  /** Marked as mastered, and never reviewed. */
+  markedWords: Word[];
   pickedWords: Word[];
   /** The index of the first unstarted word in the study order, or -1. */
   nextWordIndex: number;
@@ -38,6 +45,7 @@ export function createPlanOverview(
   return {
     ...context,
     startedWords,
+    markedWords: listMarkedWords(context),
     pickedWords,
     nextWordIndex,
     hasNewWords: nextWordIndex >= 0 || pickedWords.length > 0,

@@ -1,8 +1,10 @@
 import type { Word } from '@/shared/catalog/word-schema';
 import { getDecayRatio, isReviewDue } from '@/shared/review/scheduler';
+import { compareStrings } from '@/shared/sync/compare-values';
 import { countDaysBetween, type LocalDate } from '@/shared/time/local-date';
 
-import { listStartedWords, type PlanContext, type StartedWord } from './plan-context';
+import { isWordDue, listStartedWords, type PlanContext, type StartedWord } from './plan-context';
+import { DAILY_PICKED_WORD_COUNT } from './select-exercise';
 
 /** Returns the days from today to the exam, or `null` if it has no date or the date has passed. */
 export function countDaysLeft({
@@ -25,6 +27,14 @@ function sortByRecall(startedWords: StartedWord[], date: LocalDate): Word[] {
     .map(({ word }) => word);
 }
 
+/** Returns the requested words that can be asked on `date`, the latest request first. */
+function listRequestedWords(startedWords: StartedWord[], date: LocalDate): Word[] {
+  return startedWords
+    .filter((startedWord) => startedWord.requestedAt && isWordDue(startedWord, date))
+    .sort((left, right) => compareStrings(right.requestedAt ?? '', left.requestedAt ?? ''))
+    .map(({ word }) => word);
+}
+
 /** Returns the words to review today, in order. It reads every started word, so a session calls it once. */
 export function buildReviewQueue(
   context: PlanContext,
@@ -36,10 +46,18 @@ export function buildReviewQueue(
     startedWords.filter(({ review }) => isReviewDue(review, today)),
     today,
   );
-  if (!isFinalReview(context)) return dueWords;
+  const requestedWords = listRequestedWords(startedWords, today);
+  const queue = [
+    ...new Set([
+      ...requestedWords.slice(0, DAILY_PICKED_WORD_COUNT),
+      ...dueWords,
+      ...requestedWords,
+    ]),
+  ];
+  if (!isFinalReview(context)) return queue;
 
   const otherWords = startedWords.filter(
-    ({ review }) => !isReviewDue(review, today) && review.lastReviewDate < today,
+    (startedWord) => !isWordDue(startedWord, today) && startedWord.review.lastReviewDate < today,
   );
-  return dueWords.concat(sortByRecall(otherWords, settings.examDate ?? today).reverse());
+  return queue.concat(sortByRecall(otherWords, settings.examDate ?? today).reverse());
 }

@@ -5,7 +5,7 @@ import type { Question } from '@/shared/questions/question';
 import { wasLastMissed } from '@/shared/review/scheduler';
 
 import type { Exercise, Lesson, TestFormat, TestPurpose } from './exercise';
-import { isUnstarted, listPickedWords, selectNewWords } from './new-words';
+import { isUnreviewed, listPickedWords, selectNewWords } from './new-words';
 import type { PlanContext } from './plan-context';
 import type { PlanSession } from './plan-session';
 
@@ -90,7 +90,7 @@ function selectLesson(context: ExerciseContext): Exercise | undefined {
 function selectCheck(context: ExerciseContext): Exercise | undefined {
   const word = context.session.checkWordIds
     .flatMap((wordId) => context.catalog.getWord(wordId) ?? [])
-    .find((candidate) => isUnstarted(candidate, context.progressView));
+    .find((candidate) => isUnreviewed(candidate, context.progressView));
   return word && createTest(context, word);
 }
 

@@ -1,7 +1,14 @@
-import { createPlanDay, KNOWN_REVIEW, TODAY } from '@/e2e/support/test-plan-overview';
+import {
+  createPlanDay,
+  createTestOverview,
+  fillProgress,
+  KNOWN_REVIEW,
+  MISSED_REVIEW,
+  TODAY,
+} from '@/e2e/support/test-plan-overview';
 import { getGreWord } from '@/e2e/support/test-words';
 
-import { buildLearningCurve, computeFormatAccuracies } from './statistics';
+import { buildLearningCurve, computeFormatAccuracies, countUnrecalledMastered } from './statistics';
 
 it.each([
   ['accumulates first recalls', ['2027-01-05', '2027-01-03', '2027-01-05'], [0, 1, 3, 3]],
@@ -17,6 +24,20 @@ it.each([
   const curve = buildLearningCurve(startedWords, TODAY);
 
   expect(curve.map((point) => point.wordCount)).toEqual(expectedCounts);
+});
+
+it('counts each mastered word once on the learning curve', () => {
+  const overview = createTestOverview({
+    progress: {
+      ...fillProgress(0, 1, { mastered: true }),
+      ...fillProgress(1, 2, { mastered: true, review: MISSED_REVIEW }),
+      ...fillProgress(2, 3, { mastered: true, review: KNOWN_REVIEW }),
+    },
+  });
+
+  const curve = buildLearningCurve(overview.startedWords, TODAY, countUnrecalledMastered(overview));
+
+  expect(curve.at(-1)?.wordCount).toBe(3);
 });
 
 it("sums each format's credit over every day", () => {

@@ -3,10 +3,11 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Word } from '@/shared/catalog/word-schema';
 import { QUESTION_FORMATS, type QuestionFormat } from '@/shared/questions/question-formats';
-import { isReviewDue, predictRecall } from '@/shared/review/scheduler';
+import { predictRecall } from '@/shared/review/scheduler';
 import { addDays, type LocalDate } from '@/shared/time/local-date';
 
-import type { StartedWord } from './plan-context';
+import { isWordDue, type StartedWord } from './plan-context';
+import type { PlanOverview } from './plan-overview';
 import type { StudyDay } from './study-day';
 
 const FORECAST_DAY_COUNT = 7;
@@ -22,9 +23,11 @@ export function forecastReviews(
   startedWords: StartedWord[],
   today: LocalDate,
 ): { date: LocalDate; dueCount: number }[] {
-  const dueDates = startedWords.map(({ review }) =>
-    isReviewDue(review, today) ? today : review.dueDate,
-  );
+  const tomorrow = addDays(today, 1);
+  const dueDates = startedWords.map((startedWord) => {
+    if (isWordDue(startedWord, today)) return today;
+    return startedWord.requestedAt ? tomorrow : startedWord.review.dueDate;
+  });
   return Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex) => {
     const date = addDays(today, dayIndex);
     return { date, dueCount: dueDates.filter((dueDate) => dueDate === date).length };
@@ -36,18 +39,35 @@ export interface CurvePoint {
   wordCount: number;
 }
 
+/** Counts the words that are marked as mastered and have never been recalled. */
+export function countUnrecalledMastered({
+  startedWords,
+  markedWords,
+  progressView,
+}: PlanOverview): number {
+  const missedWords = startedWords.filter(
+    ({ word, review }) =>
+      review.firstRecallDate === null && progressView.getProgress(word.id).mastered,
+  );
+  return markedWords.length + missedWords.length;
+}
+
 /**
  * Returns the cumulative count of words recalled at least once, from the day before the first until
- * today. The first point counts the words that were recalled in version 1.0, which kept no date.
+ * today. The first point counts `undatedCount` and the words recalled in version 1.0, which kept no date.
  */
-export function buildLearningCurve(startedWords: StartedWord[], today: LocalDate): CurvePoint[] {
+export function buildLearningCurve(
+  startedWords: StartedWord[],
+  today: LocalDate,
+  undatedCount = 0,
+): CurvePoint[] {
   const recallDates = startedWords.map(({ review }) => review.firstRecallDate);
   const countsByDate = countBy(
     recallDates.filter((date) => typeof date === 'string'),
     (date) => (date < today ? date : today),
   );
   const dates = Object.keys({ ...countsByDate, [today]: 0 }).sort();
-  let wordCount = recallDates.filter((date) => date === undefined).length;
+  let wordCount = undatedCount + recallDates.filter((date) => date === undefined).length;
   return [addDays(dates[0] ?? today, -1), ...dates].map((date) => {
     wordCount += countsByDate[date] ?? 0;
     return { date, wordCount };

@@ -9,7 +9,8 @@ it.each([
   ['a low stability', 'learning', { review: { ...KNOWN_REVIEW, stability: 2 } }],
   ['a high stability', 'strong', { review: { ...KNOWN_REVIEW, stability: 8 } }],
   ['the mastered mark', 'mastered', { mastered: true }],
-  ['the mastered mark and a last miss', 'learning', { mastered: true, review: MISSED_REVIEW }],
+  ['a last miss', 'learning', { review: { ...MISSED_REVIEW, stability: 8 } }],
+  ['a mastered mark that follows a miss', 'mastered', { mastered: true, review: MISSED_REVIEW }],
 ])('puts a word with %s in the stage %s', (_description, expectedStage, fields) => {
   const word = getGreWord(0);
 

@@ -9,12 +9,12 @@ export type StageCounts = Record<WordStage, number>;
 /** In days. A word with this stability next comes due in about a week. */
 const MIN_STRONG_STABILITY = 4;
 
-/** A word that was last missed is `learning`, even if it is marked as mastered. */
+/** The mark alone decides `mastered`, as it does in every count and filter. */
 export function getWordStage({ id }: Word, progressView: ProgressView): WordStage {
-  const review = progressView.getReviewState(id);
-  if (review && wasLastMissed(review)) return 'learning';
   if (progressView.getProgress(id).mastered) return 'mastered';
+  const review = progressView.getReviewState(id);
   if (!review) return 'new';
+  if (wasLastMissed(review)) return 'learning';
   return review.stability >= MIN_STRONG_STABILITY ? 'strong' : 'learning';
 }
 

@@ -1,5 +1,6 @@
 import type { Word } from '@/shared/catalog/word-schema';
 import type { ReviewState } from '@/shared/review/review-state';
+import type { Timestamp } from '@/shared/time/timestamp';
 
 import type { ProgressFields, WordProgress } from './word-progress';
 
@@ -15,4 +16,6 @@ export interface ProgressView {
   listReviewStates: () => WordReviewState[];
   /** True for a bonus word that the learner has not unlocked. */
   isLocked: (word: Word) => boolean;
+  /** When every mastered mark was last reset, if ever. */
+  masteredResetAt?: Timestamp;
 }

@@ -66,6 +66,7 @@ export function createProgressStore(
       getReviewState: (wordId) => states.get(wordId) ?? getProgress(wordId).review,
       listReviewStates,
       isLocked: (word) => word.isBonus && !ownsAllBonus && !records.get(word.id)?.unlocked,
+      masteredResetAt: resets.mastered,
     };
   }
   const store = createDerivedStore(

@@ -12,6 +12,17 @@ beforeEach(async () => {
   ({ learner } = (await loadAppRuntime(createTestDevice())).session.getState());
 });
 
+it.each(['flashcards', 'plan', 'quiz'] as const)(
+  'clears the mastered mark on a miss in %s',
+  (source) => {
+    learner.progress.changeProgress('abate', { mastered: true });
+
+    learner.recordReview('abate', false, source);
+
+    expect(getProgress().mastered).toBe(false);
+  },
+);
+
 describe.each(['flashcards', 'plan'] as const)('undoing a miss in %s', (source) => {
   const recordMiss = (): (() => void) => learner.recordReview('abate', false, source);
 

@@ -7,8 +7,8 @@ import type { ProgressChanges, ProgressStore } from '@/stores/progress/progress-
 import type { ReviewStore } from './review-store';
 
 /**
- * In `flashcards` and `classification` the answer sets `mastered`, and a correct one on an unstarted
- * word means that it was already known. In `plan` the interval sets `mastered`, and `quiz` leaves it.
+ * Every miss clears `mastered`. In `flashcards` and `classification` a correct answer sets it, and on an
+ * unstarted word means that it was already known. In `plan` the interval sets it, and `quiz` never does.
  */
 type ReviewSource = 'flashcards' | 'classification' | 'plan' | 'quiz';
 
@@ -50,11 +50,15 @@ export function createReviewRecorder(
 
       const changes: ProgressChanges = {};
       if (!previous.seenAt) changes.seenAt = reviewedAt;
-      if (isSelfAssessed) changes.mastered = isCorrect;
-      if (source === 'plan' && (!isCorrect || hasMasteryInterval(state)))
+      if (!isCorrect || isSelfAssessed || (source === 'plan' && hasMasteryInterval(state)))
         changes.mastered = isCorrect;
-      // A mark with the review's own timestamp follows from its interval. See `clearDisprovedMastery`.
-      saveChanges(wordId, changes, source === 'plan' ? reviewedAt : clock.issueTimestamp());
+      // A change with the review's own timestamp follows from the review, and is not the learner's choice.
+      // See `clearDisprovedMastery` and `findReviewRequests`.
+      saveChanges(
+        wordId,
+        changes,
+        isSelfAssessed && isCorrect ? clock.issueTimestamp() : reviewedAt,
+      );
 
       /** Reverts the fields that are still as the answer left them. A later visit or review keeps `seenAt`. */
       function revertChanges(): void {
@@ -63,7 +67,11 @@ export function createReviewRecorder(
           progress.getVisitCount(wordId) > previousVisitCount ||
           getLastReviewedAt(wordId) !== previousReviewedAt;
         const reverted: ProgressChanges = {};
-        if (current.mastered === changes.mastered) reverted.mastered = previous.mastered;
+        if (current.mastered === changes.mastered) {
+          reverted.mastered = previous.mastered;
+          // `findReviewRequests` takes a mark that is written without `seenAt` for the learner's tap.
+          reverted.seenAt = current.seenAt;
+        }
         if (current.seenAt === changes.seenAt && !isSeenAgain) reverted.seenAt = previous.seenAt;
         saveChanges(wordId, reverted);
       }

@@ -29,6 +29,7 @@ export function LevelsScreen(): ReactElement {
             <Text color="$mutedText">
               Each level has {LEVEL_SIZE} words, the most important first. At your pace you reach
               level {goalLevelNumber} {describeGoalDate(overview)}.
+              {overview.pickedWords.length > 0 && ' The words you picked come before the levels.'}
             </Text>
             {currentLevel && <LevelRow level={currentLevel} note="You are here" />}
             <Text variant="overline" role="heading">

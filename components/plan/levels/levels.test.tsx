@@ -8,7 +8,7 @@ import { getGreWord } from '@/e2e/support/test-words';
 it("leads from Home's goal to the current level's words", async () => {
   await renderGuestApp();
 
-  await pressControl(/^Level 1 of \d+ in 8 weeks/);
+  await pressControl(/^Level 1 now, level \d+ in 8 weeks/);
   await pressControl(/^Level 1 · You are here/);
 
   expect(screen.getAllByLabelText(/, new$/)).toHaveLength(30);
