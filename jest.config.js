@@ -2,12 +2,26 @@
 const NATIVE_SERVICE_TESTS = '**/services/*/{expo,native,file-audio,browser-identity}-*.test.ts';
 const BROWSER_TESTS = '**/e2e/browser/**/*.test.ts';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+/** A global is slow to look up in Jest's sandbox, so each module gets the most used ones as arguments. */
+const sandboxInjectedGlobals = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+];
 
 function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     moduleNameMapper,
+    sandboxInjectedGlobals,
     // Compiles with the React Compiler, as the app's bundle does.
     transform: {
       '\\.[jt]sx?$': [
@@ -28,6 +42,7 @@ const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   moduleNameMapper,
+  sandboxInjectedGlobals,
   testMatch: ['**/*.test.ts', `!${NATIVE_SERVICE_TESTS}`, `!${BROWSER_TESTS}`],
   transformIgnorePatterns: [
     '/node_modules/(?!(jose|oauth2-mock-server|is-plain-obj|cmu-pronouncing-dictionary|@exodus/bytes|saxen)/)',
@@ -43,6 +58,8 @@ const browserProject = {
 module.exports = {
   // With a cold transform cache, the first test of a file compiles every route.
   testTimeout: 180_000,
+  // One worker mostly waits for Chromium, so none of the cores is kept free.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [createPhoneProject('ios'), createPhoneProject('android'), nodeProject, browserProject],
 };

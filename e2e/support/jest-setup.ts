@@ -57,3 +57,6 @@ beforeAll(() => initSqlJs());
 
 // By default react-query renders after a timer, which the frozen clock can leave pending.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
+
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
