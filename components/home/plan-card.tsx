@@ -9,6 +9,7 @@ import { Mascot } from '@/components/ui/mascot';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import type { PlanOverview } from '@/shared/plan/plan-overview';
 import { getDailyBudgetMs } from '@/shared/plan/study-pace';
 import { EXTRA_MINUTES } from '@/stores/plan/study-session';
@@ -30,12 +31,23 @@ export function PlanCard({ overview }: { overview: PlanOverview }): ReactElement
             {(isPressed) => (
               <Column y={isPressed ? 2 : 0}>
                 <Row gap="$xs">
-                  <Text variant="overline" color="$textOnFill" flexShrink={1}>
+                  <Text
+                    variant="overline"
+                    color="$textOnFill"
+                    flexShrink={1}
+                    maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                  >
                     {daysLeft}
                   </Text>
                   <Icon name="create-outline" size={16} color="textOnFill" />
                 </Row>
-                <Text variant="display" color="$textOnFill" fontSize={26} lineHeight={34}>
+                <Text
+                  variant="display"
+                  color="$textOnFill"
+                  fontSize={26}
+                  lineHeight={34}
+                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                >
                   {timeLeft}
                 </Text>
               </Column>

@@ -6,7 +6,6 @@ import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { LIMITED_FONT_SCALE } from '@/constants/theme';
 
 interface FormScreenProps {
   title: string;
@@ -21,7 +20,7 @@ export function FormScreen({ title, onSave, children }: FormScreenProps): ReactE
       <Header title={title} left={<BackButton />} />
       <ScrollContent>{children}</ScrollContent>
       <Footer>
-        <Button label="Save" maxFontScale={LIMITED_FONT_SCALE} onPress={onSave} />
+        <Button label="Save" onPress={onSave} />
       </Footer>
     </Screen>
   );

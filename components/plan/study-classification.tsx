@@ -9,7 +9,7 @@ import { Card, Column, Row } from '@/components/ui/layout';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useHeadword } from '@/hooks/words/use-headword';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { StudyStep } from '@/stores/plan/study-session';
@@ -58,7 +58,6 @@ export function StudyClassification({
       <Footer>
         <Button
           label={getSubmitLabel(words.length, knownWordIds.length)}
-          maxFontScale={LIMITED_FONT_SCALE}
           onPress={() => onSubmit(knownWordIds)}
         />
       </Footer>

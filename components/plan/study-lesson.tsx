@@ -72,7 +72,7 @@ export function StudyLesson({
         </ScrollContent>
       </Column>
       <Footer>
-        <Button label="Next" maxFontScale={LIMITED_FONT_SCALE} onPress={onNext} />
+        <Button label="Next" onPress={onNext} />
       </Footer>
     </>
   );

@@ -9,7 +9,6 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { DefinitionRow } from '@/components/words/entry/definition-row';
-import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import type { StudyStep } from '@/stores/plan/study-session';
 
 import { describeSessionTimeLeft, StudyProgressBar } from './study-progress';
@@ -48,7 +47,7 @@ export function StudyRoundSummary({
         )}
       </ScrollContent>
       <Footer>
-        <Button label="Next round" maxFontScale={LIMITED_FONT_SCALE} onPress={onNext} />
+        <Button label="Next round" onPress={onNext} />
       </Footer>
     </>
   );

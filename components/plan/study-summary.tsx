@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Footer } from '@/components/ui/footer';
 import { StatisticGrid } from '@/components/ui/statistic-grid';
-import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigation';
 import { useStreakDayCount } from '@/hooks/plan/use-streak';
 import { isWordDue, listStartedWords, type PlanContext } from '@/shared/plan/plan-context';
@@ -46,7 +45,7 @@ export function StudySummary({ context }: { context: PlanContext }): ReactElemen
         <ReminderOffer />
       </EmptyState>
       <Footer>
-        <Button label="Done" maxFontScale={LIMITED_FONT_SCALE} onPress={navigateBack} />
+        <Button label="Done" onPress={navigateBack} />
       </Footer>
     </>
   );

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import type { ColorName } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, type ColorName } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
+import { IsInFooterContext } from './footer';
 import { Icon, type IconName } from './icon';
 import { RaisedSurface } from './raised-surface';
 import { Text } from './text';
@@ -30,6 +31,7 @@ interface ButtonProps {
   isLoading?: boolean;
   /** Shares the width of a `Row` with its siblings. */
   isFlexible?: boolean;
+  /** In a `Footer` the limit is `LIMITED_FONT_SCALE`, which leaves room for the content above it. */
   maxFontScale?: number;
 }
 
@@ -47,6 +49,7 @@ export function Button({
   maxFontScale,
 }: ButtonProps): ReactElement {
   const colors = useThemeColors();
+  const isInFooter = use(IsInFooterContext);
   const { surfaceColor, textColor } = TONES[tone];
 
   return (
@@ -71,7 +74,7 @@ export function Button({
               color={`$${textColor}`}
               flexShrink={1}
               fontFamily="$heavy"
-              maxFontSizeMultiplier={maxFontScale}
+              maxFontSizeMultiplier={isInFooter ? LIMITED_FONT_SCALE : maxFontScale}
               paddingHorizontal={icon || isFlexible ? 0 : '$sm'}
               textAlign="center"
             >

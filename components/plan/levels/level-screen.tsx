@@ -10,7 +10,6 @@ import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
-import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { openGroupFlashcards, openGroupQuiz } from '@/hooks/navigation';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useProgressView } from '@/hooks/use-progress';
@@ -55,7 +54,6 @@ export function LevelScreen(): ReactElement {
               label="Flashcards"
               tone="neutral"
               isFlexible
-              maxFontScale={LIMITED_FONT_SCALE}
               onPress={() => openGroupFlashcards(groupKey, exam)}
             />
           </Column>
@@ -64,7 +62,6 @@ export function LevelScreen(): ReactElement {
               <Button
                 label="Test this level"
                 isFlexible
-                maxFontScale={LIMITED_FONT_SCALE}
                 onPress={() => openGroupQuiz(groupKey, exam)}
               />
             </Column>

@@ -68,7 +68,6 @@ function GroupOverview({ group }: { group: WordGroup }): ReactElement {
               label="Flashcards"
               tone="neutral"
               isFlexible
-              maxFontScale={LIMITED_FONT_SCALE}
               onPress={() => openGroupFlashcards(group.key, exam)}
             />
           </Column>
@@ -77,7 +76,6 @@ function GroupOverview({ group }: { group: WordGroup }): ReactElement {
               label="Quiz"
               isDisabled={!canQuiz}
               isFlexible
-              maxFontScale={LIMITED_FONT_SCALE}
               onPress={() => openGroupQuiz(group.key, exam)}
             />
           </Column>
