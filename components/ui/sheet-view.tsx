@@ -107,7 +107,7 @@ export function SheetView({ title, onClose, isClosing, children }: SheetViewProp
         style={{ marginHorizontal: sideMargin }}
         onClose={isClosing ? undefined : onClose}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column
             role="dialog"
             aria-label={title}
