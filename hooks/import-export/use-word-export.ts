@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit/promise/delay';
+
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLearnerStores, useRuntime } from '@/hooks/use-runtime';
 import {
@@ -18,6 +20,9 @@ export function useWordExport(listId?: string): () => void {
       : selectAllContent(catalog, progressView);
     if (content.words.length === 0)
       return overlay.showToast('Nothing to export yet. Add, study or mark some words first.');
+    overlay.showToast('Preparing your file…');
+    // Formatting blocks the thread, so the toast renders first.
+    await delay(0);
     const fileName = listId ? 'wordlark-list.csv' : 'wordlark-words.csv';
     await services.files.shareCsv(fileName, formatExportCsv(content, progressView));
   }).runAction;
