@@ -28,9 +28,15 @@ const IMPORT_ZONES = [
 
 /** Node has these and Hermes does not, so no test would catch their use. */
 const PROPERTIES_MISSING_IN_HERMES = [
-  { property: 'toSorted' },
-  { property: 'groupBy' },
-  { property: 'throwIfAborted' },
+  ...[
+    'fromAsync',
+    'groupBy',
+    'isWellFormed',
+    'throwIfAborted',
+    'toSorted',
+    'toWellFormed',
+    'withResolvers',
+  ].map((property) => ({ property })),
   ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
     (property) => ({ object: 'Intl', property }),
   ),

@@ -13,7 +13,7 @@ import { useLearnerStores } from '@/hooks/use-runtime';
 import { useStorageStatus } from '@/hooks/use-storage-status';
 import type { Word } from '@/shared/catalog/word-schema';
 import { MAX_STORED_NOTE_LENGTH, MAX_TYPED_NOTE_LENGTH } from '@/shared/progress/word-progress';
-import { removeUnstorableCharacters } from '@/shared/text/text-schema';
+import { truncateText } from '@/shared/text/text-schema';
 
 const SAVED_STATUS = { label: 'Saved', icon: 'checkmark-circle', color: 'successText' } as const;
 const UNSAVED_STATUS = { label: 'Not saved yet', icon: 'warning', color: 'dangerText' } as const;
@@ -42,7 +42,7 @@ export function NoteField({ word, isFocused, onFocusChange }: NoteFieldProps): R
         multiline
         onChangeText={(text) =>
           changeProgress(word.id, {
-            note: removeUnstorableCharacters(text.slice(0, maxLength)),
+            note: truncateText(text, maxLength),
           })
         }
         onFocusChange={onFocusChange}
