@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Spinner } from '@/components/ui/spinner';
 import { describeAiFailure } from '@/hooks/failure-messages';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { PendingQuestion } from '@/stores/account/conversation-state';
+import type { PendingQuestion } from '@/stores/assistant/conversation-state';
 
 import { Exchange } from './exchange';
 import { MarkdownText } from './markdown-text';

@@ -1,17 +1,18 @@
 import { insertSuggestedPrompt } from '@/shared/assistant/suggested-prompt';
 import { removeUnstorableCharacters } from '@/shared/text/text-schema';
 import type { AccountContext } from '@/stores/account/account-context';
+import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
+import type { ReadonlyStore } from '@/stores/readonly-store';
+import type { SyncStore } from '@/stores/sync/sync-store';
+
 import {
   createDefaultContext,
   loadConversationState,
   type ConversationState,
   type PendingQuestion,
   type QuestionContext,
-} from '@/stores/account/conversation-state';
-import { fetchAnswer } from '@/stores/account/fetch-answer';
-import { QUESTION_DRAFT_PREFIX } from '@/stores/draft-store';
-import type { ReadonlyStore } from '@/stores/readonly-store';
-import type { SyncStore } from '@/stores/sync/sync-store';
+} from './conversation-state';
+import { fetchAnswer } from './fetch-answer';
 
 export type ConversationStart = Partial<QuestionContext> & { suggestedPrompt?: string };
 

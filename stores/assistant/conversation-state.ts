@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { RequestError } from '@/services/api/request-error';
 import type { Provider } from '@/shared/assistant/providers';
+import type { AccountContext } from '@/stores/account/account-context';
 import type { LearnerStores } from '@/stores/learner-stores';
 import { createValueStore } from '@/stores/persistence/value-store';
 
-import type { AccountContext } from './account-context';
 
 /** What a question is sent with. */
 export interface QuestionContext {

@@ -1,8 +1,8 @@
 import { postQuestion } from '@/services/api/ai-api';
+import { throwIfSessionEnded, type AccountContext } from '@/stores/account/account-context';
 import { getSingleton, getUnsentSingleton } from '@/stores/persistence/synced-collections';
 import type { SyncStore } from '@/stores/sync/sync-store';
 
-import { throwIfSessionEnded, type AccountContext } from './account-context';
 import type { AskedQuestion } from './conversation-state';
 
 /** Sends the question and adds its answer to the history. */
