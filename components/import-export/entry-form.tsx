@@ -6,7 +6,7 @@ import { FormField } from '@/components/ui/form-field';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { TextButton } from '@/components/ui/text-button';
 import type { ImportEntry } from '@/shared/import-export/import-entry';
-import type { ImportItem } from '@/shared/import-export/match-entries';
+import { isTermReplaced, type ImportItem } from '@/shared/import-export/match-entries';
 import { MAX_HEADWORD_LENGTH } from '@/shared/my-words/custom-word';
 
 import { StepHeader } from './step-header';
@@ -25,10 +25,17 @@ export function EntryForm({ item, onSave, onLeaveOut, onClose }: EntryFormProps)
   const initialMeaning = entry.meaning || (customEntry?.meaning ?? '');
   const [term, setTerm] = useState(initialTerm);
   const [meaning, setMeaning] = useState(initialMeaning);
+  const isTermEdited = term !== initialTerm;
   const isTermTooLong = term.trim().length > MAX_HEADWORD_LENGTH;
 
   function saveEntry(): void {
-    onSave({ ...entry, term: term.trim(), meaning: meaning.trim() });
+    const isKeptAsWritten = entry.isKeptAsWritten && !isTermEdited;
+    onSave({ ...entry, term: term.trim(), meaning: meaning.trim(), isKeptAsWritten });
+    onClose();
+  }
+
+  function keepTermAsWritten(): void {
+    onSave({ ...entry, meaning: meaning.trim(), isKeptAsWritten: true });
     onClose();
   }
 
@@ -41,7 +48,7 @@ export function EntryForm({ item, onSave, onLeaveOut, onClose }: EntryFormProps)
     <>
       <StepHeader
         title="Edit entry"
-        hasEdits={term !== initialTerm || meaning !== initialMeaning}
+        hasEdits={isTermEdited || meaning !== initialMeaning}
         onBack={onClose}
       />
       <ScrollContent>
@@ -61,6 +68,13 @@ export function EntryForm({ item, onSave, onLeaveOut, onClose }: EntryFormProps)
           multiline
           onChangeText={setMeaning}
         />
+        {isTermReplaced(item) && !isTermEdited && (
+          <Button
+            label={`Keep “${entry.term}” as written`}
+            tone="neutral"
+            onPress={keepTermAsWritten}
+          />
+        )}
         <TextButton label="Leave this out" size="large" onPress={leaveOutEntry} />
       </ScrollContent>
       <Footer>

@@ -65,6 +65,15 @@ it('says that a locked word is not studied', async () => {
   expect(screen.getByText(/^1 bonus word will stay out of your plan/)).toBeOnTheScreen();
 });
 
+it('keeps an inflection as written on request', async () => {
+  await pasteList('zeal\tcelo\nabated\tamainado');
+
+  await pressControl(/^abate, From/);
+  await pressControl('Keep “abated” as written');
+
+  expect(screen.getByLabelText('abated, Your own · amainado')).toBeOnTheScreen();
+});
+
 it('accepts a suggested spelling', async () => {
   await pasteList('abate\nsustainible');
 

@@ -4,6 +4,7 @@ const MAX_READING_COUNT = 64;
 const OPTIONAL_PART = /\(([^()]*)\)/;
 const ALTERNATIVES = /([a-z'-]+(?: ?\/ ?[a-z'-]+)+)/i;
 const PLACEHOLDER = / (some(?:body|one)(?:'s)?|something|one's|oneself)(?![a-z'])/i;
+const OBJECT_PLACEHOLDERS = / \(?(?:(?:sm?th|sm?b|some(?:thing|body|one))\.?\/?)+\)?(?= |$)/gi;
 
 /** The words of a group can replace each other. An empty string makes the group optional. */
 const PLACEHOLDER_GROUPS = [
@@ -67,4 +68,9 @@ export function listPhraseReadings(text: string): string[] {
 /** Returns `text` as it is spoken: "take something into account" for `take sth into account`. */
 export function expandPhrase(text: string): string {
   return listPhraseReadings(text)[0] ?? text;
+}
+
+/** Returns `text` as the catalog cites it: "take into account" for `take sth into account`. */
+export function removePlaceholders(text: string): string {
+  return text.replace(OBJECT_PLACEHOLDERS, '');
 }

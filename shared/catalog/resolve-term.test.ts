@@ -12,6 +12,8 @@ it.each([
   ['a participle in -ying', 'belying', 'belie'],
   ['a doubled consonant', 'abhorred', 'abhor'],
   ['an inflected phrasal verb', 'carried out', 'carry-out'],
+  ['a phrase with sth', 'take sth. into account', 'take-into-account'],
+  ['a phrase with sb/sth', 'take sb/sth into account', 'take-into-account'],
   ['the plural of a phrase', 'greenhouse gases', 'greenhouse-gas'],
   ['the plural of a derived form', 'oppressors', 'oppress'],
   ['a headword that is also a form of another', 'anomalous', 'anomalous'],

@@ -1,5 +1,6 @@
 import { listBaseForms, type BaseForm } from './base-forms';
 import type { Catalog, FamilyMember } from './catalog';
+import { removePlaceholders } from './phrase-notation';
 import { listSenses } from './senses';
 import { toWordId } from './word-id';
 import type { Word } from './word-schema';
@@ -24,9 +25,12 @@ function findInflectedMember(catalog: Catalog, { id, partOfSpeech }: BaseForm): 
     : undefined;
 }
 
-/** Finds the entry that teaches `term`: as a headword, a British spelling, a family form, or an inflection. */
+/** Finds the entry that teaches `term`: as a headword, a British spelling, a phrase with `sth`, a family form, or an inflection. */
 export function resolveTerm(catalog: Catalog, term: string): Word | undefined {
-  const termId = toWordId(term);
+  const exactWord = catalog.findWord(term);
+  if (exactWord) return exactWord;
+
+  const termId = toWordId(removePlaceholders(term));
   const word = catalog.findWord(termId) ?? findMemberInAnySpelling(catalog, termId)?.word;
   if (word) return word;
 

@@ -54,7 +54,7 @@ export function describeItem(
   progressView: NoteView,
   { shouldKeepNotes, accent }: { shouldKeepNotes: boolean; accent: Accent },
 ): { title: string; subtitle: string } {
-  const { term, meaning } = item.entry;
+  const { term, meaning, note } = item.entry;
   if (item.status === 'toCheck') {
     return {
       title: shortenText(term, MAX_ROW_TEXT_LENGTH),
@@ -67,8 +67,12 @@ export function describeItem(
   const parts = [
     headword.toLowerCase() === term.toLowerCase() ? '' : `From “${term}”`,
     describeOrigin(item, progressView),
+    item.status === 'custom' && item.isUnknownWord
+      ? 'Not in the dictionary, check the spelling'
+      : '',
     isShortened(item, progressView, shouldKeepNotes) ? 'Shortened to fit' : '',
     shortenText(item.status === 'custom' ? item.customEntry.meaning : meaning, MAX_ROW_TEXT_LENGTH),
+    shortenText(note, MAX_ROW_TEXT_LENGTH),
   ];
   const lines = parts.flatMap((part) => part.split('\n')).filter(Boolean);
   return { title: headword, subtitle: lines.join(' · ').replace(/\s+/g, ' ') };

@@ -18,6 +18,8 @@ export interface ImportEntry {
   note: string;
   partOfSpeech: PartOfSpeech | null;
   exportedState?: ExportedState;
+  /** True if the learner has refused the word that `term` is a form of. */
+  isKeptAsWritten?: boolean;
 }
 
 export interface SkippedLine {

@@ -37,12 +37,85 @@ it.each([
   ['carbon sink: sumidero', /^carbon sink \| Your own · sumidero$/],
   ['stevedores', /^stevedore \| From “stevedores” · From the dictionary · a laborer who loads/i],
   ['sustainible', /Did you mean sustainable\?$/],
-  ['wherein: in which', /^wherein \| Your own · in which$/],
+  [
+    'wherein: in which',
+    /^wherein \| Your own · Not in the dictionary, check the spelling · in which$/,
+  ],
   ['blorft', /Add a meaning$/],
   ['Unit 3: Nature', /Looks like a title/],
   ['grasp at any straw', /^grasp at any straw \| Is the word “grasp”/],
 ])('describes the line "%s" as %s', async (line, expectedRow) => {
   expect(describeRows(await previewText(`abate\nzeal\n${line}`))[2]).toMatch(expectedRow);
+});
+
+describe('a row with a meaning column', () => {
+  async function describeRow(row: string): Promise<string[]> {
+    return describeRows(await previewText(`zeal\tcelo\nlaconic\tbreve\n${row}`)).slice(2);
+  }
+
+  it.each(['customs', 'bored', 'the customs'])(
+    'keeps the separate word %j as written',
+    async (term) => {
+      expect(await describeRow(`${term}\tpalabra`)).toEqual([`${term} | Your own · palabra`]);
+    },
+  );
+
+  it.each([
+    ['abated', 'abate'],
+    ['criteria', 'criterion'],
+    ['candour', 'candor'],
+    ['take sth into account', 'take into account'],
+  ])('matches %j to %j', async (term, headword) => {
+    expect(await describeRow(`${term}\tpalabra`)).toEqual([
+      `${headword} | From “${term}” · palabra`,
+    ]);
+  });
+
+  it.each([
+    ['acomodation', 'accommodation'],
+    ['obsequius', 'obsequious'],
+    ['mitigaet', 'mitigate'],
+  ])('asks whether %j is %j', async (term, headword) => {
+    expect(await describeRow(`${term}\tpalabra`)).toEqual([`${term} | Did you mean ${headword}?`]);
+  });
+
+  it.each([
+    ['rise / increase\tsubir', ['rise | Your own · subir', 'increase | Your own · subir']],
+    ['affect / effect\tafectar / efecto', ['affect | afectar', 'effect | efecto']],
+    ['angry at / with\tenfadado', ['angry at / with | Your own · enfadado']],
+    ['rise - increase\tsubir', ['rise | Your own · subir · increase']],
+    ['abate (formal)\tamainar', ['abate | amainar · formal']],
+  ])('keeps every word of %j', async (row, expectedRows) => {
+    expect(await describeRow(row)).toEqual(expectedRows);
+  });
+
+  it('does not read a pronunciation as an alternative', async () => {
+    expect(await describeRow('laud / lɔːd /\talabar')).toEqual(['laud | alabar']);
+  });
+});
+
+it.each([
+  ['affect / effect\nadapt / adopt', ['affect', 'effect', 'adapt', 'adopt']],
+  ['abate\nzeal\naffect / effect', ['abate', 'zeal', 'affect', 'effect']],
+  [
+    'affect / effect - influir\nadapt / adopt - tomar',
+    ['affect | influir', 'effect | influir', 'adapt | tomar', 'adopt | tomar'],
+  ],
+  ['abate / amainar\nzeal / celo', ['abate | amainar', 'zeal | celo']],
+])('reads the slashes of %j', async (text, expectedRows) => {
+  expect(describeRows(await previewText(text))).toEqual(expectedRows);
+});
+
+it("gives a form that is kept as written the dictionary's meaning", async () => {
+  const preview = await previewText('anomalies');
+  const corrections = preview.items.map(({ id, entry }) => ({
+    id,
+    entry: { ...entry, isKeptAsWritten: true },
+  }));
+
+  expect(describeRows(await correctItems(preview, corrections, IMPORT_CONTEXT))).toEqual([
+    expect.stringMatching(/^anomalies \| From the dictionary/),
+  ]);
 });
 
 it('puts a phrase on the first line under "To check" as a possible title', async () => {

@@ -1,7 +1,5 @@
-import { distance } from 'fastest-levenshtein';
-
 import type { Catalog } from '@/shared/catalog/catalog';
-import { findNearestWord } from '@/shared/dictionary/nearest-word';
+import { countTypingErrors, findNearestWord } from '@/shared/dictionary/nearest-word';
 import { MAX_HEADWORD_LENGTH } from '@/shared/my-words/custom-word';
 
 import type { ImportEntry } from './import-entry';
@@ -12,10 +10,11 @@ import { matchTerm } from './match-term';
 const SECTION_TITLE =
   /\b(chapter|day|group|lesson|level|list|page|part|section|set|unit|week) ?\d|^[a-z]$/i;
 const LIST_TITLE = /\b(words|vocab(ulary)?|list)\b/i;
-const SINGLE_WORD = /^[a-z]+$/i;
+export const SINGLE_WORD = /^[a-z]+$/i;
 /** A batch with more unknown words is in another language, and searching for each would be slow. */
 const MAX_MISSPELLING_COUNT = 50;
-const MIN_LONG_WORD_LENGTH = 6;
+const MIN_LENGTH_FOR_ONE_ERROR = 6;
+const MIN_LENGTH_FOR_TWO_ERRORS = 9;
 
 export type ImportProblem =
   | { type: 'possible_title' | 'no_meaning' | 'term_too_long' }
@@ -30,10 +29,11 @@ function splitAfterFirstWord(entry: ImportEntry): ImportEntry | undefined {
     : undefined;
 }
 
-/** A term that has a meaning is usually a rare word, so it must be one edit from a long word. */
+/** A term that has a meaning is usually a rare word, so only a long one counts as a misspelling. */
 function isLikelyMisspelling({ term, meaning }: ImportEntry, headword: string): boolean {
   if (!meaning) return true;
-  return term.length >= MIN_LONG_WORD_LENGTH && distance(term.toLowerCase(), headword) === 1;
+  const errorCount = countTypingErrors(term.toLowerCase(), headword);
+  return term.length >= (errorCount === 1 ? MIN_LENGTH_FOR_ONE_ERROR : MIN_LENGTH_FOR_TWO_ERRORS);
 }
 
 /**

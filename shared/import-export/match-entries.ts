@@ -1,4 +1,5 @@
 import type { Catalog } from '@/shared/catalog/catalog';
+import { toWordId } from '@/shared/catalog/word-id';
 import type { Word } from '@/shared/catalog/word-schema';
 import type { DictionaryEntry } from '@/shared/dictionary/dictionary-entry';
 import {
@@ -11,13 +12,14 @@ import {
 import { shortenText } from '@/shared/text/shorten-text';
 
 import type { ImportEntry } from './import-entry';
-import { createProblemFinder, type ImportProblem } from './import-problem';
-import { matchTerm } from './match-term';
+import { createProblemFinder, SINGLE_WORD, type ImportProblem } from './import-problem';
+import { matchTerm, removeLeadingParticle } from './match-term';
 
 type ImportMatch =
   /** `word` is in the catalog, or is already one of the learner's. */
   | { status: 'matched'; wordId: string; word: Word }
-  | { status: 'custom'; wordId: string; customEntry: CustomEntry }
+  /** `isUnknownWord`: the dictionary lacks the word, so it may be misspelled. */
+  | { status: 'custom'; wordId: string; customEntry: CustomEntry; isUnknownWord: boolean }
   | { status: 'toCheck'; problem: ImportProblem };
 
 export interface ImportCandidate {
@@ -36,11 +38,49 @@ export interface MatchContext {
 
 function findExistingWord(
   catalog: Catalog,
-  { term, exportedState }: ImportEntry,
+  { term, exportedState, isKeptAsWritten }: ImportEntry,
 ): Word | undefined {
   if (term.length > MAX_HEADWORD_LENGTH) return undefined;
   // A learner's own "abated" must not come back as "abate".
-  return exportedState?.isCustom ? catalog.getWord(toCustomWordId(term)) : matchTerm(catalog, term);
+  return isKeptAsWritten || exportedState?.isCustom
+    ? catalog.getWord(toCustomWordId(term))
+    : matchTerm(catalog, term);
+}
+
+/** True if the entry's meaning was written for another form than the headword of `word`. */
+function definesOtherForm({ term, meaning, exportedState }: ImportEntry, word: Word): boolean {
+  return meaning !== '' && !exportedState && !isSpellingOf(term, word);
+}
+
+function isSpellingOf(term: string, word: Pick<Word, 'headword' | 'spellingVariants'>): boolean {
+  const spellingIds = [word.headword, ...(word.spellingVariants ?? [])].map(toWordId);
+  return [term, removeLeadingParticle(term)].some((text) => spellingIds.includes(toWordId(text)));
+}
+
+/** True if `item` is added as another word than its term, such as `abate` for `abated`. */
+export function isTermReplaced(item: ImportItem): boolean {
+  if (item.status === 'toCheck') return false;
+  return !isSpellingOf(item.entry.term, item.status === 'custom' ? item.customEntry : item.word);
+}
+
+/**
+ * Returns the existing word of each of `entries`. A term with a meaning gets none if the dictionary
+ * has it as a separate word: `customs` is not `custom`, but `abated` is `abate`.
+ */
+async function findExistingWords(
+  entries: ImportEntry[],
+  { catalog, lookUpTerms }: MatchContext,
+): Promise<(Word | undefined)[]> {
+  const matches = entries.map((entry) => {
+    const word = findExistingWord(catalog, entry);
+    const isOtherForm = word && definesOtherForm(entry, word);
+    return { word, form: isOtherForm ? removeLeadingParticle(entry.term) : undefined };
+  });
+  const dictionaryEntries = await lookUpTerms(matches.flatMap(({ form }) => form ?? []));
+  return matches.map(({ word, form }) => {
+    const headword = form && dictionaryEntries.get(form)?.headword;
+    return word && headword && !isSpellingOf(headword, word) ? undefined : word;
+  });
 }
 
 /** Takes the most common sense that has the entry's part of speech. */
@@ -49,10 +89,15 @@ function fillFromDictionary(
   { headword, senses }: DictionaryEntry,
 ): ImportEntry {
   const sense = senses.find(({ partOfSpeech }) => partOfSpeech === entry.partOfSpeech) ?? senses[0];
-  return { ...entry, term: headword, meaning: sense.definition, partOfSpeech: sense.partOfSpeech };
+  const term = entry.isKeptAsWritten ? entry.term : headword;
+  return { ...entry, term, meaning: sense.definition, partOfSpeech: sense.partOfSpeech };
 }
 
-function matchCustomWord(catalog: Catalog, entry: ImportEntry): ImportMatch {
+function matchCustomWord(
+  catalog: Catalog,
+  entry: ImportEntry,
+  isUnknownWord: boolean,
+): ImportMatch {
   if (entry.term.length > MAX_HEADWORD_LENGTH)
     return { status: 'toCheck', problem: { type: 'term_too_long' } };
   const customEntry = {
@@ -66,7 +111,9 @@ function matchCustomWord(catalog: Catalog, entry: ImportEntry): ImportMatch {
   // The dictionary can lead from an inflection to a word that the learner already has.
   const wordId = toCustomWordId(customEntry.headword);
   const word = catalog.getWord(wordId);
-  return word ? { status: 'matched', wordId, word } : { status: 'custom', wordId, customEntry };
+  return word
+    ? { status: 'matched', wordId, word }
+    : { status: 'custom', wordId, customEntry, isUnknownWord };
 }
 
 /** Classifies each entry as an existing word, a new custom word, or one for the learner to check. */
@@ -75,7 +122,7 @@ export async function matchEntries(
   { catalog, lookUpTerms }: MatchContext,
 ): Promise<ImportItem[]> {
   const entries = candidates.map(({ entry }) => entry);
-  const words = entries.map((entry) => findExistingWord(catalog, entry));
+  const words = await findExistingWords(entries, { catalog, lookUpTerms });
   const unmatchedTerms = entries.filter((_, index) => !words[index]).map(({ term }) => term);
   const dictionaryEntries = await lookUpTerms(
     unmatchedTerms.filter((term) => term.length <= MAX_HEADWORD_LENGTH),
@@ -85,12 +132,14 @@ export async function matchEntries(
 
   function matchCandidate({ entry, isConfirmed }: ImportCandidate, word?: Word): ImportMatch {
     if (word) return { status: 'matched', wordId: word.id, word };
-    const problem = isConfirmed || entry.exportedState ? undefined : findProblem(entry);
+    const isAccepted = isConfirmed || entry.exportedState !== undefined;
+    const problem = isAccepted ? undefined : findProblem(entry);
     if (problem) return { status: 'toCheck', problem };
     const dictionaryEntry = entry.meaning ? undefined : dictionaryEntries.get(entry.term);
     return matchCustomWord(
       catalog,
       dictionaryEntry ? fillFromDictionary(entry, dictionaryEntry) : entry,
+      !isAccepted && unknownTerms.has(entry.term) && SINGLE_WORD.test(entry.term),
     );
   }
 

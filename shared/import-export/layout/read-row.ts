@@ -1,3 +1,5 @@
+import { MAX_HEADWORD_LENGTH } from '@/shared/my-words/custom-word';
+
 import { skipRow, type ImportEntry, type ParsedLine } from '../import-entry';
 import type { Table } from '../import-source';
 import { isPartOfSpeechLabel, type EntryColumns } from './columns';
@@ -14,6 +16,7 @@ import {
 
 /** A label such as `Week 1:` before a run of words. */
 const GROUP_PREFIX = /^[a-z]+ \d+(:|$)/i;
+const ALTERNATIVE_WORDS = /^[^\s/]+( \/ [^\s/]+)+$/;
 
 function readCell(cell: string, layout: Layout): ImportEntry {
   const text = toPlainText(cell);
@@ -43,16 +46,33 @@ function readEntry(
     ? joinMeaningParts([entry.meaning, ...cells.slice(columns.meaning).map(toPlainText)], table)
     : getText(columns.meaning);
   const isLabelOnly = isPartOfSpeechLabel(meaning);
+  const hasMeaningCell = meaning !== '' && !isLabelOnly;
+  // The text after the term in its own cell is the meaning only if no other cell holds one.
+  const remark = hasMeaningCell && !meaning.includes(entry.meaning) ? entry.meaning : '';
 
   return {
     term: entry.term,
-    meaning: meaning && !isLabelOnly ? meaning : entry.meaning,
+    meaning: hasMeaningCell ? meaning : entry.meaning,
     partOfSpeech:
       parsePartOfSpeech(isLabelOnly ? meaning : getText(columns.partOfSpeech)) ??
       entry.partOfSpeech,
     sentence: getText(columns.sentence) || entry.sentence,
-    note: getText(columns.note),
+    note: [remark, getText(columns.note)].filter(Boolean).join('\n'),
   };
+}
+
+/** Gives each word of `affect / effect` an entry, with its part of a meaning that has as many slashes. */
+function splitAlternatives(entry: ImportEntry): ImportEntry[] {
+  if (entry.term.length > MAX_HEADWORD_LENGTH || !ALTERNATIVE_WORDS.test(entry.term))
+    return [entry];
+  const terms = entry.term.split(' / ');
+  const meanings = entry.meaning.split('/').map((meaning) => meaning.trim());
+  const pairedMeanings = meanings.length === terms.length ? meanings : [];
+  return terms.map((term, index) => ({
+    ...entry,
+    term,
+    meaning: pairedMeanings[index] ?? entry.meaning,
+  }));
 }
 
 function listEntries(cells: string[], table: Table, layout: Layout): ImportEntry[] {
@@ -76,6 +96,8 @@ export function readRow(table: Table, rowIndex: number, layout: Layout): ParsedL
   if (!table.hasOnlyEntries && isCommentRow(cells)) return [skipRow(cells, 'comment')];
   if (rowIndex < layout.headerIndex) return [skipRow(cells, 'title')];
 
-  const entries = listEntries(cells, table, layout).filter(({ term }) => hasLetter(term));
+  const entries = listEntries(cells, table, layout)
+    .flatMap(splitAlternatives)
+    .filter(({ term }) => hasLetter(term));
   return entries.length > 0 ? entries : [skipRow(cells, 'no_term')];
 }

@@ -12,8 +12,9 @@ export const CSV_DELIMITERS = ['\t', ';', '|', ','];
 export const NO_SEPARATOR = '';
 
 const QUOTED_FIELD = /(^|[\t;|,]) ?"[^"]*(?:""[^"]*)*"(?=[\t;|,]|$)/gm;
-/** Brackets, a pronunciation, or a star after a word. Their punctuation separates nothing. */
-const ANNOTATION = /\([^()]*\)|\[[^[\]]*\]| \/[^/ ][^/]*\/|\b\*(?!\S)/g;
+/** Brackets, a pronunciation, the alternative in `rise / increase - subir`, or a star after a word. Their punctuation separates nothing. */
+const ANNOTATION =
+  /\([^()]*\)|\[[^[\]]*\]| \/[^/ ][^/]*\/| \/ [a-z]+(?=[\t:]| [-–—=] )|\b\*(?!\S)/g;
 const PUNCTUATION = /[\t;|,]| *[-–—:=~@#$%^+*_<>/\\→：，；]+ */g;
 /** These also occur inside terms, as in `well-being` and `and/or`. */
 const WORD_JOINERS = ['-', '–', '_', '/'];
@@ -85,6 +86,12 @@ function hasLinePairs(catalog: Catalog, lines: string[]): boolean {
   );
 }
 
+/** True for lines like `affect / effect`, where the slash precedes a second word to learn, not a meaning. */
+function hasAlternativeWords(catalog: Catalog, lines: string[]): boolean {
+  const secondParts = lines.flatMap((line) => line.split(' / ')[1] ?? []);
+  return getFraction(secondParts, (part) => catalog.findWord(part) !== undefined) >= 0.5;
+}
+
 /** Returns the punctuation that most lines of `text` have after their first term. */
 export function inferSeparator(catalog: Catalog, text: string): string {
   const lines = text
@@ -100,6 +107,7 @@ export function inferSeparator(catalog: Catalog, text: string): string {
 
   const separators = lines.map((line) => findLineSeparator(catalog, line));
   const { value = NO_SEPARATOR } = findMostCommon(separators.filter(Boolean));
+  if (value === ' / ' && hasAlternativeWords(catalog, lines)) return NO_SEPARATOR;
   return getFraction(separators, (separator) => separator === value) >= 0.5 ? value : NO_SEPARATOR;
 }
 

@@ -41,7 +41,9 @@ const BARE_NUMBER = /^\d+[\s-]+/;
 
 const TERM_END = new RegExp(
   [
-    '[:：=—\\n\\t[]|\\s[-–]|[-–]\\s|\\s{2}|\\s/',
+    '[:：=—\\n\\t[]|\\s[-–]|[-–]\\s|\\s{2}',
+    // A slash starts a pronunciation, unless an alternative follows it, as in `rise / increase`.
+    "\\s/(?! [a-z'-]+(?:[\\s:,]|$))",
     BRACKETED_LABEL,
     `[,\\s]${LABEL}\\.|,\\s?${LABEL}$|\\s(?:adj|adv|vb|vt)\\b|\\s[nv]$`,
   ].join('|'),
