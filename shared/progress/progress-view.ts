@@ -10,7 +10,7 @@ export type WordReviewState = ReviewState & { wordId: string };
 export interface ProgressView {
   getProgress: (wordId: string) => ProgressFields;
   /** Returns the progress of every word that has any. */
-  listProgress: () => WordProgress[];
+  listProgress: () => readonly WordProgress[];
   /** Returns `null` for a word that has no review. */
   getReviewState: (wordId: string) => ReviewState | null;
   listReviewStates: () => WordReviewState[];

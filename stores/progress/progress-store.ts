@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit/function/once';
+
 import type { ProgressView, WordReviewState } from '@/shared/progress/progress-view';
 import { applyResets, type ResetField, type Resets } from '@/shared/progress/resets';
 import {
@@ -62,7 +64,7 @@ export function createProgressStore(
 
     return {
       getProgress,
-      listProgress: () => records.listValues().map((record) => applyResets(record, resets)),
+      listProgress: once(() => records.listValues().map((record) => applyResets(record, resets))),
       getReviewState: (wordId) => states.get(wordId) ?? getProgress(wordId).review,
       listReviewStates,
       isLocked: (word) => word.isBonus && !ownsAllBonus && !records.get(word.id)?.unlocked,
