@@ -20,16 +20,11 @@ describe('extractExcerpt', () => {
     [
       'cuts a long sentence',
       'So it was that they all lauded her, as we had done.',
-      '…that they all ',
-      ' her, as we…',
+      '…they all ',
+      ' her, as…',
     ],
     ['keeps a short sentence whole', 'He was “lauded”.', 'He was “', '”.'],
-    [
-      'skips a longer word that contains the term',
-      'They applaud and laud.',
-      'They applaud and ',
-      '.',
-    ],
+    ['skips a longer word that contains the term', 'They applaud and laud.', '…applaud and ', '.'],
   ])('%s', (_description, passage, before, after) => {
     const passageWords = findPassageWords(bundledCatalog, passage).filter(
       ({ id }) => id === 'laud',

@@ -10,7 +10,7 @@ import { extractSentence, findTermMatches, findWordRanges } from './text-terms';
 
 export const MAX_PASSAGE_LENGTH = 10_000;
 /** The words that an excerpt keeps on each side of its term. */
-const EXCERPT_WORD_COUNT = 3;
+const EXCERPT_WORD_COUNT = 2;
 
 export interface PassageWord {
   /** The ID of `word`. */
