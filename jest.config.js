@@ -22,19 +22,11 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     moduleNameMapper,
     sandboxInjectedGlobals,
-    // Compiles for Hermes and with the React Compiler, as the app's bundle does.
+    // Compiles with the React Compiler, as the app's bundle does.
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        {
-          caller: {
-            name: 'metro',
-            bundler: 'metro',
-            engine: 'hermes',
-            platform,
-            supportsReactCompiler: true,
-          },
-        },
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
       ],
     },
     setupFilesAfterEnv: ['<rootDir>/e2e/support/jest-setup.ts'],
