@@ -85,8 +85,9 @@ export async function clickLocator(locator: Locator): Promise<void> {
   const page = locator.page();
   const { x: pageX, y: pageY } = await getCenter(locator);
   const lastTap = lastTapByPage.get(page);
-  if (lastTap && isDoubleTap(lastTap, { pageX, pageY, timestamp: Date.now() }))
-    await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  const timestamp = Date.now();
+  if (lastTap && isDoubleTap(lastTap, { pageX, pageY, timestamp }))
+    await page.waitForTimeout(lastTap.timestamp + DOUBLE_TAP_TIMEOUT_MS - timestamp);
   await locator.click();
   lastTapByPage.set(page, { pageX, pageY, timestamp: Date.now() });
 }
