@@ -60,3 +60,6 @@ notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 // React's development build captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+
+// The preset's version is a mock, which records each of the scheduler's calls.
+performance.now = Date.now;
