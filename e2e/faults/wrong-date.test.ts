@@ -2,6 +2,7 @@ import { signInAndSync } from '@/e2e/support/device-sync';
 import {
   advanceDays,
   answerWord,
+  answerWords,
   readIntervalDays,
   readReviewState,
   recallOnSchedule,
@@ -65,7 +66,7 @@ describe.each([
   ): Promise<void> {
     clockErrorMs = errorMs;
     if (isOnline) await syncDevice(device);
-    for (const wordId of wordIds) await answerWord(device, wordId, rating);
+    await answerWords(device, wordIds, rating);
     if (isOnline) await syncDevice(device);
     clockErrorMs = 0;
   }

@@ -26,16 +26,26 @@ export function advanceDays(dayCount: number): void {
   jest.setSystemTime(Date.now() + dayCount * MILLISECONDS_PER_DAY);
 }
 
-/** Answers a card of the plan, a minute after whatever came before. */
-export async function answerWord(
+/** Answers cards of the plan in one launch, each a minute after whatever came before. */
+export function answerWords(
+  device: TestDevice,
+  wordIds: string[],
+  rating: 'recall' | 'miss',
+): Promise<void> {
+  return runAfterLaunch(device, ({ recordReview }) => {
+    for (const wordId of wordIds) {
+      jest.advanceTimersByTime(60_000);
+      recordReview(wordId, rating === 'recall', 'plan');
+    }
+  });
+}
+
+export function answerWord(
   device: TestDevice,
   wordId: string,
   rating: 'recall' | 'miss',
 ): Promise<void> {
-  jest.advanceTimersByTime(60_000);
-  await runAfterLaunch(device, ({ recordReview }) =>
-    recordReview(wordId, rating === 'recall', 'plan'),
-  );
+  return answerWords(device, [wordId], rating);
 }
 
 /** Recalls a word `reviewCount` times, and moves the date to its due date after each. */

@@ -6,7 +6,7 @@ import { listRecords } from '@/stores/persistence/record-store';
 
 import { requireAccount } from './account-data';
 import { advanceDays } from './study-data';
-import { createSignedInDevice, type TestDevice } from './test-device';
+import { createTestDevice, type TestDevice } from './test-device';
 
 export const NETWORK_FAULTS = [
   'none',
@@ -79,10 +79,13 @@ async function createSimulatedDevice(
 ): Promise<SimulatedDevice> {
   let clockErrorMs = initialClockErrorMs;
   const getCurrentTime = (): number => Date.now() + clockErrorMs;
-  const device = await createSignedInDevice({ server, getCurrentTime });
+  const device = createTestDevice({ server, getCurrentTime });
   const delayedPushes: (() => unknown)[] = [];
   let runtime = await loadAppRuntime(device);
   let undoStack: (() => void)[] = [];
+  await runtime.session.signIn('google');
+  await requireAccount(runtime).sync.runSync();
+  await runtime.database.flushWrites();
 
   function performEdit(edit: Edit): void {
     const { progress, collections, recordReview } = requireAccount(runtime).learner;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { eq, sql } from 'drizzle-orm';
 
+import { createSampleReply } from '@/dev/server/fake-chat-model';
 import {
   expectErrorResponse,
   pullPage,
@@ -18,11 +19,20 @@ import { ACCOUNT_QUOTA_BYTES } from './storage-quota';
 import { withUserLock } from '../database/database';
 import { purgeExpiredRows } from '../database/purge-expired-rows';
 import { syncedRecords, users } from '../database/schema';
+import type { ChatModel } from '../models/model-types';
 
 const NOTE = createProgress('abate', { note: 'Naïve 語' });
 const REVIEW = createReview('recall', '2025-01-01');
 const QUESTION = { provider: 'A', prompt: 'Hello' };
 const QUIZ = { provider: 'A', source: 'all', wordIds: ['abate', 'alleviate', 'candor', 'laconic'] };
+
+/** Unlike the dev server's model, it does not pause between words. */
+const IMMEDIATE_MODEL: ChatModel = {
+  generateReply: async (messages) => ({
+    text: createSampleReply('A', messages),
+    isTruncated: false,
+  }),
+};
 
 const server = setUpTestServer();
 const { database } = server.dependencies;
@@ -30,7 +40,9 @@ let client: TestClient;
 let userId: string;
 
 beforeEach(async () => {
-  const testUser = await signInTestUser(await server.startInstance());
+  const testUser = await signInTestUser(
+    await server.startInstance({ assistants: { A: IMMEDIATE_MODEL } }),
+  );
   client = testUser.client;
   userId = testUser.user.id;
   await client.put('/sync', { progress: [NOTE] });

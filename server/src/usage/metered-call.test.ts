@@ -36,7 +36,7 @@ it('answers exactly 20 of 50 simultaneous calls across two server processes', as
 it('returns ai_limit_reached until the next UTC day', async () => {
   let currentTime = Date.parse('2027-01-07T23:59:00Z');
   const { client } = await startAiServer({ getCurrentTime: () => currentTime });
-  for (let callCount = 0; callCount < 20; callCount += 1) await client.post('/ai/ask', QUESTION);
+  await Promise.all(Array.from({ length: 20 }, () => client.post('/ai/ask', QUESTION)));
 
   expect((await client.post('/ai/ask', QUESTION)).data).toMatchObject({
     error: { code: 'ai_limit_reached' },
