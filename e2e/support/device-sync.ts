@@ -1,6 +1,7 @@
 import { loadAppRuntime } from '@/stores/app-runtime';
 
-import { createSecondDevice, requireAccount } from './account-data';
+import { createSecondDevice, loadAccount, requireAccount } from './account-data';
+import { waitForHttpRequests } from './http-requests';
 import { syncDevice, type TestDevice } from './test-device';
 
 /** Signs in to the Google test account unless `device` is signed in, and syncs, without a screen. */
@@ -9,6 +10,19 @@ export async function signInAndSync(device: TestDevice): Promise<void> {
   if (!runtime.session.getState().account) await runtime.session.signIn('google');
   await requireAccount(runtime).sync.runSync();
   await runtime.database.flushWrites();
+}
+
+/** Signs out without a screen, and lets the revocation request finish. Needs fake timers. */
+export async function signOutDevice(device: TestDevice): Promise<void> {
+  const { session } = await loadAppRuntime(device);
+  await session.signOut();
+  await waitForHttpRequests();
+}
+
+/** Like `syncDevice`, but a failure is only logged and can end the session. Needs fake timers. */
+export async function syncInBackground(device: TestDevice): Promise<void> {
+  (await loadAccount(device)).sync.syncInBackground();
+  await waitForHttpRequests();
 }
 
 /** After the delay that follows a change, syncs each of `devices` twice, so that each has the others' changes. */

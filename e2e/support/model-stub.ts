@@ -3,7 +3,7 @@ import express, { type Response } from 'express';
 import { listenOnLoopback, type LoopbackServer } from '@/dev/loopback-server';
 import type { ChatMessage } from '@/server/src/models/model-types';
 
-export interface ModelRequest extends Record<string, unknown> {
+interface ModelRequest extends Record<string, unknown> {
   messages: ChatMessage[];
 }
 export type ModelHandler = (response: Response, request: ModelRequest) => unknown;

@@ -25,3 +25,17 @@ export function respondWithError(code: ErrorCode): AxiosAdapter {
 export const dropRequest: AxiosAdapter = () => Promise.reject(new Error('Network Error'));
 
 export const withholdResponse: AxiosAdapter = () => new Promise(() => undefined);
+
+const PORTAL_PAGE = '<!doctype html><html><body>Accept the terms to use this Wi-Fi</body></html>';
+
+/** Answers as a Wi-Fi network's captive portal does. */
+export const respondWithPortalPage: AxiosAdapter = async (config) => ({
+  config,
+  status: 200,
+  statusText: 'OK',
+  headers: { 'content-type': 'text/html' },
+  data:
+    config.responseType === 'arraybuffer'
+      ? new Uint8Array(Buffer.from(PORTAL_PAGE)).buffer
+      : PORTAL_PAGE,
+});

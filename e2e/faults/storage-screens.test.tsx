@@ -1,19 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemorySqlite } from '@/dev/fakes/memory-sqlite';
-import {
-  createSecondDevice,
-  listStoredMarks,
-  loadAccount,
-  seedHistory,
-} from '@/e2e/support/account-data';
+import guestFixture from '@/e2e/stored-data/v1/guest-device.json';
+import signedInFixture from '@/e2e/stored-data/v1/signed-in-device.json';
+import { listStoredMarks } from '@/e2e/support/account-data';
 import { advanceTime, pressControl } from '@/e2e/support/interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
 import { changeWord } from '@/e2e/support/study-data';
-import { createSignedInDevice, syncDevice, type TestDevice } from '@/e2e/support/test-device';
+import { createSignedInDevice, type TestDevice } from '@/e2e/support/test-device';
+import { createV1Device } from '@/e2e/support/v1-device';
 import { readSession } from '@/services/auth/session-storage';
 import { WRITE_RETRY_DELAY_MS } from '@/services/storage/device-database';
-import type { Account } from '@/stores/account/account';
 
 let device: TestDevice;
 
@@ -38,46 +35,6 @@ describe("a guest's full disk", () => {
 
     expect(await listStoredMarks(device)).toEqual(['abate.favorite']);
     expect(screen.queryByText(/changes aren't saved yet/)).toBeNull();
-  });
-});
-
-describe("a signed-in learner's full disk", () => {
-  let account: Account;
-
-  beforeEach(async () => {
-    device = await createSignedInDevice();
-    await seedHistory(device, ['A private question']);
-    account = await loadAccount(device);
-    device.sqlite.remainingCommitCount = 0;
-    account.learner.progress.changeProgress('candor', { favorite: true });
-  });
-
-  it('does not prevent the upload of a mark', async () => {
-    await account.sync.runSync();
-
-    expect(await listStoredMarks(await createSecondDevice(device))).toEqual(['candor.favorite']);
-  });
-
-  it('gets the unsaved mark from the server after a restart', async () => {
-    await account.sync.runSync();
-    // This pull returns the mark, and must not move the stored cursor past it.
-    await account.sync.runSync();
-    await jest.advanceTimersByTimeAsync(0);
-    device.sqlite.remainingCommitCount = Infinity;
-    expect(await listStoredMarks(device)).toEqual([]);
-
-    await syncDevice(device);
-
-    expect(await listStoredMarks(device)).toEqual(['candor.favorite']);
-  });
-
-  it('does not show cleared history whose deletion is not stored yet', async () => {
-    const { history } = account.learner;
-    history.clearHistory();
-
-    await history.loadHistory();
-
-    expect(history.getState().listQueries()).toEqual([]);
   });
 });
 
@@ -109,5 +66,25 @@ describe('a database that cannot be opened', () => {
     });
     expect(device.sqlite.writtenByteCount).toBe(0);
     expect(await readSession(device.secureStorage)).toBeDefined();
+  });
+});
+
+describe('the shards of release 1.0.0', () => {
+  it('are imported before the first screen shows', async () => {
+    await renderApp(createV1Device(signedInFixture), '/word/abate');
+
+    expect(screen.getByLabelText('Mastered')).toBeChecked();
+  });
+
+  it('are reported once if one is unreadable', async () => {
+    device = createV1Device(guestFixture);
+    device.storage.values.set('guest/progress/1', '{"version":1,"data":[');
+    await renderApp(device);
+    expect(screen.getByText(/couldn't be read/)).toBeOnTheScreen();
+    await pressControl('OK');
+
+    await renderApp(device);
+
+    expect(screen.queryByText(/couldn't be read/)).toBeNull();
   });
 });

@@ -42,7 +42,7 @@ describe('acceptance check 1: a fresh guest install lists GRE words with no mark
 describe('acceptance check 2: the scrollbar jumps to a letter', () => {
   const LETTER_HEIGHT = 20;
 
-  it('scrolls to the first word that starts with M', async () => {
+  it('jumps to the first word that starts with M when M is tapped', async () => {
     await renderGuestApp('/words');
     fireEvent(screen.getByLabelText('Jump to letter'), 'layout', {
       nativeEvent: { layout: { height: 26 * LETTER_HEIGHT } },
@@ -96,6 +96,22 @@ describe('acceptance check 5: a right swipe masters the word', () => {
     await openTab('Words');
     await enterSearchText(headword);
     expect(screen.getByLabelText(new RegExp(`^${headword}, \\w+, mastered$`))).toBeOnTheScreen();
+  });
+});
+
+describe('acceptance check 10: a completed ad unlocks one bonus word', () => {
+  it('makes that word the only bonus word in Flashcards', async () => {
+    await renderGuestApp('/words');
+    await enterSearchText('petrichor');
+
+    await pressControl('petrichor, Bonus word, locked');
+    await pressControl('Watch ad to unlock');
+
+    await pressControl('Back');
+    await openTab('Flashcards');
+    for (const label of ['Deck options', 'Bonus', 'Done']) await pressControl(label);
+    expect(getCardHeadword()).toBe('petrichor');
+    expect(screen.getByText('1 / 1')).toBeOnTheScreen();
   });
 });
 
