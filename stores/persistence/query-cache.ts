@@ -43,10 +43,18 @@ export async function loadQueryCache(
       },
     },
   });
+  let isPersisting = true;
   const options = {
     queryClient,
     persister: createAsyncStoragePersister({
-      storage,
+      storage: {
+        getItem: (key) => storage.getItem(key),
+        removeItem: (key) => storage.removeItem(key),
+        // Unsubscribing does not cancel a scheduled write, which would outlast a deleted account.
+        async setItem(key, value) {
+          if (isPersisting) await storage.setItem(key, value);
+        },
+      },
       key: getQueryCacheKey(ownerId),
       throttleTime: 0,
     }),
@@ -57,10 +65,16 @@ export async function loadQueryCache(
   await persistQueryClientRestore(options).catch((error: unknown) =>
     logger.logError('The query cache is unreadable', error),
   );
-  const stopPersisting = persistQueryClientSubscribe({
+  const unsubscribe = persistQueryClientSubscribe({
     ...options,
     // By default, a refetch that fails offline would drop the query's last value from storage.
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
   });
-  return { queryClient, stopPersisting };
+  return {
+    queryClient,
+    stopPersisting() {
+      isPersisting = false;
+      unsubscribe();
+    },
+  };
 }
