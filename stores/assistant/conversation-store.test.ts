@@ -1,5 +1,18 @@
-import { loadAccount } from '@/e2e/support/account-data';
-import { interceptRoute, respondWithError, withholdResponse } from '@/e2e/support/server-faults';
+import {
+  createSecondDevice,
+  dumpStorage,
+  listStoredPrompts,
+  loadAccount,
+  seedHistory,
+} from '@/e2e/support/account-data';
+import { recordQuestions } from '@/e2e/support/ai-requests';
+import { signInAndSync } from '@/e2e/support/device-sync';
+import {
+  dropRequest,
+  interceptRoute,
+  respondWithError,
+  withholdResponse,
+} from '@/e2e/support/server-faults';
 import { listLearnerRows } from '@/e2e/support/stored-rows';
 import { createSignedInDevice, type TestDevice } from '@/e2e/support/test-device';
 import type { Account } from '@/stores/account/account';
@@ -32,6 +45,26 @@ function listThreadPrompts(): string[] {
     .listThread(lastQueryId)
     .map(({ prompt }) => prompt);
 }
+
+it('refers to the previous answer in a follow-up', async () => {
+  const questions = recordQuestions(device);
+
+  await account.conversation.askQuestion('Hello');
+  await account.conversation.askQuestion('Why?');
+
+  expect(questions[1]).toMatchObject({ previousQueryId: questions[0]?.id });
+});
+
+it('sends a failed question with the same id in retryQuestion', async () => {
+  interceptRoute(device, '/ai/ask', jest.fn(device.server).mockImplementationOnce(dropRequest));
+  const questions = recordQuestions(device);
+  await expect(account.conversation.askQuestion('Hello')).rejects.toThrow();
+
+  await account.conversation.retryQuestion();
+
+  expect(questions[0]?.id).toEqual(expect.any(String));
+  expect(questions).toEqual([questions[0], questions[0]]);
+});
 
 it('restores a draft with its thread after a restart', async () => {
   await account.conversation.askQuestion('First');
@@ -103,4 +136,50 @@ it('leaves no draft or question in progress on the device after sign-out', async
   await database.flushWrites();
 
   expect(await listLearnerRows(device)).toEqual([]);
+});
+
+describe('clearHistory', () => {
+  beforeEach(() => account.conversation.askQuestion('First'));
+
+  it('is sent before the next question, which is kept', async () => {
+    account.learner.history.clearHistory();
+
+    await account.conversation.askQuestion('Second');
+
+    expect(await listStoredPrompts(await createSecondDevice(device))).toEqual(['Second']);
+  });
+
+  it('covers a question that was sent before it and reaches the server after it', async () => {
+    const { server } = device;
+    interceptRoute(device, '/ai/ask', async (request) => {
+      account.learner.history.clearHistory();
+      await account.sync.runSync();
+      return server(request);
+    });
+
+    await account.conversation.askQuestion('Second');
+    await account.sync.runSync();
+
+    expect(await listStoredPrompts(await createSecondDevice(device))).toEqual([]);
+  });
+});
+
+describe('the history after sign-out', () => {
+  beforeEach(async () => {
+    await seedHistory(device, ['Teach me abate', 'Teach me candor']);
+    device.audioCache.urisByKey.set('recitation', 'recitation.wav');
+    const { session } = await loadAppRuntime(device);
+    await session.signOut();
+  });
+
+  it('leaves no text or audio on the device', async () => {
+    expect(await dumpStorage(device)).not.toContain('Teach me');
+    expect(device.audioCache.urisByKey.size).toBe(0);
+  });
+
+  it('is restored at the next sign-in', async () => {
+    await signInAndSync(device);
+
+    expect((await listStoredPrompts(device)).sort()).toEqual(['Teach me abate', 'Teach me candor']);
+  });
 });

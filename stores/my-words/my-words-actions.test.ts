@@ -95,3 +95,17 @@ describe('editCustomWord with a new headword', () => {
     expect(reviews.filter(({ isUndone }) => !isUndone)).toMatchObject([{ wordId: 'higge' }]);
   });
 });
+
+it("omits a deleted word from the plan's reviews", async () => {
+  for (const headword of ['hygge', 'sobremesa']) {
+    await accessStoredData(device, (learner) => saveWord(learner, createEntry(headword)));
+    await answerWord(device, headword, 'miss');
+  }
+
+  await accessStoredData(device, ({ myWords }) => myWords.setCustomWordDeleted('hygge', true));
+
+  const { reviewQueue } = await accessStoredData(device, ({ planOverview, clock }) =>
+    planOverview.getState().getOverview(clock.getToday()),
+  );
+  expect(reviewQueue).toMatchObject([{ id: 'sobremesa' }]);
+});

@@ -1,8 +1,17 @@
-import { createTestDevice } from '@/e2e/support/test-device';
+import { createSecondDevice } from '@/e2e/support/account-data';
+import {
+  accessStoredData,
+  createSignedInDevice,
+  createTestDevice,
+  seedProgress,
+  syncDevice,
+  type TestDevice,
+} from '@/e2e/support/test-device';
+import { getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { loadAppRuntime } from '@/stores/app-runtime';
 import type { LearnerStores } from '@/stores/learner-stores';
 
-import { createStudySession } from './study-session';
+import { createStudySession, type StudyStep } from './study-session';
 
 let learner: LearnerStores;
 
@@ -11,6 +20,11 @@ beforeEach(async () => {
   ({ learner } = (await loadAppRuntime(createTestDevice())).session.getState());
   await learner.questionResults.loadResults();
 });
+
+/** Launches the app on `device` without a screen, and returns the first step of today's session. */
+function readFirstStep(device: TestDevice): Promise<StudyStep> {
+  return accessStoredData(device, (stores) => createStudySession(stores, 'today').getState());
+}
 
 it('never checks "tax" in its familiar sense', () => {
   learner.progress.changeProgress('tax', { bookmarked: true });
@@ -69,6 +83,65 @@ it('finishes the words already begun after a change of exam', () => {
   expect(createStudySession(learner, 'today').getState().exercise).toEqual(
     session.getState().exercise,
   );
+});
+
+it('continues with the same lesson after a restart', async () => {
+  const device = createTestDevice();
+  await accessStoredData(device, (stores) => {
+    const session = createStudySession(stores, 'today');
+    // The classification, then the first lesson.
+    session.completeStep([], 1000);
+    session.completeStep([], 1000);
+  });
+
+  const { exercise } = await readFirstStep(device);
+
+  expect(exercise).toMatchObject({ type: 'lesson', word: getGreWord(1) });
+});
+
+describe('a one-minute plan of six due cards', () => {
+  const DUE_REVIEW = {
+    stability: 8,
+    difficulty: 3,
+    lastReviewDate: '2026-12-23',
+    dueDate: '2027-01-07',
+    missCount: 0,
+  };
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await createSignedInDevice();
+    await seedProgress(device, GRE_STUDY_ORDER.slice(0, 6), { review: DUE_REVIEW });
+    await accessStoredData(device, ({ settings }) =>
+      settings.changeSettings({ dailyMinutes: 1, isCardsOnly: true }),
+    );
+  });
+
+  it('repeats a missed card after three others', async () => {
+    const { exercise } = await accessStoredData(device, (stores) => {
+      const session = createStudySession(stores, 'today');
+      session.completeStep([], 1000);
+      for (const { id } of GRE_STUDY_ORDER.slice(1, 4)) session.completeStep([id], 1000);
+      return session.getState();
+    });
+
+    expect(exercise).toMatchObject({ format: 'card', word: getGreWord(0) });
+  });
+
+  it('is complete on a second device once the first has completed it', async () => {
+    await accessStoredData(device, (stores) => {
+      const session = createStudySession(stores, 'today');
+      for (const { id } of GRE_STUDY_ORDER.slice(0, 6)) session.completeStep([id], 10_000);
+    });
+    await syncDevice(device);
+
+    const { exercise, context } = await readFirstStep(await createSecondDevice(device));
+
+    expect(exercise).toBeUndefined();
+    expect(context.progressView.listReviewStates()).toMatchObject(
+      Array(6).fill({ lastReviewDate: '2027-01-07' }),
+    );
+  });
 });
 
 describe('a session of the most missed words', () => {

@@ -1,5 +1,6 @@
-import { createSecondDevice } from '@/e2e/support/account-data';
+import { createSecondDevice, loadAccount } from '@/e2e/support/account-data';
 import { signInAndSync, syncAllDevices } from '@/e2e/support/device-sync';
+import { interceptRoute, respondWithError } from '@/e2e/support/server-faults';
 import { listStoredReviews, runAfterLaunch } from '@/e2e/support/study-data';
 import {
   accessStoredData,
@@ -49,6 +50,16 @@ it('reviews each tested word by its own part, and no distractor', async () => {
     [FIRST_WORD_ID]: 'recall',
     [SECOND_WORD_ID]: 'miss',
   });
+});
+
+it("adds only the missed word to today's reviews", async () => {
+  await answerFirstQuestion('exam', [FIRST_CORRECT, SECOND_INCORRECT]);
+
+  const { reviewQueue } = await runAfterLaunch(device, ({ planOverview, clock }) =>
+    planOverview.getState().getOverview(clock.getToday()),
+  );
+
+  expect(reviewQueue).toMatchObject([{ id: SECOND_WORD_ID }]);
 });
 
 it("asks a list of another exam's words in the formats of selectedExam, and in drills", async () => {
@@ -202,4 +213,27 @@ it("keeps an account's later result of a question that the guest also answered",
       questionResults.getResult(TWO_BLANKS.id),
     ),
   ).toMatchObject({ isCorrect: true });
+});
+
+it('stores no AI quiz that the daily limit refuses, even if a sync precedes the refusal', async () => {
+  device = await createSignedInDevice();
+  const { learner, quizGenerator, sync, database } = await loadAccount(device);
+  interceptRoute(device, '/ai/quiz', async (request) => {
+    await sync.runSync();
+    return respondWithError('ai_limit_reached')(request);
+  });
+  const session = learner.quizzes.createAiQuiz(
+    { exam: 'GRE', filter: 'all', questionCount: 5 },
+    'A',
+  );
+
+  await expect(quizGenerator.generateQuestions(session)).rejects.toThrow();
+  await sync.runSync();
+  await database.flushWrites();
+
+  for (const syncedDevice of [device, await createSecondDevice(device)]) {
+    expect(
+      await accessStoredData(syncedDevice, ({ quizzes }) => quizzes.getState().listQuizzes()),
+    ).toEqual([]);
+  }
 });
