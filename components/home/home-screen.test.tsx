@@ -3,6 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { THEME_COLORS } from '@/constants/theme';
 import { changeAppState, pressControl } from '@/e2e/support/interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
+import { seedDueWords } from '@/e2e/support/study-interactions';
 import {
   accessStoredData,
   createGuestDevice,
@@ -15,13 +16,22 @@ import { EXAM_CODES } from '@/shared/catalog/exams';
 import { getWordOfTheDay } from '@/shared/catalog/word-of-the-day';
 import { formatNumber } from '@/shared/text/format-count';
 
-it('says when bookmarked words come', async () => {
+it('says when the plan introduces the bookmarked words', async () => {
   const device = await createGuestDevice();
   await seedProgress(device, GRE_STUDY_ORDER.slice(-5), { bookmarked: true });
 
   await renderApp(device);
 
   expect(screen.getByLabelText('Your bookmarks, 5 new words, coming today')).toBeOnTheScreen();
+});
+
+it('counts the words to review', async () => {
+  const device = await createGuestDevice();
+  await seedDueWords(device, 2);
+
+  await renderApp(device);
+
+  expect(screen.getByText(/\b2 to review/)).toBeOnTheScreen();
 });
 
 it("fills today's bar with ink on white in the dark theme", async () => {
@@ -52,7 +62,7 @@ describe("today's timed set", () => {
     expect(screen.queryByText("Today's timed set")).toBeNull();
   });
 
-  it('starts seven days before the exam, and can be continued after a restart', async () => {
+  it('can be continued after a restart, seven days before the exam', async () => {
     const device = await renderWithExamDate('2027-01-14');
     await pressControl(/^Today's timed set/);
     await screen.findByTestId('question-stem');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, pressControl } from '@/e2e/support/interactions';
 import { listRenderedWordIds } from '@/e2e/support/list-queries';
+import { answerQuestions, seedPractice } from '@/e2e/support/quiz-interactions';
 import { renderApp } from '@/e2e/support/render-app';
 import { createEntry } from '@/e2e/support/test-custom-words';
 import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
@@ -93,7 +94,7 @@ it('replaces Word Detail after a change of the headword', async () => {
   expect(listRenderedWordIds()).toEqual(['hyggelig']);
 });
 
-it("opens the corrected word from the old spelling's address", async () => {
+it("opens the corrected word from the old spelling's URL", async () => {
   await accessStoredData(device, (learner) =>
     editCustomWord(learner, 'hygge', createEntry('hyggelig')),
   );
@@ -110,6 +111,29 @@ it('restores a deleted word with Undo', async () => {
   await pressControl('Undo');
 
   expect(screen.getByText('Coziness')).toBeOnTheScreen();
+});
+
+it('completes a stored quiz that has a deleted word', async () => {
+  await accessStoredData(device, ({ myWords }) =>
+    myWords.saveCustomWords([
+      createEntry('sobremesa', 'Talk after a meal'),
+      createEntry('кошка', 'Cat'),
+      createEntry('犬', 'Dog'),
+    ]),
+  );
+  const quizId = await seedPractice(device, {
+    mode: 'drill',
+    format: 'meaning',
+    exam: null,
+    group: { type: 'list', id: MY_WORDS_LIST_ID },
+    questionCount: 4,
+  });
+  await accessStoredData(device, ({ myWords }) => myWords.setCustomWordDeleted('hygge', true));
+  await renderApp(device, `/quizzes/${quizId}`);
+
+  await answerQuestions(device, 0, 4);
+
+  expect(screen.getAllByText('0%')[0]).toBeOnTheScreen();
 });
 
 it('adds a word to a list that is created from Word Detail', async () => {

@@ -31,14 +31,6 @@ describe('choosing IELTS on Home', () => {
     expect(screen.getByText('/ˈleɪbə/ · noun')).toBeOnTheScreen();
   });
 
-  it('makes the word family British if the suggestion is accepted', async () => {
-    await pressControl('Use UK English');
-
-    await renderApp(device, '/word/labor');
-
-    expect(screen.getByText('labourer (noun)')).toBeOnTheScreen();
-  });
-
   it('does not repeat a declined suggestion', async () => {
     await pressControl('Keep US English');
 
@@ -74,6 +66,15 @@ describe('with UK English', () => {
 
     expect(screen.getByText('What is the etymology of “candour”?')).toBeOnTheScreen();
   });
+});
+
+it('shows the word family in British spelling with UK English', async () => {
+  const device = await createGuestDevice();
+  await accessStoredData(device, ({ settings }) => settings.changeSettings({ accent: 'en-GB' }));
+
+  await renderApp(device, '/word/labor');
+
+  expect(screen.getByText('labourer (noun)')).toBeOnTheScreen();
 });
 
 describe('translations', () => {

@@ -2,9 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { THEME_COLORS } from '@/constants/theme';
-import { pressControl } from '@/e2e/support/interactions';
+import { advanceTime, pressControl } from '@/e2e/support/interactions';
 import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
-import { accessStoredData, createGuestDevice, createTestDevice } from '@/e2e/support/test-device';
+import {
+  accessStoredData,
+  createGuestDevice,
+  createTestDevice,
+  type TestDevice,
+} from '@/e2e/support/test-device';
+import { WRITE_RETRY_DELAY_MS } from '@/services/storage/device-database';
 import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 
 jest.mock('expo-system-ui');
@@ -74,5 +80,34 @@ describe('an unknown link', () => {
     await pressControl('Go to Home');
 
     expect(screen.getByLabelText(/^Word of the day/)).toBeOnTheScreen();
+  });
+});
+
+describe('a dismissed write failure warning', () => {
+  const WARNING = /changes aren't saved yet/;
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await renderGuestApp('/word/abate');
+    device.sqlite.remainingCommitCount = 0;
+    await pressControl('Favorite');
+    await pressControl('OK');
+  });
+
+  it('stays hidden while the disk remains full', async () => {
+    await pressControl('Bookmark');
+    await advanceTime(WRITE_RETRY_DELAY_MS);
+
+    expect(screen.queryByText(WARNING)).toBeNull();
+  });
+
+  it('returns when the disk fills up a second time', async () => {
+    device.sqlite.remainingCommitCount = Infinity;
+    await advanceTime(WRITE_RETRY_DELAY_MS);
+    device.sqlite.remainingCommitCount = 0;
+
+    await pressControl('Bookmark');
+
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
   });
 });

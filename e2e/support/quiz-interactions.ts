@@ -2,10 +2,11 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Question } from '@/shared/questions/question';
 import type { Quiz } from '@/shared/quiz/quiz';
+import type { PracticeSetup } from '@/stores/quiz/quiz-store';
 
 import { advanceTime, enterText, pressControl } from './interactions';
 import { accessStoredData, type TestDevice } from './test-device';
-import { createAnswer, type AnswerOutcome } from './test-questions';
+import { type AnswerOutcome, createAnswer } from './test-questions';
 
 /** Starts a quiz from Quiz setup. Without `formatLabel` it is mixed. */
 export async function startPractice(
@@ -21,6 +22,31 @@ export async function readLatestQuiz(device: TestDevice): Promise<Quiz> {
   const [quiz] = await accessStoredData(device, ({ quizzes }) => quizzes.getState().listQuizzes());
   if (!quiz) throw new Error('The device has no stored quiz');
   return quiz;
+}
+
+/** Stores a practice of five GRE questions without a screen, and returns its ID. */
+export function seedPractice(
+  device: TestDevice,
+  setup: Pick<PracticeSetup, 'mode'> & Partial<PracticeSetup>,
+): Promise<string> {
+  return accessStoredData(device, ({ quizzes }) =>
+    quizzes.createPractice({ exam: 'GRE', filter: 'all', questionCount: 5, ...setup }),
+  );
+}
+
+/** Answers the first questions of the latest quiz like `answerQuestions`, but without a screen. */
+export async function seedAnswers(
+  device: TestDevice,
+  correctCount: number,
+  incorrectCount = 0,
+): Promise<void> {
+  const { id, items } = await readLatestQuiz(device);
+  await accessStoredData(device, ({ quizzes }) => {
+    items.slice(0, correctCount + incorrectCount).forEach(({ question }, index) => {
+      const outcome = index < correctCount ? 'correct' : 'incorrect';
+      quizzes.answerQuestion(id, index, createAnswer(question, outcome));
+    });
+  });
 }
 
 async function enterAnswer(question: Question, outcome: AnswerOutcome): Promise<void> {

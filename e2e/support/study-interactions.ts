@@ -6,11 +6,12 @@ import { bundledCatalog } from '@/shared/catalog/bundled-catalog';
 import type { Question } from '@/shared/questions/question';
 import type { SettingsFields } from '@/shared/settings/settings';
 import { addDays } from '@/shared/time/local-date';
-import type { StudyStep } from '@/stores/plan/study-session';
+import { createStudySession, type StudyStep } from '@/stores/plan/study-session';
 
 import { answerPlanCards } from './deck-interactions';
 import { advanceTime, enterText, pressControl } from './interactions';
 import { accessStoredData, type TestDevice } from './test-device';
+import { createAnswer } from './test-questions';
 
 const EXERCISE_DURATION_MS = 10_000;
 
@@ -34,6 +35,23 @@ export function seedDueWords(
       .listStudyOrder(settings.getState().selectedExam)
       .slice(0, wordCount);
     progress.changeManyWords(words.map((word) => [word.id, { review }]));
+  });
+}
+
+/** Completes today's plan like `completeStudySession`, but without a screen. */
+export function seedCompletedDay(device: TestDevice): Promise<void> {
+  return accessStoredData(device, (learner) => {
+    const session = createStudySession(learner, 'today');
+    while (session.getState().exercise) {
+      const { exercise, question } = session.getState();
+      if (question) {
+        session.answerQuestion(createAnswer(question, 'correct'), EXERCISE_DURATION_MS);
+        session.leaveQuestion(0);
+      } else {
+        const correctWordIds = exercise?.type === 'test' ? [exercise.word.id] : [];
+        session.completeStep(correctWordIds, EXERCISE_DURATION_MS);
+      }
+    }
   });
 }
 

@@ -1,9 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/theme';
-import { advanceTime, pressControl } from '@/e2e/support/interactions';
+import { advanceTime, enterText, pressControl } from '@/e2e/support/interactions';
 import { renderApp } from '@/e2e/support/render-app';
-import { createGuestDevice, readStoredProgress, type TestDevice } from '@/e2e/support/test-device';
+import {
+  accessStoredData,
+  createGuestDevice,
+  readStoredProgress,
+  seedProgress,
+  type TestDevice,
+} from '@/e2e/support/test-device';
 import { createTestCatalog, getTestWord } from '@/e2e/support/test-words';
 import { getEnclosingText } from '@/e2e/support/text-queries';
 import type { Word } from '@/shared/catalog/word-schema';
@@ -58,12 +65,15 @@ describe('the entry', () => {
     expect(screen.getByText(getTestWord(wordId).definitions[0])).toBeOnTheScreen();
   });
 
-  it.each(['Favorite', 'Bookmark', 'Mastered'])('keeps %s after a restart', async (label) => {
+  it.each([
+    ['Favorite', { favorite: true }],
+    ['Bookmark', { bookmarked: true }],
+    ['Mastered', { mastered: true }],
+  ])('stores the mark %s as %j', async (label, expectedFields) => {
     await pressControl(label);
 
-    await renderApp(device, '/word/mitigate');
-
     expect(screen.getByLabelText(label)).toBeChecked();
+    expect(await readStoredProgress(device, MITIGATE)).toMatchObject(expectedFields);
   });
 
   it('sets seenAt only at the first visit', async () => {
@@ -77,14 +87,83 @@ describe('the entry', () => {
   });
 });
 
+describe('a typed note', () => {
+  beforeEach(async () => {
+    await renderApp(device, '/word/mitigate');
+    await enterText('My note', 'Equal voices');
+  });
+
+  it('says that it is saved', () => {
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
+  it('says that it is not saved while the disk is full', async () => {
+    device.sqlite.remainingCommitCount = 0;
+
+    await enterText('My note', 'Two voices');
+
+    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard on Done', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    fireEvent(screen.getByLabelText('My note'), 'focus');
+
+    await pressControl('Done');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it('drops the characters that the server would reject', async () => {
+    await enterText('My note', 'Cut\0 off \ud83d');
+
+    expect(await readStoredProgress(device, MITIGATE)).toMatchObject({ note: 'Cut off ' });
+  });
+});
+
+it('does not truncate a joined note that exceeds the limit for typing', async () => {
+  await seedProgress(device, [MITIGATE], { note: 'a'.repeat(900) });
+  await renderApp(device, '/word/mitigate');
+
+  await enterText('My note', 'a'.repeat(901));
+
+  expect(await readStoredProgress(device, MITIGATE)).toMatchObject({ note: 'a'.repeat(901) });
+});
+
 describe('a locked bonus word', () => {
-  it('shows no definition and stays unseen', async () => {
-    const word = getTestWord('petrichor');
+  const BONUS_WORD = getTestWord('petrichor');
 
-    await renderApp(device, '/word/petrichor');
+  beforeEach(() => renderApp(device, '/word/petrichor'));
 
-    expect(screen.queryByText(word.definitions[0], { includeHiddenElements: true })).toBeNull();
-    expect(await readStoredProgress(device, word)).toMatchObject({ seenAt: null });
+  it('shows no definition', () => {
+    expect(
+      screen.queryByText(BONUS_WORD.definitions[0], { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('stays unseen', async () => {
+    expect(await readStoredProgress(device, BONUS_WORD)).toMatchObject({ seenAt: null });
+  });
+
+  it.each([
+    ['load', 'No ad available, try later'],
+    ['show', "The ad didn't finish, so the word is still locked."],
+  ] as const)('stays locked if ads.%s() fails', async (method, expectedMessage) => {
+    jest.spyOn(device.ads, method).mockResolvedValue('failed');
+
+    await pressControl('Watch ad to unlock');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(await readStoredProgress(device, BONUS_WORD)).toMatchObject({ unlocked: false });
+  });
+
+  it('leads a guest through sign-in and all_bonus back to the unlocked word', async () => {
+    await pressControl('Get all bonus words');
+    await pressControl('Continue with Google');
+    await pressControl(/^Get All bonus words for/);
+    await pressControl('Back');
+
+    expect(screen.getByText(BONUS_WORD.definitions[0])).toBeOnTheScreen();
   });
 });
 
@@ -115,9 +194,8 @@ describe('pronunciation', () => {
     expect(device.speech.utterances).toMatchObject([{ voice: { language: 'en-US' } }]);
   });
 
-  it('uses a UK voice after UK English is chosen in Settings', async () => {
-    await renderApp(device, '/settings');
-    await pressControl('UK English');
+  it('uses a UK voice if accent is en-GB', async () => {
+    await accessStoredData(device, ({ settings }) => settings.changeSettings({ accent: 'en-GB' }));
 
     await pronounceWord(MITIGATE);
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCardHeadword, swipeCard } from '@/e2e/support/deck-interactions';
-import { advanceTime, enterText, openTab, pressControl } from '@/e2e/support/interactions';
+import { advanceTime, enterText, pressControl } from '@/e2e/support/interactions';
 import { listRenderedWordIds } from '@/e2e/support/list-queries';
 import { readLatestQuiz, startPractice } from '@/e2e/support/quiz-interactions';
-import { renderApp } from '@/e2e/support/render-app';
-import { createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
+import { renderApp, renderGuestApp } from '@/e2e/support/render-app';
+import { accessStoredData, createGuestDevice, type TestDevice } from '@/e2e/support/test-device';
 import { findTestWord, getGreWord, GRE_STUDY_ORDER } from '@/e2e/support/test-words';
 import { SEARCH_DEBOUNCE_MS } from '@/hooks/words/use-search-input';
 import { bundledCatalogData } from '@/shared/catalog/bundled-catalog';
@@ -57,19 +57,20 @@ it('returns from the flashcards to the group, which counts the mastered word', a
   expect(screen.getByText('1 of 4 mastered')).toBeOnTheScreen();
 });
 
-it("keeps the positions of the main deck and the group's deck apart", async () => {
-  await renderApp(device, GROUP_URL);
-  await pressControl('Flashcards');
-  await swipeCard('left');
-  await renderApp(device);
-  await openTab('Flashcards');
-  await swipeCard('left');
+it("keeps separate positions for the main deck and the group's deck", async () => {
+  await accessStoredData(device, ({ flashcards }) => {
+    flashcards.startDeck({ exam: 'GRE' });
+    flashcards.swipeCard(false);
+    flashcards.swipeCard(false);
+  });
+  await renderApp(device, `${GROUP_URL}/flashcards?exam=GRE`);
+
   await swipeCard('left');
 
-  await renderApp(device, `${GROUP_URL}/flashcards?exam=GRE`);
-  expect(getCardHeadword()).toBe(getGreWord(11).headword);
   await renderApp(device, '/flashcards');
   expect(getCardHeadword()).toBe(getGreWord(2).headword);
+  await renderApp(device, `${GROUP_URL}/flashcards?exam=GRE`);
+  expect(getCardHeadword()).toBe(getGreWord(11).headword);
 });
 
 it("asks only the group's words in a quiz", async () => {
@@ -90,3 +91,40 @@ it.each(['/group/topic/unknown', '/group/unknown/law/quiz'])(
     expect(screen.getByText("We couldn't find that group")).toBeOnTheScreen();
   },
 );
+
+it("leads from Home's goal to the current level's words", async () => {
+  await renderGuestApp();
+
+  await pressControl(/^Level 1 now, level \d+ in 8 weeks/);
+  await pressControl(/^Level 1 · You are here/);
+
+  expect(screen.getAllByLabelText(/, new$/)).toHaveLength(30);
+});
+
+describe('a level', () => {
+  const { headword } = getGreWord(30);
+
+  beforeEach(() => renderGuestApp('/group/level/GRE-2'));
+
+  it('opens its words as flashcards', async () => {
+    await pressControl('Flashcards');
+
+    expect(getCardHeadword()).toBe(headword);
+  });
+
+  it('shows the new stage of a word that was missed on its flashcard', async () => {
+    await pressControl('Flashcards');
+    await swipeCard('left');
+
+    await pressControl('Back');
+
+    expect(screen.getByLabelText(`${headword}, learning`)).toBeOnTheScreen();
+  });
+
+  it('sets up a quiz', async () => {
+    await pressControl('Test this level');
+
+    expect(screen.getByRole('button', { name: /^Generate/ })).toBeOnTheScreen();
+    expect(screen.getByText(/Level 2/)).toBeOnTheScreen();
+  });
+});
