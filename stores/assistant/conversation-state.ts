@@ -7,7 +7,6 @@ import type { AccountContext } from '@/stores/account/account-context';
 import type { LearnerStores } from '@/stores/learner-stores';
 import { createValueStore } from '@/stores/persistence/value-store';
 
-
 /** What a question is sent with. */
 export interface QuestionContext {
   provider: Provider;
