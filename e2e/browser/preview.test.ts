@@ -48,13 +48,17 @@ describe('every screen', () => {
 
   async function auditDisplay(display: Display): Promise<void> {
     const { viewport, fontScale, colorScheme, providerName } = display;
-    const { page, consoleErrors } = await openMonitoredPage({ viewport, colorScheme });
+    const { page, consoleErrors } = await openMonitoredPage({
+      viewport,
+      colorScheme,
+      reducedMotion: 'reduce',
+    });
     await installDisplayTools(page, fontScale);
     auditByDisplay.set(display, { ...(await auditEveryScreen(page, providerName)), consoleErrors });
     await page.close();
   }
 
-  // An audit mostly waits for animations, so both run at once, each with its own account.
+  // An audit mostly waits for frames, so both run at once, each with its own account.
   beforeAll(() => Promise.all(DISPLAYS.map(auditDisplay)), AUDIT_TIMEOUT_MS);
 
   describe.each(DISPLAYS)(
