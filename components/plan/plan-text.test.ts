@@ -73,7 +73,7 @@ it.each<TextCase>([
 it.each<TextCase>([
   ["At this pace you'll cover about 810 words.", {}],
   [
-    'About 30 words ready today. On pace for 840.',
+    'About 30 words ready today. On pace to cover 840.',
     { progress: fillProgress(0, 30, { mastered: true }) },
   ],
 ])('describes the words of the goal as "%s"', (expectedText, options) => {

@@ -62,7 +62,7 @@ export function describeGoalWords(overview: PlanOverview, { wordCount }: Goal): 
   if (wordCount === 0) return 'Browse the most important words.';
   const readyCount = countReadyWords(overview);
   if (readyCount === 0) return `At this pace you'll cover about ${formatCount(wordCount, 'word')}.`;
-  return `About ${formatCount(readyCount, 'word')} ready today. On pace for ${formatNumber(wordCount)}.`;
+  return `About ${formatCount(readyCount, 'word')} ready today. On pace to cover ${formatNumber(wordCount)}.`;
 }
 
 /** Names the words that the goal counts. */
