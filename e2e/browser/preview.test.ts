@@ -140,8 +140,12 @@ describe('a guest on Home', () => {
 
     await dragFromCenter(card, 'touch', { offsetX: 20, offsetY: -80, frameCount: 10 });
 
-    await waitForStableLayout();
-    expect(await card.evaluate((element) => element.scrollTop)).toBeGreaterThan(0);
+    // Chromium can hold the scroll back until the events' timestamps, which are a second ahead.
+    const scrollTop = await page.waitForFunction(
+      (element) => element?.scrollTop,
+      await card.elementHandle(),
+    );
+    expect(await scrollTop.jsonValue()).toBeGreaterThan(0);
   });
 
   it('does not answer a card on a double tap on Show meaning', async () => {
